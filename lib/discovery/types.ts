@@ -1,0 +1,48 @@
+import type { Bounds, LatLon } from '@/lib/geo/point';
+import type { FailureKind } from '@/lib/places/failure';
+import type { Category, Tags } from '@/lib/places/types';
+
+export const RANGES = [5, 15, 25] as const;
+export type RangeMiles = (typeof RANGES)[number];
+
+export const SEGMENTS = ['first', 'middle', 'last'] as const;
+export type Segment = (typeof SEGMENTS)[number];
+
+export interface Scope {
+  rangeMiles: RangeMiles;
+  categories: readonly Category[];
+}
+
+/** A place measured against a route. Around a single point, `offRouteM` is the distance to it. */
+export interface Discovery extends LatLon {
+  id: string;
+  name: string;
+  category: Category;
+  offRouteM: number;
+  alongRouteM: number;
+  segment: Segment;
+  state: string | null;
+  tags: Tags;
+  /** Higher is more worth a stop. */
+  score: number;
+  bounds?: Bounds;
+}
+
+export type Stretch = [fromM: number, toM: number];
+
+export interface Findings {
+  discoveries: Discovery[];
+  /** How many places were in scope before the best were chosen. */
+  found: number;
+  unsearched: Stretch[];
+}
+
+export interface SearchProgress {
+  isRunning: boolean;
+  chunksDone: number;
+  chunksTotal: number;
+  /** The latest failure: being waited out while running, else the cause of what is unsearched. */
+  failure: FailureKind | null;
+  /** When the oldest answer in use was fetched; null before the first. */
+  oldestAnswerAt: number | null;
+}

@@ -1,0 +1,21 @@
+import { wrapLon, type Bounds, type LatLon } from './point';
+
+/** A fixed grid of 0.05° cells. A cell is `row * COLUMNS + column`, counted from the south-west. */
+export const CELLS_PER_DEGREE = 20;
+export const COLUMNS = 360 * CELLS_PER_DEGREE;
+export const ROWS = 180 * CELLS_PER_DEGREE;
+
+export const rowOf = (cell: number) => Math.floor(cell / COLUMNS);
+export const columnOf = (cell: number) => cell % COLUMNS;
+export const cellOf = (row: number, column: number) => row * COLUMNS + ((column + COLUMNS) % COLUMNS);
+
+export function cellAt({ lat, lon }: LatLon): number {
+  const row = Math.min(ROWS - 1, Math.floor((lat + 90) * CELLS_PER_DEGREE));
+  return cellOf(row, Math.floor((wrapLon(lon) + 180) * CELLS_PER_DEGREE));
+}
+
+export function cellBounds(cell: number): Bounds {
+  const west = columnOf(cell) / CELLS_PER_DEGREE - 180;
+  const south = rowOf(cell) / CELLS_PER_DEGREE - 90;
+  return [west, south, west + 1 / CELLS_PER_DEGREE, south + 1 / CELLS_PER_DEGREE];
+}

@@ -1,0 +1,28 @@
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+/** `[lon, lat]`, as GeoJSON and the map take it. */
+export type Position = [number, number];
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const METRES_PER_MILE = 1609.34;
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+export function distanceM(a: LatLon, b: LatLon): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
+  const haversine = north * north + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function wrapLon(lon: number): number {
+  return lon >= -180 && lon <= 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180;
+}
+
+export const toPosition = ({ lat, lon }: LatLon): Position => [lon, lat];
+export const toLatLon = ([lon, lat]: Position): LatLon => ({ lat, lon });

@@ -1,0 +1,24 @@
+/**
+ * - `offline`: no answer at all
+ * - `busy`: throttled, overloaded or a broken reply; the same request may work later
+ * - `tooHeavy`: out of time, memory or size; less ground may work
+ * - `refused`: the request or the app is not accepted; repeating it risks a ban
+ */
+export type FailureKind = 'offline' | 'busy' | 'tooHeavy' | 'refused' | 'noRoute' | 'routeTooLong';
+
+export class ServiceFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+    /** How long to leave the server alone. */
+    readonly pauseMs = 0,
+  ) {
+    super(message);
+    this.name = 'ServiceFailure';
+  }
+}
+
+export function failureKindOf(error: unknown): FailureKind {
+  if (error instanceof ServiceFailure) return error.kind;
+  throw error;
+}

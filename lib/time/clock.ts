@@ -1,0 +1,22 @@
+export interface Clock {
+  now(): number;
+  sleep(ms: number): Promise<void>;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+};
+
+const SLICE_MS = 10;
+
+/** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
+export async function forEachInSlices<T>(items: Iterable<T>, visit: (item: T) => void): Promise<void> {
+  let sliceEnd = Date.now() + SLICE_MS;
+  for (const item of items) {
+    visit(item);
+    if (Date.now() < sliceEnd) continue;
+    await systemClock.sleep(0);
+    sliceEnd = Date.now() + SLICE_MS;
+  }
+}
