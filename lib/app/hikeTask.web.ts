@@ -1,0 +1,2 @@
+// Browsers have no background task; see device/tracker.web.ts.
+export {};

@@ -1,0 +1,131 @@
+import { distanceM, toPosition, type Position } from '@/lib/geo/point';
+
+import { advanceClimb, closeClimb, NO_CLIMB, smoothedAt } from './climb';
+import { createLeapFilter } from './leapFilter';
+import type { Figures, TrackPoint } from './types';
+
+const SHORTEST_STRIDE_M = 10;
+const TOP_SPEED_M_PER_S = 15;
+const TOP_CLIMB_M_PER_S = 1;
+const ALTITUDE_NOISE_M = 30;
+
+export type ProfilePoint = [distanceM: number, altitudeM: number];
+
+type Height = { altM: number; t: number };
+
+const secondsBetween = (a: { t: number }, b: { t: number }) => (b.t - a.t) / 1000;
+const canReach = (a: TrackPoint, b: TrackPoint) =>
+  distanceM(a, b) <= a.accuracyM + b.accuracyM + TOP_SPEED_M_PER_S * secondsBetween(a, b);
+const canClimb = (a: Height, b: Height) =>
+  Math.abs(b.altM - a.altM) <= ALTITUDE_NOISE_M + TOP_CLIMB_M_PER_S * secondsBetween(a, b);
+
+/** Every `stride`th item and the last, at a cost that depends only on how many come out. */
+function everyNth<T>(length: number, stride: number, itemAt: (index: number) => T): T[] {
+  const count = length === 0 ? 0 : Math.ceil((length - 1) / stride) + 1;
+  return Array.from({ length: count }, (_, nth) => itemAt(Math.min(nth * stride, length - 1)));
+}
+
+const strideFor = (lengths: number[], limit: number) =>
+  Math.max(1, Math.ceil(lengths.reduce((sum, length) => sum + length, 0) / limit));
+
+/** Measures points given in time order, each at a constant cost. */
+export function createMeter() {
+  const lines: Position[][] = [];
+  const slopes: { distances: number[]; altitudes: number[] }[] = [];
+  let judgePosition = createLeapFilter(canReach);
+  let judgeHeight = createLeapFilter(canClimb);
+  let climb = NO_CLIMB;
+  let stridesM = 0;
+  /** Distance grows only on leaving this point's surroundings, so a receiver's wander at rest adds none. */
+  let foothold: TrackPoint | undefined;
+  let latest: TrackPoint | undefined;
+
+  const walkedM = () => stridesM + (foothold && latest ? distanceM(foothold, latest) : 0);
+  const closedClimb = () => closeClimb(climb, slopes.at(-1)?.altitudes ?? []);
+
+  function startSlope() {
+    climb = closedClimb();
+    slopes.push({ distances: [], altitudes: [] });
+  }
+
+  function startLine(point: TrackPoint) {
+    if (latest && latest !== foothold) lines.at(-1)?.push(toPosition(latest));
+    stridesM = walkedM();
+    foothold = point;
+    lines.push([toPosition(point)]);
+    judgeHeight = createLeapFilter(canClimb);
+    startSlope();
+  }
+
+  function addStride(from: TrackPoint, point: TrackPoint) {
+    const strideM = distanceM(from, point);
+    if (strideM < Math.max(SHORTEST_STRIDE_M, from.accuracyM, point.accuracyM)) return;
+    stridesM += strideM;
+    foothold = point;
+    lines.at(-1)?.push(toPosition(point));
+  }
+
+  function addHeight(height: Height) {
+    const verdict = judgeHeight(height);
+    if (verdict === 'restart') startSlope();
+    const slope = slopes.at(-1);
+    if (verdict === 'drop' || !slope) return;
+    slope.distances.push(Math.max(walkedM(), slope.distances.at(-1) ?? 0));
+    slope.altitudes.push(height.altM);
+    climb = advanceClimb(climb, slope.altitudes);
+  }
+
+  return {
+    add(point: TrackPoint): void {
+      const isNewSegment = point.segment !== latest?.segment;
+      if (isNewSegment) judgePosition = createLeapFilter(canReach);
+      const verdict = judgePosition(point);
+      if (verdict === 'drop') return;
+      if (!foothold || isNewSegment || verdict === 'restart') startLine(point);
+      else addStride(foothold, point);
+      latest = point;
+      if (point.altM !== null) addHeight({ altM: point.altM, t: point.t });
+    },
+
+    latest: () => latest,
+
+    figures(): Figures {
+      const { gainM, highM, lowM } = closedClimb();
+      const hasAltitude = Number.isFinite(highM);
+      return {
+        distanceM: walkedM(),
+        gainM,
+        highM: hasAltitude ? highM : null,
+        lowM: hasAltitude ? lowM : null,
+      };
+    },
+
+    /** The breadcrumb, thinned to about `limit` points. */
+    lines(limit: number): Position[][] {
+      const stride = strideFor(
+        lines.map((line) => line.length),
+        limit,
+      );
+      const thinned = lines.map((line) => everyNth(line.length, stride, (index) => line[index] as Position));
+      if (latest && latest !== foothold) thinned.at(-1)?.push(toPosition(latest));
+      return thinned;
+    },
+
+    /** Smoothed altitude by distance, thinned to about `limit` points. */
+    profile(limit: number): ProfilePoint[][] {
+      const measured = slopes.filter(({ altitudes }) => altitudes.length > 0);
+      const stride = strideFor(
+        measured.map(({ altitudes }) => altitudes.length),
+        limit,
+      );
+      return measured.map(({ distances, altitudes }) =>
+        everyNth<ProfilePoint>(altitudes.length, stride, (index) => [
+          distances[index] ?? 0,
+          smoothedAt(altitudes, index),
+        ]),
+      );
+    },
+  };
+}
+
+export type Meter = ReturnType<typeof createMeter>;

@@ -1,0 +1,14 @@
+import type { Span } from './types';
+
+export function elapsedSeconds(spans: readonly Span[], now: number): number {
+  return Math.floor(spans.reduce((sum, { from, to }) => sum + Math.max(0, (to ?? now) - from), 0) / 1000);
+}
+
+export function closeSpans(spans: readonly Span[], at: number): Span[] {
+  return spans.map(({ from, to }) => ({ from, to: to ?? Math.max(from, at) }));
+}
+
+/** The segment that was being recorded at `t`, or -1 before the start and during a pause. */
+export function segmentAt(spans: readonly Span[], t: number): number {
+  return spans.findLastIndex(({ from, to }) => t >= from && t <= (to ?? Infinity));
+}
