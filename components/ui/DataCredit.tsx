@@ -1,0 +1,15 @@
+import { Type } from './Type';
+import { makeStyles } from './theme';
+import { useIsSample } from './useIsSample';
+
+export function DataCredit() {
+  const styles = useStyles();
+  const isSample = useIsSample();
+  return (
+    <Type variant="caption" color="inkSoft" style={styles.credit}>
+      {isSample ? 'Sample data' : '© OpenStreetMap contributors'}
+    </Type>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ credit: { textAlign: 'center', paddingVertical: space.sm } }));

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ActionButton } from './ActionButton';
+import { makeStyles } from './theme';
+import { Type } from './Type';
+
+interface DialogAction {
+  label: string;
+  onPress: () => void;
+  destructive?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  action?: DialogAction;
+  secondaryAction?: DialogAction;
+  cancelLabel?: string;
+  /** The cancel button, Android's back button and the Escape key. A stray tap outside loses nothing. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  action,
+  secondaryAction,
+  cancelLabel = 'Cancel',
+  onClose,
+  children,
+}: DialogProps) {
+  const styles = useStyles();
+  const isStill = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isStill ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <View style={styles.card} onAccessibilityEscape={onClose}>
+            <Type variant="trayHead" role="heading">
+              {title}
+            </Type>
+            {message ? <Type color="inkSoft">{message}</Type> : null}
+            {children}
+            <View style={styles.buttons}>
+              {action && <ActionButton {...action} kind={action.destructive ? 'alarm' : 'solid'} />}
+              {secondaryAction && (
+                <ActionButton
+                  {...secondaryAction}
+                  kind={secondaryAction.destructive ? 'alarm' : 'outlined'}
+                />
+              )}
+              <ActionButton label={cancelLabel} kind="plain" onPress={onClose} />
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxxl,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    gap: space.md,
+    padding: space.tray,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.cardLifted,
+  },
+  buttons: { gap: space.sm, marginTop: space.xs },
+}));

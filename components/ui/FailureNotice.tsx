@@ -1,0 +1,40 @@
+import type { FailureKind } from '@/lib/places/failure';
+import { Notice, type NoticeProps } from './Notice';
+
+const NO_CONNECTION = 'No connection — try again';
+
+const WORDING: Record<FailureKind, Pick<NoticeProps, 'kind' | 'title' | 'message'>> = {
+  offline: { kind: 'offline', title: NO_CONNECTION, message: 'The map service could not be reached.' },
+  busy: { kind: 'offline', title: NO_CONNECTION, message: 'The map service is busy. Give it a moment.' },
+  tooHeavy: {
+    kind: 'offline',
+    title: NO_CONNECTION,
+    message: 'The search was too large to finish. A smaller range may work.',
+  },
+  refused: { kind: 'offline', title: NO_CONNECTION, message: 'The map service turned the request down.' },
+  noRoute: {
+    kind: 'empty',
+    title: 'No driving route',
+    message: 'No road joins these places. Try a nearby town.',
+  },
+  routeTooLong: {
+    kind: 'empty',
+    title: 'This drive is too long to plan',
+    message: 'Split it into shorter Quests.',
+  },
+};
+
+interface FailureNoticeProps {
+  kind: FailureKind;
+  onRetry?: () => void;
+  compact?: boolean;
+  /** Replaces the usual explanation. */
+  message?: string;
+}
+
+export function FailureNotice({ kind, onRetry, compact, message }: FailureNoticeProps) {
+  const wording = WORDING[kind];
+  const retry =
+    onRetry && wording.kind === 'offline' ? { label: 'Retry', onPress: () => onRetry() } : undefined;
+  return <Notice {...wording} message={message ?? wording.message} action={retry} compact={compact} />;
+}

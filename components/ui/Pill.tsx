@@ -1,0 +1,73 @@
+import { Pressable } from 'react-native';
+import { haptics } from '@/lib/device/haptics';
+import { Icon, type IconName } from './Icon';
+import { makeStyles } from './theme';
+import { Type } from './Type';
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  /** A toggle shows a tick when selected; a menu shows a chevron and opens a list. */
+  kind?: 'toggle' | 'menu' | 'action';
+  selected?: boolean;
+  icon?: IconName;
+  count?: number;
+  'aria-label'?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  kind = 'toggle',
+  selected = false,
+  icon,
+  count,
+  'aria-label': spokenLabel,
+}: PillProps) {
+  const styles = useStyles();
+  const isToggle = kind === 'toggle';
+  const ink = selected ? 'clayInk' : 'inkSoft';
+  const leadingIcon = isToggle && selected ? 'checkmark' : icon;
+  const press = () => {
+    if (isToggle) haptics.tick();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? selected : undefined}
+      aria-label={spokenLabel ?? (count === undefined ? label : `${label}, ${count}`)}
+      onPress={press}
+      style={({ pressed }) => [styles.pill, selected && styles.selected, pressed && styles.pressed]}
+    >
+      {leadingIcon && <Icon name={leadingIcon} size={16} color={ink} />}
+      <Type variant="asideBold" color={ink} style={styles.label}>
+        {label}
+      </Type>
+      {count !== undefined && (
+        <Type variant="aside" color={ink}>
+          {count}
+        </Type>
+      )}
+      {kind === 'menu' && <Icon name="chevron-down" size={16} color={ink} />}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  pill: {
+    minHeight: size.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
+  pressed: { backgroundColor: colors.cardPressed },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
+import type { Category } from '@/lib/places/types';
+import { CategoryTile } from './CategoryTile';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { makeStyles } from './theme';
+import { Type } from './Type';
+
+interface PlaceRowProps {
+  name: string;
+  /** Null for a search result that is not an outdoor place. */
+  category: Category | null;
+  distance?: string;
+  detail?: string;
+  selected?: boolean;
+  onPress: () => void;
+  /** One button at the right, in place of the chevron. */
+  action?: ReactNode;
+}
+
+export function PlaceRow({
+  name,
+  category,
+  distance,
+  detail,
+  selected = false,
+  onPress,
+  action,
+}: PlaceRowProps) {
+  const styles = useStyles();
+  const [isPressed, setIsPressed] = useState(false);
+  const sentence = [name, category && CATEGORY_LABELS[category].one, distance, detail]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={[styles.card, selected && styles.selected, isPressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        aria-label={sentence}
+        onPress={onPress}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={styles.main}
+      >
+        {category ? (
+          <CategoryTile category={category} />
+        ) : (
+          <IconTile icon="location-outline" tone="plain" size={44} />
+        )}
+        <View style={styles.words}>
+          <Type variant="rowHead" numberOfLines={2}>
+            {name}
+          </Type>
+          {distance ? (
+            <Type variant="asideBold" color="inkSoft">
+              {distance}
+            </Type>
+          ) : null}
+          {detail ? (
+            <Type variant="caption" color="inkSoft">
+              {detail}
+            </Type>
+          ) : null}
+        </View>
+        {!action && <Icon name="chevron-forward" size={18} />}
+      </Pressable>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
+  pressed: { backgroundColor: colors.cardPressed },
+  main: {
+    flex: 1,
+    minHeight: 84,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  words: { flex: 1 },
+  action: { paddingRight: space.md },
+}));

@@ -1,0 +1,12 @@
+import dayjs from 'dayjs';
+
+/** h:mm. The hours run past 24, since a long drive is not a time of day. */
+export function formatDriveTime(seconds: number): string {
+  const minutes = Math.round(seconds / 60);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+/** "Jan 6, 2027" */
+export function formatDate(when: number | string | Date): string {
+  return dayjs(when).format('MMM D, YYYY');
+}
