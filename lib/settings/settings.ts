@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { serversSchema } from '@/lib/places/servers';
+import type { Servers } from '@/lib/places/types';
+import type { Records } from '@/lib/storage/records';
+
+/** The one record that "Delete all data" keeps. */
+export const SETTINGS_KEY = 'appState';
+
+const savedSchema = z.object({
+  unitSystem: z.enum(['imperial', 'metric']),
+  safetyAcknowledged: z.boolean(),
+  isUnlocked: z.boolean(),
+  freeQuestStartsUsed: z.number().int().min(0),
+  /** Only the user's own choice is saved, so that an update can change the built-in servers. */
+  ownServers: serversSchema.nullable().catch(null),
+});
+
+export interface SettingsState extends Omit<z.infer<typeof savedSchema>, 'ownServers'> {
+  /** Null means the bundled sample data. */
+  servers: Servers | null;
+}
+
+export function createSettings({
+  records,
+  builtInServers,
+}: {
+  records: Records;
+  builtInServers: Servers | null;
+}) {
+  const store = createStore<SettingsState>(() => ({
+    unitSystem: 'imperial',
+    safetyAcknowledged: false,
+    isUnlocked: false,
+    freeQuestStartsUsed: 0,
+    servers: builtInServers,
+  }));
+
+  return {
+    store,
+    builtInServers,
+    async load() {
+      const saved = await records.read(SETTINGS_KEY, savedSchema);
+      if (!saved) return;
+      const { ownServers, ...rest } = saved;
+      store.setState({ ...rest, servers: ownServers ?? builtInServers });
+    },
+    /** Applies at once. Resolves false when it could not be saved, which `records` reports. */
+    async update(patch: Partial<SettingsState>): Promise<boolean> {
+      store.setState(patch);
+      const { servers, ...rest } = store.getState();
+      return records
+        .write(SETTINGS_KEY, { ...rest, ownServers: servers === builtInServers ? null : servers })
+        .then(
+          () => true,
+          () => false,
+        );
+    },
+  };
+}
+
+export type Settings = ReturnType<typeof createSettings>;

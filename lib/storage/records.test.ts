@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { createMemoryStore, type KeyValueStore } from './keyValue';
+import { createRecords } from './records';
+
+const schema = z.object({ name: z.string() });
+const refuse = () => Promise.reject(new Error('Storage is not available'));
+
+function setUp(initial: Record<string, string> = {}) {
+  const values = new Map(Object.entries(initial));
+  const working = createMemoryStore(values);
+  const kv: KeyValueStore = { ...working };
+  return { values, kv, mend: () => Object.assign(kv, working), records: createRecords(kv) };
+}
+
+test('calls take effect in the order they are made, however slow the first is', async () => {
+  const { kv, values, records } = setUp();
+  const delays = [20, 0];
+  kv.setItem = (key, value) =>
+    new Promise((done) => setTimeout(() => done(void values.set(key, value)), delays.shift()));
+  void records.write('a', { name: 'first' });
+  void records.write('a', { name: 'second' });
+  expect(await records.read('a', schema)).toEqual({ name: 'second' });
+});
+
+test.each([
+  ['cut short', '{"format":1,"val'],
+  ['of the wrong shape', '{"format":1,"value":{"name":7}}'],
+  ['from a newer version', '{"format":2,"value":{"name":"Moab"}}'],
+])('a record %s is reported once and survives a write', async (_, text) => {
+  const { kv, values, records } = setUp({ a: text, b: '{"format":1,"value":{"name":"Aspen"}}' });
+  expect(await records.read('a', schema)).toBeUndefined();
+  expect(await records.read('b', schema)).toEqual({ name: 'Aspen' });
+  expect(records.store.getState().unreadableKeys).toEqual(['a']);
+
+  const relaunched = createRecords(kv);
+  await relaunched.read('a', schema);
+  expect(relaunched.store.getState().unreadableKeys).toEqual([]);
+  await relaunched.write('a', { name: 'new' });
+  expect([...values.values()]).toContain(text);
+});
+
+test('a record that the device failed to read is set aside before it is replaced', async () => {
+  const text = '{"format":1,"value":{"name":"Moab"}}';
+  const { kv, values, mend, records } = setUp({ a: text });
+  kv.getItem = refuse;
+  expect(await records.read('a', schema)).toBeUndefined();
+  await expect(records.write('a', { name: 'new' })).rejects.toThrow();
+  mend();
+  await records.retryUnsaved();
+  expect(values.get('setAside:a:1')).toBe(text);
+});
+
+test('a failed write is reported, still reads back, and is saved by a retry', async () => {
+  const { kv, mend, records } = setUp();
+  kv.setItem = refuse;
+  await expect(records.write('a', { name: 'Moab' })).rejects.toThrow();
+  expect(records.store.getState().unsavedKeys).toEqual(['a']);
+  expect(await records.read('a', schema)).toEqual({ name: 'Moab' });
+  mend();
+  await records.retryUnsaved();
+  expect(records.store.getState().unsavedKeys).toEqual([]);
+  expect(await createRecords(kv).read('a', schema)).toEqual({ name: 'Moab' });
+});
+
+test('a retry does not bring back what was removed', async () => {
+  const { kv, mend, records } = setUp();
+  kv.setItem = refuse;
+  await expect(records.write('a', { name: 'Moab' })).rejects.toThrow();
+  mend();
+  await records.remove('a');
+  await records.retryUnsaved();
+  expect(await records.keys('')).toEqual([]);
+});
+
+test('a value that Android could not read back is refused', async () => {
+  const { values, records } = setUp();
+  await expect(records.write('a', { name: '滝'.repeat(700_000) })).rejects.toThrow('too large');
+  expect(values.size).toBe(0);
+});

@@ -1,0 +1,122 @@
+import PQueue from 'p-queue';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { KeyValueStore } from './keyValue';
+
+const FORMAT = 1;
+const SET_ASIDE_PREFIX = 'setAside:';
+/** Android writes a value of over 2 MB but cannot read it back, and a character takes up to 3 bytes. */
+const MAX_BYTES = 1_500_000;
+
+export interface StorageProblems {
+  /** Keys whose latest value is not on the device yet. */
+  unsavedKeys: string[];
+  unreadableKeys: string[];
+}
+
+function parse<T>(text: string, schema: z.ZodType<T>): { value: T } | null {
+  let envelope: unknown;
+  try {
+    envelope = JSON.parse(text);
+  } catch {
+    return null;
+  }
+  const checked = z.object({ format: z.literal(FORMAT), value: z.unknown() }).safeParse(envelope);
+  if (!checked.success) return null;
+  const content = schema.safeParse(checked.data.value);
+  return content.success ? { value: content.data } : null;
+}
+
+const isTooLarge = (text: string) =>
+  text.length * 3 > MAX_BYTES && new TextEncoder().encode(text).length > MAX_BYTES;
+
+/** Versioned, checked records. Calls take effect in the order they are made. */
+export function createRecords(kv: KeyValueStore) {
+  const store = createStore<StorageProblems>(() => ({ unsavedKeys: [], unreadableKeys: [] }));
+  const queue = new PQueue({ concurrency: 1 });
+  const unsaved = new Map<string, string>();
+  /** Keys that may hold something of which no copy could be taken yet. */
+  const awaitingCopy = new Set<string>();
+
+  function setUnsaved(key: string, text: string | null) {
+    if (text !== null) unsaved.set(key, text);
+    else if (!unsaved.delete(key)) return;
+    store.setState({ unsavedKeys: [...unsaved.keys()] });
+  }
+
+  function reportUnreadable(key: string) {
+    store.setState(({ unreadableKeys }) => ({ unreadableKeys: [...new Set([...unreadableKeys, key])] }));
+  }
+
+  /** Resolves false when this very text was set aside before. */
+  async function setAside(key: string, text: string): Promise<boolean> {
+    for (let copy = 1; ; copy++) {
+      const copyKey = `${SET_ASIDE_PREFIX}${key}:${copy}`;
+      const held = await kv.getItem(copyKey);
+      if (held === text) return false;
+      if (held !== null) continue;
+      await kv.setItem(copyKey, text);
+      return true;
+    }
+  }
+
+  async function readNow<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    try {
+      const text = unsaved.get(key) ?? (await kv.getItem(key));
+      if (text === null) return undefined;
+      const record = parse(text, schema);
+      if (record) return record.value;
+      // The original stays too, so that a later version of the app can still open it.
+      if (await setAside(key, text)) reportUnreadable(key);
+    } catch {
+      awaitingCopy.add(key);
+      reportUnreadable(key);
+    }
+    return undefined;
+  }
+
+  async function writeNow(key: string, text: string) {
+    try {
+      if (isTooLarge(text)) throw new Error(`The record ${key} is too large to store`);
+      const previous = awaitingCopy.has(key) ? await kv.getItem(key) : null;
+      if (previous !== null) await setAside(key, previous);
+      awaitingCopy.delete(key);
+      await kv.setItem(key, text);
+      setUnsaved(key, null);
+    } catch (error) {
+      setUnsaved(key, text);
+      throw error;
+    }
+  }
+
+  async function removeNow(key: string) {
+    await kv.removeItem(key);
+    awaitingCopy.delete(key);
+    setUnsaved(key, null);
+  }
+
+  return {
+    store,
+    read: <T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> =>
+      queue.add(() => readNow(key, schema)),
+    write(key: string, value: unknown): Promise<void> {
+      const text = JSON.stringify({ format: FORMAT, value });
+      return queue.add(() => writeNow(key, text));
+    },
+    remove: (key: string): Promise<void> => queue.add(() => removeNow(key)),
+    keys: (prefix: string): Promise<string[]> =>
+      queue.add(async () => {
+        const all = new Set([...(await kv.getAllKeys()), ...unsaved.keys()]);
+        return [...all].filter((key) => key.startsWith(prefix));
+      }),
+    /** What fails again stays listed in `store`. */
+    retryUnsaved: (): Promise<void> =>
+      queue.add(async () => {
+        for (const [key, text] of [...unsaved]) await Promise.allSettled([writeNow(key, text)]);
+      }),
+    dismissUnreadable: () => store.setState({ unreadableKeys: [] }),
+  };
+}
+
+export type Records = ReturnType<typeof createRecords>;

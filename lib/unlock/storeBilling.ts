@@ -1,0 +1,109 @@
+import type * as Iap from 'expo-iap';
+
+import type { Billing, BuyOutcome, RestoreOutcome } from './types';
+
+export type StoreClient = Pick<
+  typeof Iap,
+  | 'initConnection'
+  | 'fetchProducts'
+  | 'requestPurchase'
+  | 'finishTransaction'
+  | 'getAvailablePurchases'
+  | 'restorePurchases'
+  | 'purchaseUpdatedListener'
+  | 'purchaseErrorListener'
+>;
+
+const codeOf = (error: unknown) =>
+  typeof error === 'object' && error && 'code' in error ? error.code : null;
+
+/** One non-consumable product, sold through the App Store or Google Play. */
+export function createStoreBilling(client: StoreClient, sku: string): Billing {
+  let onOwned: (() => Promise<void>) | undefined;
+  let settleBuy: ((outcome: BuyOutcome) => void) | undefined;
+  let buying: Promise<BuyOutcome> | undefined;
+  let isListening = false;
+
+  const isPaid = (purchase: Iap.Purchase) =>
+    purchase.productId === sku && purchase.purchaseState === 'purchased';
+
+  async function deliver(purchase: Iap.Purchase) {
+    await onOwned?.();
+    if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
+    // A purchase that fails to finish is listed again at the next launch, and finished then.
+    await Promise.allSettled([client.finishTransaction({ purchase, isConsumable: false })]);
+  }
+
+  async function handleUpdate(purchase: Iap.Purchase) {
+    if (purchase.productId !== sku) return;
+    if (!isPaid(purchase)) return settleBuy?.(purchase.purchaseState === 'pending' ? 'pending' : 'failed');
+    settleBuy?.('purchased');
+    await deliver(purchase);
+  }
+
+  async function handleError(error: unknown) {
+    const settle = settleBuy;
+    const code = codeOf(error);
+    if (code === 'user-cancelled') settle?.('cancelled');
+    else if (code === 'pending' || code === 'deferred-payment') settle?.('pending');
+    else if (code === 'already-owned') settle?.((await findOwned()) === 'found' ? 'purchased' : 'failed');
+    else settle?.('failed');
+  }
+
+  async function connect() {
+    if (!isListening) {
+      client.purchaseUpdatedListener((purchase) => void handleUpdate(purchase));
+      client.purchaseErrorListener((error) => void handleError(error));
+      isListening = true;
+    }
+    if (!(await client.initConnection())) throw new Error('The store is not available');
+  }
+
+  async function findOwned({ sync } = { sync: false }): Promise<RestoreOutcome> {
+    try {
+      await connect();
+      if (sync) await client.restorePurchases();
+      const paid = (await client.getAvailablePurchases()).filter(isPaid);
+      for (const purchase of paid) await deliver(purchase);
+      return paid.length > 0 ? 'found' : 'none';
+    } catch {
+      return 'unreachable';
+    }
+  }
+
+  async function fetchProduct() {
+    await connect();
+    const products = await client.fetchProducts({ skus: [sku], type: 'in-app' });
+    return products?.find((product) => product.id === sku);
+  }
+
+  async function request() {
+    // Google Play sells only a product whose details were fetched on this connection.
+    if (!(await fetchProduct())) throw new Error(`The store does not list ${sku}`);
+    await client.requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } });
+  }
+
+  return {
+    isTest: false,
+    getPrice: () =>
+      fetchProduct().then(
+        (product) => product?.displayPrice ?? null,
+        () => null,
+      ),
+    buy() {
+      buying ??= new Promise<BuyOutcome>((resolve) => {
+        settleBuy = resolve;
+        request().catch(handleError);
+      }).finally(() => {
+        buying = settleBuy = undefined;
+      });
+      return buying;
+    },
+    // Syncing can ask for a sign-in on iOS, so it happens only on a tap.
+    restore: () => findOwned({ sync: true }),
+    async watch(listener) {
+      onOwned = listener;
+      await findOwned();
+    },
+  };
+}
