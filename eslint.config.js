@@ -1,0 +1,64 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const NOT_ON_PHONES = 'This passes in Node and browsers but is missing on phones (Hermes).';
+
+const missingProperties = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+];
+const missingGlobals = [
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+  'Atomics',
+  'WebAssembly',
+  'crypto',
+  'Iterator',
+];
+const missingSyntax = [
+  'Literal[regex.flags=/v/]',
+  // Iterator helpers, such as `map.values().filter(…)`.
+  'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+    '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'public', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  {
+    rules: {
+      'no-empty': 'error',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // TypeScript checks these itself, and far faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['index.ts', '{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...missingProperties.map((ban) => ({ ...ban, message: NOT_ON_PHONES })),
+        { object: 'Alert', property: 'alert', message: 'It does nothing on the web. Use Dialog.' },
+      ],
+      'no-restricted-globals': ['error', ...missingGlobals.map((name) => ({ name, message: NOT_ON_PHONES }))],
+      'no-restricted-syntax': [
+        'error',
+        ...missingSyntax.map((selector) => ({ selector, message: NOT_ON_PHONES })),
+      ],
+    },
+  },
+]);

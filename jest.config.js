@@ -1,0 +1,32 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// These ship only as ES modules, which Jest cannot load untransformed.
+const ESM_ONLY = 'flatbush|flatqueue|cheap-ruler|p-queue|p-timeout|quick-lru';
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+const phone = (os) => ({
+  ...shared,
+  displayName: os,
+  preset: `jest-expo/${os}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_ONLY}|`),
+  ),
+});
+
+const logic = {
+  ...shared,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts', '!**/*.field.test.ts'],
+  transform: { '\\.[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY}|expo/virtual)/)`],
+};
+
+module.exports = { projects: [logic, phone('ios'), phone('android')], testTimeout: 120_000 };
