@@ -1,0 +1,41 @@
+import { distanceM, type LatLon } from '@/lib/geo/point';
+import { isClosed } from '@/lib/places/categories';
+import type { AccessPoint, Feature } from '@/lib/places/types';
+
+import { middleOf, type Element } from './elements';
+
+type Place = LatLon & Pick<Feature, 'name' | 'category'>;
+
+/** A trailhead is worth this much more walking than a plain lot. */
+const TRAILHEAD_BONUS_M = 400;
+
+const stem = (name: string) =>
+  name.toLowerCase().replace(/\b(trail ?head|trail|parking|lot)\b|[\s.,'’()-]/g, '');
+
+function toAccessPoint(element: Element): AccessPoint[] {
+  const { tags } = element;
+  const point = middleOf(element);
+  if (!point || isClosed(tags)) return [];
+  return [
+    { ...point, kind: tags.highway === 'trailhead' ? 'trailhead' : 'parking', name: tags.name ?? null },
+  ];
+}
+
+/** Prefers the place's namesake, then a lot inside it, a trail's trailhead, and last whatever is nearest. */
+export function chooseAccess(elements: Element[], place: Place): AccessPoint | null {
+  const divider = Math.max(
+    0,
+    elements.findIndex(({ type }) => type === 'count'),
+  );
+  const inside = elements.slice(0, divider).flatMap(toAccessPoint);
+  const all = [...inside, ...elements.slice(divider).flatMap(toAccessPoint)];
+
+  const placeStem = stem(place.name);
+  const namesakes = all.filter(({ name }) => name && placeStem && stem(name) === placeStem);
+  const trailheads = all.filter(({ kind }) => place.category === 'trail' && kind === 'trailhead');
+  const best = [namesakes, inside, trailheads].find((group) => group.length > 0) ?? all;
+
+  const cost = (point: AccessPoint) =>
+    distanceM(point, place) - (point.kind === 'trailhead' ? TRAILHEAD_BONUS_M : 0);
+  return best.sort((a, b) => cost(a) - cost(b))[0] ?? null;
+}

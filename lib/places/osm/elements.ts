@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import type { LatLon } from '@/lib/geo/point';
+import { ServiceFailure } from '@/lib/places/failure';
+import { forEachInSlices } from '@/lib/time/clock';
+
+import { busy, check, readJson, SHORT_PAUSE_MS, type Reply } from './channel';
+
+const lat = z.number().min(-90).max(90);
+const lon = z.number().min(-180).max(180);
+
+/** Null stands for a point that was clipped away. */
+export type Geometry = (LatLon | null)[];
+
+const isVertex = (point: Partial<LatLon> | null) =>
+  point === null || (typeof point.lat === 'number' && typeof point.lon === 'number');
+// One check for the whole line: a schema for each vertex would hold the thread on a long boundary.
+const geometry = z.custom<Geometry>((value) => Array.isArray(value) && value.every(isVertex));
+
+const elementSchema = z.object({
+  type: z.string(),
+  id: z.number(),
+  tags: z.record(z.string(), z.string()).default({}),
+  lat: lat.optional(),
+  lon: lon.optional(),
+  center: z.object({ lat, lon }).optional(),
+  bounds: z.object({ minlat: lat, minlon: lon, maxlat: lat, maxlon: lon }).optional(),
+  geometry: geometry.optional(),
+  members: z.array(z.object({ role: z.string().optional(), geometry: geometry.optional() })).optional(),
+});
+export type Element = z.infer<typeof elementSchema>;
+
+const replySchema = z.object({ elements: z.array(z.unknown()), remark: z.string().optional() });
+
+/** A reply with a remark is partial, however many elements it holds. */
+export async function readElements(reply: Reply): Promise<Element[]> {
+  const { elements, remark } = readJson(reply, replySchema);
+  if (remark) {
+    throw /timed out|out of memory/.test(remark)
+      ? new ServiceFailure('tooHeavy', remark, SHORT_PAUSE_MS)
+      : busy(remark);
+  }
+  const checked: Element[] = [];
+  await forEachInSlices(elements, (element) => checked.push(check(element, elementSchema)));
+  return checked;
+}
+
+export function middleOf({ lat, lon, center, bounds }: Element): LatLon | null {
+  if (lat !== undefined && lon !== undefined) return { lat, lon };
+  if (!bounds) return center ?? null;
+  return { lat: (bounds.minlat + bounds.maxlat) / 2, lon: (bounds.minlon + bounds.maxlon) / 2 };
+}

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+
+import { wrapLon, type LatLon } from '@/lib/geo/point';
+import { kindOf } from '@/lib/places/categories';
+import type { PlaceService, SearchResult, Tags } from '@/lib/places/types';
+
+import { createAnswerCache } from './answerCache';
+import { readJson, type Channel, type Reply } from './channel';
+import { usefulTags } from './tags';
+
+const COMMON_PARAMS = { format: 'jsonv2', addressdetails: 1, 'accept-language': 'en' };
+const STATE_ZOOM = 5;
+const NEAR_DEGREES = 1;
+
+const words = z.record(z.string(), z.string());
+const degrees = (limit: number) =>
+  z.string().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
+
+const hitSchema = z.object({
+  osm_type: z.string().optional(),
+  osm_id: z.number().optional(),
+  lat: degrees(90),
+  lon: degrees(180),
+  name: z.string().nullish(),
+  display_name: z.string(),
+  category: z.string(),
+  type: z.string(),
+  addresstype: z.string().optional(),
+  address: words.optional(),
+  extratags: words.nullish(),
+});
+type Hit = z.infer<typeof hitSchema>;
+
+const reverseSchema = z.union([z.object({ address: words }), z.object({ error: z.string() })]);
+
+const stateIn = (address: Tags = {}) => address.state ?? address.province ?? address.territory ?? null;
+
+function plainKind({ category, type, addresstype }: Hit): string {
+  const isVague = type === 'administrative' || type === 'yes' || category === 'highway';
+  const word = (isVague ? (addresstype ?? category) : type).replace(/_/g, ' ');
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+function nameOf({ name, address, type, display_name }: Hit): string {
+  if (name) return name;
+  if (address?.house_number && address.road) return `${address.house_number} ${address.road}`;
+  return (type === 'postcode' && address?.postcode) || display_name.replace(/,.*/, '');
+}
+
+function toResult(hit: Hit): SearchResult {
+  const { osm_type, osm_id, lat, lon } = hit;
+  const tags = { ...hit.extratags, [hit.category]: hit.type };
+  return {
+    id: osm_type && osm_id ? `${osm_type}/${osm_id}` : `point/${lat},${lon}`,
+    name: nameOf(hit),
+    kind: kindOf(tags)?.label ?? plainKind(hit),
+    state: stateIn(hit.address),
+    lat,
+    lon,
+    tags: usefulTags(tags),
+  };
+}
+
+export function readSearch(reply: Reply): SearchResult[] {
+  const results = readJson(reply, z.array(hitSchema)).map(toResult);
+  return results.filter(({ id }, index) => results.findIndex((other) => other.id === id) === index);
+}
+
+export function readState(reply: Reply): string | null {
+  const answer = readJson(reply, reverseSchema);
+  return 'address' in answer ? stateIn(answer.address) : null;
+}
+
+/** Whole degrees: enough to rank by, kind to the cache, and no giveaway of where the user stands. */
+function viewboxAround(point: LatLon): string {
+  const lon = Math.round(wrapLon(point.lon));
+  const lat = Math.round(point.lat);
+  const southWest = [Math.max(-180, lon - NEAR_DEGREES), Math.max(-90, lat - NEAR_DEGREES)];
+  return [...southWest, Math.min(180, lon + NEAR_DEGREES), Math.min(90, lat + NEAR_DEGREES)].join(',');
+}
+
+export function createNominatim(channel: Channel): Pick<PlaceService, 'search' | 'reverseState'> {
+  const cachedSearch = createAnswerCache<SearchResult[]>(100);
+  const cachedState = createAnswerCache<string | null>(500);
+
+  return {
+    async search(text, near) {
+      const q = text.trim().replace(/\s+/g, ' ');
+      if (!q) return [];
+      const viewbox = near && viewboxAround(near);
+      const params = { ...COMMON_PARAMS, q, viewbox, extratags: 1 };
+      return cachedSearch(`${viewbox} ${q.toLowerCase()}`, () =>
+        channel({ path: '/search', params, isUrgent: true }, readSearch),
+      );
+    },
+
+    reverseState(lat, lon) {
+      const params = {
+        ...COMMON_PARAMS,
+        lat: lat.toFixed(5),
+        lon: wrapLon(lon).toFixed(5),
+        zoom: STATE_ZOOM,
+      };
+      return cachedState(`${params.lat},${params.lon}`, () =>
+        channel({ path: '/reverse', params }, readState),
+      );
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { wrapLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
+import { ELEMENT_TYPES, KINDS, layerOf, NOT_LAKES, type Kind } from '@/lib/places/categories';
+import type { Layer } from '@/lib/places/types';
+
+import { boundsAround, boundsOf } from './bounds';
+import { outlinesOf } from './outlines';
+
+/** Under the client's 15 s. The less a query declares, the sooner a loaded server admits it. */
+const HEADER = '[out:json][timeout:14][maxsize:268435456];';
+/** Above this, Overpass runs regex tests through its worldwide indexes. */
+const LOCAL_PLAN_SQUARE_DEGREES = 1;
+const LONG_WAY_M = 1000;
+const CLIP_MARGIN_DEGREES = 0.02;
+/** Under the 2,000 m at which `around` turns slow. */
+const WALK_M = 1500;
+const SHORE_M = 300;
+const ACCESS_REACH_M = 12_000;
+
+const distinct = (items: string[]) => [...new Set(items)];
+const oneOf = (items: string[]) => `"^(${distinct(items).join('|')})$"`;
+const anyOf = (kinds: Kind[]) =>
+  `[~${oneOf(kinds.map(({ key }) => key))}~${oneOf(kinds.map(({ value }) => value))}]`;
+const tagTests = (kinds: Kind[], operator: string) =>
+  distinct(kinds.map(({ key, value }) => `t["${key}"]${operator}"${value}"`));
+
+const latLon = ({ lat, lon }: LatLon) => `${lat.toFixed(6)},${wrapLon(lon).toFixed(6)}`;
+const poly = (outline: Position[]) =>
+  `(poly:"${outline.map(([lon, lat]) => `${lat.toFixed(2)} ${lon.toFixed(2)}`).join(' ')}")`;
+
+function box([west, south, east, north]: Bounds, margin = 0): string {
+  const southWest = [Math.max(-90, south - margin), Math.max(-180, west - margin)];
+  const northEast = [Math.min(90, north + margin), Math.min(180, east + margin)];
+  return `(${[...southWest, ...northEast].map((degrees) => degrees.toFixed(4)).join(',')})`;
+}
+
+/** Exact tags are cheap over any area as long as they are rare. */
+function exactSelectors(kinds: Kind[], area: string): string[] {
+  return distinct(
+    kinds.map(({ key, value, types, mayBeUnnamed }) => {
+      const type = types.includes('relation') ? 'nwr' : 'nw';
+      return `${type}["${key}"="${value}"]${area}${mayBeUnnamed ? '' : '(if:is_tag("name"))'};`;
+    }),
+  );
+}
+
+/** One statement for each element type. Keys and values cross-multiply, so the phone drops the strays. */
+function regexSelectors(kinds: Kind[], area: string): string[] {
+  const heldAlready = KINDS.filter((kind) => kind.isHighlight && !kinds.includes(kind));
+  return ELEMENT_TYPES.flatMap((type) => {
+    const wanted = kinds.filter(({ types }) => types.includes(type));
+    if (wanted.length === 0) return [];
+    const named = [
+      'is_tag("name")',
+      ...tagTests(
+        wanted.filter((kind) => kind.mayBeUnnamed),
+        '==',
+      ),
+    ].join('||');
+    const unwanted = [...tagTests(heldAlready, '!='), ...NOT_LAKES.map((water) => `t["water"]!="${water}"`)];
+    return `${type}${anyOf(wanted)}${area}(if:(${named})&&${unwanted.join('&&')});`;
+  });
+}
+
+/** Null when there is nothing to ask. */
+export function placesQuery(cells: readonly number[], layers: readonly Layer[]): string | null {
+  const kinds = KINDS.filter((kind) => layers.includes(layerOf(kind)));
+  if (kinds.length === 0 || cells.length === 0) return null;
+
+  const onlyHighlights = kinds.every((kind) => kind.isHighlight);
+  const outlines = outlinesOf(cells, onlyHighlights ? Infinity : LOCAL_PLAN_SQUARE_DEGREES);
+  const selectors = onlyHighlights ? exactSelectors : regexSelectors;
+  const clip = box(boundsOf(outlines.flat()), CLIP_MARGIN_DEGREES);
+  return [
+    HEADER,
+    '(',
+    ...outlines.flatMap((outline) => selectors(kinds, poly(outline))),
+    ')->.found;',
+    `way.found(if:length()>${LONG_WAY_M})->.long;`,
+    '((node.found;way.found;);-way.long;);out tags bb qt;',
+    `.long out tags geom${clip} qt;`,
+    `relation.found;out geom${clip} qt;`,
+  ].join('\n');
+}
+
+export function enclosingParksQuery(point: LatLon): string {
+  const parks = anyOf(KINDS.filter(({ category }) => category === 'park'));
+  return `${HEADER}\nis_in(${latLon(point)})->.areas;\n(way(pivot.areas)${parks};relation(pivot.areas)${parks};);out tags bb qt;`;
+}
+
+/** Lists what lies inside a park, then a count as a divider, then what lies nearby. */
+export function accessQuery(place: LatLon & { id: string }, isPark: boolean): string {
+  const [, type, id] = /^(way|relation)\/(\d+)$/.exec(place.id) ?? [];
+  const reach = box(boundsAround(place, ACCESS_REACH_M));
+  const lots = (area: string) => `nwr["amenity"="parking"]${area};nw["highway"="trailhead"]${area};`;
+  const inside = `.place map_to_area->.grounds;(${lots(`(area.grounds)${reach}`)});out tags center qt;`;
+  const alongEdge = type ? lots(`(around.place:${SHORE_M})${reach}`) : '';
+  return [
+    HEADER,
+    type ? `${type}(${id})->.place;` : '',
+    type && isPark ? inside : '',
+    'out count;',
+    `(${lots(`(around:${WALK_M},${latLon(place)})`)}${alongEdge});out tags center qt;`,
+  ].join('\n');
+}

@@ -1,0 +1,31 @@
+import { KINDS } from '@/lib/places/categories';
+import type { Tags } from '@/lib/places/types';
+
+const READ_BY_KINDS = [...KINDS.map(({ key }) => key), 'water', 'protection_title', 'access', 'foot'];
+const SIGNS_OF_FAME = ['wikipedia', 'wikidata', 'network', 'protect_class', 'protected_area'];
+const FOR_VISITORS = [
+  'description',
+  'operator',
+  'website',
+  'contact:website',
+  'phone',
+  'fee',
+  'charge',
+  'opening_hours',
+  'ele',
+  'height',
+  'distance',
+  'sac_scale',
+  'surface',
+  'dog',
+  'wheelchair',
+  'intermittent',
+  'seasonal',
+];
+
+const USEFUL = new Set([...READ_BY_KINDS, ...SIGNS_OF_FAME, ...FOR_VISITORS]);
+
+/** Mapped objects carry dozens of import and translation tags, which would fill the phone's storage. */
+export function usefulTags(tags: Tags): Tags {
+  return Object.fromEntries(Object.entries(tags).filter(([key]) => USEFUL.has(key)));
+}
