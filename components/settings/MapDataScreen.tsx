@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, Dialog, goBack, Screen, TextField, Type } from '@/components/ui';
+import { serversSchema } from '@/lib/places/servers';
+import type { Servers } from '@/lib/places/types';
+
+const FIELDS = [
+  {
+    name: 'osrmUrl',
+    label: 'Routes (OSRM)',
+    hint: 'Receives the coordinates of your start, destination and stops.',
+    inputMode: 'url',
+  },
+  {
+    name: 'overpassUrl',
+    label: 'Places (Overpass)',
+    hint: 'Receives the areas to search, along a route or around you.',
+    inputMode: 'url',
+  },
+  {
+    name: 'nominatimUrl',
+    label: 'Search (Nominatim)',
+    hint: 'Receives your search text, the area to search and places near state borders.',
+    inputMode: 'url',
+  },
+  {
+    name: 'contact',
+    label: 'Contact',
+    hint: 'Sent with each request, so that a server’s operator can reach whoever runs this app.',
+    inputMode: 'email',
+  },
+] as const;
+
+const BLANK: Servers = { osrmUrl: '', overpassUrl: '', nominatimUrl: '', contact: '' };
+
+export function MapDataScreen() {
+  const { settings } = useApp();
+  const servers = useStore(settings.store, (state) => state.servers);
+  const [draft, setDraft] = useState(servers ?? BLANK);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const checked = serversSchema.safeParse(draft);
+  const isEdited = FIELDS.some(({ name }) => draft[name] !== (servers ?? BLANK)[name]);
+
+  function apply(next: Servers | null) {
+    void settings.update({ servers: next });
+    goBack();
+  }
+
+  function discard() {
+    setIsLeaving(false);
+    goBack();
+  }
+
+  const save = () => (checked.success ? apply(checked.data) : setShowsErrors(true));
+  const errorOf = (name: keyof Servers) =>
+    showsErrors ? checked.error?.issues.find(({ path }) => path[0] === name)?.message : null;
+
+  return (
+    <Screen
+      title="Map data"
+      onBack={isEdited ? () => setIsLeaving(true) : goBack}
+      footer={<ActionButton label="Save" disabled={!isEdited} onPress={save} />}
+    >
+      <Type color="inkSoft">
+        {servers
+          ? 'Routes, places and search come from these OpenStreetMap servers.'
+          : 'The app is using its sample data. Enter OpenStreetMap servers to plan any drive.'}
+      </Type>
+      {FIELDS.map(({ name, ...field }) => (
+        <TextField
+          key={name}
+          {...field}
+          value={draft[name]}
+          error={errorOf(name)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={(text) => setDraft((current) => ({ ...current, [name]: text }))}
+        />
+      ))}
+      <Type variant="aside" color="inkSoft">
+        Where a base map is shown, Google receives the area on screen.
+      </Type>
+      {servers !== settings.builtInServers && (
+        <ActionButton
+          label={settings.builtInServers ? 'Use the built-in servers' : 'Use sample data'}
+          kind="outlined"
+          onPress={() => apply(settings.builtInServers)}
+        />
+      )}
+      <Dialog
+        visible={isLeaving}
+        title="Discard your changes?"
+        action={{ label: 'Discard', destructive: true, onPress: discard }}
+        cancelLabel="Keep editing"
+        onClose={() => setIsLeaving(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles, Type } from '@/components/ui';
+
+export function SettingGroup({ title, children }: { title: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <Type variant="groupHead" role="heading" aria-level={2}>
+        {title}
+      </Type>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ group: { gap: space.xs, paddingBottom: space.sm } }));

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { IconTile, makeStyles, Type, type IconName } from '@/components/ui';
+
+const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
+  {
+    icon: 'trail-sign-outline',
+    title: 'Unlimited Quests and Explore',
+    detail: 'Plan every drive and look around anywhere.',
+  },
+  {
+    icon: 'bookmark-outline',
+    title: 'Saved Quests and Quest History',
+    detail: 'Keep your plans and the trips you finish.',
+  },
+  {
+    icon: 'footsteps-outline',
+    title: 'Hike recording and history',
+    detail: 'Route, distance, time and elevation.',
+  },
+  { icon: 'share-outline', title: 'Hike Card sharing', detail: 'Turn a hike into a picture to send.' },
+];
+
+export function Benefits() {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {BENEFITS.map(({ icon, title, detail }) => (
+        <View key={title} style={styles.benefit}>
+          <IconTile icon={icon} size={32} />
+          <View style={styles.words}>
+            <Type variant="rowHead">{title}</Type>
+            <Type variant="aside" color="inkSoft">
+              {detail}
+            </Type>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { gap: space.lg, paddingVertical: space.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, makeStyles, Type } from '@/components/ui';
+
+import { usePurchase } from './usePurchase';
+
+export function PurchaseControls() {
+  const styles = useStyles();
+  const { unlock } = useApp();
+  const { running, message, buy, restore } = usePurchase();
+  const [price, setPrice] = useState<string | null>(null);
+  useEffect(() => void unlock.getPrice().then(setPrice), [unlock]);
+  const terms = unlock.isTestPurchase
+    ? 'Test purchase. Nothing is charged.'
+    : 'One purchase. No ads and no subscription.';
+  return (
+    <View style={styles.controls}>
+      <ActionButton
+        label={price ? `Buy · ${price}` : 'Buy'}
+        size="large"
+        busy={running === 'buy'}
+        disabled={running === 'restore'}
+        onPress={buy}
+      />
+      <Type
+        variant={message ? 'asideBold' : 'aside'}
+        color={message ? 'ink' : 'inkSoft'}
+        aria-live="polite"
+        style={styles.status}
+      >
+        {message ?? terms}
+      </Type>
+      <ActionButton
+        label="Restore purchase"
+        kind="plain"
+        busy={running === 'restore'}
+        disabled={running === 'buy'}
+        onPress={restore}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  controls: { gap: space.sm },
+  status: { textAlign: 'center' },
+}));
