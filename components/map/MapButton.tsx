@@ -1,0 +1,23 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { IconButton, makeStyles, type IconName } from '@/components/ui';
+
+interface MapButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MapButton({ style, ...button }: MapButtonProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.plate, style]}>
+      <IconButton kind="plain" {...button} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow }) => ({
+  plate: { borderRadius: radius.button, backgroundColor: colors.floating, boxShadow: shadow.mapButton },
+}));

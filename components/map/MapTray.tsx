@@ -1,0 +1,143 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '@/components/ui';
+import { haptics } from '@/lib/device/haptics';
+
+import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
+
+const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
+
+export interface MapTrayHandle {
+  moveTo(rest: TrayRest): void;
+}
+
+interface MapTrayProps {
+  /** Stays put under the grip, and drags the tray. It has the tray's side margins. */
+  header: ReactNode;
+  /** A plain ScrollView or FlashList. It is given the visible height, so it scrolls at every rest. */
+  children: ReactNode;
+  initialRest?: TrayRest;
+  /** The height that the tray rests at: the map's `bottomInset`. */
+  onHeightChange?: (height: number) => void;
+  ref?: Ref<MapTrayHandle>;
+}
+
+// The sheet takes its handle as a component, which would remount the header if it were made at each render.
+const HandleContent = createContext<ReactNode>(null);
+function Handle() {
+  return use(HandleContent);
+}
+
+/** Rises over the bottom of its parent. */
+export function MapTray({ header, children, initialRest = 'mid', onHeightChange, ref }: MapTrayProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const sheet = useRef<BottomSheet>(null);
+  const [parentHeight, setParentHeight] = useState(window.height);
+  const [handleHeight, setHandleHeight] = useState(0);
+  const [restIndex, setRestIndex] = useState(TRAY_RESTS.indexOf(initialRest));
+  const heights = useMemo(() => trayHeights(parentHeight, top), [parentHeight, top]);
+  const height = heights[restIndex] ?? 0;
+  const sheetTop = useSharedValue(parentHeight - height);
+  const bodyStyle = useAnimatedStyle(() => ({
+    height: Math.max(parentHeight - sheetTop.get(), heights[0]) - handleHeight,
+  }));
+
+  useEffect(() => {
+    onHeightChange?.(height);
+  }, [height, onHeightChange]);
+  useImperativeHandle(ref, () => ({
+    moveTo: (rest) => sheet.current?.snapToIndex(TRAY_RESTS.indexOf(rest)),
+  }));
+
+  function settleAt(index: number) {
+    if (index < 0 || index === restIndex) return;
+    haptics.tick();
+    setRestIndex(index);
+  }
+
+  const nextIndex = (restIndex + 1) % TRAY_RESTS.length;
+  const handle = (
+    <View onLayout={({ nativeEvent }) => setHandleHeight(nativeEvent.layout.height)}>
+      <Pressable
+        role="button"
+        aria-label={nextIndex === 0 ? 'Show more of the map' : 'Show more of the list'}
+        hitSlop={10}
+        onPress={() => sheet.current?.snapToIndex(nextIndex)}
+        style={styles.gripTarget}
+      >
+        {({ pressed }) => <View style={[styles.grip, pressed && styles.gripPressed]} />}
+      </Pressable>
+      <View style={[styles.column, styles.header]}>{header}</View>
+    </View>
+  );
+
+  return (
+    <View
+      style={styles.parent}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setParentHeight(layout.height)}
+    >
+      <HandleContent value={handle}>
+        <BottomSheet
+          ref={sheet}
+          index={TRAY_RESTS.indexOf(initialRest)}
+          snapPoints={heights}
+          animatedPosition={sheetTop}
+          animationConfigs={SPRING}
+          animateOnMount={false}
+          activeOffsetY={DRAG_THRESHOLD}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onChange={settleAt}
+        >
+          <Animated.View style={[styles.column, bodyStyle]}>{children}</Animated.View>
+        </BottomSheet>
+      </HandleContent>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+  parent: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    backgroundColor: colors.cardLifted,
+    borderTopLeftRadius: radius.tray,
+    borderTopRightRadius: radius.tray,
+    boxShadow: shadow.tabs,
+  },
+  gripTarget: { height: space.xl, alignItems: 'center', justifyContent: 'center' },
+  grip: { width: 42, height: 4, borderRadius: radius.pill, backgroundColor: colors.ruleBold },
+  gripPressed: { backgroundColor: colors.inkSoft },
+  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
+  header: { paddingHorizontal: space.tray, paddingBottom: space.md, gap: space.sm },
+}));

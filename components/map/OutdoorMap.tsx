@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/components/ui';
+import { wrapLon, type LatLon } from '@/lib/geo/point';
+
+import { fitCamera } from './camera';
+import { BASE_COLORS } from './layers';
+import { MapCanvas } from './MapCanvas';
+import { pinsOf } from './pins';
+import { reportPress } from './press';
+import type { OutdoorMapProps } from './types';
+import { useSources } from './useSources';
+
+const MOVE_MS = 520;
+/** A tray that covers more than this leaves no map worth fitting to. */
+const MAX_COVERED_SHARE = 0.65;
+
+// A map that has been dragged around the world reports longitudes past 180.
+const wrapped = ({ lat, lon }: LatLon) => ({ lat, lon: wrapLon(lon) });
+
+/** Fills its parent. */
+export function OutdoorMap(props: OutdoorMapProps) {
+  const { label, fitTo, bottomInset = 0, onLongPress, onUserPan } = props;
+  const { scheme } = useTheme();
+  const { top: topInset } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const sources = useSources(props);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const covered = Math.min(bottomInset, height * MAX_COVERED_SHARE);
+  const view = useMemo(
+    () => (width > 0 ? fitCamera(fitTo, { width, height, topInset, bottomInset: covered }) : null),
+    [fitTo, width, height, topInset, covered],
+  );
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that another one covers measures nothing on the web.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      onLayout={measure}
+      style={[styles.map, { backgroundColor: BASE_COLORS[scheme].blank }]}
+    >
+      {view && (
+        <MapCanvas
+          scheme={scheme}
+          sources={sources}
+          pins={pinsOf(props)}
+          view={view}
+          moveMs={isMotionReduced ? 0 : MOVE_MS}
+          onPress={(hits, at) => reportPress(hits, at, props)}
+          onLongPress={(at) => onLongPress?.(wrapped(at))}
+          onUserPan={(centre) => onUserPan?.(wrapped(centre))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,55 @@
+import { RADIANS, type Position } from '@/lib/geo/point';
+
+export interface CameraView {
+  center: Position;
+  zoom: number;
+}
+
+export interface Frame {
+  width: number;
+  height: number;
+  /** The heights hidden by the status bar and by a tray. */
+  topInset: number;
+  bottomInset: number;
+}
+
+const WORLD_SIZE_AT_ZOOM_0 = 512;
+const MERCATOR_LIMIT = 85;
+const CLOSEST_ZOOM = 14;
+const MARGIN = { top: 80, side: 50, bottom: 44 };
+const UNITED_STATES: Position[] = [
+  [-124.7, 25],
+  [-67, 49],
+];
+
+const clampLat = (lat: number) => Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat));
+const worldY = (lat: number) => Math.asinh(Math.tan(clampLat(lat) * RADIANS)) / (2 * Math.PI);
+const latAt = (y: number) => Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS;
+
+/**
+ * The view that shows every position in the uncovered part of the frame. The renderers' own fitting is not
+ * used: it gives up when the padding outgrows a small map, and keeps that padding for later moves on phones.
+ */
+export function fitCamera(positions: readonly Position[], frame: Frame): CameraView {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of positions.length > 0 ? positions : UNITED_STATES) {
+    west = Math.min(west, lon);
+    east = Math.max(east, lon);
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+  }
+  const uncovered = Math.max(frame.height - frame.topInset - frame.bottomInset, frame.height / 4);
+  const marginShare = Math.min(1, uncovered / 2 / (MARGIN.top + MARGIN.bottom));
+  const height = uncovered - (MARGIN.top + MARGIN.bottom) * marginShare;
+  const width = Math.max(frame.width - 2 * MARGIN.side, frame.width / 2);
+  const worldSize = Math.min(
+    (width * 360) / (east - west),
+    height / (worldY(north) - worldY(south)),
+    WORLD_SIZE_AT_ZOOM_0 * 2 ** CLOSEST_ZOOM,
+  );
+  const aboveCentre = frame.height / 2 - (frame.topInset + MARGIN.top * marginShare + height / 2);
+  return {
+    center: [(west + east) / 2, latAt((worldY(north) + worldY(south)) / 2 - aboveCentre / worldSize)],
+    zoom: Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0),
+  };
+}

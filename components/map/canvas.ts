@@ -1,0 +1,20 @@
+import type { LatLon } from '@/lib/geo/point';
+import type { Scheme } from '@/lib/theme';
+
+import type { CameraView } from './camera';
+import type { Pin } from './pins';
+import type { Hit } from './press';
+import type { Sources } from './useSources';
+
+/** What the phone's renderer and the web's both take. */
+export interface MapCanvasProps {
+  scheme: Scheme;
+  sources: Sources;
+  pins: readonly Pin[];
+  /** The camera moves whenever this object's identity changes. */
+  view: CameraView;
+  moveMs: number;
+  onPress: (hits: readonly Hit[], at: LatLon) => void;
+  onLongPress: (at: LatLon) => void;
+  onUserPan: (centre: LatLon) => void;
+}
