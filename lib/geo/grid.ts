@@ -19,3 +19,7 @@ export function cellBounds(cell: number): Bounds {
   const south = rowOf(cell) / CELLS_PER_DEGREE - 90;
   return [west, south, west + 1 / CELLS_PER_DEGREE, south + 1 / CELLS_PER_DEGREE];
 }
+
+/** The cell and its eight neighbours. */
+export const cellsAround = (cell: number) =>
+  [-1, 0, 1].flatMap((up) => [-1, 0, 1].map((across) => cellOf(rowOf(cell) + up, columnOf(cell) + across)));

@@ -1,0 +1,51 @@
+import { distanceM, toLatLon, type LatLon, type Position } from '@/lib/geo/point';
+import type { RouteLine, RoutePosition } from '@/lib/geo/routeLine';
+import type { Feature } from '@/lib/places/types';
+
+export type Pin = LatLon & RoutePosition;
+
+const FINEST_STEP_M = 40;
+const RELATIVE_STEP = 0.01;
+const FIRST_LOOKS = 12;
+
+function pinAt(route: RouteLine, point: LatLon): Pin {
+  const { offM, alongM } = route.locate(point);
+  return { lat: point.lat, lon: point.lon, offM, alongM };
+}
+
+/** Walks the lines, skipping as far as the last look proves that nothing is nearer. Within 20 m or 0.5%. */
+function nearestOnLines(route: RouteLine, lines: readonly Position[][]): Pin | undefined {
+  const vertices = lines.flat();
+  let best: Pin | undefined;
+  function look(point: LatLon): number {
+    const pin = pinAt(route, point);
+    if (!best || pin.offM < best.offM) best = pin;
+    if (best.offM < FINEST_STEP_M / 2) return Infinity;
+    return Math.max(pin.offM - best.offM, FINEST_STEP_M, best.offM * RELATIVE_STEP);
+  }
+
+  const stride = Math.ceil(vertices.length / FIRST_LOOKS);
+  for (let index = 0; index < vertices.length; index += stride) look(toLatLon(vertices[index]!));
+  for (const line of lines.filter(({ length }) => length > 0)) {
+    let from = toLatLon(line[0]!);
+    let nextLookM = look(from);
+    for (let index = 1; index < line.length && nextLookM < Infinity; index++) {
+      const to = toLatLon(line[index]!);
+      const lengthM = distanceM(from, to);
+      while (nextLookM <= lengthM) {
+        const t = nextLookM / lengthM;
+        nextLookM += look({
+          lat: from.lat + t * (to.lat - from.lat),
+          lon: from.lon + t * (to.lon - from.lon),
+        });
+      }
+      nextLookM -= lengthM;
+      from = to;
+    }
+  }
+  return best;
+}
+
+/** The point on the feature that is nearest to the route. */
+export const pinFeature = (route: RouteLine, feature: Feature): Pin =>
+  (feature.lines && nearestOnLines(route, feature.lines)) ?? pinAt(route, feature);

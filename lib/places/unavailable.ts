@@ -1,0 +1,11 @@
+import { ServiceFailure } from './failure';
+
+/** For extras that a screen can do without: undefined when the service fails, while bugs still throw. */
+export async function unlessUnavailable<T>(answer: Promise<T>): Promise<T | undefined> {
+  try {
+    return await answer;
+  } catch (error) {
+    if (error instanceof ServiceFailure) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Route } from '@/lib/places/types';
+import type { Records } from '@/lib/storage/records';
+
+import { questSchema, routeSchema, storedFindingsSchema, type Quest, type StoredFindings } from './types';
+
+const QUESTS = 'quest/';
+const PARTS = 'quest-part/';
+const partKey = (id: string, part: string) => `${PARTS}${id}/${part}`;
+
+/** Parts are written before their Quest and removed after it, so a kill never leaves half a Quest. */
+export function createArchive(records: Records) {
+  const removeAll = async (keys: readonly string[]) =>
+    void (await Promise.all(keys.map((key) => records.remove(key))));
+  const write = (quest: Quest) => records.write(QUESTS + quest.id, quest);
+
+  return {
+    write,
+    async readAll(): Promise<Quest[]> {
+      const keys = await records.keys(QUESTS);
+      const stored = new Set(keys);
+      const parts = await records.keys(PARTS);
+      await removeAll(parts.filter((key) => !stored.has(QUESTS + key.split('/')[1])));
+      const quests = await Promise.all(keys.map((key) => records.read(key, questSchema)));
+      return quests.filter((quest) => quest !== undefined);
+    },
+    async writeRoutes(id: string, routes: readonly Route[]) {
+      for (const [index, route] of routes.entries())
+        await records.write(partKey(id, `route-${index}`), route);
+    },
+    async readRoutes({ id, routeCount }: Quest): Promise<Route[] | undefined> {
+      const routes = await Promise.all(
+        Array.from({ length: routeCount }, (_, index) =>
+          records.read(partKey(id, `route-${index}`), routeSchema),
+        ),
+      );
+      return routes.every((route) => route !== undefined) ? routes : undefined;
+    },
+    readFindings: (id: string) => records.read(partKey(id, 'findings'), storedFindingsSchema),
+    writeFindings: (id: string, findings: StoredFindings) => records.write(partKey(id, 'findings'), findings),
+    async remove(id: string) {
+      await records.remove(QUESTS + id);
+      await removeAll(await records.keys(partKey(id, '')));
+    },
+    async removeEverything() {
+      await removeAll(await records.keys(QUESTS));
+      await removeAll(await records.keys(PARTS));
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Ground } from '@/lib/discovery/ground';
+import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
+import type { RangeMiles } from '@/lib/discovery/types';
+import { distanceM } from '@/lib/geo/point';
+import { failureKindOf, type FailureKind } from '@/lib/places/failure';
+import { CATEGORIES, type Category, type PlaceService, type Route, type Spot } from '@/lib/places/types';
+
+const SAME_PLACE_M = 100;
+const MAX_ROUTES = 3;
+
+export interface PlannerState {
+  start: Spot | null;
+  destination: Spot | null;
+  /** The place that the last route goes through. */
+  via: Spot | null;
+  categories: readonly Category[];
+  rangeMiles: RangeMiles;
+  isRouting: boolean;
+  /** Of the latest request. When a via fails, the routes already found stay. */
+  failure: FailureKind | null;
+  routes: Route[];
+  chosenRoute: number;
+  /** By route. Empty at first; `highlights` stays null until the places arrive, or if they fail. */
+  previews: RoutePreview[];
+}
+
+/** Why "Find routes" is disabled, or null. */
+export function whatIsMissing({ start, destination, via }: PlannerState): string | null {
+  if (!start && !destination) return 'Choose a start and a destination.';
+  if (!start) return 'Choose a start.';
+  if (!destination) return 'Choose a destination.';
+  if (!via && isRoundTrip(start, destination)) return 'The start and the destination are the same place.';
+  return null;
+}
+
+export const isRoundTrip = (start: Spot, destination: Spot) => distanceM(start, destination) < SAME_PLACE_M;
+
+const NO_ROUTES = { isRouting: false, failure: null, routes: [], chosenRoute: 0, previews: [] };
+const BLANK: PlannerState = {
+  ...NO_ROUTES,
+  start: null,
+  destination: null,
+  via: null,
+  categories: CATEGORIES,
+  rangeMiles: 15,
+};
+
+export function createPlanner({ places, ground }: { places: PlaceService; ground: Ground }) {
+  const store = createStore<PlannerState>(() => BLANK);
+  let directRoutes: Route[] | null = null;
+  let request = new AbortController();
+
+  function nextRequest() {
+    request.abort();
+    request = new AbortController();
+    return request.signal;
+  }
+
+  function setEnds(ends: Partial<PlannerState>) {
+    nextRequest();
+    directRoutes = null;
+    store.setState({ ...NO_ROUTES, via: null, ...ends });
+  }
+
+  async function findRoutes() {
+    const state = store.getState();
+    const { start, destination, via } = state;
+    if (!start || !destination || whatIsMissing(state)) return;
+    const signal = nextRequest();
+    store.setState({ isRouting: true, failure: null });
+    try {
+      const direct =
+        directRoutes ?? (isRoundTrip(start, destination) ? [] : await places.routes(start, destination));
+      if (signal.aborted) return;
+      directRoutes = direct;
+      const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
+      if (signal.aborted) return;
+      const routes = [...direct.slice(0, MAX_ROUTES - detours.length), ...detours];
+      store.setState({ ...NO_ROUTES, routes, chosenRoute: via ? routes.length - 1 : 0 });
+      void previewRoutes({
+        ground,
+        routes,
+        scope: state,
+        signal,
+        onChange: (previews) => store.setState({ previews }),
+      });
+    } catch (error) {
+      if (signal.aborted) return;
+      store.setState({ ...NO_ROUTES, routes: directRoutes ?? [], failure: failureKindOf(error) });
+    }
+  }
+
+  return {
+    store,
+    findRoutes,
+    setStart: (start: Spot) => setEnds({ start }),
+    setDestination: (destination: Spot) => setEnds({ destination }),
+    swap: () => setEnds({ start: store.getState().destination, destination: store.getState().start }),
+    reset: () => setEnds(BLANK),
+    setRange: (rangeMiles: RangeMiles) => store.setState({ rangeMiles }),
+    setCategories(categories: readonly Category[]) {
+      if (categories.length > 0) store.setState({ categories });
+    },
+    chooseRoute: (chosenRoute: number) => store.setState({ chosenRoute }),
+    /** Adds a route through the place (null takes it away) and finds the routes again. */
+    goVia(via: Spot | null) {
+      store.setState({ via });
+      return findRoutes();
+    },
+  };
+}
+
+export type Planner = ReturnType<typeof createPlanner>;

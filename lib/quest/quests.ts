@@ -1,0 +1,243 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Ground } from '@/lib/discovery/ground';
+import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
+import type { Discovery, Scope } from '@/lib/discovery/types';
+import { lineOf } from '@/lib/geo/routeLine';
+import { unlessUnavailable } from '@/lib/places/unavailable';
+import type { PlaceService, Route } from '@/lib/places/types';
+import type { Records } from '@/lib/storage/records';
+import type { Clock } from '@/lib/time/clock';
+
+import { createArchive } from './archive';
+import { askDetour } from './detour';
+import { draftQuest, routeFacts } from './draft';
+import type { PlannerState } from './planner';
+import { followQuest, type QuestSearch } from './questSearch';
+import { insertByRoute, measureAgain, sortByRoute } from './stops';
+import { questNameSchema, type OpenQuest, type Quest, type Stop, type StoredFindings } from './types';
+
+export interface QuestsState {
+  /** Newest first. A draft is here but not stored. */
+  all: Quest[];
+  open: OpenQuest | null;
+}
+
+export const selectActive = ({ all }: QuestsState) => all.find(({ status }) => status === 'active');
+export const selectQuest = (id: string) => (state: QuestsState) => state.all.find((quest) => quest.id === id);
+
+interface Dependencies {
+  records: Records;
+  places: PlaceService;
+  ground: Ground;
+  clock: Clock;
+  newId: () => string;
+  unlock: {
+    canStartQuest(): boolean;
+    nextFreeStart(): number | null;
+    recordFreeStart(count: number): Promise<void>;
+  };
+}
+
+/** The records layer shows a failed write to the user, so callers only need to know whether it worked. */
+const succeeds = (write: Promise<unknown>) =>
+  write.then(
+    () => true,
+    () => false,
+  );
+
+export function createQuests({ records, places, ground, clock, newId, unlock }: Dependencies) {
+  const store = createStore<QuestsState>(() => ({ all: [], open: null }));
+  const archive = createArchive(records);
+  const find = (id: string) => selectQuest(id)(store.getState());
+  let search: QuestSearch | undefined;
+  let wantedId: string | undefined;
+  let activation = Promise.resolve();
+
+  function change(id: string, patch: (quest: Quest) => Partial<Quest>): Promise<boolean> {
+    const before = find(id);
+    if (!before) return Promise.resolve(false);
+    const quest = { ...before, ...patch(before) };
+    store.setState(({ all }) => ({ all: all.map((other) => (other === before ? quest : other)) }));
+    return quest.status === 'draft' ? Promise.resolve(true) : succeeds(archive.write(quest));
+  }
+
+  const changeStops = (id: string, edit: (stops: Stop[]) => Stop[]) =>
+    change(id, ({ stops }) => ({ stops: edit(stops) }));
+  const changeStop = (id: string, stopId: string, patch: Partial<Stop>) =>
+    changeStops(id, (stops) => stops.map((stop) => (stop.id === stopId ? { ...stop, ...patch } : stop)));
+
+  function close() {
+    search?.stop();
+    search = wantedId = undefined;
+    store.setState(({ all }) => ({ open: null, all: all.filter(({ status }) => status !== 'draft') }));
+  }
+
+  function remove(id: string) {
+    if (wantedId === id) close();
+    store.setState(({ all }) => ({ all: all.filter((quest) => quest.id !== id) }));
+    return succeeds(archive.remove(id));
+  }
+
+  /** Ends a start, also one that a kill cut short: charges it and drops the Quest that it replaces. */
+  async function settleStart() {
+    const [newest, ...replaced] = store.getState().all.filter(({ status }) => status === 'active');
+    if (newest?.freeStart) await unlock.recordFreeStart(newest.freeStart);
+    await Promise.all(replaced.map(({ id }) => remove(id)));
+  }
+
+  async function activate(id: string, routes: Route[]) {
+    if (find(id)?.status !== 'draft' || !(await succeeds(archive.writeRoutes(id, routes)))) return;
+    const freeStart = unlock.nextFreeStart();
+    if (await change(id, () => ({ status: 'active', freeStart }))) await settleStart();
+    // The Quest is in use even if it could not be stored, but the stored one is not given up for it.
+    else if (freeStart && find(id)) await unlock.recordFreeStart(freeStart);
+  }
+
+  function show(id: string, routes: Route[], stored?: StoredFindings) {
+    const quest = find(id);
+    const route = quest && routes[quest.routeIndex];
+    if (!quest || !route) return false;
+    const line = lineOf(route);
+    search?.stop();
+    store.setState({ open: { id, routes, line, findings: NO_FINDINGS, progress: NOT_RUNNING } });
+    search = followQuest({
+      ground,
+      places,
+      line,
+      stored: stored?.routeIndex === quest.routeIndex ? stored : undefined,
+      getQuest: () => find(id) ?? quest,
+      onChange: (findings, progress) =>
+        store.setState(({ open }) => ({ open: open && { ...open, findings, progress } })),
+      onFindings(findings) {
+        activation = activation.then(async () => {
+          await activate(id, routes);
+          if ((find(id)?.status ?? 'draft') !== 'draft') await succeeds(archive.writeFindings(id, findings));
+        });
+      },
+      onStateAnswer: (placeId, state) =>
+        void change(id, ({ stateAnswers }) => ({ stateAnswers: { ...stateAnswers, [placeId]: state } })),
+    });
+    return true;
+  }
+
+  /** The real detour to a place of the open Quest; undefined when it cannot be had. */
+  async function detourTo(place: Discovery) {
+    const line = store.getState().open?.line;
+    if (!line) return undefined;
+    const access = await unlessUnavailable(places.accessTo(place));
+    return unlessUnavailable(askDetour(places, line, place, access ?? place));
+  }
+
+  async function lookUpStop(id: string, stop: Stop) {
+    const routeIndex = find(id)?.routeIndex;
+    const access = await unlessUnavailable(places.accessTo(stop.place));
+    if (access !== undefined) await changeStop(id, stop.id, { access });
+    const detour = wantedId === id ? await detourTo(stop.place) : undefined;
+    if (detour && find(id)?.routeIndex === routeIndex) await changeStop(id, stop.id, { detour });
+  }
+
+  return {
+    store,
+    remove,
+    detourTo,
+
+    async load() {
+      const all = await archive.readAll();
+      store.setState({ all: all.sort((a, b) => b.createdAt - a.createdAt) });
+      await settleStart();
+    },
+
+    /**
+     * Opens a draft and returns its id, or null when no free start is left. Only when its first places
+     * arrive does it become active, use a start and replace the active Quest.
+     */
+    start(plan: PlannerState): string | null {
+      const { start, destination, routes, chosenRoute } = plan;
+      const route = routes[chosenRoute];
+      if (!start || !destination || !route || !unlock.canStartQuest()) return null;
+      close();
+      const facts = routeFacts(route, chosenRoute, lineOf(route));
+      const quest = draftQuest({ ...plan, start, destination }, facts, newId(), clock.now());
+      wantedId = quest.id;
+      store.setState(({ all }) => ({ all: [quest, ...all] }));
+      show(quest.id, routes);
+      return quest.id;
+    },
+
+    /** Fills `open` and resumes an unfinished search. False when there is no such Quest to open. */
+    async open(id: string): Promise<boolean> {
+      if (store.getState().open?.id === id) return true;
+      const quest = find(id);
+      if (!quest) return false;
+      close();
+      wantedId = id;
+      const [routes, stored] = await Promise.all([archive.readRoutes(quest), archive.readFindings(id)]);
+      if (!routes) return false;
+      return wantedId !== id || store.getState().open?.id === id || show(id, routes, stored);
+    },
+
+    /** Call on leaving Discoveries: a Quest that never got its places is dropped. */
+    abandonDraft() {
+      if (wantedId && find(wantedId)?.status === 'draft') close();
+    },
+
+    cancelSearch: () => search?.cancel(),
+    retrySearch: () => search?.retry(),
+    /** Searches this stretch of the route before the rest. */
+    searchFirst: (fromM: number, toM: number) => search?.favour([fromM, toM]),
+
+    setScope(id: string, { rangeMiles, categories }: Scope) {
+      if (categories.length === 0) return;
+      void change(id, () => ({ rangeMiles, categories: [...categories] }));
+      if (wantedId === id) search?.rescope();
+    },
+
+    switchRoute(id: string, routeIndex: number) {
+      const { open } = store.getState();
+      const route = open?.id === id ? open.routes[routeIndex] : undefined;
+      if (!open || !route) return;
+      const line = lineOf(route);
+      void change(id, ({ stops }) => ({
+        ...routeFacts(route, routeIndex, line),
+        stops: stops.map((stop) => measureAgain(stop, line, route.distanceM)),
+      }));
+      show(id, open.routes);
+    },
+
+    /** Adds the place as a stop, or removes it if it is one. */
+    toggleStop(id: string, place: Discovery) {
+      if (find(id)?.stops.some((stop) => stop.place.id === place.id)) {
+        return changeStops(id, (stops) => stops.filter((stop) => stop.place.id !== place.id));
+      }
+      const stop = { id: newId(), place, visited: false };
+      const added = changeStops(id, (stops) => insertByRoute(stops, stop));
+      void lookUpStop(id, stop);
+      return added;
+    },
+    /** For a drag, a removal and its undo. */
+    setStops: (id: string, stops: Stop[]) => changeStops(id, () => stops),
+    sortStops: (id: string) => changeStops(id, sortByRoute),
+    setVisited: (id: string, stopId: string, visited: boolean) => changeStop(id, stopId, { visited }),
+
+    /** `name` must pass `questNameSchema`. */
+    save: (id: string, name: string) =>
+      change(id, ({ status }) => ({
+        name: questNameSchema.parse(name),
+        status: status === 'active' ? 'saved' : status,
+      })),
+    complete: (id: string) =>
+      change(id, ({ status }) =>
+        status === 'draft' ? {} : { status: 'completed', completedAt: clock.now() },
+      ),
+
+    async deleteAll() {
+      close();
+      store.setState({ all: [] });
+      await activation;
+      await archive.removeEverything();
+    },
+  };
+}
+
+export type Quests = ReturnType<typeof createQuests>;

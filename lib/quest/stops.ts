@@ -1,0 +1,37 @@
+import { segmentAt } from '@/lib/discovery/filter';
+import type { RouteLine } from '@/lib/geo/routeLine';
+
+import type { Detour, Quest, Stop } from './types';
+
+const WINDING = 1.4;
+const SIDE_ROAD_M_PER_S = 14;
+
+/** Puts the stop after the last one that it follows on the route, so a dragged order is kept. */
+export function insertByRoute(stops: readonly Stop[], stop: Stop): Stop[] {
+  const previous = stops.findLastIndex(({ place }) => place.alongRouteM <= stop.place.alongRouteM);
+  return stops.toSpliced(previous + 1, 0, stop);
+}
+
+export const sortByRoute = (stops: readonly Stop[]) =>
+  [...stops].sort((a, b) => a.place.alongRouteM - b.place.alongRouteM);
+
+export function measureAgain(
+  { detour: _stale, ...stop }: Stop,
+  line: RouteLine,
+  routeDistanceM: number,
+): Stop {
+  const { offM, alongM } = line.locate(stop.place);
+  const segment = segmentAt(alongM, routeDistanceM);
+  return { ...stop, place: { ...stop.place, offRouteM: offM, alongRouteM: alongM, segment } };
+}
+
+/** The drive with its detours. One that the router has not given is estimated from its straight line. */
+export function approximateTotal(quest: Quest): Detour {
+  const total = { distanceM: quest.routeDistanceM, durationS: quest.routeDurationS };
+  for (const { detour, place } of quest.stops) {
+    const thereAndBackM = 2 * WINDING * place.offRouteM;
+    total.distanceM += detour?.distanceM ?? thereAndBackM;
+    total.durationS += detour?.durationS ?? thereAndBackM / SIDE_ROAD_M_PER_S;
+  }
+  return total;
+}

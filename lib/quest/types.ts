@@ -1,0 +1,98 @@
+import { z } from 'zod';
+
+import { RANGES, SEGMENTS, type Discovery, type Findings, type SearchProgress } from '@/lib/discovery/types';
+import type { RouteLine } from '@/lib/geo/routeLine';
+import { CATEGORIES, type Route } from '@/lib/places/types';
+
+const point = { lat: z.number(), lon: z.number() };
+const spot = z.object({ ...point, label: z.string() });
+const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
+
+const discoverySchema = z.object({
+  ...point,
+  id: z.string(),
+  name: z.string(),
+  category: z.enum(CATEGORIES),
+  offRouteM: z.number(),
+  alongRouteM: z.number(),
+  segment: z.enum(SEGMENTS),
+  state: z.string().nullable(),
+  tags: z.record(z.string(), z.string()),
+  score: z.number(),
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).optional(),
+}) satisfies z.ZodType<Discovery>;
+
+const stopSchema = z.object({
+  id: z.string(),
+  place: discoverySchema,
+  visited: z.boolean(),
+  /** Where to park: absent until looked up, null when none is mapped. */
+  access: z
+    .object({ ...point, kind: z.enum(['trailhead', 'entrance', 'parking']), name: z.string().nullable() })
+    .nullable()
+    .optional(),
+  detour: z.object({ distanceM: z.number(), durationS: z.number() }).optional(),
+});
+
+/** All that a list needs. Routes and findings are large, so they are stored apart. */
+export const questSchema = z.object({
+  ...scope,
+  id: z.string(),
+  name: z.string(),
+  status: z.enum(['draft', 'active', 'saved', 'completed']),
+  start: spot,
+  destination: spot,
+  routeCount: z.int().min(1),
+  routeIndex: z.int().min(0),
+  routeDistanceM: z.number(),
+  routeDurationS: z.number(),
+  /** A few points of the route as a polyline, for thumbnails. */
+  outline: z.string(),
+  stops: z.array(stopSchema),
+  /** The service's answers for places near a border, by place id. */
+  stateAnswers: z.record(z.string(), z.string().nullable()),
+  /** The free-start count with this Quest in it, so that charging twice changes nothing. */
+  freeStart: z.int().nullable(),
+  createdAt: z.number(),
+  completedAt: z.number().nullable(),
+});
+
+export const routeSchema = z.object({
+  geometry: z.string(),
+  distanceM: z.number(),
+  durationS: z.number(),
+  roads: z.array(z.string()),
+  hasFerry: z.boolean(),
+  startGapM: z.number(),
+  destinationGapM: z.number(),
+}) satisfies z.ZodType<Route>;
+
+export const storedFindingsSchema = z.object({
+  ...scope,
+  routeIndex: z.int(),
+  discoveries: z.array(discoverySchema),
+  found: z.int(),
+  unsearched: z.array(z.tuple([z.number(), z.number()])),
+});
+
+export type Stop = z.infer<typeof stopSchema>;
+export type Detour = NonNullable<Stop['detour']>;
+export type Quest = z.infer<typeof questSchema>;
+export type StoredFindings = z.infer<typeof storedFindingsSchema>;
+
+/** The large parts of the one Quest on screen. */
+export interface OpenQuest {
+  id: string;
+  routes: Route[];
+  /** The chosen route; `line.path` is its positions. */
+  line: RouteLine;
+  findings: Findings;
+  progress: SearchProgress;
+}
+
+export const MAX_QUEST_NAME = 60;
+export const questNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(MAX_QUEST_NAME, `Use ${MAX_QUEST_NAME} characters or fewer.`);
