@@ -1,0 +1,193 @@
+import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
+import { boundsOf } from '@/lib/places/osm/bounds';
+import type { Tags } from '@/lib/places/types';
+
+/** A mapped object with its whole geometry, in the form that Overpass prints. */
+export type OsmElement = { id: number; tags: Tags } & (
+  | { type: 'node'; lat: number; lon: number }
+  | { type: 'way'; geometry: LatLon[] }
+  | { type: 'relation'; members: { geometry: LatLon[] }[] }
+);
+
+type Printed = { type: string; id: number } & Record<string, unknown>;
+type Test = (element: OsmElement) => boolean;
+
+/** Long edges are sampled this finely, so that a line is found in an area that holds none of its vertices. */
+const SAMPLE_M = 100;
+
+function linesOf(element: OsmElement): LatLon[][] {
+  if (element.type === 'node') return [[element]];
+  return element.type === 'way' ? [element.geometry] : element.members.map(({ geometry }) => geometry);
+}
+
+const edgesOf = (line: LatLon[]) => line.map((to, index) => [line[index - 1] ?? to, to] as const);
+export const lengthOf = (line: LatLon[]) =>
+  edgesOf(line).reduce((sum, [from, to]) => sum + distanceM(from, to), 0);
+
+function samplesOf(element: OsmElement): LatLon[] {
+  if (element.type === 'node') return [element];
+  return linesOf(element)
+    .flatMap(edgesOf)
+    .flatMap(([from, to]) => {
+      const steps = Math.ceil(distanceM(from, to) / SAMPLE_M) || 1;
+      return Array.from({ length: steps }, (_, step) => ({
+        lat: to.lat + ((from.lat - to.lat) * step) / steps,
+        lon: to.lon + ((from.lon - to.lon) * step) / steps,
+      }));
+    });
+}
+
+export function isInside({ lat, lon }: LatLon, ring: Position[]): boolean {
+  let inside = false;
+  ring.forEach(([x, y], index) => {
+    const [lastX, lastY] = ring[(index || ring.length) - 1] ?? [x, y];
+    if (y > lat !== lastY > lat && lon < x + ((lat - y) * (lastX - x)) / (lastY - y)) inside = !inside;
+  });
+  return inside;
+}
+
+const encloses = (element: OsmElement, point: LatLon) =>
+  isInside(point, linesOf(element).flat().map(toPosition));
+const numbersIn = (text: string) => (text.match(/-?[\d.]+/g) ?? []).map(Number);
+
+function touches(poly: string): Test {
+  const ring = [...poly.matchAll(/(\S+) (\S+)/g)].map(([, lat, lon]): Position => [Number(lon), Number(lat)]);
+  const [west, south, east, north] = boundsOf(ring);
+  const holds = (point: LatLon) =>
+    point.lat >= south &&
+    point.lat <= north &&
+    point.lon >= west &&
+    point.lon <= east &&
+    isInside(point, ring);
+  return (element) => samplesOf(element).some(holds);
+}
+
+function tagTest(statement: string): Test {
+  const [, key = '', value] = /\["([^"]+)"="([^"]+)"\]/.exec(statement) ?? [];
+  if (key) return ({ tags }) => tags[key] === value;
+  const [, keys, values] = /\[~"([^"]+)"~"([^"]+)"\]/.exec(statement) ?? [];
+  if (!keys || !values) throw new Error(`No tag filter in ${statement}`);
+  const [keyPattern, valuePattern] = [new RegExp(keys), new RegExp(values)];
+  return ({ tags }) => Object.entries(tags).some(([k, v]) => keyPattern.test(k) && valuePattern.test(v));
+}
+
+function condition(statement: string): Test {
+  if (!statement.includes('(if:')) return () => true;
+  const excuses = [...statement.matchAll(/t\["([^"]+)"\]=="([^"]+)"/g)];
+  const bans = [...statement.matchAll(/t\["([^"]+)"\]!="([^"]+)"/g)];
+  return ({ tags }) => {
+    const holds = ([, key = '', value]: string[]) => tags[key] === value;
+    return ('name' in tags || excuses.some(holds)) && !bans.some(holds);
+  };
+}
+
+function selector(statement: string): Test {
+  const [, type = '', poly = ''] = /^(\w+).*\(poly:"([^"]+)"\)/.exec(statement) ?? [];
+  const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'] }[type] ?? [type];
+  const tests = [tagTest(statement), condition(statement), touches(poly)];
+  return (element) => types.includes(element.type) && tests.every((test) => test(element));
+}
+
+function boundsFor(points: LatLon[]) {
+  const [minlon, minlat, maxlon, maxlat] = boundsOf(points.map(toPosition));
+  return { minlat, minlon, maxlat, maxlon };
+}
+
+function withBounds(element: OsmElement): Printed {
+  const { type, id, tags } = element;
+  return type === 'node' ? element : { type, id, tags, bounds: boundsFor(linesOf(element).flat()) };
+}
+
+function withCenter(element: OsmElement): Printed {
+  const { type, id, tags } = element;
+  const { minlat, minlon, maxlat, maxlon } = boundsFor(linesOf(element).flat());
+  return type === 'node'
+    ? element
+    : { type, id, tags, center: { lat: (minlat + maxlat) / 2, lon: (minlon + maxlon) / 2 } };
+}
+
+/** Keeps the edges that reach into the box, as Overpass keeps one point past each side. */
+function clipped(element: OsmElement, [south = 0, west = 0, north = 0, east = 0]: number[]): Printed {
+  const reachesIn = (from: LatLon, to = from) => {
+    const { minlat, minlon, maxlat, maxlon } = boundsFor([from, to]);
+    return maxlat >= south && minlat <= north && maxlon >= west && minlon <= east;
+  };
+  const lines = linesOf(element).map((line) =>
+    line.map((point, index) =>
+      reachesIn(point, line[index - 1]) || reachesIn(point, line[index + 1]) ? point : null,
+    ),
+  );
+  const { type, id, tags } = element;
+  const shape =
+    type === 'way'
+      ? { geometry: lines[0] }
+      : { members: lines.map((geometry) => ({ type: 'way', geometry })) };
+  return { type, id, tags, bounds: boundsFor(lines.flat().filter((point) => point !== null)), ...shape };
+}
+
+function numbersAt(query: string, pattern: RegExp): number[] {
+  const match = pattern.exec(query)?.[1];
+  if (!match) throw new Error(`The query lacks ${pattern.source}`);
+  return numbersIn(match);
+}
+
+function answerPlaces(query: string, elements: readonly OsmElement[]): Printed[] {
+  const selectors = query
+    .split('\n')
+    .filter((line) => line.includes('(poly:'))
+    .map(selector);
+  const [longM = 0] = numbersAt(query, /length\(\)>(\d+)/);
+  const clip = numbersAt(query, /geom\(([^)]+)\)/);
+  const isLarge: Test = (element) =>
+    element.type === 'relation' || (element.type === 'way' && lengthOf(element.geometry) > longM);
+  return elements
+    .filter((element) => selectors.some((test) => test(element)))
+    .map((element) => (isLarge(element) ? clipped(element, clip) : withBounds(element)));
+}
+
+function answerEnclosing(query: string, elements: readonly OsmElement[]): Printed[] {
+  const [lat = 0, lon = 0] = numbersAt(query, /is_in\(([^)]+)\)/);
+  const fits = tagTest(query);
+  return elements
+    .filter((element) => element.type !== 'node' && fits(element) && encloses(element, { lat, lon }))
+    .map(withBounds);
+}
+
+function answerAccess(query: string, elements: readonly OsmElement[]): Printed[] {
+  const [walkM = 0, lat = 0, lon = 0] = numbersAt(query, /around:([^)]+)\)/);
+  const place = elements.find(({ type, id }) => query.includes(`${type}(${id})->.place`));
+  const [shoreM = 0] = place ? numbersAt(query, /around\.place:(\d+)/) : [];
+  const edge = place ? samplesOf(place) : [];
+  const lots = (test: (point: LatLon) => boolean) =>
+    elements
+      .filter(({ tags }) => tags.amenity === 'parking' || tags.highway === 'trailhead')
+      .filter((lot) => samplesOf(lot).some(test))
+      .map(withCenter);
+  return [
+    ...(place && query.includes('map_to_area') ? lots((point) => encloses(place, point)) : []),
+    { type: 'count', id: 0, tags: {} },
+    ...lots(
+      (point) => distanceM(point, { lat, lon }) <= walkM || edge.some((on) => distanceM(on, point) <= shoreM),
+    ),
+  ];
+}
+
+/** Answers the three shapes of query that the app sends, and throws on any other. */
+export function answerOverpass(query: string, elements: readonly OsmElement[]): Printed[] {
+  if (query.includes('(poly:')) return answerPlaces(query, elements);
+  return query.includes('is_in(') ? answerEnclosing(query, elements) : answerAccess(query, elements);
+}
+
+export const osmNode = (id: number, lat: number, lon: number, tags: Tags): OsmElement => ({
+  type: 'node',
+  id,
+  lat,
+  lon,
+  tags,
+});
+export const osmWay = (id: number, path: Position[], tags: Tags): OsmElement => ({
+  type: 'way',
+  id,
+  geometry: path.map(toLatLon),
+  tags,
+});
