@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 
 import { HIKE_TASK } from '@/lib/device/tracker';
 import { toFix } from '@/lib/hike/fixes';
-import { toSeaLevel } from '@/lib/hike/seaLevel';
 
 import { app } from './wiring';
 
@@ -12,6 +11,8 @@ defineTask<{ locations?: LocationObject[] } | null>(HIKE_TASK, async ({ data }) 
   // iOS also calls with an error and no data; the recorder's screen shows that as a weak signal.
   if (!data?.locations) return;
   await app.load();
+  // Loaded here, because unpacking the model of sea level would slow every launch.
+  const { toSeaLevel } = await import('@/lib/hike/seaLevel');
   const fixes = data.locations.map(toFix).map(toSeaLevel);
   await app.hikes.recorder.addFixes(fixes, { isInBackground: AppState.currentState === 'background' });
 });

@@ -84,6 +84,7 @@ export function createRecorder({ archive, clock, newId, tracker, onFinished }: R
       store.setState({ hasUnsavedData: false });
       return true;
     } catch {
+      current.storedHike = null;
       store.setState({ hasUnsavedData: true });
       return false;
     }
@@ -174,7 +175,5 @@ export function createRecorder({ archive, clock, newId, tracker, onFinished }: R
         show(null);
         await tracker.stop();
       }),
-
-    clearObstacle: () => store.setState({ obstacle: null }),
   };
 }

@@ -1,0 +1,1 @@
+export { HikeRecorderScreen as default } from '@/components/hike/HikeRecorderScreen';

@@ -1,0 +1,1 @@
+export { HikeCardScreen as default } from '@/components/hike/HikeCardScreen';

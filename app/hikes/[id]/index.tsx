@@ -1,0 +1,1 @@
+export { HikeSummaryScreen as default } from '@/components/hike/HikeSummaryScreen';

@@ -1,0 +1,1 @@
+export { HikeHistoryScreen as default } from '@/components/hike/HikeHistoryScreen';

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { MapButton } from '@/components/map/MapButton';
+import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { makeStyles } from '@/components/ui';
+import type { LatLon, Position } from '@/lib/geo/point';
+
+interface BreadcrumbMapProps {
+  lines: readonly (readonly Position[])[] | undefined;
+  you: LatLon | null | undefined;
+}
+
+export function BreadcrumbMap({ lines, you }: BreadcrumbMapProps) {
+  const styles = useStyles();
+  const whole = useMemo(() => lines?.flat() ?? [], [lines]);
+  // Once the user moves the map, it stops following the hike until asked to.
+  const [held, setHeld] = useState<Position[] | null>(null);
+  return (
+    <View style={styles.map}>
+      <OutdoorMap
+        label="Map of your hike"
+        track={lines}
+        you={you}
+        fitTo={held ?? whole}
+        onUserPan={() => setHeld(held ?? whole)}
+      />
+      {held && (
+        <View style={styles.follow}>
+          <MapButton icon="locate-outline" label="Follow the hike" onPress={() => setHeld(null)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  map: { flex: 1, minHeight: 120, overflow: 'hidden' },
+  follow: { position: 'absolute', top: space.md, right: space.md },
+}));

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { makeStyles, Type, useTheme, useUnits } from '@/components/ui';
+import { formatHeight } from '@/lib/format/units';
+import { drawProfile } from '@/lib/hike/drawing';
+import type { Meter } from '@/lib/hike/meter';
+import { formatWalked } from '@/lib/hike/wording';
+
+const WIDTH = 320;
+const HEIGHT = 130;
+
+export function ElevationProfile({ meter }: { meter: Meter }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const units = useUnits();
+  const drawing = useMemo(() => drawProfile(meter.profile(WIDTH), WIDTH, HEIGHT), [meter]);
+  const { lowM, highM, distanceM } = meter.figures();
+  const range = `${formatHeight(lowM, units)} to ${formatHeight(highM, units)}`;
+
+  return (
+    <View style={styles.card}>
+      <Type variant="rowHead" role="heading">
+        Elevation profile
+      </Type>
+      {drawing ? (
+        <>
+          <View accessible role="img" aria-label={`Elevation from ${range}`}>
+            <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+              <Path d={drawing.area} fill={colors.clayWash} />
+              <Path
+                d={drawing.line}
+                fill="none"
+                stroke={colors.clay}
+                strokeWidth={2.5}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+          <Type variant="caption" color="inkSoft">
+            {range} over {formatWalked(distanceM, units)}
+          </Type>
+        </>
+      ) : (
+        <Type variant="aside" color="inkSoft">
+          This hike has too few heights to draw.
+        </Type>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,81 @@
+import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, makeStyles, Notice, Screen, SegmentPicker, useTheme } from '@/components/ui';
+import { shareCardImage } from '@/lib/device/cardImage';
+import type { Meter } from '@/lib/hike/meter';
+import type { CardTheme, Hike } from '@/lib/hike/types';
+
+import { HikeCard } from './HikeCard';
+import { SavedHike } from './SavedHike';
+
+const TITLE = 'Hike Card';
+const WIDEST_CARD = 420;
+const OUTLINE_POINTS = 600;
+const THEME_OPTIONS: { value: CardTheme; label: string }[] = [
+  { value: 'forest', label: 'Forest' },
+  { value: 'sand', label: 'Sand' },
+  { value: 'slate', label: 'Slate' },
+];
+
+function CardMaker({ hike, meter }: { hike: Hike; meter: Meter }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { hikes } = useApp();
+  const width = Math.min(WIDEST_CARD, useWindowDimensions().width - 2 * space.lg);
+  const card = useRef<View>(null);
+  const lines = useMemo(() => meter.lines(OUTLINE_POINTS), [meter]);
+  const [theme, setTheme] = useState<CardTheme>(hike.card?.theme ?? 'forest');
+  const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  async function share() {
+    if (!card.current) return;
+    setSharing('busy');
+    const imagePath = `hike-${hike.id}.png`;
+    try {
+      // Noted first, so that no image exists which deleting the hike would miss.
+      await hikes.keepCard(hike.id, theme, imagePath);
+      await shareCardImage(card.current, imagePath);
+      setSharing('idle');
+    } catch {
+      setSharing('failed');
+    }
+  }
+
+  const footer = (
+    <>
+      {sharing === 'failed' && (
+        <Notice
+          compact
+          kind="error"
+          title="The card was not shared"
+          message="Check that the phone has free storage, then try again."
+        />
+      )}
+      <SegmentPicker label="Card theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+      <ActionButton
+        label="Share"
+        icon="share-outline"
+        size="large"
+        busy={sharing === 'busy'}
+        onPress={() => void share()}
+      />
+    </>
+  );
+  return (
+    <Screen title={TITLE} back footer={footer}>
+      <View style={styles.preview}>
+        <HikeCard ref={card} hike={hike} lines={lines} theme={theme} width={width} />
+      </View>
+    </Screen>
+  );
+}
+
+export function HikeCardScreen() {
+  return <SavedHike title={TITLE}>{(hike, meter) => <CardMaker hike={hike} meter={meter} />}</SavedHike>;
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  preview: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
+}));

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '@/components/AppContext';
+import { makeStyles, Type } from '@/components/ui';
+import type { Recording } from '@/lib/hike/recorder';
+import { elapsedSeconds } from '@/lib/hike/spans';
+import { formatElapsed } from '@/lib/hike/wording';
+
+const WEAK_AFTER_MS = 20_000;
+
+function statusOf(recording: Recording | null, now: number): { text: string; isWeak?: true } {
+  if (!recording) return { text: 'Start uses your location to draw your route. It stays on this phone.' };
+  const { hike, latest } = recording;
+  if (hike.status === 'paused') return { text: 'Paused' };
+  const silentSince = Math.max(latest?.t ?? 0, hike.spans.at(-1)?.from ?? 0);
+  if (now - silentSince > WEAK_AFTER_MS) {
+    return { text: 'Weak GPS signal. Find open sky, and check that precise location is on.', isWeak: true };
+  }
+  return { text: latest ? 'Recording' : 'Finding your position' };
+}
+
+/** The only part that ticks, so that the map is not redrawn every second. */
+export function HikeTimer({ recording }: { recording: Recording | null }) {
+  const styles = useStyles();
+  const { clock } = useApp();
+  const [now, setNow] = useState(() => clock.now());
+  const isRunning = recording?.hike.status === 'recording';
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const ticker = setInterval(() => setNow(clock.now()), 500);
+    return () => clearInterval(ticker);
+  }, [clock, isRunning]);
+
+  const elapsed = formatElapsed(elapsedSeconds(recording?.hike.spans ?? [], now));
+  const status = statusOf(recording, now);
+  return (
+    <View style={styles.timer}>
+      <Type variant="figure" role="timer" aria-label={`Elapsed time ${elapsed}`}>
+        {elapsed}
+      </Type>
+      <Type
+        variant="aside"
+        color={status.isWeak ? 'cautionInk' : 'inkSoft'}
+        aria-live="polite"
+        style={styles.status}
+      >
+        {status.text}
+      </Type>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({ timer: { alignItems: 'center' }, status: { textAlign: 'center' } }));

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, makeStyles } from '@/components/ui';
+import type { Hike } from '@/lib/hike/types';
+
+import { FinishDialog } from './FinishDialog';
+
+export function RecorderControls({ status }: { status: Hike['status'] | undefined }) {
+  const styles = useStyles();
+  const { recorder } = useApp().hikes;
+  const [isBusy, setIsBusy] = useState(false);
+  const [isFinishing, setIsFinishing] = useState(false);
+  const { run, ...main } = (
+    {
+      idle: { label: 'Start', icon: 'play-outline', run: recorder.start },
+      recording: { label: 'Pause', icon: 'pause-outline', run: recorder.pause },
+      paused: { label: 'Resume', icon: 'play-outline', run: recorder.resume },
+    } as const
+  )[status === 'recording' || status === 'paused' ? status : 'idle'];
+
+  function pressMain() {
+    setIsBusy(true);
+    void run().finally(() => setIsBusy(false));
+  }
+
+  return (
+    <View style={styles.row}>
+      <ActionButton {...main} size="large" busy={isBusy} onPress={pressMain} style={styles.button} />
+      {status && (
+        <ActionButton
+          label="Finish"
+          icon="flag-outline"
+          kind="outlined"
+          size="large"
+          onPress={() => setIsFinishing(true)}
+          style={styles.button}
+        />
+      )}
+      {isFinishing && <FinishDialog onClose={() => setIsFinishing(false)} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1 },
+}));

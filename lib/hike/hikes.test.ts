@@ -1,0 +1,174 @@
+import { createMemoryStore, type KeyValueStore } from '@/lib/storage/keyValue';
+import { createRecords } from '@/lib/storage/records';
+import { fixAt, HIKE_START, walk } from '@/testing/hikeFixes';
+
+import { createHikes } from './hikes';
+import type { TrackerStart } from './types';
+
+/** A phone whose storage outlives the app, with Android's limits. */
+function createPhone() {
+  const values = new Map<string, string>();
+  const memory = createMemoryStore(values);
+  const phone = {
+    values,
+    seconds: 0,
+    isFull: false,
+    isTracking: false,
+    access: 'started' as TrackerStart,
+    largestWrite: 0,
+    ids: 0,
+    launch,
+  };
+  const kv: KeyValueStore = {
+    ...memory,
+    async setItem(key, value) {
+      const used = [...values.values()].reduce((sum, text) => sum + text.length, 0);
+      if (phone.isFull || used + value.length > 6e6) throw new Error('database or disk is full');
+      phone.largestWrite = Math.max(phone.largestWrite, value.length);
+      await memory.setItem(key, value);
+    },
+  };
+
+  async function launch() {
+    const hikes = createHikes({
+      records: createRecords(kv),
+      clock: { now: () => HIKE_START + phone.seconds * 1000 },
+      newId: () => `id-${phone.ids++}`,
+      tracker: {
+        async start() {
+          phone.isTracking = phone.access === 'started';
+          return phone.access;
+        },
+        async stop() {
+          phone.isTracking = false;
+        },
+      },
+    });
+    await hikes.load();
+    return hikes;
+  }
+  return phone;
+}
+
+async function startHike() {
+  const phone = createPhone();
+  const hikes = await phone.launch();
+  await hikes.recorder.start();
+  return { phone, hikes, recorder: hikes.recorder };
+}
+
+test('nothing is counted or drawn across a pause', async () => {
+  const { phone, hikes, recorder } = await startHike();
+  await recorder.addFixes([fixAt(0, 0)]);
+  phone.seconds = 60;
+  await recorder.pause();
+  expect(phone.isTracking).toBe(false);
+  phone.seconds = 180;
+  await recorder.resume();
+  await recorder.addFixes([fixAt(60, 111), fixAt(120, 600), fixAt(180, 1223, 300), fixAt(210, 1334, 300)]);
+  phone.seconds = 210;
+  const hike = await recorder.finish();
+
+  expect(hike).toMatchObject({ elapsedS: 90, gainM: 0, distanceM: expect.closeTo(222, 0) });
+  expect(hike?.outline).toHaveLength(2);
+  expect(hikes.store.getState().history).toEqual([hike]);
+  expect(phone.isTracking).toBe(false);
+});
+
+test('a killed hike keeps every point, and the dead time does not count', async () => {
+  const { phone, recorder } = await startHike();
+  for (const fix of walk(201)) await recorder.addFixes([fix]);
+  phone.seconds = 14 * 3600;
+  const relaunched = (await phone.launch()).recorder;
+  await relaunched.addFixes([fixAt(phone.seconds, 9000)], { isInBackground: true });
+
+  expect(relaunched.store.getState().recording?.wasInterrupted).toBe(true);
+  expect(phone.isTracking).toBe(false);
+  expect(await relaunched.finish()).toMatchObject({ elapsedS: 1000, distanceM: expect.closeTo(1200, 0) });
+});
+
+test('a hike killed while paused can be resumed, and adds to its stored points', async () => {
+  const { phone, recorder } = await startHike();
+  await recorder.addFixes(walk(11));
+  phone.seconds = 50;
+  await recorder.pause();
+  phone.seconds = 1850;
+  const relaunched = (await phone.launch()).recorder;
+  expect(relaunched.store.getState().recording).toMatchObject({
+    wasInterrupted: false,
+    hike: { status: 'paused' },
+  });
+  await relaunched.resume();
+  await relaunched.addFixes([fixAt(1850, 100), fixAt(1880, 140)]);
+
+  const finished = await (await phone.launch()).recorder.finish();
+  expect(finished).toMatchObject({ elapsedS: 80, distanceM: expect.closeTo(100, 0) });
+});
+
+test('a task that the system restarts with no screen goes on recording', async () => {
+  const { phone, recorder } = await startHike();
+  await recorder.addFixes(walk(11));
+  const headless = (await phone.launch()).recorder;
+  await headless.addFixes([fixAt(110, 100), fixAt(140, 140)], { isInBackground: true });
+
+  expect(phone.isTracking).toBe(true);
+  expect(await (await phone.launch()).recorder.finish()).toMatchObject({ elapsedS: 80 });
+});
+
+test('a long hike is stored in small pages and reopens whole', async () => {
+  const { phone, recorder } = await startHike();
+  await recorder.addFixes(walk(12_000, (index) => 1000 + 100 * Math.sin(index / 100)));
+  const hike = await recorder.finish();
+
+  expect(phone.largestWrite).toBeLessThan(10_000);
+  expect(hike).toMatchObject((await (await phone.launch()).measure(hike?.id ?? '')).figures());
+});
+
+test('twelve 4-hour hikes fit in 6 MB', async () => {
+  const phone = createPhone();
+  const { recorder } = await phone.launch();
+  for (let count = 0; count < 12; count++) {
+    await recorder.start();
+    await recorder.addFixes(walk(2880));
+    await recorder.finish();
+  }
+  expect((await phone.launch()).store.getState().history).toHaveLength(12);
+});
+
+test('a failed write is shown and loses nothing', async () => {
+  const { phone, recorder } = await startHike();
+  phone.isFull = true;
+  await recorder.addFixes(walk(251));
+  expect(await recorder.finish()).toBeNull();
+  expect(recorder.store.getState().hasUnsavedData).toBe(true);
+
+  phone.isFull = false;
+  const hike = await recorder.finish();
+  expect((await (await phone.launch()).measure(hike?.id ?? '')).figures().distanceM).toBeCloseTo(1500, 0);
+});
+
+test('no hike starts without permission, and a double tap starts one', async () => {
+  const phone = createPhone();
+  const { recorder } = await phone.launch();
+  phone.access = 'denied';
+  await recorder.start();
+  expect(recorder.store.getState()).toMatchObject({ recording: null, obstacle: 'denied' });
+
+  phone.access = 'started';
+  await Promise.all([recorder.start(), recorder.start()]);
+  expect(phone.values.size).toBe(1);
+});
+
+test('edits are checked and kept; deleting all data leaves nothing and stops the receiver', async () => {
+  const { phone, hikes, recorder } = await startHike();
+  await recorder.addFixes(walk(150));
+  const id = (await recorder.finish())?.id ?? '';
+  await hikes.edit(id, { title: ' Misery Ridge ' });
+  await expect(hikes.edit(id, { title: ' ' })).rejects.toThrow();
+  expect((await phone.launch()).store.getState().history[0]?.title).toBe('Misery Ridge');
+
+  await recorder.start();
+  await hikes.deleteAll();
+  expect([...phone.values.keys()]).toEqual([]);
+  expect(phone.isTracking).toBe(false);
+});
