@@ -1,0 +1,1 @@
+export { RouteChoiceScreen as default } from '@/components/routeChoice/RouteChoiceScreen';

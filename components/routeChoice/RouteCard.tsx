@@ -1,0 +1,129 @@
+import { Pressable, View } from 'react-native';
+
+import { CategoryTile, Icon, makeStyles, Type, useUnits } from '@/components/ui';
+import type { RoutePreview } from '@/lib/discovery/preview';
+import { countOf } from '@/lib/format/text';
+import { formatDriveTime } from '@/lib/format/time';
+import { formatWholeDistance } from '@/lib/format/units';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
+import type { Route } from '@/lib/places/types';
+
+import { countByCategory, describeWay } from './routeWording';
+
+interface RouteCardProps {
+  route: Route;
+  preview: RoutePreview | undefined;
+  pace: string | null;
+  highlightNames: string;
+  hasMostToSee: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+const MOST_TO_SEE = 'Most to see';
+
+export function RouteCard({
+  route,
+  preview,
+  pace,
+  highlightNames,
+  hasMostToSee,
+  isChosen,
+  onPress,
+}: RouteCardProps) {
+  const styles = useStyles();
+  const time = formatDriveTime(route.durationS);
+  const distance = formatWholeDistance(route.distanceM, useUnits());
+  const way = describeWay(route, preview?.states ?? []);
+  const counts = countByCategory(preview?.highlights ?? []);
+  const spokenCounts = counts.map(({ category, count }) => {
+    const { one, many } = CATEGORY_LABELS[category];
+    return countOf(count, one, many).toLowerCase();
+  });
+  const spoken = [time, distance, pace, hasMostToSee && MOST_TO_SEE, way, ...spokenCounts, highlightNames];
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, isChosen && styles.chosen, pressed && styles.pressed]}
+    >
+      <Icon
+        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+        size={24}
+        color={isChosen ? 'clayInk' : 'inkSoft'}
+      />
+      <View style={styles.facts}>
+        <View style={styles.line}>
+          <Type variant="trayHead">{time}</Type>
+          <Type variant="rowHead" style={styles.grow}>
+            {distance}
+          </Type>
+          {hasMostToSee && (
+            <Type variant="tag" color="onClay" style={styles.badge}>
+              {MOST_TO_SEE}
+            </Type>
+          )}
+          {pace !== null && (
+            <Type variant="asideBold" color={isChosen ? 'clayInk' : 'inkSoft'}>
+              {pace}
+            </Type>
+          )}
+        </View>
+        {way !== '' && (
+          <Type variant="caption" color="inkSoft">
+            {way}
+          </Type>
+        )}
+        {counts.length > 0 && (
+          <>
+            <View style={styles.line}>
+              {counts.map(({ category, count }) => (
+                <View key={category} style={styles.count}>
+                  <CategoryTile category={category} size={22} />
+                  <Type variant="asideBold">{count}</Type>
+                </View>
+              ))}
+            </View>
+            <Type variant="caption" numberOfLines={isChosen ? 2 : 1}>
+              {highlightNames}
+            </Type>
+          </>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  card: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
+  pressed: { backgroundColor: colors.cardPressed },
+  facts: { flex: 1, gap: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  grow: { flexGrow: 1 },
+  badge: {
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.tag,
+    backgroundColor: colors.clay,
+  },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));

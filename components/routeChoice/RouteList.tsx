@@ -1,0 +1,104 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import {
+  ACTION_BAR_CLEARANCE,
+  ActionButton,
+  DataCredit,
+  FailureNotice,
+  makeStyles,
+  Notice,
+  Placeholder,
+  Type,
+  useUnits,
+} from '@/components/ui';
+import { isRoundTrip } from '@/lib/quest/planner';
+
+import { RouteCard } from './RouteCard';
+import { describeGaps, describePace, nameHighlights, routeWithMostToSee } from './routeWording';
+
+export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
+  const styles = useStyles();
+  const units = useUnits();
+  const insets = useSafeAreaInsets();
+  const { planner } = useApp();
+  const { start, destination, via, routes, chosenRoute, previews, isRouting, failure } = useStore(
+    planner.store,
+  );
+  const scroller = useRef<ScrollView>(null);
+  const cardTops = useRef<number[]>([]);
+  const chosen = routes[chosenRoute];
+  const gaps = chosen ? describeGaps(chosen, units) : [];
+  const mostToSee = routeWithMostToSee(previews);
+  const isLoop = start !== null && destination !== null && isRoundTrip(start, destination);
+
+  // What stands above the cards must be seen before a start is spent; otherwise the chosen card comes into view.
+  const hasNews = isRouting || failure !== null || gaps.length > 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: hasNews ? 0 : (cardTops.current[chosenRoute] ?? 0) });
+  }, [chosenRoute, hasNews]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      contentContainerStyle={[styles.content, { paddingBottom: ACTION_BAR_CLEARANCE + insets.bottom }]}
+    >
+      {failure && (
+        <FailureNotice
+          kind={failure}
+          compact={routes.length > 0}
+          message={via && routes.length > 0 ? `The route via ${via.label} was not added.` : undefined}
+          onRetry={planner.findRoutes}
+        />
+      )}
+      {isRouting && <Placeholder label="Finding routes" rows={routes.length > 0 ? 1 : 3} />}
+      {gaps.map((gap) => (
+        <Notice key={gap} compact kind="permission" icon="warning-outline" title={gap} />
+      ))}
+      {routes.length > 0 && (
+        <View role="radiogroup" aria-label="Routes" style={styles.cards}>
+          {routes.map((route, index) => (
+            <View
+              key={index}
+              onLayout={({ nativeEvent }) => {
+                cardTops.current[index] = nativeEvent.layout.y;
+              }}
+            >
+              <RouteCard
+                route={route}
+                preview={previews[index]}
+                pace={describePace(route, routes)}
+                highlightNames={nameHighlights(index, previews)}
+                hasMostToSee={index === mostToSee}
+                isChosen={index === chosenRoute}
+                onPress={() => onChoose(index)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {routes.length === 1 && !via && (
+        <Type variant="aside" color="inkSoft">
+          Only one route was found. To add another, use “Go via…” or press and hold the map.
+        </Type>
+      )}
+      {via && !isLoop && (
+        <ActionButton
+          kind="plain"
+          icon="close"
+          label={`Stop going via ${via.label}`}
+          onPress={() => void planner.goVia(null)}
+        />
+      )}
+      <DataCredit />
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  content: { paddingHorizontal: space.tray, gap: space.sm },
+  cards: { gap: space.sm },
+}));
