@@ -115,6 +115,6 @@ function createStateAtlas(topology: StatesTopology): StateAtlas {
 let atlas: StateAtlas | undefined;
 
 export async function loadStateAtlas(): Promise<StateAtlas> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the outlines out of the app's launch
+  // Required here to keep the outlines out of the app's launch.
   return (atlas ??= createStateAtlas(require('us-atlas/states-10m.json') as StatesTopology));
 }

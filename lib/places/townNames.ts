@@ -1,18 +1,10 @@
-const SHORT_FORMS: Record<string, string> = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
+import { foldText } from '@/lib/format/text';
 
-/** Lower-case words without accents or punctuation. */
-export function plainWords(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʻ]/g, '')
-    .replace(/[^\p{L}\d]+/gu, ' ')
-    .trim();
-}
+const SHORT_FORMS: Record<string, string> = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt' };
 
 /** One spelling for "Saint Louis", "St. Louis" and "st louis". The bundled towns are sorted by it. */
 export const foldTownName = (name: string): string =>
-  plainWords(name).replace(/\b(sainte?|fort|mount)(?= )/g, (word) => SHORT_FORMS[word] ?? word);
+  foldText(name).replace(/\b(sainte?|fort|mount)(?= )/g, (word) => SHORT_FORMS[word] ?? word);
 
 /** Folded prefixes that typed text may stand for: "sain" is also on its way to "Saint …". */
 export function prefixesFor(folded: string): string[] {

@@ -95,6 +95,6 @@ function toResult({ row, name, stateCode, lat, lon, population }: Town): SearchR
 let towns: Towns | undefined;
 
 export async function loadTowns(): Promise<Towns> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps the list out of the app's launch
+  // Required here to keep the list out of the app's launch.
   return (towns ??= createTowns((require('./towns.json') as string).split('\n')));
 }

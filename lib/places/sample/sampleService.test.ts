@@ -4,7 +4,7 @@ import { decodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
 
 import { CATEGORIES } from '../types';
-import { createSampleService } from './service';
+import { createSampleService } from './sampleService';
 import { SAMPLE_TRIPS } from './trips';
 
 const service = createSampleService();

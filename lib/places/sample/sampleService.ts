@@ -1,7 +1,7 @@
+import { foldText } from '@/lib/format/text';
 import { distanceM } from '@/lib/geo/point';
 import { loadStateAtlas } from '@/lib/geo/states';
 
-import { plainWords } from '../townNames';
 import { loadTowns } from '../towns';
 import type { PlaceService } from '../types';
 import { readSampleFeatures, type SampleFeature } from './features';
@@ -19,12 +19,12 @@ export function createSampleService(): PlaceService {
     routes: async (start, destination, via) => sampleRoutes(start, destination, via),
 
     async search(text, near) {
-      const query = plainWords(text);
+      const query = foldText(text);
       if (query === '') return [];
       const [towns, atlas] = await Promise.all([loadTowns(), loadStateAtlas()]);
       const words = query.split(' ');
       const places = matching(({ feature }) => {
-        const name = ` ${plainWords(feature.name)}`;
+        const name = ` ${foldText(feature.name)}`;
         return words.every((word) => name.includes(` ${word}`));
       }).map(({ feature: { id, name, lat, lon, tags }, kindLabel }) => {
         return { id, name, lat, lon, tags, kind: kindLabel, state: atlas.stateAt({ lat, lon }) };
