@@ -1,0 +1,1 @@
+export { DiscoveriesScreen as default } from '@/components/quest/discoveries/DiscoveriesScreen';

@@ -1,0 +1,1 @@
+export { QuestDetailScreen as default } from '@/components/quest/detail/QuestDetailScreen';

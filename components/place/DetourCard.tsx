@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useApp } from '@/components/AppContext';
+import { useUnits } from '@/components/ui';
+import type { Discovery } from '@/lib/discovery/types';
+import { formatDetour } from '@/lib/format/route';
+import type { Detour } from '@/lib/quest/types';
+import { InfoCard } from './InfoCard';
+import { useAnswer } from './useAnswer';
+
+export function DetourCard({ place, stored }: { place: Discovery; stored: Detour | undefined }) {
+  const { quests } = useApp();
+  const units = useUnits();
+  const detour = useAnswer(
+    useCallback(() => quests.detourTo(place), [quests, place]),
+    stored,
+  );
+  if (detour.kind !== 'known') return null;
+  return (
+    <InfoCard
+      icon="time-outline"
+      title={formatDetour(detour.value, units)}
+      message="Detour from your route, by road"
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { Linking, Pressable, View } from 'react-native';
+import { Icon, makeStyles, Type, useUnits, type IconName } from '@/components/ui';
+import type { LatLon } from '@/lib/geo/point';
+import { factsOf } from '@/lib/places/facts';
+import type { Tags } from '@/lib/places/types';
+
+export const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+
+interface FactLineProps {
+  label: string;
+  value: string;
+  action?: {
+    role: 'link' | 'button';
+    verb: string;
+    icon: IconName;
+    done?: string;
+    run: () => Promise<unknown>;
+  };
+}
+
+function FactLine({ label, value, action }: FactLineProps) {
+  const styles = useStyles();
+  const [outcome, setOutcome] = useState<string>();
+  const words = (
+    <>
+      <Type variant="aside" color="inkSoft" aria-live="polite">
+        {outcome ?? label}
+      </Type>
+      <Type variant="asideBold" color={action?.role === 'link' ? 'clayInk' : 'ink'} style={styles.value}>
+        {value}
+      </Type>
+    </>
+  );
+  if (!action) return <View style={styles.line}>{words}</View>;
+  const run = () =>
+    action.run().then(
+      () => setOutcome(action.done),
+      () => setOutcome(`Could not ${action.verb.toLowerCase()}`),
+    );
+  return (
+    <Pressable
+      role={action.role}
+      aria-label={`${action.verb} ${label}, ${value}`}
+      onPress={() => void run()}
+      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+    >
+      {words}
+      <Icon name={action.icon} size={16} color="clayInk" />
+    </Pressable>
+  );
+}
+
+export function FactList({ place }: { place: LatLon & { tags: Tags } }) {
+  const units = useUnits();
+  const coordinates = coordinatesOf(place);
+  const copy = () => setStringAsync(coordinates);
+  return (
+    <View>
+      {factsOf(place.tags, units).map(({ label, value, url }) => (
+        <FactLine
+          key={label}
+          label={label}
+          value={value}
+          action={
+            url
+              ? { role: 'link', verb: 'Open', icon: 'open-outline', run: () => Linking.openURL(url) }
+              : undefined
+          }
+        />
+      ))}
+      <FactLine
+        label="Coordinates"
+        value={coordinates}
+        action={{ role: 'button', verb: 'Copy', icon: 'copy-outline', done: 'Copied', run: copy }}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  line: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  pressed: { backgroundColor: colors.cardPressed },
+  value: { flex: 1, textAlign: 'right' },
+}));

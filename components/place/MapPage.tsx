@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapButton } from '@/components/map/MapButton';
+import { ACTION_BAR_CLEARANCE, ActionBar, DataCredit, goBack, makeStyles } from '@/components/ui';
+
+interface MapPageProps {
+  map: ReactNode;
+  buttons: ReactNode;
+  /** Floats just above the buttons. */
+  toast?: ReactNode;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
+  children: ReactNode;
+}
+
+/** A strip of map, a page that scrolls under it, and a bar of buttons. */
+export function MapPage({ map, buttons, toast, scrollRef, children }: MapPageProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const clearance = insets.bottom + ACTION_BAR_CLEARANCE;
+  return (
+    <View style={styles.page}>
+      <View style={[styles.map, { height: insets.top + height * 0.26 }]}>
+        {map}
+        <View style={[styles.back, { top: insets.top }]}>
+          <MapButton icon="chevron-back" label="Back" onPress={goBack} />
+        </View>
+      </View>
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={[styles.body, { paddingBottom: clearance }]}
+      >
+        {children}
+        <DataCredit />
+      </Animated.ScrollView>
+      {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
+      <ActionBar>{buttons}</ActionBar>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  map: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.rule },
+  back: { position: 'absolute', left: 0, margin: space.md },
+  body: { width: '100%', maxWidth: size.content, alignSelf: 'center', gap: space.md, padding: space.lg },
+  toast: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,41 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useApp } from '@/components/AppContext';
+import { Notice, Placeholder, Screen } from '@/components/ui';
+import { selectQuest } from '@/lib/quest/quests';
+import type { OpenQuest, Quest } from '@/lib/quest/types';
+
+export interface QuestProps {
+  quest: Quest;
+  open: OpenQuest;
+}
+
+/** Opens the Quest that the path names, and shows its children once the route is read. */
+export function QuestGate({ children }: { children: (props: QuestProps) => ReactNode }) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { quests } = useApp();
+  const quest = useStore(quests.store, selectQuest(id));
+  const open = useStore(quests.store, (state) => (state.open?.id === id ? state.open : null));
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      void quests.open(id).then((isOpen) => setIsUnreadable(!isOpen));
+    }, [quests, id]),
+  );
+
+  if (quest && open) return children({ quest, open });
+  return (
+    <Screen back>
+      {quest && !isUnreadable ? (
+        <Placeholder label="Opening the Quest" />
+      ) : (
+        <Notice
+          title="This Quest is not available"
+          message={quest ? 'Its route could not be read.' : 'It was deleted or replaced by a newer one.'}
+          action={{ label: 'Plan a Quest', onPress: () => router.dismissTo('/') }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useApp } from '@/components/AppContext';
+import { openPlaceDetail } from '@/components/place/openPlaceDetail';
+import { makeStyles, useTheme } from '@/components/ui';
+import { haptics } from '@/lib/device/haptics';
+import type { Quest, Stop } from '@/lib/quest/types';
+import { EndLine } from './EndLine';
+import { StopLine } from './StopLine';
+
+interface ItineraryProps {
+  quest: Quest;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onHandOff: (opening: Promise<boolean>) => void;
+  onRemove: (stop: Stop) => void;
+}
+
+export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryProps) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { directions, quests } = useApp();
+  const { id, stops } = quest;
+  const next = quest.status === 'completed' ? undefined : stops.find(({ visited }) => !visited);
+
+  const move = (stop: Stop, from: number, to: number) => {
+    if (to >= 0 && to < stops.length)
+      void quests.setStops(id, stops.toSpliced(from, 1).toSpliced(to, 0, stop));
+  };
+  const navigate = ({ access, place }: Stop) =>
+    onHandOff(access === undefined ? directions.openPlace(place) : directions.open(access ?? place));
+
+  return (
+    <View style={styles.list}>
+      <View style={styles.thread} />
+      <EndLine end="Start" name={quest.start.label} />
+      {stops.length > 0 && (
+        <Sortable.Grid
+          data={stops}
+          columns={1}
+          customHandle
+          rowGap={space.sm}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          scrollableRef={scrollRef}
+          onDragStart={() => haptics.tick()}
+          onDragEnd={({ fromIndex, toIndex }) => {
+            const stop = stops[fromIndex];
+            if (stop) move(stop, fromIndex, toIndex);
+          }}
+          renderItem={({ item: stop, index }) => (
+            <StopLine
+              stop={stop}
+              number={index + 1}
+              isNext={stop.id === next?.id}
+              routeDistanceM={quest.routeDistanceM}
+              onOpen={() => openPlaceDetail({ place: stop.place, questId: id })}
+              onNavigate={() => navigate(stop)}
+              onToggleVisited={() => {
+                haptics.tick();
+                void quests.setVisited(id, stop.id, !stop.visited);
+              }}
+              onMove={(by) => move(stop, index, index + by)}
+              onRemove={() => onRemove(stop)}
+            />
+          )}
+        />
+      )}
+      <EndLine
+        end="Destination"
+        name={quest.destination.label}
+        onNavigate={() => onHandOff(directions.open(quest.destination))}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  list: { gap: space.md },
+  thread: { position: 'absolute', top: 20, bottom: 20, left: 26, width: 2, backgroundColor: colors.ruleBold },
+}));

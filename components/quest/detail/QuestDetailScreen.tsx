@@ -1,0 +1,164 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useApp } from '@/components/AppContext';
+import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { MapPage } from '@/components/place/MapPage';
+import { useHandoff } from '@/components/place/useHandoff';
+import { ActionButton, Dialog, makeStyles, Pill, Type, useUnits } from '@/components/ui';
+import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { haptics } from '@/lib/device/haptics';
+import { countOf } from '@/lib/format/text';
+import { formatDate, formatDriveTime } from '@/lib/format/time';
+import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
+import { approximateTotal, sortByRoute } from '@/lib/quest/stops';
+import type { Quest, Stop } from '@/lib/quest/types';
+import { QuestGate, type QuestProps } from '../QuestGate';
+import { Itinerary } from './Itinerary';
+import { NavigateAll } from './NavigateAll';
+import { SaveDialog } from './SaveDialog';
+import { StopSearchDialog } from './StopSearchDialog';
+import { UndoToast } from './UndoToast';
+
+export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...props} />}</QuestGate>;
+
+function statusOf({ status, completedAt }: Quest): string {
+  if (completedAt !== null) return `Completed ${formatDate(completedAt)}`;
+  return status === 'saved' ? 'Saved Quest' : 'Active Quest';
+}
+
+function summaryOf(quest: Quest, units: UnitSystem): string {
+  const { distanceM, durationS } = approximateTotal(quest);
+  const drive = `${formatWholeDistance(distanceM, units)} · ${formatDriveTime(durationS)}`;
+  if (quest.stops.length === 0) return `${drive} · No stops yet`;
+  return `About ${drive} with detours · ${countOf(quest.stops.length, 'stop')}`;
+}
+
+function QuestDetail({ quest, open }: QuestProps) {
+  const styles = useStyles();
+  const units = useUnits();
+  const isUnlocked = useIsUnlocked();
+  const { quests } = useApp();
+  const { handOff, failureDialog } = useHandoff();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [dialog, setDialog] = useState<'save' | 'complete' | 'search' | null>(null);
+  const [removed, setRemoved] = useState<{ stop: Stop; index: number } | null>(null);
+  const { id, stops, status } = quest;
+  const routes = useMemo(() => [open.line.path], [open.line]);
+  const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
+  const isInRouteOrder = sortByRoute(stops).every((stop, index) => stop === stops[index]);
+  const closeDialog = () => setDialog(null);
+  const onHandOff = (opening: Promise<boolean>) => void handOff(opening);
+
+  function remove(stop: Stop) {
+    const index = stops.findIndex((each) => each.id === stop.id);
+    setRemoved({ stop, index });
+    void quests.setStops(id, stops.toSpliced(index, 1));
+  }
+
+  async function complete() {
+    closeDialog();
+    if (!(await quests.complete(id))) return;
+    haptics.success();
+    router.dismissTo('/');
+    if (isUnlocked) router.push('/history');
+  }
+
+  const toast = removed && !stops.some(({ place }) => place.id === removed.stop.place.id) && (
+    <UndoToast
+      message={`Removed ${removed.stop.place.name}`}
+      onDismiss={() => setRemoved(null)}
+      onUndo={() => {
+        void quests.setStops(id, stops.toSpliced(removed.index, 0, removed.stop));
+        setRemoved(null);
+      }}
+    />
+  );
+
+  return (
+    <MapPage
+      scrollRef={scrollRef}
+      toast={toast}
+      map={
+        <OutdoorMap
+          label={`Map of ${quest.name}`}
+          routes={routes}
+          chosenRoute={0}
+          stops={pins}
+          start={quest.start}
+          destination={quest.destination}
+          fitTo={open.line.path}
+        />
+      }
+      buttons={
+        <>
+          {status !== 'completed' && (
+            <ActionButton
+              kind={status === 'saved' ? 'solid' : 'outlined'}
+              label="Complete"
+              onPress={() => setDialog('complete')}
+              style={styles.button}
+            />
+          )}
+          <ActionButton
+            kind={status === 'active' ? 'solid' : 'outlined'}
+            icon={isUnlocked ? undefined : 'lock-closed-outline'}
+            label={status === 'active' ? 'Save Quest' : 'Rename'}
+            onPress={() => (isUnlocked ? setDialog('save') : router.push('/upgrade'))}
+            style={styles.button}
+          />
+        </>
+      }
+    >
+      <View>
+        <Type variant="kicker" color="clayInk">
+          {statusOf(quest)}
+        </Type>
+        <Type variant="screenHead" role="heading">
+          {quest.name}
+        </Type>
+        <Type variant="aside" color="inkSoft">
+          {summaryOf(quest, units)}
+        </Type>
+      </View>
+      <View style={styles.pills}>
+        <Pill
+          kind="action"
+          icon="add"
+          label="Add stops"
+          onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
+        />
+        {stops.some(({ visited }) => !visited) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
+      </View>
+      <Itinerary quest={quest} scrollRef={scrollRef} onHandOff={onHandOff} onRemove={remove} />
+      <View style={styles.pills}>
+        <Pill kind="action" icon="search" label="Search for a stop" onPress={() => setDialog('search')} />
+        {!isInRouteOrder && (
+          <Pill
+            kind="action"
+            icon="swap-vertical"
+            label="Sort by route"
+            onPress={() => void quests.sortStops(id)}
+          />
+        )}
+      </View>
+      {dialog === 'save' && <SaveDialog quest={quest} onClose={closeDialog} />}
+      {dialog === 'search' && <StopSearchDialog quest={quest} open={open} onClose={closeDialog} />}
+      <Dialog
+        visible={dialog === 'complete'}
+        title="Complete this Quest?"
+        message={`It moves to Quest History${isUnlocked ? '' : ', which opens with the full version'}.`}
+        action={{ label: 'Complete Quest', onPress: () => void complete() }}
+        onClose={closeDialog}
+      />
+      {failureDialog}
+    </MapPage>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+import { useApp } from '@/components/AppContext';
+import { Dialog, FailureNotice, PlaceRow, TextField, Type, useUnits } from '@/components/ui';
+import { segmentAt } from '@/lib/discovery/filter';
+import type { Discovery } from '@/lib/discovery/types';
+import { formatOffRoute } from '@/lib/format/route';
+import { kindOf } from '@/lib/places/categories';
+import { failureKindOf, type FailureKind } from '@/lib/places/failure';
+import type { SearchResult } from '@/lib/places/types';
+import type { QuestProps } from '../QuestGate';
+
+const MOST_RESULTS = 5;
+
+type Search =
+  | { kind: 'idle' | 'waiting' }
+  | { kind: 'failed'; failure: FailureKind }
+  | { kind: 'answered'; results: SearchResult[] };
+
+export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps & { onClose: () => void }) {
+  const { places, quests } = useApp();
+  const units = useUnits();
+  const [text, setText] = useState('');
+  const [search, setSearch] = useState<Search>({ kind: 'idle' });
+  const latest = useRef(0);
+
+  async function submit() {
+    if (!text.trim()) return;
+    const request = ++latest.current;
+    setSearch({ kind: 'waiting' });
+    const outcome = await places.search(text.trim(), line.pointAt(line.lengthM / 2)).then(
+      (results): Search => ({ kind: 'answered', results: results.slice(0, MOST_RESULTS) }),
+      (error: unknown): Search => ({ kind: 'failed', failure: failureKindOf(error) }),
+    );
+    if (request === latest.current) setSearch(outcome);
+  }
+
+  function add({ id, name, lat, lon, state, tags }: SearchResult) {
+    const { offM, alongM } = line.locate({ lat, lon });
+    const position = {
+      offRouteM: offM,
+      alongRouteM: alongM,
+      segment: segmentAt(alongM, quest.routeDistanceM),
+    };
+    const category = kindOf(tags)?.category ?? 'landmark';
+    const place: Discovery = { id, name, lat, lon, state, tags, category, score: 0, ...position };
+    if (!quest.stops.some((stop) => stop.place.id === id)) void quests.toggleStop(quest.id, place);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      visible
+      title="Search for a stop"
+      action={{
+        label: 'Search',
+        onPress: () => void submit(),
+        busy: search.kind === 'waiting',
+        disabled: !text.trim(),
+      }}
+      onClose={onClose}
+    >
+      <TextField
+        label="Place name"
+        value={text}
+        autoFocus
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={setText}
+        onSubmitEditing={() => void submit()}
+      />
+      {search.kind === 'failed' && (
+        <FailureNotice compact kind={search.failure} onRetry={() => void submit()} />
+      )}
+      {search.kind === 'answered' && search.results.length === 0 && (
+        <Type variant="aside" color="inkSoft" role="alert">
+          No matches found. Check the spelling, or add the state.
+        </Type>
+      )}
+      {search.kind === 'answered' &&
+        search.results.map((result) => (
+          <PlaceRow
+            key={result.id}
+            name={result.name}
+            category={kindOf(result.tags)?.category ?? null}
+            distance={formatOffRoute(line.locate(result).offM, units)}
+            detail={[result.kind, result.state].filter(Boolean).join(' · ')}
+            onPress={() => add(result)}
+          />
+        ))}
+    </Dialog>
+  );
+}

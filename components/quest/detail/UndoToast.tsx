@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { ActionButton, IconButton, makeStyles, Type } from '@/components/ui';
+
+interface UndoToastProps {
+  message: string;
+  onUndo: () => void;
+  onDismiss: () => void;
+}
+
+/** Stays until it is answered, since someone on the road may not look back for a while. */
+export function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
+  const styles = useStyles();
+  return (
+    <View role="alert" aria-live="polite" style={styles.toast}>
+      <Type variant="aside" numberOfLines={2} style={styles.message}>
+        {message}
+      </Type>
+      <ActionButton kind="plain" size="small" label="Undo" onPress={onUndo} />
+      <IconButton kind="plain" icon="close" label="Dismiss" onPress={onDismiss} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, shadow, size }) => ({
+  toast: {
+    width: '100%',
+    maxWidth: size.content,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingLeft: space.lg,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.ruleBold,
+    backgroundColor: colors.cardLifted,
+    boxShadow: shadow.mapButton,
+  },
+  message: { flex: 1 },
+}));

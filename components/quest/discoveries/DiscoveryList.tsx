@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ACTION_BAR_CLEARANCE, DataCredit, makeStyles, Pill } from '@/components/ui';
+import type { Discovery } from '@/lib/discovery/types';
+import { countOf } from '@/lib/format/text';
+import type { QuestProps } from '../QuestGate';
+import { DiscoveryRow } from './DiscoveryRow';
+import { gapsWithin } from './listing';
+import { EmptyNotice, GapNotice } from './SearchNotices';
+import type { ListingControls } from './useListing';
+
+interface DiscoveryListProps extends QuestProps {
+  listing: ListingControls;
+  /** The list scrolls to this place each time it is given anew. */
+  selected: { id: string } | null;
+  /** Scrolls with the rows, above them. */
+  header: ReactNode;
+}
+
+export function DiscoveryList({ quest, open, listing, selected, header }: DiscoveryListProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Discovery>>(null);
+  const { rows, newCount, revision, hold } = listing;
+  const { progress } = open;
+  const gaps = gapsWithin(open.findings.unsearched, listing.filter, quest.routeDistanceM);
+  const stopIds = new Set(quest.stops.map(({ place }) => place.id));
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [revision]);
+  const reveal = useEffectEvent((id: string) => {
+    const index = rows.findIndex((place) => place.id === id);
+    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (selected) reveal(selected.id);
+  }, [selected]);
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill} onTouchStart={hold} onPointerDown={hold}>
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ ...styles.content, paddingBottom: bottom + ACTION_BAR_CLEARANCE }}
+          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && hold()}
+          renderItem={({ item: place }) => (
+            <DiscoveryRow
+              place={place}
+              questId={quest.id}
+              routeDistanceM={quest.routeDistanceM}
+              isStop={stopIds.has(place.id)}
+              isSelected={place.id === selected?.id}
+            />
+          )}
+          ListHeaderComponent={
+            <>
+              {header ? <View style={styles.above}>{header}</View> : null}
+              {rows.length > 0 && gaps.length > 0 && !progress.isRunning && (
+                <View style={styles.above}>
+                  <GapNotice gaps={gaps} failure={progress.failure} onRetry={listing.retry} />
+                </View>
+              )}
+            </>
+          }
+          ListEmptyComponent={<EmptyNotice quest={quest} listing={listing} gaps={gaps} progress={progress} />}
+          ListFooterComponent={<DataCredit />}
+        />
+      </View>
+      {newCount > 0 && (
+        <View style={[styles.news, { bottom: bottom + ACTION_BAR_CLEARANCE - 20 }]}>
+          <Pill
+            kind="action"
+            selected
+            icon="refresh"
+            label={`Show ${countOf(newCount, 'new place')}`}
+            onPress={listing.refresh}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.tray },
+  above: { paddingBottom: space.sm },
+  news: { position: 'absolute', alignSelf: 'center' },
+}));

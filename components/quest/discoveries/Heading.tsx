@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { makeStyles, Type } from '@/components/ui';
+import type { Sort } from '@/lib/discovery/filter';
+import { countOf } from '@/lib/format/text';
+import { MenuPill } from './MenuPill';
+import type { ListingControls } from './useListing';
+
+const SORTS: { value: Sort; label: string }[] = [
+  { value: 'closest', label: 'Closest to the route' },
+  { value: 'route', label: 'Order along the route' },
+  { value: 'best', label: 'Best first' },
+];
+const SHORT_SORTS: Record<Sort, string> = { closest: 'Closest', route: 'Route order', best: 'Best first' };
+
+export function Heading({ name, listing }: { name: string; listing: ListingControls }) {
+  const styles = useStyles();
+  const { rows, places, found, sort, setSort } = listing;
+  const selection = `${rows.length < places.length ? 'From the' : 'The'} best ${places.length} of ${found.toLocaleString('en-US')}`;
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Type variant="trayHead" role="heading">
+          {rows.length > 0 ? countOf(rows.length, 'place') : 'Discoveries'}
+        </Type>
+        <Type variant="caption" color="inkSoft" numberOfLines={1}>
+          {found > places.length ? selection : name}
+        </Type>
+      </View>
+      <MenuPill title="Sort" label={SHORT_SORTS[sort]} options={SORTS} value={sort} onChange={setSort} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,57 @@
+import { useMemo, useState } from 'react';
+import { useApp } from '@/components/AppContext';
+import { NO_FILTER, stretchOf, type Filter, type Sort } from '@/lib/discovery/filter';
+import type { Findings, Scope } from '@/lib/discovery/types';
+import type { QuestProps } from '../QuestGate';
+import { listingOf } from './listing';
+
+/** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
+export function useListing({ quest, open: { findings } }: QuestProps) {
+  const { quests } = useApp();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [sort, setSort] = useState<Sort>('closest');
+  const [held, setHeld] = useState<Findings | null>(null);
+  const [revision, setRevision] = useState(0);
+  const listing = useMemo(() => listingOf(findings, held, filter, sort), [findings, held, filter, sort]);
+
+  function refresh() {
+    setHeld(null);
+    setRevision((count) => count + 1);
+  }
+
+  return {
+    ...listing,
+    filter,
+    sort,
+    /** Goes up whenever the list is made anew, and so should start from its top. */
+    revision,
+    refresh,
+    hold() {
+      if (listing.rows.length > 0) setHeld((already) => already ?? findings);
+    },
+    setFilter(next: Filter) {
+      refresh();
+      setFilter(next);
+      if (next.segment) quests.searchFirst(...stretchOf(next.segment, quest.routeDistanceM));
+    },
+    setSort(next: Sort) {
+      refresh();
+      setSort(next);
+    },
+    setScope(change: Partial<Scope>) {
+      refresh();
+      quests.setScope(quest.id, { rangeMiles: quest.rangeMiles, categories: quest.categories, ...change });
+    },
+    switchRoute(index: number) {
+      refresh();
+      setFilter(NO_FILTER);
+      quests.switchRoute(quest.id, index);
+    },
+    retry() {
+      refresh();
+      quests.retrySearch();
+    },
+  };
+}
+
+export type ListingControls = ReturnType<typeof useListing>;

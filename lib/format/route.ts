@@ -1,0 +1,34 @@
+import type { Stretch } from '@/lib/discovery/types';
+import { METRES_PER_MILE } from '@/lib/geo/point';
+import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
+
+const MARKERS = {
+  imperial: { metres: METRES_PER_MILE, one: 'mile', many: 'Miles' },
+  metric: { metres: 1000, one: 'km', many: 'Kilometres' },
+};
+
+/** "1.2 mi off route" */
+export const formatOffRoute = (metres: number, units: UnitSystem) =>
+  `${formatDistance(metres, units)} off route`;
+
+/** "mile 174": the mile that a place lies in, so a place in the last third never reads as before it. */
+export function formatMarker(alongM: number, routeDistanceM: number, units: UnitSystem): string {
+  const { metres, one } = MARKERS[units];
+  return `${one} ${Math.min(Math.ceil(alongM / metres), Math.round(routeDistanceM / metres))}`;
+}
+
+/** "31–62" */
+export const formatSpan = (stretch: Stretch, units: UnitSystem) =>
+  stretch.map((metres) => Math.round(metres / MARKERS[units].metres)).join('–');
+
+/** "Miles 31–62, 93–124" */
+export const formatStretches = (stretches: readonly Stretch[], units: UnitSystem) =>
+  `${MARKERS[units].many} ${stretches.map((stretch) => formatSpan(stretch, units)).join(', ')}`;
+
+/** "+24 min, 14 mi of driving" */
+export function formatDetour(detour: { distanceM: number; durationS: number }, units: UnitSystem): string {
+  const minutes = Math.round(detour.durationS / 60);
+  if (minutes === 0) return 'On the way';
+  const time = minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return `+${time}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
+}
