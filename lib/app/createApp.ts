@@ -1,0 +1,88 @@
+import { createDirections } from '@/lib/directions/directions';
+import { createGround } from '@/lib/discovery/ground';
+import { createExplore } from '@/lib/explore/explore';
+import type { DeviceLocation } from '@/lib/device/location';
+import { createHikes } from '@/lib/hike/hikes';
+import type { Tracker } from '@/lib/hike/types';
+import type { PlaceService, Servers } from '@/lib/places/types';
+import { createPlanner } from '@/lib/quest/planner';
+import { createQuests } from '@/lib/quest/quests';
+import { createSettings, SETTINGS_KEY } from '@/lib/settings/settings';
+import type { KeyValueStore } from '@/lib/storage/keyValue';
+import { createRecords } from '@/lib/storage/records';
+import type { Clock } from '@/lib/time/clock';
+import type { Billing, SecureCount } from '@/lib/unlock/types';
+import { createUnlock } from '@/lib/unlock/unlock';
+
+import { followServers } from './followServers';
+
+/** All that the app needs from outside. `wiring.ts` has the real ones; tests hand in their own. */
+export interface Ports {
+  storage: KeyValueStore;
+  cacheFiles: KeyValueStore;
+  secureCount: SecureCount;
+  billing: Billing;
+  location: DeviceLocation;
+  tracker: Tracker;
+  clock: Clock;
+  platform: string;
+  builtInServers: Servers | null;
+  /** Null asks for the sample. */
+  createPlaceService(servers: Servers | null): PlaceService;
+  newId(): string;
+  openUrl(url: string): Promise<unknown>;
+  removeCardImage(imagePath: string): void;
+}
+
+export function createApp(ports: Ports) {
+  const { clock, location, newId } = ports;
+  const records = createRecords(ports.storage);
+  const settings = createSettings({ records, builtInServers: ports.builtInServers });
+  const servers = () => settings.store.getState().servers;
+  const { places, forgetAnswers } = followServers(servers, ports.createPlaceService);
+  const ground = createGround({
+    places,
+    clock,
+    files: ports.cacheFiles,
+    source: () => servers()?.overpassUrl ?? 'sample',
+  });
+  const unlock = createUnlock({ ...ports, settings });
+  const planner = createPlanner({ places, ground });
+  const quests = createQuests({ records, places, ground, clock, newId, unlock });
+  const hikes = createHikes({ ...ports, records });
+  const explore = createExplore({ ground, places, location, clock });
+  const directions = createDirections({ ...ports, places });
+  let loading: Promise<void> | undefined;
+
+  async function load() {
+    await settings.load();
+    await unlock.load();
+    await Promise.all([quests.load(), hikes.load()]);
+  }
+
+  return {
+    clock,
+    location,
+    records,
+    settings,
+    unlock,
+    places,
+    ground,
+    planner,
+    quests,
+    hikes,
+    explore,
+    directions,
+    load: () => (loading ??= load()),
+
+    /** Keeps only the settings, which hold the unlock and the free-start count. */
+    async deleteAllData() {
+      planner.reset();
+      forgetAnswers();
+      await Promise.all([quests.deleteAll(), hikes.deleteAll(), ground.clear()]);
+      for (const key of await records.keys('')) if (key !== SETTINGS_KEY) await records.remove(key);
+    },
+  };
+}
+
+export type App = ReturnType<typeof createApp>;

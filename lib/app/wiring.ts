@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform } from 'react-native';
+
+import { billing } from '@/lib/device/billing';
+import { cacheStore } from '@/lib/device/cacheStore';
+import { removeCardImage } from '@/lib/device/cardImage';
+import { location } from '@/lib/device/location';
+import { secureCount } from '@/lib/device/secureCount';
+import { tracker } from '@/lib/device/tracker';
+import { createOsmService } from '@/lib/places/osm/service';
+import { createSampleService } from '@/lib/places/sample/sampleService';
+import { readServers } from '@/lib/places/servers';
+import { systemClock } from '@/lib/time/clock';
+
+import { createApp } from './createApp';
+
+export const app = createApp({
+  storage: AsyncStorage,
+  cacheFiles: cacheStore,
+  secureCount,
+  billing,
+  location,
+  tracker,
+  removeCardImage,
+  clock: systemClock,
+  platform: Platform.OS,
+  // The bundler fills these in only where each is spelled out.
+  builtInServers: readServers({
+    EXPO_PUBLIC_OSRM_URL: process.env.EXPO_PUBLIC_OSRM_URL,
+    EXPO_PUBLIC_OVERPASS_URL: process.env.EXPO_PUBLIC_OVERPASS_URL,
+    EXPO_PUBLIC_NOMINATIM_URL: process.env.EXPO_PUBLIC_NOMINATIM_URL,
+    EXPO_PUBLIC_CONTACT: process.env.EXPO_PUBLIC_CONTACT,
+  }),
+  createPlaceService: (servers) =>
+    servers
+      ? createOsmService({ servers, clock: systemClock, canSetUserAgent: Platform.OS !== 'web' })
+      : createSampleService(),
+  newId: randomUUID,
+  openUrl: (url) => Linking.openURL(url),
+});

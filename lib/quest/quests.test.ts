@@ -1,0 +1,217 @@
+import { ServiceFailure } from '@/lib/places/failure';
+import { createSettings } from '@/lib/settings/settings';
+import { createMemoryStore } from '@/lib/storage/keyValue';
+import { createRecords } from '@/lib/storage/records';
+import { createUnlock } from '@/lib/unlock/unlock';
+import {
+  createFakePlaces,
+  createFastClock,
+  eastward,
+  feature,
+  LAKE,
+  routeAlong,
+  WATERFALL,
+} from '@/testing/fakePlaces';
+import { groundOf, within } from '@/testing/findAlong';
+
+import formatOne from './format1.fixture.json';
+import { createPlanner, whatIsMissing } from './planner';
+import { createQuests, selectActive } from './quests';
+
+const WEST = { label: 'West', lat: 44, lon: -121 };
+const EAST = { label: 'East', lat: 44, lon: -120 };
+const FEATURES = [
+  ...[10, 25, 30, 40].map((mile) => feature(`Mile ${mile}`, WATERFALL, 44.01, -121 + mile / 49.7)),
+  feature('Far Lake', LAKE, 44.15, -120.5),
+];
+const offline = () => {
+  throw new ServiceFailure('offline', 'No connection');
+};
+let ids = 0;
+
+/** Waits until the work in hand, which has only zero-length timers, has run out. */
+async function settle(quests) {
+  do await new Promise((resolve) => setTimeout(resolve, 40));
+  while (quests.store.getState().open?.progress.isRunning);
+}
+
+async function launch(values = new Map(), storage = createMemoryStore(values)) {
+  const fake = createFakePlaces(FEATURES, [routeAlong(eastward()), routeAlong(eastward(1, 44.05))]);
+  const clock = createFastClock(1e12 + ids * 1e6);
+  const records = createRecords(storage);
+  const settings = createSettings({ records, builtInServers: null });
+  const secureCount = { read: async () => null, write: async () => undefined };
+  const unlock = createUnlock({ settings, secureCount, billing: { watch: async () => undefined } });
+  const parts = { records, clock, unlock, places: fake.places, ground: groundOf(fake.places, clock) };
+  const quests = createQuests({ ...parts, newId: () => `id-${++ids}` });
+  const planner = createPlanner(parts);
+  await settings.load();
+  await quests.load();
+  const open = () => quests.store.getState().open;
+  const active = () => selectActive(quests.store.getState());
+  return {
+    ...fake,
+    values,
+    quests,
+    planner,
+    open,
+    active,
+    used: () => settings.store.getState().freeQuestStartsUsed,
+    stopNames: () => active().stops.map(({ place }) => place.name),
+    add: (name) =>
+      quests.toggleStop(
+        active().id,
+        open().findings.discoveries.find((place) => place.name === name),
+      ),
+    async start() {
+      await clock.sleep(1000);
+      planner.setStart(WEST);
+      planner.setDestination(EAST);
+      await planner.findRoutes();
+      const id = quests.start(planner.store.getState());
+      await settle(quests);
+      return id;
+    },
+  };
+}
+
+test('a failed start charges nothing and leaves the active Quest; its retry charges once', async () => {
+  const first = await launch();
+  const kept = await first.start();
+  const app = await launch(first.values);
+  app.control.fault = offline;
+  const id = await app.start();
+  expect([app.used(), app.active().id, app.open().progress.failure]).toEqual([1, kept, 'offline']);
+
+  delete app.control.fault;
+  app.quests.retrySearch();
+  await settle(app.quests);
+  const relaunched = await launch(app.values);
+  expect([relaunched.used(), relaunched.quests.store.getState().all.map((quest) => quest.id)]).toEqual([
+    2,
+    [id],
+  ]);
+});
+
+test('the sixth start is refused and makes no Quest', async () => {
+  const app = await launch();
+  for (let count = 0; count < 5; count++) await app.start();
+  const fifth = app.active();
+  expect([await app.start(), app.used(), app.quests.store.getState().all]).toEqual([null, 5, [fifth]]);
+});
+
+test('a kill after any write of a start leaves the old Quest or the new one, and the right count', async () => {
+  const first = await launch();
+  const oldId = await first.start();
+  const values = new Map(first.values);
+  const memory = createMemoryStore(values);
+  const snapshots = [];
+  const watched =
+    (write) =>
+    (...args) =>
+      write(...args).then(() => void snapshots.push(new Map(values)));
+  const app = await launch(values, {
+    ...memory,
+    setItem: watched(memory.setItem),
+    removeItem: watched(memory.removeItem),
+  });
+  const newId = await app.start();
+  expect(snapshots.length).toBeGreaterThan(5);
+  for (const snapshot of snapshots) {
+    const { quests, used, active } = await launch(snapshot);
+    expect([
+      [oldId, 1],
+      [newId, 2],
+    ]).toContainEqual([...quests.store.getState().all.map(({ id }) => id), used()]);
+    expect(await quests.open(active().id)).toBe(true);
+    await settle(quests);
+  }
+});
+
+test('stops go in by route mile, and a dragged order is kept over a restart', async () => {
+  const app = await launch();
+  const id = await app.start();
+  for (const name of ['Mile 40', 'Mile 10', 'Mile 25']) await app.add(name);
+  expect(app.stopNames()).toEqual(['Mile 10', 'Mile 25', 'Mile 40']);
+  const [a, b, c] = app.active().stops;
+  await app.quests.setStops(id, [c, a, b]);
+  await app.add('Mile 30');
+  expect((await launch(app.values)).stopNames()).toEqual(['Mile 40', 'Mile 10', 'Mile 25', 'Mile 30']);
+});
+
+test('a stored Quest opens, narrows and widens again with no network and no cache', async () => {
+  const first = await launch();
+  const id = await first.start();
+  const app = await launch(first.values);
+  app.control.fault = offline;
+  await app.quests.open(id);
+  expect(app.open().findings.discoveries).toHaveLength(5);
+  for (const [range, count] of [
+    [5, 4],
+    [15, 5],
+  ]) {
+    app.quests.setScope(id, within(range));
+    expect(app.open().findings.discoveries).toHaveLength(count);
+    await settle(app.quests);
+    expect(app.open().findings).toMatchObject({ found: count, unsearched: [] });
+  }
+  expect(app.requests).toEqual([]);
+});
+
+test('an interrupted search resumes after a restart', async () => {
+  const first = await launch();
+  first.control.fault = ({ layers }) => layers.includes('lake') && offline();
+  const id = await first.start();
+  expect(first.open().findings).toMatchObject({ found: 4, unsearched: [[0, expect.any(Number)]] });
+  const app = await launch(first.values);
+  await app.quests.open(id);
+  await settle(app.quests);
+  expect([app.open().findings.found, app.open().findings.unsearched, app.used()]).toEqual([5, [], 1]);
+});
+
+test('switching route is free, and measures the stops again', async () => {
+  const app = await launch();
+  const id = await app.start();
+  await app.add('Mile 10');
+  app.quests.switchRoute(id, 1);
+  await settle(app.quests);
+  expect([app.used(), app.active().stops[0].place.offRouteM]).toEqual([1, expect.closeTo(4448, -1)]);
+  expect(app.requests.filter(({ layers }) => layers.includes('highlights'))).toHaveLength(1);
+});
+
+test('a format-1 Quest opens whole', async () => {
+  const app = await launch(
+    new Map(Object.entries(formatOne).map(([key, record]) => [key, JSON.stringify(record)])),
+  );
+  await app.quests.open(app.active().id);
+  expect([app.active().name, app.stopNames(), app.open().findings.found, app.open().routes.length]).toEqual([
+    'West → East',
+    ['Mile 25'],
+    5,
+    2,
+  ]);
+  await settle(app.quests);
+});
+
+test('the same start and destination need a via, which makes a round trip', async () => {
+  const { planner } = await launch();
+  planner.setStart(WEST);
+  planner.setDestination({ ...WEST, lat: 44.0005 });
+  expect(whatIsMissing(planner.store.getState())).toBe('The start and the destination are the same place.');
+  await planner.goVia(EAST);
+  expect(planner.store.getState().routes).toHaveLength(1);
+  planner.reset();
+});
+
+test('a slow earlier answer never replaces a newer plan', async () => {
+  const { planner, places } = await launch();
+  let answer;
+  places.routes = () => new Promise((resolve) => (answer = resolve));
+  planner.setStart(WEST);
+  planner.setDestination(EAST);
+  const slow = planner.findRoutes();
+  planner.swap();
+  answer([routeAlong(eastward())]);
+  await slow;
+  expect(planner.store.getState()).toMatchObject({ routes: [], isRouting: false, start: EAST });
+});

@@ -1,0 +1,158 @@
+import { parseArgs } from 'node:util';
+
+import { checkBorders, withStateAnswers } from '@/lib/discovery/borders';
+import { sortPlaces } from '@/lib/discovery/filter';
+import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
+import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
+import type { Findings, Scope } from '@/lib/discovery/types';
+import { countOf } from '@/lib/format/text';
+import { formatDriveTime } from '@/lib/format/time';
+import { formatDistance, formatWholeDistance } from '@/lib/format/units';
+import { METRES_PER_MILE } from '@/lib/geo/point';
+import { lineOf } from '@/lib/geo/routeLine';
+import { loadStateAtlas } from '@/lib/geo/states';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
+import type { Route } from '@/lib/places/types';
+import { isRoundTrip } from '@/lib/quest/planner';
+
+import { readRouteFile } from './cli/routeFile';
+import {
+  commandLine,
+  connect,
+  note,
+  printTable,
+  readScope,
+  readSpot,
+  runTool,
+  SCOPE_OPTIONS,
+} from './cli/tool';
+
+const USAGE =
+  'Usage: quest (--from TEXT --to TEXT [--via TEXT] | --route FILE.geojson) [--range 5|15|25] [--categories a,b] [--json]';
+const FAR_FROM_ROAD_M = 1000;
+
+type Services = ReturnType<typeof connect>;
+
+const mile = (metres: number) => String(Math.round(metres / METRES_PER_MILE));
+
+/** The first route is the one searched: the one through `via`, else the fastest. */
+async function findRoutes(
+  { places }: Services,
+  from: string,
+  to: string,
+  through?: string,
+): Promise<Route[]> {
+  const start = await readSpot(places, from);
+  const destination = await readSpot(places, to);
+  const via = through === undefined ? undefined : await readSpot(places, through);
+  const isLoop = isRoundTrip(start, destination);
+  if (isLoop && !via)
+    throw new Error('The start and the destination are the same place. Add --via for a round trip.');
+  const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
+  const routes = [...detours, ...(isLoop ? [] : await places.routes(start, destination))].slice(0, 3);
+  note([start, via, destination].flatMap((spot) => spot?.label ?? []).join(' → '));
+  return routes;
+}
+
+async function listRoutes({ ground }: Services, routes: Route[], scope: Scope) {
+  let previews: RoutePreview[] = [];
+  await previewRoutes({
+    ground,
+    routes,
+    scope,
+    signal: new AbortController().signal,
+    onChange: (next) => (previews = next),
+  });
+  for (const [index, route] of routes.entries()) {
+    const { states = [], highlights } = previews[index] ?? {};
+    const named = highlights?.slice(0, 3).map(({ name }) => name) ?? [];
+    const facts = [
+      formatWholeDistance(route.distanceM, 'imperial'),
+      formatDriveTime(route.durationS),
+      route.roads.join(', '),
+      states.join(', '),
+      route.hasFerry && 'ferry',
+      highlights && [countOf(highlights.length, 'highlight'), ...named].join(', '),
+      route.startGapM > FAR_FROM_ROAD_M &&
+        `the road starts ${formatDistance(route.startGapM, 'imperial')} from your start`,
+      route.destinationGapM > FAR_FROM_ROAD_M &&
+        `the road ends ${formatDistance(route.destinationGapM, 'imperial')} from your destination`,
+    ];
+    note(`Route ${index + 1}: ${facts.filter(Boolean).join(' · ')}`);
+  }
+}
+
+async function discover({ ground, places }: Services, route: Route, scope: Scope): Promise<Findings> {
+  let [findings, progress] = [NO_FINDINGS, NOT_RUNNING];
+  await searchPlaces({
+    ground,
+    scope,
+    line: lineOf(route),
+    routeDistanceM: route.distanceM,
+    cap: QUEST_CAP,
+    onChange(nextFindings, next) {
+      if (next.chunksDone > progress.chunksDone)
+        note(`Searched ${next.chunksDone} of ${next.chunksTotal} stretches`);
+      [findings, progress] = [nextFindings, next];
+    },
+  }).done;
+  if (progress.oldestAnswerAt === null) {
+    const cause =
+      { offline: 'could not be reached', refused: 'refused the request' }[progress.failure as string] ??
+      'is busy';
+    throw new Error(`No connection — try again. The place server ${cause}.`);
+  }
+  const answers: Record<string, string | null> = {};
+  const { discoveries } = findings;
+  const atlas = await loadStateAtlas();
+  await checkBorders({
+    places,
+    atlas,
+    discoveries,
+    answers: () => answers,
+    onAnswer: (id, state) => (answers[id] = state),
+  });
+  return { ...findings, discoveries: sortPlaces(withStateAnswers(discoveries, answers), 'closest') };
+}
+
+runTool(async () => {
+  const text = { type: 'string' } as const;
+  const { values } = parseArgs({
+    args: commandLine(),
+    options: { ...SCOPE_OPTIONS, from: text, to: text, via: text, route: text },
+  });
+  const { from, to, via, route: file } = values;
+  const scope = readScope(values);
+  const services = connect();
+  let routes: Route[] = [];
+  if (file !== undefined && (from ?? to ?? via) === undefined) routes = [readRouteFile(file)];
+  if (file === undefined && from !== undefined && to !== undefined)
+    routes = await findRoutes(services, from, to, via);
+  const [route] = routes;
+  if (!route) throw new Error(USAGE);
+  if (file === undefined) await listRoutes(services, routes, scope);
+
+  const { found, unsearched, discoveries } = await discover(services, route, scope);
+  for (const [fromM, toM] of unsearched) note(`Miles ${mile(fromM)}–${mile(toM)} not searched`);
+  note(services.credit);
+  if (values.json) {
+    const plain = discoveries.map(({ score: _score, bounds: _bounds, ...fields }) => fields);
+    console.log(JSON.stringify({ routeDistanceM: route.distanceM, found, unsearched, discoveries: plain }));
+    return;
+  }
+  console.log(
+    found > discoveries.length
+      ? `The best ${discoveries.length} of ${found.toLocaleString('en-US')}`
+      : countOf(found, 'place'),
+  );
+  printTable([
+    ['Off route', 'Mile', 'Category', 'State', 'Name'],
+    ...discoveries.map((place) => [
+      formatDistance(place.offRouteM, 'imperial'),
+      mile(place.alongRouteM),
+      CATEGORY_LABELS[place.category].one,
+      place.state ?? 'Unknown',
+      place.name,
+    ]),
+  ]);
+});

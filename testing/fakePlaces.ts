@@ -1,0 +1,78 @@
+import { cellAt } from '@/lib/geo/grid';
+import { toLatLon, type Position } from '@/lib/geo/point';
+import { encodePath } from '@/lib/geo/polyline';
+import { createRouteLine } from '@/lib/geo/routeLine';
+import { kindOf, layerOf } from '@/lib/places/categories';
+import type { Chunk, Feature, Layer, PlaceService, Route, Tags } from '@/lib/places/types';
+import type { Clock } from '@/lib/time/clock';
+
+export const WATERFALL = { waterway: 'waterfall' };
+export const LAKE = { natural: 'water' };
+
+/** East along latitude 44 from longitude -121, a vertex every 0.01°. */
+export const eastward = (degrees = 1, lat = 44): Position[] =>
+  Array.from({ length: Math.round(degrees * 100) + 1 }, (_, step) => [-121 + step / 100, lat]);
+
+export function routeAlong(path: readonly Position[]): Route {
+  const distanceM = createRouteLine(path).lengthM;
+  const gaps = { startGapM: 0, destinationGapM: 0 };
+  return {
+    geometry: encodePath(path),
+    distanceM,
+    durationS: distanceM / 25,
+    roads: [],
+    hasFerry: false,
+    ...gaps,
+  };
+}
+
+let serial = 0;
+export function feature(
+  name: string,
+  tags: Tags,
+  lat: number,
+  lon: number,
+  rest?: Partial<Feature>,
+): Feature {
+  return { id: `node/${++serial}`, name, category: kindOf(tags)!.category, tags, lat, lon, ...rest };
+}
+
+/** Sleeping takes no real time, and moves `now` on. */
+export function createFastClock(now = 1_800_000_000_000): Clock {
+  return {
+    now: () => now,
+    sleep(ms) {
+      now += ms;
+      return new Promise((resolve) => setImmediate(resolve));
+    },
+  };
+}
+
+export interface PlacesRequest extends Chunk {
+  layers: readonly Layer[];
+}
+
+/** A PlaceService over a list of features. `fault` may throw to fail a request for places. */
+export function createFakePlaces(features: readonly Feature[], routes: Route[] = [routeAlong(eastward())]) {
+  const requests: PlacesRequest[] = [];
+  const control: { fault?: (request: PlacesRequest) => void } = {};
+  const places: PlaceService = {
+    routes: async () => routes,
+    search: async () => [],
+    nearby: async () => [...features],
+    parksAround: async () => [],
+    accessTo: async () => null,
+    reverseState: async () => null,
+    async placesAlong({ cells }, layers) {
+      requests.push({ cells, layers });
+      control.fault?.({ cells, layers });
+      const asked = new Set(cells);
+      return features.filter(
+        (one) =>
+          layers.includes(layerOf(kindOf(one.tags)!)) &&
+          (one.lines?.flat().map(toLatLon) ?? [one]).some((point) => asked.has(cellAt(point))),
+      );
+    },
+  };
+  return { places, requests, control };
+}
