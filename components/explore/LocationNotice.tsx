@@ -1,0 +1,58 @@
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import { Notice, Placeholder } from '@/components/ui';
+import type { NoticeProps } from '@/components/ui/Notice';
+import type { LocationStatus } from '@/lib/explore/explore';
+
+import { describeAge } from './describeAge';
+
+/** What stands between the user and a good position, and the way on. */
+export function LocationNotice() {
+  const { explore, location, clock } = useApp();
+  const { locationStatus, centre, you } = useStore(explore.store);
+  const tryAgain = { label: 'Try again', onPress: () => void explore.locate() };
+  const openSettings = { label: 'Open settings', onPress: () => void location.openSettings() };
+
+  const notices: Partial<Record<LocationStatus, NoticeProps>> = {
+    unasked: {
+      title: 'Find outdoor places near you',
+      message:
+        'Your location is used to list the nearest waterfalls, trails and parks. Or search for a place above.',
+      action: { ...tryAgain, label: 'Use my location' },
+    },
+    denied: {
+      title: 'Location is not allowed',
+      message:
+        'Explore needs your location to list places near you. Allow it in settings, or search for a place above.',
+      action: openSettings,
+    },
+    off: {
+      title: 'Location is switched off',
+      message: 'Turn on location for this phone, or search for a place above.',
+      action: tryAgain,
+      secondaryAction: openSettings,
+    },
+    timeout: {
+      title: 'Your position was not found',
+      message: 'Try again under open sky, or search for a place above.',
+      action: tryAgain,
+    },
+    stale: {
+      title: `Your position is from ${you ? describeAge(you.takenAt, clock.now()) : 'earlier'}`,
+      message: 'Distances are measured from there.',
+      action: { ...tryAgain, label: 'Update' },
+    },
+    approximate: {
+      title: 'Your position is approximate',
+      message: 'Turn on precise location for true distances.',
+      action: openSettings,
+    },
+  };
+
+  const notice = notices[locationStatus];
+  if (!notice) return centre ? null : <Placeholder label="Finding your position" />;
+  // Around a chosen place, only a failed attempt to locate the user is worth a word.
+  if (centre?.label && (you || locationStatus === 'unasked')) return null;
+  return <Notice kind="permission" compact={centre !== null} {...notice} />;
+}

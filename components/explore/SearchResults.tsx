@@ -1,0 +1,73 @@
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import { openPlaceDetail } from '@/components/place/openPlaceDetail';
+import {
+  DataCredit,
+  FailureNotice,
+  IconButton,
+  makeStyles,
+  Notice,
+  Placeholder,
+  PlaceRow,
+  useUnits,
+} from '@/components/ui';
+import type { PlaceSearchState } from '@/lib/explore/placeSearch';
+import { formatDistance } from '@/lib/format/units';
+import { distanceM } from '@/lib/geo/point';
+import { kindOf } from '@/lib/places/categories';
+import type { SearchResult } from '@/lib/places/types';
+
+export function SearchResults({ search, onRetry }: { search: PlaceSearchState; onRetry: () => void }) {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {search.status === 'searching' && <Placeholder label="Loading results" />}
+      {search.status === 'failed' && <FailureNotice kind={search.failure} onRetry={onRetry} />}
+      {search.status === 'answered' && (
+        <>
+          {search.results.map((place) => (
+            <ResultRow key={place.id} place={place} />
+          ))}
+          {search.results.length === 0 && (
+            <Notice
+              icon="search-outline"
+              title="No matches found"
+              message="Check the spelling, or add a town or state."
+            />
+          )}
+          <DataCredit />
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+function ResultRow({ place }: { place: SearchResult }) {
+  const units = useUnits();
+  const { explore } = useApp();
+  const you = useStore(explore.store, (state) => state.you);
+  const awayM = you ? distanceM(you, place) : undefined;
+  return (
+    <PlaceRow
+      name={place.name}
+      category={kindOf(place.tags)?.category ?? null}
+      distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
+      detail={[place.kind, place.state].filter(Boolean).join(' · ')}
+      onPress={() => openPlaceDetail({ place, distanceM: awayM })}
+      action={
+        <IconButton
+          icon="compass-outline"
+          color="clayInk"
+          label={`Explore around ${place.name}`}
+          onPress={() => void explore.lookAround({ ...place, label: place.name })}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  content: { paddingHorizontal: space.tray, paddingBottom: space.lg, gap: space.sm },
+}));

@@ -1,0 +1,110 @@
+import type { FixResult, LocationPermission } from '@/lib/device/location';
+import { createGround } from '@/lib/discovery/ground';
+import { METRES_PER_MILE } from '@/lib/geo/point';
+import { ServiceFailure } from '@/lib/places/failure';
+import { createSampleService } from '@/lib/places/sample/sampleService';
+import type { PlaceService } from '@/lib/places/types';
+import { createMemoryStore } from '@/lib/storage/keyValue';
+
+import { createExplore } from './explore';
+import { compassDirection } from './nearby';
+
+const CASCADE_LOCKS = { lat: 45.669, lon: -121.89 };
+const BOISE = { lat: 43.615, lon: -116.202, label: 'Boise' };
+const FIX = { kind: 'fix', point: CASCADE_LOCKS, accuracyM: 10, ageMs: 0 } as const;
+const clock = { now: () => 1e12, sleep: async () => undefined };
+
+function setUp(fix: FixResult | Promise<FixResult> = FIX, permission: LocationPermission = 'granted') {
+  const sample = createSampleService();
+  const placesAlong = jest.fn(sample.placesAlong);
+  const places: PlaceService = { ...sample, placesAlong };
+  const location = { permission: async () => permission, currentFix: jest.fn(async () => fix) };
+  const ground = createGround({ places, files: createMemoryStore(), clock });
+  const explore = createExplore({ ground, places, location, clock });
+  return { explore, location, placesAlong, state: explore.store.getState };
+}
+
+test('lists the places in range, nearest first', async () => {
+  const { explore, state } = setUp();
+  await explore.open();
+  const distances = state().places.map(({ offRouteM }) => offRouteM);
+  expect(distances.length).toBeGreaterThan(5);
+  expect(distances).toEqual([...distances].sort((a, b) => a - b));
+  expect(distances.at(-1)).toBeLessThanOrEqual(15 * METRES_PER_MILE);
+});
+
+test('a narrower range answers at once, and neither it nor the chips make a request', async () => {
+  const { explore, state, placesAlong } = setUp();
+  await explore.open();
+  placesAlong.mockClear();
+  explore.setCategories(['waterfall']);
+  const narrowing = explore.setRange(5);
+  expect(state().places.at(-1)?.offRouteM).toBeLessThanOrEqual(5 * METRES_PER_MILE);
+  await narrowing;
+  expect(placesAlong).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['undetermined', 'unasked'],
+  ['denied', 'denied'],
+] as const)('never prompts by itself while permission is %s', async (permission, status) => {
+  const { explore, location, state } = setUp(FIX, permission);
+  await explore.open();
+  expect(state().locationStatus).toBe(status);
+  expect(location.currentFix).not.toHaveBeenCalled();
+});
+
+test.each<[string, FixResult]>([
+  ['stale', { ...FIX, ageMs: 3 * 3_600_000 }],
+  ['approximate', { ...FIX, accuracyM: 3000 }],
+  ['off', { kind: 'off' }],
+  ['timeout', { kind: 'timeout' }],
+])('tells when the position is %s', async (status, fix) => {
+  const { explore, state } = setUp(fix);
+  await explore.open();
+  expect(state().locationStatus).toBe(status);
+});
+
+test('a late fix does not pull the user away from the place they chose', async () => {
+  let deliver!: (fix: FixResult) => void;
+  const { explore, state } = setUp(new Promise((resolve) => (deliver = resolve)));
+  const locating = explore.locate();
+  await explore.lookAround(BOISE);
+  deliver(FIX);
+  await locating;
+  expect(state().centre).toEqual(BOISE);
+});
+
+test('offline, it keeps what it holds and reports the failure until a retry works', async () => {
+  const { explore, state, placesAlong } = setUp();
+  await explore.open();
+  const held = state().places.length;
+  placesAlong.mockRejectedValue(new ServiceFailure('offline', 'No answer'));
+  await explore.setRange(25);
+  expect(state().progress).toMatchObject({
+    isRunning: false,
+    failure: 'offline',
+    oldestAnswerAt: clock.now(),
+  });
+  expect(state().places.length).toBeGreaterThanOrEqual(held);
+  placesAlong.mockImplementation(createSampleService().placesAlong);
+  await explore.retry();
+  expect(state().progress.failure).toBeNull();
+});
+
+test('a search that was cleared is never answered', async () => {
+  const { placeSearch } = setUp().explore;
+  const searching = placeSearch.submit('Multnomah Falls');
+  placeSearch.clear();
+  await searching;
+  expect(placeSearch.store.getState()).toEqual({ status: 'idle' });
+});
+
+test.each([
+  [1, 0, 'N'],
+  [1, 1, 'NE'],
+  [-1, -0.01, 'S'],
+  [0, -1, 'W'],
+])('from the origin, %d, %d lies %s', (lat, lon, direction) => {
+  expect(compassDirection({ lat: 0, lon: 0 }, { lat, lon })).toBe(direction);
+});

@@ -1,0 +1,131 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { DeviceLocation } from '@/lib/device/location';
+import { sortPlaces } from '@/lib/discovery/filter';
+import type { Ground } from '@/lib/discovery/ground';
+import { NOT_RUNNING } from '@/lib/discovery/search';
+import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
+import type { LatLon } from '@/lib/geo/point';
+import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
+import type { Clock } from '@/lib/time/clock';
+
+import { searchAround } from './nearby';
+import { createPlaceSearch } from './placeSearch';
+
+const STALE_FIX_MS = 5 * 60_000;
+const APPROXIMATE_FIX_M = 1000;
+
+export type LocationStatus =
+  'unchecked' | 'unasked' | 'locating' | 'denied' | 'off' | 'timeout' | 'stale' | 'approximate' | 'found';
+
+export interface ExploreState {
+  locationStatus: LocationStatus;
+  you: (LatLon & { takenAt: number }) | null;
+  /** What the places are measured from. It has a label unless it is the user's own position. */
+  centre: (LatLon & { label?: string }) | null;
+  rangeMiles: RangeMiles;
+  categories: readonly Category[];
+  /** In range and of every category, so that the chips have counts and never cost a request. Nearest first. */
+  places: Discovery[];
+  progress: SearchProgress;
+}
+
+const BLANK: ExploreState = {
+  locationStatus: 'unchecked',
+  you: null,
+  centre: null,
+  rangeMiles: 15,
+  categories: CATEGORIES,
+  places: [],
+  progress: NOT_RUNNING,
+};
+
+interface Dependencies {
+  ground: Ground;
+  places: PlaceService;
+  location: Pick<DeviceLocation, 'permission' | 'currentFix'>;
+  clock: Clock;
+}
+
+export function createExplore({ ground, places, location, clock }: Dependencies) {
+  const store = createStore<ExploreState>(() => BLANK);
+  const placeSearch = createPlaceSearch(places);
+  let nearby: ReturnType<typeof searchAround> | undefined;
+  let latestMove = 0;
+
+  const scope = () => ({ rangeMiles: store.getState().rangeMiles, categories: CATEGORIES });
+
+  function centreOn(centre: NonNullable<ExploreState['centre']>) {
+    latestMove++;
+    nearby?.cancel();
+    store.setState({ centre, places: [], progress: { ...NOT_RUNNING, isRunning: true } });
+    nearby = searchAround(centre, {
+      ground,
+      scope: scope(),
+      onChange: ({ discoveries }, progress) =>
+        store.setState({ places: sortPlaces(discoveries, 'closest'), progress }),
+    });
+    return nearby.done;
+  }
+
+  /** May show the system's permission prompt. */
+  async function locate() {
+    const move = ++latestMove;
+    store.setState({ locationStatus: 'locating' });
+    const fix = await location.currentFix();
+    if (fix.kind !== 'fix') return store.setState({ locationStatus: fix.kind, you: null });
+    const precision = fix.accuracyM > APPROXIMATE_FIX_M ? 'approximate' : 'found';
+    store.setState({
+      locationStatus: fix.ageMs > STALE_FIX_MS ? 'stale' : precision,
+      you: { ...fix.point, takenAt: clock.now() - fix.ageMs },
+    });
+    // The user may have chosen somewhere else while the fix was on its way.
+    if (move === latestMove) await centreOn(fix.point);
+  }
+
+  function needsPosition() {
+    const { centre, you, locationStatus } = store.getState();
+    if (centre?.label || locationStatus === 'locating') return false;
+    return !you || clock.now() - you.takenAt > STALE_FIX_MS;
+  }
+
+  return {
+    store,
+    placeSearch,
+    locate,
+    /** Call whenever Explore comes into view. It never prompts, so that the screen can explain first. */
+    async open() {
+      const permission = await location.permission();
+      if (!needsPosition()) return;
+      if (permission === 'granted') return locate();
+      store.setState({ locationStatus: permission === 'denied' ? 'denied' : 'unasked' });
+    },
+    lookAround({ lat, lon, label }: Spot) {
+      placeSearch.clear();
+      return centreOn({ lat, lon, label });
+    },
+    async setRange(rangeMiles: RangeMiles) {
+      store.setState({ rangeMiles });
+      await nearby?.setScope(scope());
+    },
+    setCategories: (categories: readonly Category[]) => store.setState({ categories }),
+    /** The last category stays on. */
+    toggleCategory(toggled: Category) {
+      const { categories } = store.getState();
+      const next = CATEGORIES.filter((category) => categories.includes(category) !== (category === toggled));
+      if (next.length > 0) store.setState({ categories: next });
+    },
+    async retry() {
+      await nearby?.retry();
+    },
+    reset() {
+      latestMove++;
+      nearby?.cancel();
+      nearby = undefined;
+      placeSearch.clear();
+      store.setState(BLANK);
+    },
+  };
+}
+
+export type Explore = ReturnType<typeof createExplore>;
