@@ -17,6 +17,7 @@ import type { Scheme } from '@/lib/theme';
 import type { MapCanvasProps } from './canvas';
 import { blankStyle, LAYERS, SOURCE_IDS } from './layers';
 import type { Pin } from './pins';
+import { TILE_SIZE } from './tileSettings';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
@@ -60,20 +61,23 @@ function PinMarker({ map, pin }: { map: GlMap; pin: Pin }) {
 
 export function BrowserMap({
   scheme,
+  tileUrl,
   sources,
   pins,
   view,
   moveMs,
   onPress,
   onLongPress,
-  onUserPan,
+  onSettle,
 }: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<GlMap | null>(null);
 
   const currentView = useEffectEvent(() => view);
   const longPress = useEffectEvent(({ lngLat }: MapMouseEvent) => onLongPress(pointOf(lngLat)));
-  const pan = useEffectEvent((centre: LngLat) => onUserPan(pointOf(centre)));
+  const settle = useEffectEvent((moved: GlMap, isByUser: boolean) =>
+    onSettle({ center: moved.getCenter().toArray(), zoom: moved.getZoom() }, isByUser),
+  );
   const press = useEffectEvent(({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
     const hits = target.queryRenderedFeatures([
       [x - FINGER_RADIUS, y - FINGER_RADIUS],
@@ -100,12 +104,21 @@ export function BrowserMap({
     created.on('style.load', () => setMap(created));
     created.on('click', (event) => press(event));
     created.on('contextmenu', (event) => longPress(event));
-    created.on('moveend', ({ originalEvent }) => originalEvent && pan(created.getCenter()));
+    created.on('moveend', ({ originalEvent }) => settle(created, originalEvent !== undefined));
     return () => {
       setMap(null);
       created.remove();
     };
   }, [scheme]);
+
+  useEffect(() => {
+    if (!map) return;
+    if (map.getLayer('tiles')) map.removeLayer('tiles');
+    if (map.getSource('tiles')) map.removeSource('tiles');
+    if (tileUrl === undefined) return;
+    map.addSource('tiles', { type: 'raster', tiles: [tileUrl], tileSize: TILE_SIZE });
+    map.addLayer({ id: 'tiles', type: 'raster', source: 'tiles' }, 'land');
+  }, [map, tileUrl]);
 
   useEffect(() => {
     map?.easeTo({ ...view, duration: moveMs });

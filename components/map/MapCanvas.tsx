@@ -4,6 +4,8 @@ import {
   Layer,
   Map as MapView,
   Marker,
+  RasterSource,
+  TransformRequestManager,
   type CameraRef,
   type GeoJSONSourceProps,
 } from '@maplibre/maplibre-react-native';
@@ -13,9 +15,18 @@ import { View } from 'react-native';
 
 import { toLatLon } from '@/lib/geo/point';
 import type { Scheme } from '@/lib/theme';
+import { GOOGLE_TILES_URL } from '@/lib/tiles/googleTiles';
 
 import type { MapCanvasProps } from './canvas';
 import { blankStyle, LAYERS, SOURCE_IDS, type SourceId } from './layers';
+import { TILE_HEADERS, TILE_KEY, TILE_SIZE } from './tileSettings';
+
+// The renderer fetches tiles itself, so it needs the key's headers too, for that host alone.
+if (TILE_KEY) {
+  const match = `^${GOOGLE_TILES_URL.replace(/\./g, '\\.')}/`;
+  for (const [name, value] of Object.entries(TILE_HEADERS))
+    TransformRequestManager.addHeader({ id: name, match, name, value });
+}
 
 type SourcePress = NonNullable<GeoJSONSourceProps['onPress']>;
 
@@ -41,13 +52,14 @@ const Source = memo(function Source({ id, data, scheme, onPress }: SourceProps) 
 
 export function MapCanvas({
   scheme,
+  tileUrl,
   sources,
   pins,
   view,
   moveMs,
   onPress,
   onLongPress,
-  onUserPan,
+  onSettle,
 }: MapCanvasProps) {
   const camera = useRef<CameraRef>(null);
   const [firstView] = useState(view);
@@ -77,11 +89,16 @@ export function MapCanvas({
       touchPitch={false}
       onDidFinishLoadingStyle={() => setIsReady(true)}
       onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
-      onRegionDidChange={({ nativeEvent }) => {
-        if (nativeEvent.userInteraction) onUserPan(toLatLon(nativeEvent.center));
-      }}
+      onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) =>
+        onSettle({ center, zoom }, userInteraction)
+      }
     >
       <Camera ref={camera} initialViewState={firstView} />
+      {tileUrl !== undefined && (
+        <RasterSource key={tileUrl} tiles={[tileUrl]} tileSize={TILE_SIZE}>
+          <Layer type="raster" afterId="blank" />
+        </RasterSource>
+      )}
       {SOURCE_IDS.map((id) => (
         <Source
           key={id}

@@ -4,14 +4,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/components/ui';
-import { wrapLon, type LatLon } from '@/lib/geo/point';
+import { toLatLon, wrapLon, type LatLon } from '@/lib/geo/point';
 
-import { fitCamera } from './camera';
+import { BaseMapCredit } from './BaseMapCredit';
+import { fitCamera, type CameraView } from './camera';
 import { BASE_COLORS } from './layers';
 import { MapCanvas } from './MapCanvas';
 import { pinsOf } from './pins';
 import { reportPress } from './press';
 import type { OutdoorMapProps } from './types';
+import { useBaseMap } from './useBaseMap';
 import { useSources } from './useSources';
 
 const MOVE_MS = 520;
@@ -27,13 +29,22 @@ export function OutdoorMap(props: OutdoorMapProps) {
   const { scheme } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const sources = useSources(props);
+
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const covered = Math.min(bottomInset, height * MAX_COVERED_SHARE);
   const view = useMemo(
     () => (width > 0 ? fitCamera(fitTo, { width, height, topInset, bottomInset: covered }) : null),
     [fitTo, width, height, topInset, covered],
   );
+
+  const [settledView, setSettledView] = useState<CameraView>();
+  const baseMap = useBaseMap(settledView ?? view, width, height);
+  const sources = useSources(props, baseMap !== null);
+
+  function settle(settled: CameraView, isByUser: boolean) {
+    setSettledView(settled);
+    if (isByUser) onUserPan?.(wrapped(toLatLon(settled.center)));
+  }
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A screen that another one covers measures nothing on the web.
@@ -50,15 +61,17 @@ export function OutdoorMap(props: OutdoorMapProps) {
       {view && (
         <MapCanvas
           scheme={scheme}
+          tileUrl={baseMap?.tileUrl}
           sources={sources}
           pins={pinsOf(props)}
           view={view}
           moveMs={isMotionReduced ? 0 : MOVE_MS}
           onPress={(hits, at) => reportPress(hits, at, props)}
           onLongPress={(at) => onLongPress?.(wrapped(at))}
-          onUserPan={(centre) => onUserPan?.(wrapped(centre))}
+          onSettle={settle}
         />
       )}
+      {baseMap && <BaseMapCredit copyright={baseMap.copyright} bottom={bottomInset} />}
     </View>
   );
 }

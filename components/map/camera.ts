@@ -1,4 +1,4 @@
-import { RADIANS, type Position } from '@/lib/geo/point';
+import { RADIANS, wrapLon, type Bounds, type Position } from '@/lib/geo/point';
 
 export interface CameraView {
   center: Position;
@@ -52,4 +52,20 @@ export function fitCamera(positions: readonly Position[], frame: Frame): CameraV
     center: [(west + east) / 2, latAt((worldY(north) + worldY(south)) / 2 - aboveCentre / worldSize)],
     zoom: Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0),
   };
+}
+
+export function visibleBounds(
+  { center: [lon, lat], zoom }: CameraView,
+  width: number,
+  height: number,
+): Bounds {
+  const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  const halfLon = Math.min(179.9, (180 * width) / worldSize);
+  const halfY = height / 2 / worldSize;
+  return [
+    wrapLon(lon - halfLon),
+    latAt(worldY(lat) - halfY),
+    wrapLon(lon + halfLon),
+    latAt(worldY(lat) + halfY),
+  ];
 }

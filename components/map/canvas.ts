@@ -9,6 +9,7 @@ import type { Sources } from './useSources';
 /** What the phone's renderer and the web's both take. */
 export interface MapCanvasProps {
   scheme: Scheme;
+  tileUrl: string | undefined;
   sources: Sources;
   pins: readonly Pin[];
   /** The camera moves whenever this object's identity changes. */
@@ -16,5 +17,5 @@ export interface MapCanvasProps {
   moveMs: number;
   onPress: (hits: readonly Hit[], at: LatLon) => void;
   onLongPress: (at: LatLon) => void;
-  onUserPan: (centre: LatLon) => void;
+  onSettle: (view: CameraView, isByUser: boolean) => void;
 }

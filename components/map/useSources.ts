@@ -31,21 +31,17 @@ function lines(paths: readonly (readonly Position[])[] = [], chosen?: number): F
 }
 
 /** Each source keeps its identity until its own data changes, since a new one is sent whole to the renderer. */
-export function useSources({
-  routes,
-  chosenRoute = 0,
-  track,
-  places,
-  you,
-  outlinedState,
-}: OutdoorMapProps): Sources {
+export function useSources(
+  { routes, chosenRoute = 0, track, places, you, outlinedState }: OutdoorMapProps,
+  hasTiles: boolean,
+): Sources {
   const [states, setStates] = useState<StateOutlines>();
   useEffect(() => {
     void loadStateAtlas().then((atlas) => setStates(atlas.outlines()));
   }, []);
 
   return {
-    land: states ?? NOTHING,
+    land: states && !hasTiles ? states : NOTHING,
     outlinedState: useMemo(
       () => collect(states?.features.filter(({ properties }) => properties.name === outlinedState)),
       [states, outlinedState],

@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { createGoogleTiles, type Viewport } from './googleTiles';
+
+const OREGON: Viewport = { bounds: [-124, 42, -117, 46], zoom: 6.4 };
+const TWO_WEEKS_MS = 14 * 86_400_000;
+
+let server: Server;
+afterEach(() => {
+  server.closeAllConnections();
+  server.close();
+});
+
+async function startStandIn() {
+  const world = {
+    now: 0,
+    tokens: 0,
+    status: 200,
+    isBroken: false,
+    requests: [] as { url: URL; bundleId: unknown }[],
+  };
+  server = createServer((request, response) => {
+    const url = new URL(request.url ?? '', 'http://127.0.0.1');
+    world.requests.push({ url, bundleId: request.headers['x-ios-bundle-identifier'] });
+    const body =
+      url.pathname === '/v1/createSession'
+        ? { session: `token${++world.tokens}`, expiry: String((world.now + TWO_WEEKS_MS) / 1000) }
+        : { copyright: `Map data at zoom ${url.searchParams.get('zoom')}` };
+    response.writeHead(world.status).end(world.isBroken ? '<html>' : JSON.stringify(body));
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const headers = { 'X-Ios-Bundle-Identifier': 'app.example' };
+  return {
+    world,
+    url,
+    tiles: createGoogleTiles({ key: 'K', headers, url, clock: { now: () => world.now } }),
+  };
+}
+
+test('maps share one token, and every request carries the key and its restriction', async () => {
+  const { world, url, tiles } = await startStandIn();
+  const [first, second] = await Promise.all([
+    tiles.baseMapFor(OREGON),
+    tiles.baseMapFor({ ...OREGON, zoom: 9 }),
+  ]);
+  expect(first).toEqual({
+    tileUrl: `${url}/v1/2dtiles/{z}/{x}/{y}?session=token1&key=K`,
+    copyright: 'Map data at zoom 6',
+  });
+  expect(second?.copyright).toBe('Map data at zoom 9');
+  expect(world.requests.map(({ url: asked, bundleId }) => [asked.searchParams.get('key'), bundleId])).toEqual(
+    Array(3).fill(['K', 'app.example']),
+  );
+});
+
+test('the token is renewed before it expires', async () => {
+  const { world, tiles } = await startStandIn();
+  await tiles.baseMapFor(OREGON);
+  world.now = TWO_WEEKS_MS - 60_000;
+  expect((await tiles.baseMapFor(OREGON))?.tileUrl).toContain('token2');
+});
+
+test('a refusal gives no base map, a pause, and then a new token', async () => {
+  const { world, tiles } = await startStandIn();
+  await tiles.baseMapFor(OREGON);
+  world.status = 429;
+  expect(await tiles.baseMapFor(OREGON)).toBeNull();
+  world.status = 200;
+  expect(await tiles.baseMapFor(OREGON)).toBeNull();
+  expect(world.requests).toHaveLength(3);
+  world.now += 2000;
+  expect((await tiles.baseMapFor(OREGON))?.tileUrl).toContain('token2');
+});
+
+test('a broken reply gives no base map', async () => {
+  const { world, tiles } = await startStandIn();
+  world.isBroken = true;
+  expect(await tiles.baseMapFor(OREGON)).toBeNull();
+});

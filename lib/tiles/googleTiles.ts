@@ -1,0 +1,97 @@
+import axios, { isAxiosError } from 'axios';
+import { z, ZodError } from 'zod';
+
+import type { Bounds } from '@/lib/geo/point';
+import type { Clock } from '@/lib/time/clock';
+
+export const GOOGLE_TILES_URL = 'https://tile.googleapis.com';
+
+const TIMEOUT_MS = 15_000;
+const RENEW_EARLY_MS = 3_600_000;
+const FIRST_PAUSE_MS = 2000;
+const LONGEST_PAUSE_MS = 300_000;
+const MAX_ZOOM = 22;
+
+const tokenSchema = z.object({ session: z.string().min(1), expiry: z.coerce.number() });
+const creditSchema = z.object({ copyright: z.string() });
+type Token = z.infer<typeof tokenSchema>;
+
+export interface Viewport {
+  bounds: Bounds;
+  /** In 256-point tiles. */
+  zoom: number;
+}
+
+/** Tiles come only with their credit, since they may not be shown without it. */
+export interface BaseMap {
+  tileUrl: string;
+  copyright: string;
+}
+
+interface Options {
+  key: string;
+  /** What a restricted key needs. */
+  headers: Record<string, string>;
+  clock: Pick<Clock, 'now'>;
+  url?: string;
+}
+
+export function createGoogleTiles({ key, headers, clock, url = GOOGLE_TILES_URL }: Options) {
+  const http = axios.create({ baseURL: url, timeout: TIMEOUT_MS, headers, params: { key } });
+  let token: Token | undefined;
+  let renewal: Promise<Token> | undefined;
+  let pauseMs = 0;
+  let pausedUntil = 0;
+
+  async function renew(): Promise<Token> {
+    try {
+      const { data } = await http.post('/v1/createSession', {
+        mapType: 'roadmap',
+        language: 'en-US',
+        region: 'US',
+      });
+      return (token = tokenSchema.parse(data));
+    } finally {
+      renewal = undefined;
+    }
+  }
+
+  async function ask({ bounds: [west, south, east, north], zoom }: Viewport): Promise<BaseMap> {
+    const { session } =
+      token && token.expiry * 1000 - RENEW_EARLY_MS > clock.now() ? token : await (renewal ??= renew());
+    const params = {
+      session,
+      west,
+      south,
+      east,
+      north,
+      zoom: Math.max(0, Math.min(MAX_ZOOM, Math.round(zoom))),
+    };
+    const { data } = await http.get('/tile/v1/viewport', { params });
+    return {
+      tileUrl: `${url}/v1/2dtiles/{z}/{x}/{y}?session=${encodeURIComponent(session)}&key=${encodeURIComponent(key)}`,
+      copyright: creditSchema.parse(data).copyright,
+    };
+  }
+
+  return {
+    /** Null while the service cannot be used; each failure in a row doubles the time it is left alone. */
+    async baseMapFor(viewport: Viewport): Promise<BaseMap | null> {
+      if (clock.now() < pausedUntil) return null;
+      try {
+        const baseMap = await ask(viewport);
+        pauseMs = 0;
+        return baseMap;
+      } catch (error) {
+        if (!isAxiosError(error) && !(error instanceof ZodError)) throw error;
+        // An expired token has no documented status, so any refusal earns a new one.
+        if (isAxiosError(error) && error.response) token = undefined;
+        pauseMs = Math.min(LONGEST_PAUSE_MS, pauseMs * 2 || FIRST_PAUSE_MS);
+        pausedUntil = clock.now() + pauseMs;
+        return null;
+      }
+    },
+  };
+}
+
+export type GoogleTiles = ReturnType<typeof createGoogleTiles>;
