@@ -1,0 +1,1 @@
+export { QuestHistoryScreen as default } from '@/components/questLists/QuestHistoryScreen';

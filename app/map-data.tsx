@@ -1,0 +1,1 @@
+export { MapDataScreen as default } from '@/components/settings/MapDataScreen';

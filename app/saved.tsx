@@ -1,0 +1,1 @@
+export { SavedQuestsScreen as default } from '@/components/questLists/SavedQuestsScreen';
