@@ -42,8 +42,9 @@ const sight = { ...highlight, mayBeUnnamed: true };
 
 const has = (key: string, pattern: RegExp) => ({ when: (tags: Tags) => pattern.test(tags[key] ?? '') });
 
-// State parks carry the national park tag too, and say so in their title.
-const isLesserPark = (tags: Tags) => /state|provincial|regional|county/i.test(tags.protection_title ?? '');
+// State parks carry the national park tag too, and say so in their title or name.
+const isLesserPark = ({ protection_title, name }: Tags) =>
+  /\b(state|provincial|regional|county) /i.test(`${protection_title} ${name}`);
 
 /** Drives both the queries and the reading of replies. The first row that fits wins. */
 export const KINDS: readonly Kind[] = [
@@ -57,6 +58,8 @@ export const KINDS: readonly Kind[] = [
     when: isLesserPark,
   }),
   kind('boundary=national_park', 'park', 'National park', 70, { ...highlight, types: ELEMENT_TYPES }),
+  // Many US national parks are mapped as protected areas, and only their title tells.
+  kind('protection_title=National Park', 'park', 'National park', 70, { ...highlight, types: AREAS }),
   kind('natural=hot_spring', 'landmark', 'Hot spring', 50, highlight),
   kind('natural=volcano', 'landmark', 'Volcano', 50, highlight),
   kind('tourism=viewpoint', 'scenic', 'Viewpoint', 35, sight),
@@ -75,11 +78,6 @@ export const KINDS: readonly Kind[] = [
   kind('natural=water', 'lake', 'Pond', 10, has('water', /^pond$/)),
   kind('landuse=reservoir', 'lake', 'Reservoir', 12),
 
-  // Most US national parks are mapped as protected areas.
-  kind('boundary=protected_area', 'park', 'National park', 70, {
-    types: AREAS,
-    ...has('protection_title', /^national park/i),
-  }),
   kind('leisure=nature_reserve', 'park', 'Nature reserve', 20),
   kind('boundary=protected_area', 'park', 'Protected area', 20, { types: AREAS }),
   kind('leisure=park', 'park', 'Park', 10),

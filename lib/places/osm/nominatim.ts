@@ -43,8 +43,9 @@ function plainKind({ category, type, addresstype }: Hit): string {
 
 function nameOf({ name, address, type, display_name }: Hit): string {
   if (name) return name;
-  if (address?.house_number && address.road) return `${address.house_number} ${address.road}`;
-  return (type === 'postcode' && address?.postcode) || display_name.replace(/,.*/, '');
+  const lead = display_name.replace(/,.*/, '');
+  if (address?.road && lead === address.house_number) return `${lead} ${address.road}`;
+  return (type === 'postcode' && address?.postcode) || lead;
 }
 
 function toResult(hit: Hit): SearchResult {

@@ -1,14 +1,13 @@
 import { KINDS } from '@/lib/places/categories';
 import type { Tags } from '@/lib/places/types';
 
-const READ_BY_KINDS = [...KINDS.map(({ key }) => key), 'water', 'protection_title', 'access', 'foot'];
+const READ_BY_KINDS = [...KINDS.map(({ key }) => key), 'water', 'access', 'foot'];
 const SIGNS_OF_FAME = ['wikipedia', 'wikidata', 'network', 'protect_class', 'protected_area'];
 const FOR_VISITORS = [
-  'description',
   'operator',
   'website',
   'contact:website',
-  'phone',
+  'permit',
   'fee',
   'charge',
   'opening_hours',
@@ -16,7 +15,6 @@ const FOR_VISITORS = [
   'height',
   'distance',
   'sac_scale',
-  'surface',
   'dog',
   'wheelchair',
   'intermittent',
@@ -27,5 +25,8 @@ const USEFUL = new Set([...READ_BY_KINDS, ...SIGNS_OF_FAME, ...FOR_VISITORS]);
 
 /** Mapped objects carry dozens of import and translation tags, which would fill the phone's storage. */
 export function usefulTags(tags: Tags): Tags {
-  return Object.fromEntries(Object.entries(tags).filter(([key]) => USEFUL.has(key)));
+  const nameDecidesKind = tags.boundary === 'national_park';
+  return Object.fromEntries(
+    Object.entries(tags).filter(([key]) => USEFUL.has(key) || (nameDecidesKind && key === 'name')),
+  );
 }
