@@ -1,0 +1,1 @@
+export { PlacePickerScreen as default } from '@/components/picker/PlacePickerScreen';

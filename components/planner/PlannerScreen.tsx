@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import {
+  ActionButton,
+  CategoryPills,
+  IconButton,
+  makeStyles,
+  RangePicker,
+  Screen,
+  Type,
+  useIsSample,
+} from '@/components/ui';
+import { FreeBadge } from '@/components/unlock/FreeBadge';
+import { whatIsMissing } from '@/lib/quest/planner';
+
+import { ContinueRow } from './ContinueRow';
+import { SampleTrips } from './SampleTrips';
+import { TripFields } from './TripFields';
+
+export function PlannerScreen() {
+  const styles = useStyles();
+  const { planner } = useApp();
+  const isSample = useIsSample();
+  const categories = useStore(planner.store, (plan) => plan.categories);
+  const rangeMiles = useStore(planner.store, (plan) => plan.rangeMiles);
+  const missing = useStore(planner.store, whatIsMissing);
+
+  function findRoutes() {
+    void planner.findRoutes();
+    router.navigate('/routes');
+  }
+
+  return (
+    <Screen
+      title="Plan a Quest"
+      actions={
+        <>
+          <IconButton
+            icon="bookmark-outline"
+            label="Saved Quests"
+            onPress={() => router.navigate('/saved')}
+          />
+          <IconButton icon="time-outline" label="Quest History" onPress={() => router.navigate('/history')} />
+        </>
+      }
+      footer={
+        <>
+          {missing && (
+            <Type variant="caption" color="inkSoft" aria-live="polite" style={styles.missing}>
+              {missing}
+            </Type>
+          )}
+          <ActionButton
+            label="Find routes"
+            icon="git-branch-outline"
+            size="large"
+            disabled={missing !== null}
+            onPress={findRoutes}
+          />
+        </>
+      }
+    >
+      <FreeBadge />
+      <ContinueRow />
+      <TripFields />
+      {isSample && <SampleTrips />}
+      <View style={styles.section}>
+        <Type variant="kicker" color="inkSoft">
+          What to look for
+        </Type>
+        <CategoryPills value={categories} onChange={planner.setCategories} />
+      </View>
+      <View style={styles.section}>
+        <Type variant="kicker" color="inkSoft">
+          Distance from the route
+        </Type>
+        <RangePicker label="Distance from the route" value={rangeMiles} onChange={planner.setRange} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  section: { gap: space.sm, marginTop: space.xs },
+  missing: { textAlign: 'center' },
+}));

@@ -1,0 +1,69 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
+
+const BAR_HEIGHT = 64;
+const MAX_LABEL_SCALE = 1.3;
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: 'index', title: 'Quest', icon: 'trail-sign-outline' },
+  { name: 'explore', title: 'Explore', icon: 'compass-outline' },
+  { name: 'hike', title: 'Hike', icon: 'footsteps-outline' },
+  { name: 'settings', title: 'Settings', icon: 'settings-outline' },
+];
+
+const inkFor = (focused: boolean) => (focused ? 'clayInk' : 'inkSoft');
+
+export function MainTabs() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const hasReadNotice = useStore(useApp().settings.store, (settings) => settings.safetyAcknowledged);
+  if (!hasReadNotice) return <Redirect href="/safety" />;
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => <Icon name={icon} size={22} color={inkFor(focused)} />,
+            tabBarLabel: ({ focused }) => (
+              <View style={styles.label}>
+                <Type variant="tag" color={inkFor(focused)} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                  {title}
+                </Type>
+                <View style={[styles.mark, focused && styles.activeMark]} />
+              </View>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
+  bar: {
+    paddingTop: space.xxs,
+    backgroundColor: colors.card,
+    borderTopColor: colors.rule,
+    boxShadow: shadow.tabs,
+  },
+  label: { alignItems: 'center', gap: space.xxs },
+  mark: { width: 18, height: 3, borderRadius: radius.pill },
+  activeMark: { backgroundColor: colors.clayInk },
+}));

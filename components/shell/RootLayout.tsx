@@ -1,0 +1,64 @@
+import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
+import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AppProvider } from '@/components/AppContext';
+import { StorageBanner } from '@/components/settings/StorageBanner';
+import { makeStyles, useTheme } from '@/components/ui';
+import { FONTS } from '@/lib/theme';
+
+const FONT_FILES = {
+  [FONTS.title]: BarlowCondensed_700Bold,
+  [FONTS.titleLight]: BarlowCondensed_600SemiBold,
+  ...Ionicons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const styles = useStyles();
+  // A font that fails to load falls back to the system's, which is better than no app.
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="auto" />
+      <AppProvider>{(hasFonts || fontError) && <Screens />}</AppProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens() {
+  const { scheme, colors } = useTheme();
+  const isStill = useReducedMotion();
+  useEffect(() => SplashScreen.hide(), []);
+
+  const rising = isStill ? 'none' : 'slide_from_bottom';
+  const navigationColors = {
+    ...DefaultTheme.colors,
+    primary: colors.clayInk,
+    background: colors.page,
+    card: colors.card,
+    text: colors.ink,
+    border: colors.rule,
+  };
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors: navigationColors }}>
+      <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="safety" options={{ animation: 'fade' }} />
+        <Stack.Screen name="pick" options={{ animation: rising }} />
+        <Stack.Screen name="upgrade" options={{ animation: rising }} />
+      </Stack>
+      <StorageBanner />
+    </ThemeProvider>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

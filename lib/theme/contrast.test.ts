@@ -1,0 +1,42 @@
+import { CATEGORY_COLORS, THEMES, type ColorName } from '.';
+
+const WCAG_AA = 4.5;
+
+function luminance(hex: string): number {
+  const channel = (at: number) => {
+    const share = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
+  };
+  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+}
+
+function contrast(a: string, b: string): number {
+  const levels = [luminance(a), luminance(b)];
+  return (Math.max(...levels) + 0.05) / (Math.min(...levels) + 0.05);
+}
+
+const GROUNDS: ColorName[] = ['page', 'card', 'cardLifted', 'inset', 'cardPressed', 'clayWash'];
+const USES: [ink: ColorName, grounds: ColorName[]][] = [
+  ['ink', [...GROUNDS, 'cautionWash', 'alarmWash']],
+  ['inkSoft', [...GROUNDS, 'cautionWash', 'alarmWash']],
+  ['inkFaint', ['page', 'card', 'cardLifted']],
+  ['clayInk', GROUNDS],
+  ['cautionInk', [...GROUNDS, 'cautionWash']],
+  ['alarmInk', [...GROUNDS, 'alarmWash']],
+  ['onClay', ['clay', 'clayPressed']],
+];
+
+test('the measure agrees with known WCAG ratios', () => {
+  expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
+  expect(contrast('#767676', '#FFFFFF')).toBeCloseTo(4.54);
+});
+
+describe.each(Object.values(THEMES))('the $scheme theme', ({ colors }) => {
+  test.each(USES)('%s is readable wherever it is used', (ink, grounds) => {
+    expect(grounds.filter((ground) => contrast(colors[ink], colors[ground]) < WCAG_AA)).toEqual([]);
+  });
+
+  test.each(Object.entries(CATEGORY_COLORS))('the %s icon stands out on its tile', (_, fill) => {
+    expect(contrast(colors.onClay, fill)).toBeGreaterThanOrEqual(WCAG_AA);
+  });
+});
