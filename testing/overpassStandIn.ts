@@ -50,18 +50,6 @@ const encloses = (element: OsmElement, point: LatLon) =>
   isInside(point, linesOf(element).flat().map(toPosition));
 const numbersIn = (text: string) => (text.match(/-?[\d.]+/g) ?? []).map(Number);
 
-function touches(poly: string): Test {
-  const ring = [...poly.matchAll(/(\S+) (\S+)/g)].map(([, lat, lon]): Position => [Number(lon), Number(lat)]);
-  const [west, south, east, north] = boundsOf(ring);
-  const holds = (point: LatLon) =>
-    point.lat >= south &&
-    point.lat <= north &&
-    point.lon >= west &&
-    point.lon <= east &&
-    isInside(point, ring);
-  return (element) => samplesOf(element).some(holds);
-}
-
 function tagTest(statement: string): Test {
   const [, key = '', value] = /\["([^"]+)"="([^"]+)"\]/.exec(statement) ?? [];
   if (key) return ({ tags }) => tags[key] === value;
@@ -84,8 +72,16 @@ function condition(statement: string): Test {
 function selector(statement: string): Test {
   const [, type = '', poly = ''] = /^(\w+).*\(poly:"([^"]+)"\)/.exec(statement) ?? [];
   const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'] }[type] ?? [type];
-  const tests = [tagTest(statement), condition(statement), touches(poly)];
-  return (element) => types.includes(element.type) && tests.every((test) => test(element));
+  const ring = [...poly.matchAll(/(\S+) (\S+)/g)].map(([, lat, lon]): Position => [Number(lon), Number(lat)]);
+  const [west, south, east, north] = boundsOf(ring);
+  const isInBox = ({ lat, lon }: LatLon) => lat >= south && lat <= north && lon >= west && lon <= east;
+  const touches: Test = (element) =>
+    samplesOf(element).some((point) => isInBox(point) && isInside(point, ring));
+  const tests = [tagTest(statement), condition(statement), touches];
+  return (element) =>
+    (element.type !== 'node' || isInBox(element)) &&
+    types.includes(element.type) &&
+    tests.every((test) => test(element));
 }
 
 function boundsFor(points: LatLon[]) {
