@@ -5,6 +5,8 @@ import { createLeapFilter } from './leapFilter';
 import type { Figures, TrackPoint } from './types';
 
 const SHORTEST_STRIDE_M = 10;
+/** A path this much longer than the ground it gained was the receiver wandering at a rest. */
+const WANDER_RATIO = 2;
 const TOP_SPEED_M_PER_S = 15;
 const TOP_CLIMB_M_PER_S = 1;
 const ALTITUDE_NOISE_M = 30;
@@ -38,6 +40,7 @@ export function createMeter() {
   let stridesM = 0;
   /** Distance grows only on leaving this point's surroundings, so a receiver's wander at rest adds none. */
   let foothold: TrackPoint | undefined;
+  let sinceFootholdM = 0;
   let latest: TrackPoint | undefined;
 
   const walkedM = () => stridesM + (foothold && latest ? distanceM(foothold, latest) : 0);
@@ -51,6 +54,7 @@ export function createMeter() {
   function startLine(point: TrackPoint) {
     if (latest && latest !== foothold) lines.at(-1)?.push(toPosition(latest));
     stridesM = walkedM();
+    sinceFootholdM = 0;
     foothold = point;
     lines.push([toPosition(point)]);
     judgeHeight = createLeapFilter(canClimb);
@@ -58,9 +62,11 @@ export function createMeter() {
   }
 
   function addStride(from: TrackPoint, point: TrackPoint) {
+    sinceFootholdM += distanceM(latest ?? from, point);
     const strideM = distanceM(from, point);
     if (strideM < Math.max(SHORTEST_STRIDE_M, from.accuracyM, point.accuracyM)) return;
-    stridesM += strideM;
+    stridesM += sinceFootholdM > strideM * WANDER_RATIO ? strideM : sinceFootholdM;
+    sinceFootholdM = 0;
     foothold = point;
     lines.at(-1)?.push(toPosition(point));
   }
