@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { osmNode, startStandIn, type StandInOptions } from '@/testing/standIn';
+
+import { button, expect } from './app';
+
+/** An invented drive of 99 miles due east, with a place in each third and one 10 miles off the road. */
+export const startPlainsStandIn = (options: Partial<StandInOptions> = {}) =>
+  startStandIn({
+    searchResults: [
+      { name: 'Westerby', state: 'Oregon', lat: 44, lon: -121 },
+      { name: 'Easterby', state: 'Oregon', lat: 44, lon: -119 },
+    ],
+    elements: [
+      osmNode(1, 44.01, -120.9, { waterway: 'waterfall', name: 'Early Falls' }),
+      osmNode(2, 44.03, -120, { tourism: 'viewpoint', name: 'Halfway Overlook' }),
+      osmNode(3, 44.05, -119.2, { waterway: 'waterfall', name: 'Late Falls' }),
+      osmNode(4, 44.145, -120.95, { waterway: 'waterfall', name: 'Distant Falls' }),
+    ],
+    stateAt: () => 'Oregon',
+    ...options,
+  });
+
+export async function searchFor(page: Page, name: string) {
+  const box = page.getByRole('textbox', { name: 'Search places' });
+  await box.fill(name);
+  await box.press('Enter');
+}
+
+export async function planPlainsDrive(page: Page) {
+  for (const [field, town] of [
+    ['Start', 'Westerby'],
+    ['Destination', 'Easterby'],
+  ] as const) {
+    await button(page, new RegExp(`^${field}:`)).click();
+    await searchFor(page, town);
+    await button(page, new RegExp(`^${town}`)).click();
+  }
+  await button(page, 'Find routes').click();
+}
+
+export async function planSampleDrive(page: Page) {
+  await button(page, /^Portland.*Boise$/).click();
+  await button(page, 'Find routes').click();
+}
+
+export const discoveryRows = (page: Page) => button(page, /off route.*along route/);
+
+export async function startQuest(page: Page) {
+  await button(page, 'Start Quest').click();
+  await expect(discoveryRows(page).first()).toBeVisible();
+  await expect(button(page, 'Stop searching')).toBeHidden();
+  // Places found after the first rows may wait behind this, so that rows never move under a thumb.
+  const showNew = button(page, /^Show \d+ new place/);
+  if (await showNew.isVisible()) await showNew.click();
+}
+
+export const openQuest = (page: Page) => button(page, /^Open the Quest/).click();
