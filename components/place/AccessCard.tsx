@@ -10,7 +10,7 @@ const KINDS = { trailhead: 'Trailhead', entrance: 'Entrance', parking: 'Parking'
 const WITHOUT_ACCESS = {
   waiting: {
     title: 'Looking for parking',
-    message: 'Directions lead to a trailhead or car park if one is mapped.',
+    message: 'Directions lead to a trailhead or parking if one is mapped.',
   },
   unavailable: { title: 'Parking could not be checked', message: 'Directions lead to the place itself.' },
   known: {

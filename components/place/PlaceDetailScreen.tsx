@@ -55,9 +55,7 @@ function PlaceDetail(shown: ShownPlace) {
   const { directions, explore, planner, quests } = useApp();
   const { handOff, isOpening, failureDialog } = useHandoff();
   const quest = useStore(quests.store, ({ all }) => all.find(({ id }) => id === questId));
-  const path = useStore(quests.store, ({ open }) =>
-    open && open.id === questId ? open.line.path : undefined,
-  );
+  const line = useStore(quests.store, ({ open }) => (open && open.id === questId ? open.line : undefined));
   const stop = quest?.stops.find((each) => each.place.id === place.id);
   const onRoute = quest && 'offRouteM' in place ? place : undefined;
 
@@ -72,10 +70,10 @@ function PlaceDetail(shown: ShownPlace) {
     useCallback(() => directions.accessFor(pin), [directions, pin]),
     isOutdoors ? stop?.access : null,
   );
-  const layers = useMemo(
-    () => ({ places: [pin], routes: path && [path], fitTo: [toPosition(pin)] }),
-    [pin, path],
-  );
+  const layers = useMemo(() => {
+    const turnOff = line?.pointAt(line.locate(pin).alongM);
+    return { places: [pin], routes: line && [line.path], fitTo: [pin, turnOff ?? pin].map(toPosition) };
+  }, [pin, line]);
 
   const openDirections = () =>
     handOff(access.kind === 'known' ? directions.open(access.value ?? place) : directions.openPlace(pin));

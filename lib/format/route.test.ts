@@ -8,7 +8,7 @@ it('never shows a place in the last third before two thirds, nor past the end', 
 
 it('names stretches in either unit', () => {
   expect(formatStretches([[50_000, 100_000]], 'imperial')).toBe('Miles 31–62');
-  expect(formatStretches([[50_000, 100_000]], 'metric')).toBe('Kilometres 50–100');
+  expect(formatStretches([[50_000, 100_000]], 'metric')).toBe('Kilometers 50–100');
 });
 
 it.each([

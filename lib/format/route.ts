@@ -4,7 +4,7 @@ import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
 
 const MARKERS = {
   imperial: { metres: METRES_PER_MILE, one: 'mile', many: 'Miles' },
-  metric: { metres: 1000, one: 'km', many: 'Kilometres' },
+  metric: { metres: 1000, one: 'km', many: 'Kilometers' },
 };
 
 /** "1.2 mi off route" */

@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { CategoryPills, Dialog, makeStyles, Pill, SegmentPicker, useUnits } from '@/components/ui';
-import { NO_FILTER, stretchOf } from '@/lib/discovery/filter';
-import { RANGES, type Segment } from '@/lib/discovery/types';
-import { formatSpan } from '@/lib/format/route';
+import { CategoryPills, Dialog, makeStyles, Pill, useUnits } from '@/components/ui';
+import { NO_FILTER } from '@/lib/discovery/filter';
+import { RANGES } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatRange, formatWholeDistance } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
 import type { QuestProps } from '../QuestGate';
 import { MenuPill } from './MenuPill';
+import { ThirdPicker } from './ThirdPicker';
 import type { ListingControls } from './useListing';
-
-const THIRDS: Record<Segment, string> = { first: 'First', middle: 'Middle', last: 'Last' };
-
-const total = (counted: readonly { count: number }[]) => counted.reduce((sum, { count }) => sum + count, 0);
 
 export function Filters({ quest, open, listing }: QuestProps & { listing: ListingControls }) {
   const styles = useStyles();
@@ -23,28 +19,14 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
   const [isChoosingCategories, setIsChoosingCategories] = useState(false);
   const { filter, setFilter, thirds, states } = listing;
   const hasAllCategories = quest.categories.length === CATEGORIES.length;
-  const third = (value: Segment | null, name: string, count: number, span: string) => ({
-    value,
-    label: `${count > 0 ? `${name} ${count}` : name}\n${span}`,
-  });
 
   return (
     <View style={styles.stack}>
-      <SegmentPicker
-        label="Part of the route"
+      <ThirdPicker
+        thirds={thirds}
+        routeDistanceM={quest.routeDistanceM}
         value={filter.segment}
         onChange={(segment) => setFilter({ ...filter, segment })}
-        options={[
-          third(null, 'All', total(thirds), formatWholeDistance(quest.routeDistanceM, units)),
-          ...thirds.map(({ segment, count }) =>
-            third(
-              segment,
-              THIRDS[segment],
-              count,
-              formatSpan(stretchOf(segment, quest.routeDistanceM), units),
-            ),
-          ),
-        ]}
       />
       <ScrollView
         horizontal
