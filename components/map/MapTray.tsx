@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,8 @@ import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
 
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
+// A browser scrolls a `hidden` box to reveal what has focus, which would shift the whole tray.
+const CLIP = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
 
 export interface MapTrayHandle {
   moveTo(rest: TrayRest): void;
@@ -102,6 +104,9 @@ export function MapTray({ header, children, initialRest = 'mid', onHeightChange,
           animationConfigs={SPRING}
           animateOnMount={false}
           activeOffsetY={DRAG_THRESHOLD}
+          // Leaves the clipping to the parent.
+          detached
+          enableOverDrag={false}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
           accessible={false}
@@ -126,7 +131,7 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    overflow: 'hidden',
+    overflow: CLIP,
     pointerEvents: 'box-none',
   },
   sheet: {

@@ -27,7 +27,8 @@ export function RouteChoiceScreen() {
 function RouteChoice({ start, destination }: { start: Spot; destination: Spot }) {
   const styles = useStyles();
   const { planner } = useApp();
-  const { routes, chosenRoute, previews, via } = useStore(planner.store);
+  const { routes, chosenRoute, previews, via: askedVia, failure } = useStore(planner.store);
+  const via = failure ? null : askedVia;
   const [trayHeight, setTrayHeight] = useState(0);
   const [fitRequest, setFitRequest] = useState({});
   const paths = useMemo(() => routes.map((route) => lineOf(route).path), [routes]);
