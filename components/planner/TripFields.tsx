@@ -10,7 +10,7 @@ import { isRoundTrip } from '@/lib/quest/planner';
 const FIELDS = {
   start: { label: 'Start', hint: 'Where from?', icon: 'radio-button-on-outline' },
   destination: { label: 'Destination', hint: 'Where to?', icon: 'location-outline' },
-  via: { label: 'Go via', hint: 'Add a place for a round trip', icon: 'repeat-outline' },
+  via: { label: 'Go via', hint: 'Make it a round trip', icon: 'repeat-outline' },
 } satisfies Record<string, { label: string; hint: string; icon: IconName }>;
 
 export function TripFields() {

@@ -54,7 +54,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     paddingHorizontal: space.xl,
     paddingTop: space.lg,
   },
-  art: { flex: 1, minHeight: 160, overflow: 'hidden' },
+  art: { flex: 1, minHeight: 160, marginTop: space.md, overflow: 'hidden' },
   words: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.xl },
   button: { margin: space.xl, borderRadius: radius.pill },
 }));

@@ -1,5 +1,6 @@
 import type { FailureKind } from '@/lib/places/failure';
 import { Notice, type NoticeProps } from './Notice';
+import { useIsSample } from './useIsSample';
 
 const NO_CONNECTION = 'No connection — try again';
 
@@ -24,6 +25,11 @@ const WORDING: Record<FailureKind, Pick<NoticeProps, 'kind' | 'title' | 'message
   },
 };
 
+const BEYOND_SAMPLE = {
+  ...WORDING.noRoute,
+  message: 'The sample data covers only the sample trips. Pick one of those, or set up Map data in Settings.',
+};
+
 interface FailureNoticeProps {
   kind: FailureKind;
   onRetry?: () => void;
@@ -33,7 +39,8 @@ interface FailureNoticeProps {
 }
 
 export function FailureNotice({ kind, onRetry, compact, message }: FailureNoticeProps) {
-  const wording = WORDING[kind];
+  const isSample = useIsSample();
+  const wording = isSample && kind === 'noRoute' ? BEYOND_SAMPLE : WORDING[kind];
   const retry =
     onRetry && wording.kind === 'offline' ? { label: 'Retry', onPress: () => onRetry() } : undefined;
   return <Notice {...wording} message={message ?? wording.message} action={retry} compact={compact} />;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
@@ -77,5 +77,11 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
     paddingTop: space.xs,
     paddingBottom: space.xl,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.rule,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 }));

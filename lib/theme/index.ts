@@ -1,6 +1,6 @@
 import { COLORS, type Colors, type Scheme } from './colors';
 
-export { CATEGORY_COLORS, type ColorName, type Colors, type Scheme } from './colors';
+export { CATEGORY_COLORS, type ColorName, type Scheme } from './colors';
 export { FONTS, TYPE_STYLES, type TypeVariant } from './typography';
 
 const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, tray: 20, xl: 24, xxl: 32, xxxl: 48 } as const;
