@@ -78,6 +78,7 @@ export function createApp(ports: Ports) {
     /** Keeps only the settings, which hold the unlock and the free-start count. */
     async deleteAllData() {
       planner.reset();
+      explore.reset();
       forgetAnswers();
       await Promise.all([quests.deleteAll(), hikes.deleteAll(), ground.clear()]);
       for (const key of await records.keys('')) if (key !== SETTINGS_KEY) await records.remove(key);

@@ -93,7 +93,7 @@ export function followQuest({
       storedAt = ground.clock.now();
       onFindings(stored);
     }
-    if (isFinal || (isNews && !progress.isRunning)) checking = checking.then(correctStates);
+    if (!progress.isRunning) checking = checking.then(correctStates);
   }
 
   publish();
