@@ -69,5 +69,5 @@ export function HikeRecorderScreen() {
 
 const useStyles = makeStyles(({ space }) => ({
   panel: { flexGrow: 0, flexShrink: 1 },
-  figures: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  figures: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));
