@@ -15,7 +15,7 @@ export function QuestRow({ quest, onDelete }: { quest: Quest; onDelete: (quest: 
   const lines = useMemo(() => [decodePath(quest.outline)], [quest.outline]);
   const facts = [
     formatDate(listedDate(quest)),
-    countOf(quest.stops.length, 'stop'),
+    quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'No stops',
     formatWholeDistance(quest.routeDistanceM, units),
   ];
   return (
