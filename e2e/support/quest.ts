@@ -27,10 +27,10 @@ export async function searchFor(page: Page, name: string) {
   await box.press('Enter');
 }
 
-export async function planPlainsDrive(page: Page) {
+export async function planDrive(page: Page, from: string, to: string) {
   for (const [field, town] of [
-    ['Start', 'Westerby'],
-    ['Destination', 'Easterby'],
+    ['Start', from],
+    ['Destination', to],
   ] as const) {
     await button(page, new RegExp(`^${field}:`)).click();
     await searchFor(page, town);
@@ -38,6 +38,8 @@ export async function planPlainsDrive(page: Page) {
   }
   await button(page, 'Find routes').click();
 }
+
+export const planPlainsDrive = (page: Page) => planDrive(page, 'Westerby', 'Easterby');
 
 export async function planSampleDrive(page: Page) {
   await button(page, /^Portland.*Boise$/).click();
