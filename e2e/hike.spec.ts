@@ -108,7 +108,7 @@ test('acceptance 12: sharing a card hands over a PNG of its distance and gain', 
 test('a hike outlives the app, and discarding asks first', async ({ page }) => {
   const walkTo = await startHike(page);
   await walkTo(161, 110);
-  await page.reload();
+  await page.goto('/');
   await expect(text(page, 'Your hike was interrupted')).toBeVisible();
   await expect(figure(page, 'Distance: 0.10 mi')).toBeVisible();
   await expect(button(page, 'Resume')).toBeVisible();

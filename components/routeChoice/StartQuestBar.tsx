@@ -1,34 +1,68 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionBar, ActionButton, useUnits } from '@/components/ui';
+import { ActionBar, ActionButton, Dialog, useUnits } from '@/components/ui';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
+import { countOf } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import type { Route } from '@/lib/places/types';
+import { selectActive } from '@/lib/quest/quests';
+import type { Quest } from '@/lib/quest/types';
 
 import { describeCost } from './routeWording';
 
 export function StartQuestBar({ route }: { route: Route }) {
-  const { planner, quests } = useApp();
+  const { planner, quests, unlock } = useApp();
   const units = useUnits();
   const isUnlocked = useIsUnlocked();
   const freeStartsLeft = useFreeStartsLeft();
+  const active = useStore(quests.store, selectActive);
+  const [replaced, setReplaced] = useState<Quest | null>(null);
 
   function start() {
+    setReplaced(null);
     const id = quests.start(planner.store.getState());
     // Replacing this screen keeps Back from leading to a second start of the same drive.
     if (id) router.replace(`/quest/${id}/discoveries`);
-    else router.push('/upgrade');
   }
 
+  async function saveThenStart({ id, name }: Quest) {
+    setReplaced(null);
+    if (await quests.save(id, name)) start();
+  }
+
+  const startUnlessStopsAreLost = () => (active?.stops.length ? setReplaced(active) : start());
+  const upgrade = useUpgradeThen(startUnlessStopsAreLost);
+  const replace = { label: 'Replace it', destructive: true, onPress: start };
+
   return (
-    <ActionBar
-      title={`${formatWholeDistance(route.distanceM, units)} · ${formatDriveTime(route.durationS)}`}
-      summary={isUnlocked ? undefined : describeCost(freeStartsLeft)}
-    >
-      <ActionButton label="Start Quest" onPress={start} />
-    </ActionBar>
+    <>
+      <ActionBar
+        title={`${formatWholeDistance(route.distanceM, units)} · ${formatDriveTime(route.durationS)}`}
+        summary={isUnlocked ? undefined : describeCost(freeStartsLeft)}
+      >
+        <ActionButton
+          label="Start Quest"
+          onPress={() => (unlock.canStartQuest() ? startUnlessStopsAreLost() : upgrade())}
+        />
+      </ActionBar>
+      {replaced && (
+        <Dialog
+          visible
+          title="Replace your active Quest?"
+          message={`“${replaced.name}” and its ${countOf(replaced.stops.length, 'stop')} will be deleted.`}
+          action={
+            isUnlocked ? { label: 'Save it first', onPress: () => void saveThenStart(replaced) } : replace
+          }
+          secondaryAction={isUnlocked ? replace : undefined}
+          onClose={() => setReplaced(null)}
+        />
+      )}
+    </>
   );
 }

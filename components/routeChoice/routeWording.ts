@@ -1,9 +1,9 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
 import type { Discovery } from '@/lib/discovery/types';
-import { countOf } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, type UnitSystem } from '@/lib/format/units';
 import { CATEGORIES, type Category, type Route } from '@/lib/places/types';
+import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 
 /** Towns and parks are often mapped this far from a road without the driver minding. */
 const NOTABLE_GAP_M = 800;
@@ -68,6 +68,6 @@ export function nameHighlights(index: number, previews: readonly RoutePreview[])
 export function describeCost(freeStartsLeft: number): string {
   if (freeStartsLeft === 0) return 'No free Quests left';
   return freeStartsLeft === 1
-    ? 'Uses your last free Quest'
-    : `Uses 1 of your ${countOf(freeStartsLeft, 'free Quest')}`;
+    ? 'Last free Quest. Explore locks after it'
+    : describeFreeStarts(freeStartsLeft);
 }

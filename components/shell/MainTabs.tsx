@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
+import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
 import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
 
 const BAR_HEIGHT = 64;
@@ -23,6 +24,7 @@ export function MainTabs() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const hasReadNotice = useStore(useApp().settings.store, (settings) => settings.safetyAcknowledged);
+  useInterruptedHike();
   if (!hasReadNotice) return <Redirect href="/safety" />;
   return (
     <Tabs

@@ -9,6 +9,7 @@ import { MapPage } from '@/components/place/MapPage';
 import { useHandoff } from '@/components/place/useHandoff';
 import { ActionButton, Dialog, makeStyles, Pill, Type, useUnits } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { haptics } from '@/lib/device/haptics';
 import { countOf } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
@@ -49,6 +50,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   const routes = useMemo(() => [open.line.path], [open.line]);
   const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
   const isInRouteOrder = sortByRoute(stops).every((stop, index) => stop === stops[index]);
+  const upgradeThenSave = useUpgradeThen(() => setDialog('save'));
   const closeDialog = () => setDialog(null);
   const onHandOff = (opening: Promise<boolean>) => void handOff(opening);
 
@@ -106,7 +108,7 @@ function QuestDetail({ quest, open }: QuestProps) {
             kind={status === 'active' ? 'solid' : 'outlined'}
             icon={isUnlocked ? undefined : 'lock-closed-outline'}
             label={status === 'active' ? 'Save Quest' : 'Rename'}
-            onPress={() => (isUnlocked ? setDialog('save') : router.push('/upgrade'))}
+            onPress={() => (isUnlocked ? setDialog('save') : upgradeThenSave())}
             style={styles.button}
           />
         </>
