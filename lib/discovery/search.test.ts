@@ -135,3 +135,15 @@ test('places on both sides of the antimeridian are found', async () => {
     'West first',
   ]);
 });
+
+test('a park that holds the whole search is found, and is still listed from the cache alone', async () => {
+  const { places } = createFakePlaces([]);
+  places.parksAround = async ({ lat, lon }) => [
+    feature('Vast Park', { boundary: 'national_park' }, lat, lon),
+  ];
+  const ground = groundOf(places);
+  for (const isHeldOnly of [false, true]) {
+    const { seen } = await findAlong(ground, eastward(0.1), { isHeldOnly });
+    expect(seen.discoveries).toMatchObject([{ name: 'Vast Park', offRouteM: expect.closeTo(0) }]);
+  }
+});

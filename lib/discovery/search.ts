@@ -156,8 +156,8 @@ export function searchPlaces(options: SearchOptions) {
       }
     }
 
-    if (!signal.aborted && !isHeldOnly && outcome === 'done' && scope.categories.includes('park')) {
-      const parks = await unlessUnavailable(ground.parksAround(toLatLon(line.path[0]!)));
+    if (!signal.aborted && outcome === 'done' && scope.categories.includes('park')) {
+      const parks = await unlessUnavailable(ground.parksAround(toLatLon(line.path[0]!), isHeldOnly));
       if (parks) await absorb([parks]);
     }
     tell({ isRunning: false, failure: remaining.size > 0 ? lastFailure : null });

@@ -69,6 +69,13 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     const { start, destination, via } = state;
     if (!start || !destination || whatIsMissing(state)) return;
     const signal = nextRequest();
+
+    function show(routes: Route[], chosenRoute: number, failure: FailureKind | null) {
+      store.setState({ ...NO_ROUTES, routes, chosenRoute, failure });
+      const onChange = (previews: RoutePreview[]) => store.setState({ previews });
+      if (routes.length > 0) void previewRoutes({ ground, routes, scope: state, signal, onChange });
+    }
+
     store.setState({ isRouting: true, failure: null });
     try {
       const direct =
@@ -78,17 +85,12 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
       const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
       if (signal.aborted) return;
       const routes = [...direct.slice(0, MAX_ROUTES - detours.length), ...detours];
-      store.setState({ ...NO_ROUTES, routes, chosenRoute: via ? routes.length - 1 : 0 });
-      void previewRoutes({
-        ground,
-        routes,
-        scope: state,
-        signal,
-        onChange: (previews) => store.setState({ previews }),
-      });
+      show(routes, via ? routes.length - 1 : 0, null);
     } catch (error) {
       if (signal.aborted) return;
-      store.setState({ ...NO_ROUTES, routes: directRoutes ?? [], failure: failureKindOf(error) });
+      const { routes, chosenRoute } = store.getState();
+      const kept = directRoutes ?? [];
+      show(kept, kept[chosenRoute] === routes[chosenRoute] ? chosenRoute : 0, failureKindOf(error));
     }
   }
 

@@ -215,3 +215,16 @@ test('a slow earlier answer never replaces a newer plan', async () => {
   await slow;
   expect(planner.store.getState()).toMatchObject({ routes: [], isRouting: false, start: EAST });
 });
+
+test('a via with no route leaves the other routes, their highlights and the choice', async () => {
+  const { planner, places, quests } = await launch();
+  planner.setStart(WEST);
+  planner.setDestination(EAST);
+  await planner.findRoutes();
+  planner.chooseRoute(1);
+  places.routes = () => Promise.reject(new ServiceFailure('noRoute', 'No driving route'));
+  await planner.goVia({ label: 'Island', lat: 44, lon: -130 });
+  while (!planner.store.getState().previews[1]?.highlights) await settle(quests);
+  const { routes, chosenRoute, failure, previews } = planner.store.getState();
+  expect([routes.length, chosenRoute, failure, previews[1].highlights.length]).toEqual([2, 1, 'noRoute', 4]);
+});
