@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { columnOf } from '@/lib/geo/grid';
+import { placeFields } from '@/lib/places/placeFields';
 import type { Feature } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
 import { forEachInSlices, type Clock } from '@/lib/time/clock';
@@ -19,6 +20,11 @@ const labelSchema = z.object({
   layers: z.int(),
   fetchedAt: z.number(),
   size: z.int(),
+});
+
+const featureSchema = z.object({
+  ...placeFields,
+  lines: z.array(z.array(z.tuple([z.number(), z.number()]))).optional(),
 });
 
 /** Says what ground a parcel covers, and with which layers (a bit each). */
@@ -84,7 +90,9 @@ export function createParcelCache(files: KeyValueStore, clock: Clock) {
     const text = await files.getItem(key);
     if (text?.length !== size) return undefined;
     const features: Feature[] = [];
-    await forEachInSlices(text ? text.split('\n') : [], (row) => features.push(JSON.parse(row) as Feature));
+    await forEachInSlices(text ? text.split('\n') : [], (row) =>
+      features.push(featureSchema.parse(JSON.parse(row))),
+    );
     return features;
   }
 

@@ -54,12 +54,13 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
   let wantedId: string | undefined;
   let activation = Promise.resolve();
 
+  /** Resolves whether the change is stored, which a draft's never is. */
   function change(id: string, patch: (quest: Quest) => Partial<Quest>): Promise<boolean> {
     const before = find(id);
     if (!before) return Promise.resolve(false);
     const quest = { ...before, ...patch(before) };
     store.setState(({ all }) => ({ all: all.map((other) => (other === before ? quest : other)) }));
-    return quest.status === 'draft' ? Promise.resolve(true) : succeeds(archive.write(quest));
+    return quest.status === 'draft' ? Promise.resolve(false) : succeeds(archive.write(quest));
   }
 
   const changeStops = (id: string, edit: (stops: Stop[]) => Stop[]) =>
@@ -79,19 +80,19 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     return succeeds(archive.remove(id));
   }
 
-  /** Ends a start, also one that a kill cut short: charges it and drops the Quest that it replaces. */
-  async function settleStart() {
-    const [newest, ...replaced] = store.getState().all.filter(({ status }) => status === 'active');
-    if (newest?.freeStart) await unlock.recordFreeStart(newest.freeStart);
+  async function dropReplaced() {
+    const [, ...replaced] = store.getState().all.filter(({ status }) => status === 'active');
     await Promise.all(replaced.map(({ id }) => remove(id)));
   }
 
   async function activate(id: string, routes: Route[]) {
-    if (find(id)?.status !== 'draft' || !(await succeeds(archive.writeRoutes(id, routes)))) return;
+    const isDraft = () => find(id)?.status === 'draft';
+    if (!isDraft() || !(await succeeds(archive.writeRoutes(id, routes))) || !isDraft()) return;
     const freeStart = unlock.nextFreeStart();
-    if (await change(id, () => ({ status: 'active', freeStart }))) await settleStart();
+    const isStored = await change(id, () => ({ status: 'active', freeStart }));
+    if (freeStart) await unlock.recordFreeStart(freeStart);
     // The Quest is in use even if it could not be stored, but the stored one is not given up for it.
-    else if (freeStart && find(id)) await unlock.recordFreeStart(freeStart);
+    if (isStored) await dropReplaced();
   }
 
   function show(id: string, routes: Route[], stored?: StoredFindings) {
@@ -145,7 +146,9 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     async load() {
       const all = await archive.readAll();
       store.setState({ all: all.sort((a, b) => b.createdAt - a.createdAt) });
-      await settleStart();
+      // A kill may have cut a start short, before it was charged or had replaced the Quest before it.
+      await unlock.recordFreeStart(all.reduce((most, { freeStart }) => Math.max(most, freeStart ?? 0), 0));
+      await dropReplaced();
     },
 
     /**

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { RANGES, SEGMENTS, type Discovery, type Findings, type SearchProgress } from '@/lib/discovery/types';
 import type { RouteLine } from '@/lib/geo/routeLine';
+import { placeFields } from '@/lib/places/placeFields';
 import { CATEGORIES, type Route } from '@/lib/places/types';
 
 const point = { lat: z.number(), lon: z.number() };
@@ -9,17 +10,12 @@ const spot = z.object({ ...point, label: z.string() });
 const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 
 const discoverySchema = z.object({
-  ...point,
-  id: z.string(),
-  name: z.string(),
-  category: z.enum(CATEGORIES),
+  ...placeFields,
   offRouteM: z.number(),
   alongRouteM: z.number(),
   segment: z.enum(SEGMENTS),
   state: z.string().nullable(),
-  tags: z.record(z.string(), z.string()),
   score: z.number(),
-  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).optional(),
 }) satisfies z.ZodType<Discovery>;
 
 const stopSchema = z.object({
@@ -58,7 +54,7 @@ export const questSchema = z.object({
 });
 
 export const routeSchema = z.object({
-  geometry: z.string(),
+  geometry: z.string().regex(/^[?-~]{2,}$/),
   distanceM: z.number(),
   durationS: z.number(),
   roads: z.array(z.string()),
