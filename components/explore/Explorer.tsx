@@ -8,7 +8,7 @@ import { useApp } from '@/components/AppContext';
 import { MapButton } from '@/components/map/MapButton';
 import { MapTray } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { ActionButton, makeStyles, SearchBox, Type } from '@/components/ui';
+import { ActionButton, DataCredit, makeStyles, SearchBox, Type } from '@/components/ui';
 import { cornersAround } from '@/lib/explore/nearby';
 import type { LatLon } from '@/lib/geo/point';
 
@@ -123,6 +123,7 @@ export function Explorer() {
         ) : (
           <NearbyList places={shown} selectedId={selectedId} />
         )}
+        <DataCredit />
       </MapTray>
     </View>
   );

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useHandoff } from '@/components/place/useHandoff';
-import { DataCredit, IconButton, makeStyles, PlaceRow, useUnits } from '@/components/ui';
+import { IconButton, makeStyles, PlaceRow, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { formatDistance } from '@/lib/format/units';
 import { compassDirection } from '@/lib/explore/nearby';
@@ -74,7 +74,6 @@ export function NearbyList({ places, selectedId }: { places: Discovery[]; select
             {centre && <NearbyStatus isEmpty={places.length === 0} />}
           </View>
         }
-        ListFooterComponent={centre && <DataCredit />}
       />
       {failureDialog}
     </>

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import {
-  DataCredit,
   FailureNotice,
   IconButton,
   makeStyles,
@@ -37,7 +36,6 @@ export function SearchResults({ search, onRetry }: { search: PlaceSearchState; o
               message="Check the spelling, or add a town or state."
             />
           )}
-          <DataCredit />
         </>
       )}
     </ScrollView>

@@ -19,5 +19,12 @@ export function MapButton({ style, ...button }: MapButtonProps) {
 }
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
-  plate: { borderRadius: radius.button, backgroundColor: colors.floating, boxShadow: shadow.mapButton },
+  plate: {
+    borderRadius: radius.button,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.rule,
+    backgroundColor: colors.floating,
+    boxShadow: shadow.mapButton,
+  },
 }));

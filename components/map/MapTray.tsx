@@ -80,7 +80,6 @@ export function MapTray({ header, children, initialRest = 'mid', onHeightChange,
       <Pressable
         role="button"
         aria-label={nextIndex === 0 ? 'Show more of the map' : 'Show more of the list'}
-        hitSlop={10}
         onPress={() => sheet.current?.snapToIndex(nextIndex)}
         style={styles.gripTarget}
       >
@@ -140,7 +139,14 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
     borderTopRightRadius: radius.tray,
     boxShadow: shadow.tabs,
   },
-  gripTarget: { height: space.xl, alignItems: 'center', justifyContent: 'center' },
+  // Reaches above the tray's edge, to be a full target without taking room from the list.
+  gripTarget: {
+    height: size.target,
+    marginTop: space.xl - size.target,
+    paddingTop: size.target - space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   grip: { width: 42, height: 4, borderRadius: radius.pill, backgroundColor: colors.ruleBold },
   gripPressed: { backgroundColor: colors.inkSoft },
   column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },

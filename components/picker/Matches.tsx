@@ -65,8 +65,8 @@ export function Matches({ picker, near, onChoose }: MatchesProps) {
   if (results && results.length > 0) {
     return (
       <>
-        {rowsFor(results, 'location-outline')}
         <DataCredit />
+        {rowsFor(results, 'location-outline')}
       </>
     );
   }

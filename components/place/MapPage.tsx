@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
-import { ACTION_BAR_CLEARANCE, ActionBar, DataCredit, goBack, makeStyles } from '@/components/ui';
+import { ACTION_BAR_CLEARANCE, ActionBar, goBack, makeStyles } from '@/components/ui';
 
 interface MapPageProps {
   map: ReactNode;
@@ -33,10 +33,9 @@ export function MapPage({ map, buttons, toast, scrollRef, children }: MapPagePro
         contentContainerStyle={[styles.body, { paddingBottom: clearance }]}
       >
         {children}
-        <DataCredit />
       </Animated.ScrollView>
       {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
-      <ActionBar>{buttons}</ActionBar>
+      <ActionBar ground="page">{buttons}</ActionBar>
     </View>
   );
 }

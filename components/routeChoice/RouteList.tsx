@@ -7,7 +7,6 @@ import { useApp } from '@/components/AppContext';
 import {
   ACTION_BAR_CLEARANCE,
   ActionButton,
-  DataCredit,
   FailureNotice,
   makeStyles,
   Notice,
@@ -93,7 +92,6 @@ export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
           onPress={() => void planner.goVia(null)}
         />
       )}
-      <DataCredit />
     </ScrollView>
   );
 }

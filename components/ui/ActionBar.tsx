@@ -1,27 +1,33 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from './theme';
+import type { ColorName } from '@/lib/theme';
+import { DataCredit } from './DataCredit';
+import { makeStyles, useTheme } from './theme';
 import { Type } from './Type';
 
 /** What a list leaves under its last row, besides the bottom inset, so that the bar never covers it. */
-export const ACTION_BAR_CLEARANCE = 120;
+export const ACTION_BAR_CLEARANCE = 132;
 
 const MARGIN = 14;
 
 interface ActionBarProps {
   title?: string;
   summary?: string;
+  /** The colour of what the bar floats over. */
+  ground?: ColorName;
   /** The main button, after at most one outlined one. */
   children: ReactNode;
 }
 
-/** Floats over the bottom of its parent. */
-export function ActionBar({ title, summary, children }: ActionBarProps) {
+/** Floats over the bottom of its parent, with the data credit beneath it. */
+export function ActionBar({ title, summary, ground = 'cardLifted', children }: ActionBarProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.anchor, { bottom: Math.max(insets.bottom, MARGIN) }]}>
+    <View style={[styles.anchor, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.skirt, { backgroundColor: colors[ground] }]} />
       <View style={styles.bar}>
         {title !== undefined && (
           <View style={styles.words}>
@@ -35,6 +41,7 @@ export function ActionBar({ title, summary, children }: ActionBarProps) {
         )}
         {children}
       </View>
+      <DataCredit />
     </View>
   );
 }
@@ -42,11 +49,15 @@ export function ActionBar({ title, summary, children }: ActionBarProps) {
 const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
   anchor: {
     position: 'absolute',
-    left: MARGIN,
-    right: MARGIN,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: MARGIN,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Keeps scrolled rows from showing beside and beneath the bar.
+  skirt: { position: 'absolute', top: radius.bar, right: 0, bottom: 0, left: 0 },
   bar: {
     width: '100%',
     maxWidth: size.content,

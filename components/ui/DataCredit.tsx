@@ -12,4 +12,4 @@ export function DataCredit() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ credit: { textAlign: 'center', paddingVertical: space.sm } }));
+const useStyles = makeStyles(({ space }) => ({ credit: { textAlign: 'center', paddingVertical: space.xs } }));

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ACTION_BAR_CLEARANCE, DataCredit, makeStyles, Pill } from '@/components/ui';
+import { ACTION_BAR_CLEARANCE, makeStyles, Pill } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import type { QuestProps } from '../QuestGate';
@@ -69,7 +69,6 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
             </>
           }
           ListEmptyComponent={<EmptyNotice quest={quest} listing={listing} gaps={gaps} progress={progress} />}
-          ListFooterComponent={<DataCredit />}
         />
       </View>
       {newCount > 0 && (
