@@ -6,7 +6,7 @@ import type { LatLon } from '@/lib/geo/point';
 import { factsOf } from '@/lib/places/facts';
 import type { Tags } from '@/lib/places/types';
 
-export const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 interface FactLineProps {
   label: string;
@@ -52,12 +52,13 @@ function FactLine({ label, value, action }: FactLineProps) {
   );
 }
 
-export function FactList({ place }: { place: LatLon & { tags: Tags } }) {
+export function FactList({ place }: { place: LatLon & { tags: Tags; state: string | null } }) {
   const units = useUnits();
   const coordinates = coordinatesOf(place);
   const copy = () => setStringAsync(coordinates);
   return (
     <View>
+      <FactLine label="State" value={place.state ?? 'Unknown'} />
       {factsOf(place.tags, units).map(({ label, value, url }) => (
         <FactLine
           key={label}

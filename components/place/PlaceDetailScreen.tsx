@@ -36,16 +36,14 @@ export function PlaceDetailScreen() {
 }
 
 function statsOf({ place, distanceM }: ShownPlace, quest: Quest | undefined, units: UnitSystem) {
-  const state = { label: 'State', value: place.state ?? 'Unknown' };
   if (quest && 'offRouteM' in place) {
     return [
       { label: 'Off route', value: formatDistance(place.offRouteM, units) },
       { label: 'Along route', value: formatMarker(place.alongRouteM, quest.routeDistanceM, units) },
-      state,
     ];
   }
   const awayM = distanceM ?? ('offRouteM' in place ? place.offRouteM : undefined);
-  return awayM === undefined ? [state] : [{ label: 'Distance', value: formatDistance(awayM, units) }, state];
+  return awayM === undefined ? [] : [{ label: 'Distance', value: formatDistance(awayM, units) }];
 }
 
 function PlaceDetail(shown: ShownPlace) {
@@ -59,6 +57,7 @@ function PlaceDetail(shown: ShownPlace) {
   const stop = quest?.stops.find((each) => each.place.id === place.id);
   const onRoute = quest && 'offRouteM' in place ? place : undefined;
 
+  const stats = statsOf(shown, quest, units);
   const kind = kindOf(place.tags);
   const category = 'category' in place ? place.category : kind?.category;
   const kindLabel = 'kind' in place ? place.kind : (kind?.label ?? CATEGORY_LABELS[place.category].one);
@@ -126,7 +125,7 @@ function PlaceDetail(shown: ShownPlace) {
         </View>
         <ShareButton place={place} />
       </View>
-      <StatTiles stats={statsOf(shown, quest, units)} />
+      {stats.length > 0 && <StatTiles stats={stats} />}
       {onRoute && <DetourCard place={onRoute} stored={stop?.detour} />}
       {isOutdoors && (
         <AccessCard

@@ -19,7 +19,7 @@ interface ItineraryProps {
 
 export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryProps) {
   const styles = useStyles();
-  const { space } = useTheme();
+  const { space, size } = useTheme();
   const { directions, quests } = useApp();
   const { id, stops } = quest;
   const next = quest.status === 'completed' ? undefined : stops.find(({ visited }) => !visited);
@@ -44,6 +44,7 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
           overDrag="vertical"
           activeItemScale={1.02}
           dragActivationDelay={0}
+          dragActivationFailOffset={size.button}
           scrollableRef={scrollRef}
           onDragStart={() => haptics.tick()}
           onDragEnd={({ fromIndex, toIndex }) => {

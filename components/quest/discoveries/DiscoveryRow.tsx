@@ -53,6 +53,6 @@ export const DiscoveryRow = memo(function DiscoveryRow(props: DiscoveryRowProps)
 const useStyles = makeStyles(({ colors, space }) => ({
   row: { paddingBottom: space.sm },
   // One width for both labels, so that adding a stop never rewraps the row.
-  add: { minWidth: 78, paddingHorizontal: space.xs, gap: space.xxs },
+  add: { minWidth: 82, paddingHorizontal: space.xs, gap: space.xxs },
   added: { backgroundColor: colors.clayWash },
 }));
