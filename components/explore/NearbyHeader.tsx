@@ -35,7 +35,12 @@ export function NearbyHeader({ count }: { count: number }) {
           style={styles.range}
         />
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.rail}
+        contentContainerStyle={[styles.row, styles.pills]}
+      >
         {CATEGORIES.map((category) => (
           <Pill
             key={category}
@@ -53,6 +58,8 @@ export function NearbyHeader({ count }: { count: number }) {
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  rail: { marginHorizontal: -space.tray },
+  pills: { paddingHorizontal: space.tray },
   title: { flex: 2 },
   range: { flex: 3, minWidth: 168 },
 }));

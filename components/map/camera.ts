@@ -16,7 +16,7 @@ export interface Frame {
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MERCATOR_LIMIT = 85;
 const CLOSEST_ZOOM = 14;
-const MARGIN = { top: 80, side: 50, bottom: 44 };
+const MARGIN = { top: 80, side: 50, bottom: 48 };
 const UNITED_STATES: Position[] = [
   [-124.7, 25],
   [-67, 49],
@@ -40,7 +40,8 @@ export function fitCamera(positions: readonly Position[], frame: Frame): CameraV
   }
   const uncovered = Math.max(frame.height - frame.topInset - frame.bottomInset, frame.height / 4);
   const marginShare = Math.min(1, uncovered / 2 / (MARGIN.top + MARGIN.bottom));
-  const height = uncovered - (MARGIN.top + MARGIN.bottom) * marginShare;
+  // A pin's name hangs beneath it, so the bottom margin is the last to shrink.
+  const height = uncovered - MARGIN.top * marginShare - Math.min(MARGIN.bottom, uncovered / 3);
   const width = Math.max(frame.width - 2 * MARGIN.side, frame.width / 2);
   const worldSize = Math.min(
     (width * 360) / (east - west),

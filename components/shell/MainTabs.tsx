@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
 import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
 
 const BAR_HEIGHT = 64;
+const LABEL_HEIGHT = 16;
 const MAX_LABEL_SCALE = 1.3;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -23,6 +24,7 @@ const inkFor = (focused: boolean) => (focused ? 'clayInk' : 'inkSoft');
 export function MainTabs() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const labelGrowth = LABEL_HEIGHT * (Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE) - 1);
   const hasReadNotice = useStore(useApp().settings.store, (settings) => settings.safetyAcknowledged);
   useInterruptedHike();
   if (!hasReadNotice) return <Redirect href="/safety" />;
@@ -32,7 +34,7 @@ export function MainTabs() {
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + labelGrowth + bottom }],
       }}
     >
       {TABS.map(({ name, title, icon }) => (
