@@ -1,8 +1,11 @@
+import { useRef } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { ActionButton, Icon, makeStyles, SwipeRow, Type, useUnits } from '@/components/ui';
 import { formatDetour, formatMarker, formatOffRoute } from '@/lib/format/route';
 import type { Stop } from '@/lib/quest/types';
+
+const SWIPE_DISTANCE = 20;
 
 const SPOKEN_ACTIONS = [
   { name: 'earlier', label: 'Move earlier' },
@@ -25,6 +28,7 @@ interface StopLineProps {
 export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLineProps) {
   const styles = useStyles();
   const units = useUnits();
+  const pressedAtX = useRef(NaN);
   const { place, visited, detour } = stop;
   const position = `${formatMarker(place.alongRouteM, routeDistanceM, units)} · ${formatOffRoute(place.offRouteM, units)}`;
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
@@ -39,7 +43,13 @@ export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLi
             aria-label={`Stop ${number}, ${place.name}, ${position}${isNext ? ', next stop' : ''}`}
             accessibilityActions={SPOKEN_ACTIONS}
             onAccessibilityAction={act}
-            onPress={on.onOpen}
+            onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
+            onPress={({ nativeEvent }) => {
+              // A browser ends a mouse swipe with a click on the element where it began.
+              const wasSwiped = Math.abs(nativeEvent.pageX - pressedAtX.current) > SWIPE_DISTANCE;
+              pressedAtX.current = NaN;
+              if (!wasSwiped) on.onOpen();
+            }}
             style={({ pressed }) => [styles.main, pressed && styles.pressed]}
           >
             <View style={[styles.tile, visited && styles.visitedTile]}>
