@@ -23,12 +23,15 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
   const [search, setSearch] = useState<Search>({ kind: 'idle' });
   const latest = useRef(0);
 
+  const nearestToRoute = (results: SearchResult[]) =>
+    [...results].sort((a, b) => line.locate(a).offM - line.locate(b).offM).slice(0, MOST_RESULTS);
+
   async function submit() {
     if (!text.trim()) return;
     const request = ++latest.current;
     setSearch({ kind: 'waiting' });
     const outcome = await places.search(text.trim(), line.pointAt(line.lengthM / 2)).then(
-      (results): Search => ({ kind: 'answered', results: results.slice(0, MOST_RESULTS) }),
+      (results): Search => ({ kind: 'answered', results: nearestToRoute(results) }),
       (error: unknown): Search => ({ kind: 'failed', failure: failureKindOf(error) }),
     );
     if (request === latest.current) setSearch(outcome);
