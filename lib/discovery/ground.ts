@@ -6,18 +6,20 @@ import { CATEGORIES, type Layer, type PlaceService } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
 import { forEachInSlices, type Clock } from '@/lib/time/clock';
 
-import { covers, createParcelCache, type Parcel, type ParcelLabel } from './parcelCache';
+import { covers, coversAny, createParcelCache, type Parcel, type ParcelLabel } from './parcelCache';
 
 const LAYERS: readonly Layer[] = ['highlights', ...CATEGORIES];
 
 const bitsOf = (layers: readonly Layer[]) =>
   layers.reduce((bits, layer) => bits | (1 << LAYERS.indexOf(layer)), 0);
 
-function touching(labels: readonly ParcelLabel[], cells: readonly number[]): Promise<ParcelLabel[]> {
+async function touching(labels: readonly ParcelLabel[], cells: readonly number[]): Promise<ParcelLabel[]> {
+  const wanted = new Set(cells);
   const found: ParcelLabel[] = [];
-  return forEachInSlices(labels, (label) => {
-    if (cells.some((cell) => covers(label, cell))) found.push(label);
-  }).then(() => found);
+  await forEachInSlices(labels, (label) => {
+    if (coversAny(label, wanted)) found.push(label);
+  });
+  return found;
 }
 
 /** The cells that the parcels leave short of some layer, grouped by the layers that they lack. */

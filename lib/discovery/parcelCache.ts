@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { columnOf } from '@/lib/geo/grid';
 import { placeFields } from '@/lib/places/placeFields';
 import type { Feature } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
@@ -16,7 +15,6 @@ const labelSchema = z.object({
   source: z.string(),
   /** The first and last cell of each run of cells, in rising order. */
   runs: z.array(z.int()),
-  columns: z.tuple([z.int(), z.int()]),
   layers: z.int(),
   fetchedAt: z.number(),
   size: z.int(),
@@ -36,9 +34,7 @@ export interface Parcel {
   features: Feature[];
 }
 
-export function covers({ runs, columns }: ParcelLabel, cell: number): boolean {
-  const column = columnOf(cell);
-  if (column < columns[0] || column > columns[1]) return false;
+export function covers({ runs }: ParcelLabel, cell: number): boolean {
   let low = 0;
   let high = runs.length / 2;
   while (high - low > 1) {
@@ -49,19 +45,22 @@ export function covers({ runs, columns }: ParcelLabel, cell: number): boolean {
   return runs[low * 2]! <= cell && cell <= runs[low * 2 + 1]!;
 }
 
-function outlineOf(cells: readonly number[]): Pick<ParcelLabel, 'runs' | 'columns'> {
+export function coversAny({ runs }: ParcelLabel, cells: ReadonlySet<number>): boolean {
+  for (let run = 0; run < runs.length; run += 2) {
+    for (let cell = runs[run]!; cell <= runs[run + 1]!; cell++) if (cells.has(cell)) return true;
+  }
+  return false;
+}
+
+function runsOf(cells: readonly number[]): number[] {
   const runs: number[] = [];
-  const columns: [number, number] = [Infinity, 0];
   const sorted = new Int32Array(cells).sort();
   for (let index = 0; index < sorted.length; index++) {
     const cell = sorted[index]!;
-    const column = columnOf(cell);
-    if (column < columns[0]) columns[0] = column;
-    if (column > columns[1]) columns[1] = column;
     if (runs[runs.length - 1] === cell - 1) runs[runs.length - 1] = cell;
     else runs.push(cell, cell);
   }
-  return { runs, columns };
+  return runs;
 }
 
 /** A cache that cannot be read or written only costs a request, so its faults count as misses. */
@@ -128,7 +127,7 @@ export function createParcelCache(files: KeyValueStore, clock: Clock) {
       const text = rows.join('\n');
       const fetchedAt = clock.now();
       const key = `parcel-${fetchedAt}-${serial++}`;
-      const label = { ...outlineOf(cells), key, source, layers, fetchedAt, size: text.length };
+      const label = { runs: runsOf(cells), key, source, layers, fetchedAt, size: text.length };
       await orMiss(store(label, text));
       return { label, features };
     },

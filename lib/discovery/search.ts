@@ -107,6 +107,8 @@ export function searchPlaces(options: SearchOptions) {
       }
     }
 
+    // The tap that started the search is answered first.
+    await ground.clock.sleep(0);
     const wide = await highlightCells(line, scope.rangeMiles);
     await absorb(await ground.held(wide, layers, known));
     if (known.size > 0) tell();
@@ -124,10 +126,7 @@ export function searchPlaces(options: SearchOptions) {
 
     const chunks = await planning;
     const remaining = new Set<PlannedChunk>();
-    for (const chunk of chunks) {
-      if (!(await isCovered(chunk.cells))) remaining.add(chunk);
-      await ground.clock.sleep(0);
-    }
+    for (const chunk of chunks) if (!(await isCovered(chunk.cells))) remaining.add(chunk);
     if (signal.aborted) return;
     open = remaining;
     const counts = () => ({ chunksTotal: chunks.length, chunksDone: chunks.length - remaining.size });

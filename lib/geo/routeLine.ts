@@ -21,6 +21,8 @@ const SAME_ROAD_M = 60;
 const SEPARATE_PASS_M = 3000;
 const TIE_M = 0.001;
 
+const { sqrt } = Math;
+
 /** Points in space, in metres, so that the poles and the antimeridian need no special case. */
 function toVertices(path: readonly Position[]) {
   const xyz: number[] = [];
@@ -33,7 +35,7 @@ function toVertices(path: readonly Position[]) {
     const x = radius * Math.cos(lon);
     const y = radius * Math.sin(lon);
     const z = EARTH_RADIUS_M * Math.sin(lat);
-    let stepM = index === 0 ? 0 : Math.sqrt((x - px) * (x - px) + (y - py) * (y - py) + (z - pz) * (z - pz));
+    let stepM = index === 0 ? 0 : sqrt((x - px) * (x - px) + (y - py) * (y - py) + (z - pz) * (z - pz));
     if (stepM > LONGEST_CHORD_M) {
       stepM = distanceM(toLatLon(path[index - 1]!), toLatLon(path[index]!));
       const pieces = Math.ceil(stepM / LONGEST_CHORD_M);
@@ -85,7 +87,7 @@ export function createRouteLine(path: readonly Position[]): RouteLine {
     ey -= t * dy;
     ez -= t * dz;
     fraction = t;
-    return (ex * ex + ey * ey + ez * ez) ** 0.5;
+    return sqrt(ex * ex + ey * ey + ez * ez);
   }
 
   function aimAt(vertex: number) {

@@ -1,4 +1,4 @@
-import { CELLS_PER_DEGREE, columnOf, rowOf } from '@/lib/geo/grid';
+import { CELLS_PER_DEGREE, columnOf, COLUMNS, rowOf } from '@/lib/geo/grid';
 import type { Position } from '@/lib/geo/point';
 
 /** Neighbouring cells of one lane (a row or a column); `to` is one past the last. */
@@ -18,9 +18,12 @@ interface Stack {
 
 type Corner = [lane: number, step: number];
 
-function runsOf(cells: Corner[]): Run[] {
+/** Each cell is `lane * COLUMNS + step`, which a typed array sorts far faster than pairs. */
+function runsOf(cells: readonly number[]): Run[] {
   const runs: Run[] = [];
-  for (const [lane, step] of cells.sort((a, b) => a[0] - b[0] || a[1] - b[1])) {
+  for (const cell of new Int32Array(cells).sort()) {
+    const step = cell % COLUMNS;
+    const lane = (cell - step) / COLUMNS;
     const last = runs[runs.length - 1];
     if (last?.lane === lane && step <= last.to) last.to = step + 1;
     else runs.push({ lane, from: step, to: step + 1 });
@@ -56,7 +59,7 @@ function staircase(runs: Run[], side: 'from' | 'to'): Corner[] {
   });
 }
 
-function ringsOf(cells: Corner[], maxBoxCells: number): Corner[][] {
+function ringsOf(cells: readonly number[], maxBoxCells: number): Corner[][] {
   return stacksOf(runsOf(cells), maxBoxCells).map(({ runs }) => [
     ...staircase(runs, 'from'),
     ...staircase(runs, 'to').reverse(),
@@ -74,12 +77,9 @@ const position = (row: number, column: number): Position => [
  */
 export function outlinesOf(cells: readonly number[], maxSquareDegrees = Infinity): Position[][] {
   const maxBoxCells = maxSquareDegrees * CELLS_PER_DEGREE ** 2;
-  const byRow = ringsOf(
-    cells.map((cell) => [rowOf(cell), columnOf(cell)]),
-    maxBoxCells,
-  );
+  const byRow = ringsOf(cells, maxBoxCells);
   const byColumn = ringsOf(
-    cells.map((cell) => [columnOf(cell), rowOf(cell)]),
+    cells.map((cell) => columnOf(cell) * COLUMNS + rowOf(cell)),
     maxBoxCells,
   );
   return byRow.length <= byColumn.length
