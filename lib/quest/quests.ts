@@ -8,6 +8,7 @@ import { unlessUnavailable } from '@/lib/places/unavailable';
 import type { PlaceService, Route } from '@/lib/places/types';
 import type { Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
+import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { createArchive } from './archive';
 import { askDetour } from './detour';
@@ -50,6 +51,8 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
   const store = createStore<QuestsState>(() => ({ all: [], open: null }));
   const archive = createArchive(records);
   const find = (id: string) => selectQuest(id)(store.getState());
+  const highestFreeStart = () =>
+    store.getState().all.reduce((most, { freeStart }) => Math.max(most, freeStart ?? 0), 0);
   let search: QuestSearch | undefined;
   let wantedId: string | undefined;
   let activation = Promise.resolve();
@@ -147,7 +150,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       const all = await archive.readAll();
       store.setState({ all: all.sort((a, b) => b.createdAt - a.createdAt) });
       // A kill may have cut a start short, before it was charged or had replaced the Quest before it.
-      await unlock.recordFreeStart(all.reduce((most, { freeStart }) => Math.max(most, freeStart ?? 0), 0));
+      await unlock.recordFreeStart(highestFreeStart());
       await dropReplaced();
     },
 
@@ -158,7 +161,9 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     start(plan: PlannerState): string | null {
       const { start, destination, routes, chosenRoute } = plan;
       const route = routes[chosenRoute];
-      if (!start || !destination || !route || !unlock.canStartQuest()) return null;
+      // The last free Quest counts from the moment it is active, even while its charge is being written.
+      const isSpent = unlock.nextFreeStart() !== null && highestFreeStart() >= FREE_STARTS;
+      if (!start || !destination || !route || isSpent || !unlock.canStartQuest()) return null;
       close();
       const facts = routeFacts(route, chosenRoute, lineOf(route));
       const quest = draftQuest({ ...plan, start, destination }, facts, newId(), clock.now());
