@@ -165,6 +165,9 @@ function answerAccess(query: string, elements: readonly OsmElement[]): Printed[]
     ...lots(
       (point) => distanceM(point, { lat, lon }) <= walkM || edge.some((on) => distanceM(on, point) <= shoreM),
     ),
+    ...elements.filter(
+      (node) => node.type === 'node' && node.tags.entrance && edge.some((on) => distanceM(on, node) < 1),
+    ),
   ];
 }
 

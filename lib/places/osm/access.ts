@@ -16,12 +16,12 @@ function toAccessPoint(element: Element): AccessPoint[] {
   const { tags } = element;
   const point = middleOf(element);
   if (!point || isClosed(tags)) return [];
-  return [
-    { ...point, kind: tags.highway === 'trailhead' ? 'trailhead' : 'parking', name: tags.name ?? null },
-  ];
+  const kind =
+    tags.highway === 'trailhead' ? 'trailhead' : tags.amenity === 'parking' ? 'parking' : 'entrance';
+  return [{ ...point, kind, name: tags.name ?? null }];
 }
 
-/** Prefers the place's namesake, then a lot inside it, a trail's trailhead, and last whatever is nearest. */
+/** Prefers the place's namesake, then a lot inside it, a trail's trailhead, the nearest lot, and last an entrance. */
 export function chooseAccess(elements: Element[], place: Place): AccessPoint | null {
   const divider = Math.max(
     0,
@@ -33,7 +33,8 @@ export function chooseAccess(elements: Element[], place: Place): AccessPoint | n
   const placeStem = stem(place.name);
   const namesakes = all.filter(({ name }) => name && placeStem && stem(name) === placeStem);
   const trailheads = all.filter(({ kind }) => place.category === 'trail' && kind === 'trailhead');
-  const best = [namesakes, inside, trailheads].find((group) => group.length > 0) ?? all;
+  const forCars = all.filter(({ kind }) => kind !== 'entrance');
+  const best = [namesakes, inside, trailheads, forCars].find((group) => group.length > 0) ?? all;
 
   const cost = (point: AccessPoint) =>
     distanceM(point, place) - (point.kind === 'trailhead' ? TRAILHEAD_BONUS_M : 0);

@@ -94,11 +94,13 @@ export function accessQuery(place: LatLon & { id: string }, isPark: boolean): st
   const lots = (area: string) => `nwr["amenity"="parking"]${area};nw["highway"="trailhead"]${area};`;
   const inside = `.place map_to_area->.grounds;(${lots(`(area.grounds)${reach}`)});out tags center qt;`;
   const alongEdge = type ? lots(`(around.place:${SHORE_M})${reach}`) : '';
+  const entrances = `(way.place;way(r.place);)->.edge;node(w.edge)["entrance"~"^(main|yes)$"]${reach};out qt;`;
   return [
     HEADER,
     type ? `${type}(${id})->.place;` : '',
     type && isPark ? inside : '',
     'out count;',
     `(${lots(`(around:${WALK_M},${latLon(place)})`)}${alongEdge});out tags center qt;`,
+    type ? entrances : '',
   ].join('\n');
 }

@@ -123,6 +123,13 @@ describe('where to leave the car', () => {
     expect(access).toMatchObject({ lat: 44.002 });
   });
 
+  test('a park with no lot is reached at its entrance', async () => {
+    const park = osmWay(1, ring(-120.505, 44, -120.495, 44.04), { leisure: 'park' });
+    const { places } = await setUp({ elements: [park, osmNode(2, 44.04, -120.495, { entrance: 'main' })] });
+    const place = { id: 'way/1', name: 'Point Park', category: 'park', lat: 44.02, lon: -120.5 };
+    expect(await places.accessTo(place)).toEqual({ kind: 'entrance', name: null, lat: 44.04, lon: -120.495 });
+  });
+
   test('a private lot is passed over, and no lot is null', async () => {
     const { places } = await setUp({
       elements: [
