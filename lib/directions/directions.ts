@@ -50,5 +50,3 @@ export function createDirections({ places, openUrl, platform, clock = systemCloc
 
   return { accessFor, open, openLeg, openPlace };
 }
-
-export type Directions = ReturnType<typeof createDirections>;

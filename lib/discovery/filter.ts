@@ -2,7 +2,7 @@ import { METRES_PER_MILE } from '@/lib/geo/point';
 
 import { SEGMENTS, type Discovery, type Scope, type Segment, type Stretch } from './types';
 
-export const UNKNOWN_STATE = 'Unknown';
+const UNKNOWN_STATE = 'Unknown';
 
 export type Sort = 'closest' | 'route' | 'best';
 

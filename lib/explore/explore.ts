@@ -127,5 +127,3 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
     },
   };
 }
-
-export type Explore = ReturnType<typeof createExplore>;

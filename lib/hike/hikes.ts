@@ -75,5 +75,3 @@ export function createHikes({ records, clock, newId, tracker, removeCardImage }:
     },
   };
 }
-
-export type Hikes = ReturnType<typeof createHikes>;

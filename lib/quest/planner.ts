@@ -113,5 +113,3 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     },
   };
 }
-
-export type Planner = ReturnType<typeof createPlanner>;

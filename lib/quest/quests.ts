@@ -247,5 +247,3 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     },
   };
 }
-
-export type Quests = ReturnType<typeof createQuests>;

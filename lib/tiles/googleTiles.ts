@@ -93,5 +93,3 @@ export function createGoogleTiles({ key, headers, clock, url = GOOGLE_TILES_URL 
     },
   };
 }
-
-export type GoogleTiles = ReturnType<typeof createGoogleTiles>;

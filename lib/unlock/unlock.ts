@@ -60,5 +60,3 @@ export function createUnlock({ settings, secureCount, billing }: Dependencies) {
     },
   };
 }
-
-export type Unlock = ReturnType<typeof createUnlock>;

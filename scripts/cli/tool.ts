@@ -17,7 +17,7 @@ export const SCOPE_OPTIONS = {
 } as const;
 
 /** Text from the map must not reach the terminal as control codes. */
-export const printable = (text: string) => text.replace(/\p{Cc}+/gu, ' ');
+const printable = (text: string) => text.replace(/\p{Cc}+/gu, ' ');
 
 export const note = (text: string) => console.error(printable(text));
 
