@@ -1,0 +1,13 @@
+const { createHash } = require('node:crypto');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// These settings are written into the code as it is compiled, so code cached under other values is stale.
+const settings = Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .sort();
+config.cacheVersion = createHash('sha256').update(JSON.stringify(settings)).digest('hex');
+
+module.exports = config;
