@@ -31,6 +31,8 @@ async function launchWithQuests(page: Page, path: string, count: number, extra: 
     return [`quest/${value.id}`, JSON.stringify({ format: 1, value })] as const;
   });
   await launch(page, '/about', { isUnlocked: true, freeQuestStartsUsed: 3 });
+  // This launch must have read the storage before it is filled.
+  await expect(page.getByRole('heading', { name: 'About' })).toBeVisible();
   await page.evaluate(
     (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
     [...records, ...Object.entries(extra)],
