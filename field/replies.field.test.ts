@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { countByCategory } from '@/lib/discovery/filter';
 import { cellAt } from '@/lib/geo/grid';
 import { decodePath } from '@/lib/geo/polyline';
 import { createOsmService } from '@/lib/places/osm/service';
-import { CATEGORIES, type Feature, type PlaceService } from '@/lib/places/types';
+import { CATEGORIES, type PlaceService } from '@/lib/places/types';
 import { systemClock } from '@/lib/time/clock';
 import { startStandIn } from '@/testing/standIn';
 
@@ -30,12 +31,6 @@ const gives = <T>(call: Call<T>, verify: (result: T) => void): Case => [
   200,
   (places) => call(places).then(verify),
 ];
-
-function countByCategory(features: Feature[]) {
-  const counts: Record<string, number> = {};
-  for (const { category } of features) counts[category] = (counts[category] ?? 0) + 1;
-  return counts;
-}
 
 const CASES: Record<string, Case> = {
   'nominatim-over-limit.html': fails(429, search, 'busy'),

@@ -5,6 +5,7 @@ import { sortPlaces } from '@/lib/discovery/filter';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
 import type { Findings, Scope } from '@/lib/discovery/types';
+import { describeGaps } from '@/lib/format/route';
 import { countOf } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
@@ -29,7 +30,6 @@ import {
 
 const USAGE =
   'Usage: quest (--from TEXT --to TEXT [--via TEXT] | --route FILE.geojson) [--range 5|15|25] [--categories a,b] [--json]';
-const FAR_FROM_ROAD_M = 1000;
 
 type Services = ReturnType<typeof connect>;
 
@@ -73,10 +73,7 @@ async function listRoutes({ ground }: Services, routes: Route[], scope: Scope) {
       states.join(', '),
       route.hasFerry && 'ferry',
       highlights && [countOf(highlights.length, 'highlight'), ...named].join(', '),
-      route.startGapM > FAR_FROM_ROAD_M &&
-        `the road starts ${formatDistance(route.startGapM, 'imperial')} from your start`,
-      route.destinationGapM > FAR_FROM_ROAD_M &&
-        `the road ends ${formatDistance(route.destinationGapM, 'imperial')} from your destination`,
+      ...describeGaps(route, 'imperial'),
     ];
     note(`Route ${index + 1}: ${facts.filter(Boolean).join(' · ')}`);
   }

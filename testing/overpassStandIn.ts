@@ -1,5 +1,5 @@
 import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
-import { boundsOf } from '@/lib/places/osm/bounds';
+import { boundsOf } from '@/lib/geo/bounds';
 import type { Tags } from '@/lib/places/types';
 
 /** A mapped object with its whole geometry, in the form that Overpass prints. */

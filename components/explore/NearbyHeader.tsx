@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { CATEGORY_ICONS, makeStyles, Pill, RangePicker, Type, useTheme } from '@/components/ui';
-import { countByCategory } from '@/lib/explore/nearby';
+import { countByCategory } from '@/lib/discovery/filter';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES } from '@/lib/places/types';
 

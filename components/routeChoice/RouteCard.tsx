@@ -1,14 +1,15 @@
 import { Pressable, View } from 'react-native';
 
 import { CategoryTile, Icon, makeStyles, Type, useUnits } from '@/components/ui';
+import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
-import type { Route } from '@/lib/places/types';
+import { CATEGORIES, type Route } from '@/lib/places/types';
 
-import { countByCategory, describeWay } from './routeWording';
+import { describeWay } from './routeWording';
 
 interface RouteCardProps {
   route: Route;
@@ -35,7 +36,10 @@ export function RouteCard({
   const time = formatDriveTime(route.durationS);
   const distance = formatWholeDistance(route.distanceM, useUnits());
   const way = describeWay(route, preview?.states ?? []);
-  const counts = countByCategory(preview?.highlights ?? []);
+  const totals = countByCategory(preview?.highlights ?? []);
+  const counts = CATEGORIES.map((category) => ({ category, count: totals[category] })).filter(
+    ({ count }) => count > 0,
+  );
   const spokenCounts = counts.map(({ category, count }) => {
     const { one, many } = CATEGORY_LABELS[category];
     return countOf(count, one, many).toLowerCase();

@@ -15,9 +15,10 @@ import {
   useUnits,
 } from '@/components/ui';
 import { isRoundTrip } from '@/lib/quest/planner';
+import { describeGaps } from '@/lib/format/route';
 
 import { RouteCard } from './RouteCard';
-import { describeGaps, describePace, nameHighlights, routeWithMostToSee } from './routeWording';
+import { describePace, nameHighlights, routeWithMostToSee } from './routeWording';
 
 export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
   const styles = useStyles();

@@ -1,8 +1,9 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
 import type { Discovery } from '@/lib/discovery/types';
+import { describeGaps } from '@/lib/format/route';
 import type { Route } from '@/lib/places/types';
 
-import { describeGaps, describePace, describeWay, nameHighlights, routeWithMostToSee } from './routeWording';
+import { describePace, describeWay, nameHighlights, routeWithMostToSee } from './routeWording';
 
 const route = (facts: Partial<Route>): Route => ({
   geometry: '',

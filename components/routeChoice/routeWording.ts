@@ -1,12 +1,8 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
-import type { Discovery } from '@/lib/discovery/types';
 import { formatDriveTime } from '@/lib/format/time';
-import { formatDistance, type UnitSystem } from '@/lib/format/units';
-import { CATEGORIES, type Category, type Route } from '@/lib/places/types';
+import type { Route } from '@/lib/places/types';
 import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 
-/** Towns and parks are often mapped this far from a road without the driver minding. */
-const NOTABLE_GAP_M = 800;
 const NAMED_HIGHLIGHTS = 3;
 
 /** "Fastest" or "+0:28". Null when there is nothing to compare with. */
@@ -25,29 +21,12 @@ export function describeWay(route: Route, states: readonly string[]): string {
     .join(' · ');
 }
 
-export function describeGaps(route: Route, units: UnitSystem): string[] {
-  const gaps: string[] = [];
-  if (route.startGapM > NOTABLE_GAP_M)
-    gaps.push(`The road begins ${formatDistance(route.startGapM, units)} from your start`);
-  if (route.destinationGapM > NOTABLE_GAP_M) {
-    gaps.push(`The road ends ${formatDistance(route.destinationGapM, units)} from your destination`);
-  }
-  return gaps;
-}
-
 /** The route with more highlights than any other; null on a tie or before all are known. */
 export function routeWithMostToSee(previews: readonly RoutePreview[]): number | null {
   if (previews.length < 2 || previews.some(({ highlights }) => !highlights)) return null;
   const counts = previews.map(({ highlights }) => highlights?.length ?? 0);
   const most = Math.max(...counts);
   return counts.indexOf(most) === counts.lastIndexOf(most) ? counts.indexOf(most) : null;
-}
-
-export function countByCategory(highlights: readonly Discovery[]): { category: Category; count: number }[] {
-  return CATEGORIES.map((category) => ({
-    category,
-    count: highlights.filter((place) => place.category === category).length,
-  })).filter(({ count }) => count > 0);
 }
 
 /** Routes share their ends, so the places that only this one passes are named first. */

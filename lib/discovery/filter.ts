@@ -1,4 +1,5 @@
 import { METRES_PER_MILE } from '@/lib/geo/point';
+import { CATEGORIES, type Category } from '@/lib/places/types';
 
 import { SEGMENTS, type Discovery, type Scope, type Segment, type Stretch } from './types';
 
@@ -49,4 +50,10 @@ export function countByState(places: readonly Discovery[]): { state: string; cou
   return [...counts]
     .map(([state, count]) => ({ state, count }))
     .sort((a, b) => Number(a.state === UNKNOWN_STATE) - Number(b.state === UNKNOWN_STATE));
+}
+
+export function countByCategory(places: readonly { category: Category }[]): Record<Category, number> {
+  const counts = Object.fromEntries(CATEGORIES.map((category) => [category, 0])) as Record<Category, number>;
+  for (const { category } of places) counts[category]++;
+  return counts;
 }

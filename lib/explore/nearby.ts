@@ -1,15 +1,7 @@
 import { searchPlaces, type SearchOptions } from '@/lib/discovery/search';
-import type { Discovery } from '@/lib/discovery/types';
-import {
-  METRES_PER_DEGREE,
-  METRES_PER_MILE,
-  RADIANS,
-  toPosition,
-  type LatLon,
-  type Position,
-} from '@/lib/geo/point';
+import { boundsAround } from '@/lib/geo/bounds';
+import { METRES_PER_MILE, RADIANS, toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import { createRouteLine } from '@/lib/geo/routeLine';
-import { CATEGORIES, type Category } from '@/lib/places/types';
 
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
@@ -26,18 +18,11 @@ export function compassDirection(from: LatLon, to: LatLon) {
   return COMPASS.at(Math.round(bearing / (Math.PI / 4)))!;
 }
 
-export function countByCategory(places: readonly Discovery[]): Record<Category, number> {
-  const counts = Object.fromEntries(CATEGORIES.map((category) => [category, 0])) as Record<Category, number>;
-  for (const { category } of places) counts[category]++;
-  return counts;
-}
-
 /** The south-west and north-east corners of the box that holds the range. */
-export function cornersAround({ lat, lon }: LatLon, rangeMiles: number): Position[] {
-  const north = (rangeMiles * METRES_PER_MILE) / METRES_PER_DEGREE;
-  const east = Math.min(180, north / Math.cos(lat * RADIANS));
+export function cornersAround(centre: LatLon, rangeMiles: number): Position[] {
+  const [west, south, east, north] = boundsAround(centre, rangeMiles * METRES_PER_MILE);
   return [
-    [lon - east, lat - north],
-    [lon + east, lat + north],
+    [west, south],
+    [east, north],
   ];
 }

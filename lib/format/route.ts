@@ -1,6 +1,11 @@
 import type { Stretch } from '@/lib/discovery/types';
 import { METRES_PER_MILE } from '@/lib/geo/point';
+import type { Route } from '@/lib/places/types';
+
 import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
+
+/** Towns and parks are often mapped this far from a road without the driver minding. */
+const NOTABLE_GAP_M = 800;
 
 const MARKERS = {
   imperial: { metres: METRES_PER_MILE, one: 'mile', many: 'Miles' },
@@ -31,4 +36,14 @@ export function formatDetour(detour: { distanceM: number; durationS: number }, u
   if (minutes === 0) return 'On the way';
   const time = minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
   return `+${time}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
+}
+
+export function describeGaps(route: Route, units: UnitSystem): string[] {
+  const gaps: string[] = [];
+  if (route.startGapM > NOTABLE_GAP_M)
+    gaps.push(`The road begins ${formatDistance(route.startGapM, units)} from your start`);
+  if (route.destinationGapM > NOTABLE_GAP_M) {
+    gaps.push(`The road ends ${formatDistance(route.destinationGapM, units)} from your destination`);
+  }
+  return gaps;
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { cellBounds, cellOf } from '@/lib/geo/grid';
 import { isInside } from '@/testing/overpassStandIn';
 
-import { boundsOf } from './bounds';
+import { boundsOf } from '@/lib/geo/bounds';
 import { outlinesOf } from './outlines';
 
 const block = (rows: number, columns: number, firstColumn = 1200) =>

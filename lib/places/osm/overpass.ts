@@ -5,7 +5,7 @@ import { CATEGORIES, type AccessPoint, type Feature, type PlaceService } from '@
 
 import { chooseAccess } from './access';
 import { createAnswerCache } from './answerCache';
-import { boundsAround } from './bounds';
+import { boundsAround } from '@/lib/geo/bounds';
 import type { Channel } from './channel';
 import { readElements } from './elements';
 import { toFeatures } from './features';

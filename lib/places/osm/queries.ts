@@ -2,7 +2,7 @@ import { wrapLon, type Bounds, type LatLon, type Position } from '@/lib/geo/poin
 import { ELEMENT_TYPES, KINDS, layerOf, NOT_LAKES, type Kind } from '@/lib/places/categories';
 import type { Layer } from '@/lib/places/types';
 
-import { boundsAround, boundsOf } from './bounds';
+import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { outlinesOf } from './outlines';
 
 /** Under the client's 15 s. The less a query declares, the sooner a loaded server admits it. */

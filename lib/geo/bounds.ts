@@ -1,11 +1,4 @@
-import {
-  METRES_PER_DEGREE,
-  RADIANS,
-  wrapLon,
-  type Bounds,
-  type LatLon,
-  type Position,
-} from '@/lib/geo/point';
+import { METRES_PER_DEGREE, RADIANS, wrapLon, type Bounds, type LatLon, type Position } from './point';
 
 export function boundsOf(positions: readonly Position[]): Bounds {
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
