@@ -1,5 +1,5 @@
-import { foldText } from '@/lib/format/text';
 import { METRES_PER_DEGREE, RADIANS, type Bounds } from '@/lib/geo/point';
+import { lettersOf, stemOf } from '@/lib/places/names';
 import type { Feature } from '@/lib/places/types';
 
 import type { Pin } from './measure';
@@ -28,9 +28,7 @@ const SAME_SPOT_M = 120;
 const INDEX_DEGREES = 0.25;
 
 function nameKey({ name, category }: Feature): string {
-  const letters = foldText(name).replace(/[^\p{L}\p{N}]+/gu, '');
-  if (category === 'trail') return `${letters.replace(/(trail)?trailhead$|trail$/, '')} trail`;
-  return letters || `${name} ${category}`;
+  return category === 'trail' ? `${stemOf(name)} trail` : lettersOf(name) || `${name} ${category}`;
 }
 
 function gapM(a: Bounds, b: Bounds): number {

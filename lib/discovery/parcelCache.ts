@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runsOf } from '@/lib/geo/grid';
 import { placeFields } from '@/lib/places/placeFields';
 import type { Feature } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
@@ -50,17 +51,6 @@ export function coversAny({ runs }: ParcelLabel, cells: ReadonlySet<number>): bo
     for (let cell = runs[run]!; cell <= runs[run + 1]!; cell++) if (cells.has(cell)) return true;
   }
   return false;
-}
-
-function runsOf(cells: readonly number[]): number[] {
-  const runs: number[] = [];
-  const sorted = new Int32Array(cells).sort();
-  for (let index = 0; index < sorted.length; index++) {
-    const cell = sorted[index]!;
-    if (runs[runs.length - 1] === cell - 1) runs[runs.length - 1] = cell;
-    else runs.push(cell, cell);
-  }
-  return runs;
 }
 
 /** A cache that cannot be read or written only costs a request, so its faults count as misses. */
@@ -127,7 +117,7 @@ export function createParcelCache(files: KeyValueStore, clock: Clock) {
       const text = rows.join('\n');
       const fetchedAt = clock.now();
       const key = `parcel-${fetchedAt}-${serial++}`;
-      const label = { runs: runsOf(cells), key, source, layers, fetchedAt, size: text.length };
+      const label = { runs: runsOf(cells).flat(), key, source, layers, fetchedAt, size: text.length };
       await orMiss(store(label, text));
       return { label, features };
     },

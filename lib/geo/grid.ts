@@ -23,3 +23,15 @@ export function cellBounds(cell: number): Bounds {
 /** The cell and its eight neighbours. */
 export const cellsAround = (cell: number) =>
   [-1, 0, 1].flatMap((up) => [-1, 0, 1].map((across) => cellOf(rowOf(cell) + up, columnOf(cell) + across)));
+
+/** The unbroken runs of cells in each row, in rising order. */
+export function runsOf(cells: readonly number[]): [first: number, last: number][] {
+  const runs: [number, number][] = [];
+  // A typed array sorts far faster than a plain one.
+  for (const cell of new Int32Array(cells).sort()) {
+    const run = runs[runs.length - 1];
+    if (run && cell - run[1] <= (cell % COLUMNS === 0 ? 0 : 1)) run[1] = cell;
+    else runs.push([cell, cell]);
+  }
+  return runs;
+}

@@ -1,5 +1,6 @@
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import { isClosed } from '@/lib/places/categories';
+import { stemOf } from '@/lib/places/names';
 import type { AccessPoint, Feature } from '@/lib/places/types';
 
 import { middleOf, type Element } from './elements';
@@ -8,9 +9,6 @@ type Place = LatLon & Pick<Feature, 'name' | 'category'>;
 
 /** A trailhead is worth this much more walking than a plain lot. */
 const TRAILHEAD_BONUS_M = 400;
-
-const stem = (name: string) =>
-  name.toLowerCase().replace(/\b(trail ?head|trail|parking|lot)\b|[\s.,'’()-]/g, '');
 
 function toAccessPoint(element: Element): AccessPoint[] {
   const { tags } = element;
@@ -30,8 +28,8 @@ export function chooseAccess(elements: Element[], place: Place): AccessPoint | n
   const inside = elements.slice(0, divider).flatMap(toAccessPoint);
   const all = [...inside, ...elements.slice(divider).flatMap(toAccessPoint)];
 
-  const placeStem = stem(place.name);
-  const namesakes = all.filter(({ name }) => name && placeStem && stem(name) === placeStem);
+  const placeStem = stemOf(place.name);
+  const namesakes = all.filter(({ name }) => name && placeStem && stemOf(name) === placeStem);
   const trailheads = all.filter(({ kind }) => place.category === 'trail' && kind === 'trailhead');
   const forCars = all.filter(({ kind }) => kind !== 'entrance');
   const best = [namesakes, inside, trailheads, forCars].find((group) => group.length > 0) ?? all;

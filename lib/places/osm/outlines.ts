@@ -1,4 +1,4 @@
-import { CELLS_PER_DEGREE, columnOf, COLUMNS, rowOf } from '@/lib/geo/grid';
+import { CELLS_PER_DEGREE, columnOf, COLUMNS, rowOf, runsOf } from '@/lib/geo/grid';
 import type { Position } from '@/lib/geo/point';
 
 /** Neighbouring cells of one lane (a row or a column); `to` is one past the last. */
@@ -18,18 +18,13 @@ interface Stack {
 
 type Corner = [lane: number, step: number];
 
-/** Each cell is `lane * COLUMNS + step`, which a typed array sorts far faster than pairs. */
-function runsOf(cells: readonly number[]): Run[] {
-  const runs: Run[] = [];
-  for (const cell of new Int32Array(cells).sort()) {
-    const step = cell % COLUMNS;
-    const lane = (cell - step) / COLUMNS;
-    const last = runs[runs.length - 1];
-    if (last?.lane === lane && step <= last.to) last.to = step + 1;
-    else runs.push({ lane, from: step, to: step + 1 });
-  }
-  return runs;
-}
+/** Each cell is `lane * COLUMNS + step`. */
+const lanesOf = (cells: readonly number[]): Run[] =>
+  runsOf(cells).map(([first, last]) => ({
+    lane: rowOf(first),
+    from: columnOf(first),
+    to: columnOf(last) + 1,
+  }));
 
 function stacksOf(runs: Run[], maxBoxCells: number): Stack[] {
   const stacks: Stack[] = [];
@@ -60,7 +55,7 @@ function staircase(runs: Run[], side: 'from' | 'to'): Corner[] {
 }
 
 function ringsOf(cells: readonly number[], maxBoxCells: number): Corner[][] {
-  return stacksOf(runsOf(cells), maxBoxCells).map(({ runs }) => [
+  return stacksOf(lanesOf(cells), maxBoxCells).map(({ runs }) => [
     ...staircase(runs, 'from'),
     ...staircase(runs, 'to').reverse(),
   ]);

@@ -1,11 +1,11 @@
-import { cellAt, cellOf, CELLS_PER_DEGREE, columnOf, rowOf } from '@/lib/geo/grid';
+import { squaresNear } from '@/lib/geo/corridor';
 import { distanceM, toLatLon, type LatLon } from '@/lib/geo/point';
+import { createRouteLine } from '@/lib/geo/routeLine';
 import { ServiceFailure } from '@/lib/places/failure';
 import { CATEGORIES, type AccessPoint, type Feature, type PlaceService } from '@/lib/places/types';
 
 import { chooseAccess } from './access';
 import { createAnswerCache } from './answerCache';
-import { boundsAround } from '@/lib/geo/bounds';
 import type { Channel } from './channel';
 import { readElements } from './elements';
 import { toFeatures } from './features';
@@ -15,18 +15,6 @@ import { accessQuery, enclosingParksQuery, placesQuery } from './queries';
 const MAX_FORM_BYTES = 1_000_000;
 
 type Overpass = Pick<PlaceService, 'placesAlong' | 'nearby' | 'parksAround' | 'accessTo'>;
-
-function cellsAround(centre: LatLon, radiusM: number): number[] {
-  const [west, south, east, north] = boundsAround(centre, radiusM);
-  const first = cellAt({ lat: south, lon: west });
-  const lastRow = rowOf(cellAt({ lat: north, lon: west }));
-  const columns = Math.ceil((east - west) * CELLS_PER_DEGREE) + 1;
-  const cells: number[] = [];
-  for (let row = rowOf(first); row <= lastRow; row++) {
-    for (let step = 0; step < columns; step++) cells.push(cellOf(row, columnOf(first) + step));
-  }
-  return cells;
-}
 
 export function createOverpass(channel: Channel): Overpass {
   const cachedAccess = createAnswerCache<AccessPoint | null>(200);
@@ -48,10 +36,8 @@ export function createOverpass(channel: Channel): Overpass {
 
     async nearby(lat, lon, radiusM) {
       const isNear = (point: LatLon) => distanceM(point, { lat, lon }) <= radiusM;
-      const features = await placesAlong({ cells: cellsAround({ lat, lon }, radiusM) }, [
-        'highlights',
-        ...CATEGORIES,
-      ]);
+      const near = await squaresNear(createRouteLine([[lon, lat]]), radiusM);
+      const features = await placesAlong({ cells: [...near.keys()] }, ['highlights', ...CATEGORIES]);
       return features.filter(
         (feature) => isNear(feature) || feature.lines?.flat().map(toLatLon).some(isNear),
       );
