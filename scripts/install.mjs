@@ -2,12 +2,15 @@
 import { spawnSync } from 'node:child_process';
 import { copyFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 
+// `npm pack` leaves package-lock.json out, so the tarball carries it under the other name that npm reads.
+const LOCK_FILE = existsSync('package-lock.json') ? 'package-lock.json' : 'npm-shrinkwrap.json';
+
 const packagesIn = (lockFile) => JSON.parse(readFileSync(lockFile, 'utf8')).packages;
 
 function isInstalled() {
   if (!existsSync('node_modules/.package-lock.json')) return false;
   const installed = packagesIn('node_modules/.package-lock.json');
-  return Object.entries(packagesIn('package-lock.json')).every(
+  return Object.entries(packagesIn(LOCK_FILE)).every(
     ([path, { version, optional }]) => path === '' || optional || installed[path]?.version === version,
   );
 }

@@ -16,7 +16,7 @@ export interface TrackPoint extends Fix {
 
 export const TITLE_LIMIT = 60;
 export const NOTES_LIMIT = 500;
-export const CARD_THEMES = ['forest', 'sand', 'slate'] as const;
+const CARD_THEMES = ['forest', 'sand', 'slate'] as const;
 export type CardTheme = (typeof CARD_THEMES)[number];
 
 export const titleSchema = z
