@@ -26,6 +26,7 @@ export interface Ports {
   tracker: Tracker;
   clock: Clock;
   platform: string;
+  osVersion?: string | number;
   builtInServers: Servers | null;
   /** Null asks for the sample. */
   createPlaceService(servers: Servers | null): PlaceService;

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/lib/geo/point';
-import type { AccessPoint, PlaceService } from '@/lib/places/types';
+import type { PlaceService } from '@/lib/places/types';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import { systemClock, type Clock } from '@/lib/time/clock';
 import { drivingLinks } from './links';
@@ -13,28 +13,22 @@ interface Dependencies {
   /** Rejects when nothing can open the link. */
   openUrl(url: string): Promise<unknown>;
   platform: string;
+  osVersion?: string | number;
   clock?: Clock;
 }
 
-export function createDirections({ places, openUrl, platform, clock = systemClock }: Dependencies) {
-  const lookups = new Map<string, Promise<AccessPoint | null>>();
-
-  /** Null when none is mapped. Rejects when the service cannot be asked, and asks again next time. */
-  function accessFor(place: Place): Promise<AccessPoint | null> {
-    // A large place is pinned near each route, and its best access point moves with the pin.
-    const key = `${place.id}@${place.lat},${place.lon}`;
-    const lookup =
-      lookups.get(key) ??
-      places.accessTo(place).catch((error: unknown) => {
-        lookups.delete(key);
-        throw error;
-      });
-    lookups.set(key, lookup);
-    return lookup;
-  }
+export function createDirections({
+  places,
+  openUrl,
+  platform,
+  osVersion,
+  clock = systemClock,
+}: Dependencies) {
+  /** Null when none is mapped. Rejects when the service cannot be asked. */
+  const accessFor = (place: Place) => places.accessTo(place);
 
   async function openLeg(points: readonly LatLon[]): Promise<boolean> {
-    for (const link of drivingLinks(platform, points)) {
+    for (const link of drivingLinks(platform, points, osVersion)) {
       const [attempt] = await Promise.allSettled([openUrl(link)]);
       if (attempt.status === 'fulfilled') return true;
     }

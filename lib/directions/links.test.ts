@@ -17,9 +17,18 @@ describe('drivingLinks', () => {
   });
 
   it('passes earlier points as waypoints, in order', () => {
-    const [apple, fallback] = drivingLinks('ios', [{ lat: 1, lon: 2 }, { lat: 3, lon: 4 }, stop]);
+    const [apple, fallback] = drivingLinks('ios', [{ lat: 1, lon: 2 }, { lat: 3, lon: 4 }, stop], '18.4');
     expect(apple).toContain('&waypoint=1.000000,2.000000&waypoint=3.000000,4.000000');
     expect(fallback).toContain('&waypoints=1.000000,2.000000%7C3.000000,4.000000');
+  });
+
+  it.each([
+    ['17.7.2', 'www.google.com'],
+    ['18.3', 'www.google.com'],
+    ['18.10', 'maps.apple.com'],
+    ['26.0', 'maps.apple.com'],
+  ])('on iOS %s sends several stops to %s', (version, host) => {
+    expect(drivingLinks('ios', [{ lat: 1, lon: 2 }, stop], version)[0]).toContain(`https://${host}/`);
   });
 });
 

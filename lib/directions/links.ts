@@ -1,31 +1,41 @@
-import { wrapLon, type LatLon } from '@/lib/geo/point';
+import { latLonText } from '@/lib/geo/coordinatesText';
+import type { LatLon } from '@/lib/geo/point';
 
 /** Google Maps takes three waypoints in a phone's browser, and the destination makes four. */
 const POINTS_PER_LEG = 4;
 
-/** `toFixed` never uses the locale's comma, nor an exponent at these sizes. */
-const pairOf = ({ lat, lon }: LatLon) => `${lat.toFixed(6)},${wrapLon(lon).toFixed(6)}`;
-
 function appleLink(destination: LatLon, waypoints: readonly LatLon[]): string {
-  if (waypoints.length === 0) return `https://maps.apple.com/?daddr=${pairOf(destination)}&dirflg=d`;
-  const through = waypoints.map((point) => `&waypoint=${pairOf(point)}`).join('');
-  return `https://maps.apple.com/directions?destination=${pairOf(destination)}${through}&mode=driving`;
+  if (waypoints.length === 0) return `https://maps.apple.com/?daddr=${latLonText(destination)}&dirflg=d`;
+  const through = waypoints.map((point) => `&waypoint=${latLonText(point)}`).join('');
+  return `https://maps.apple.com/directions?destination=${latLonText(destination)}${through}&mode=driving`;
 }
 
 function googleLink(destination: LatLon, waypoints: readonly LatLon[]): string {
-  const through = waypoints.length === 0 ? '' : `&waypoints=${waypoints.map(pairOf).join('%7C')}`;
-  return `https://www.google.com/maps/dir/?api=1&destination=${pairOf(destination)}${through}&travelmode=driving`;
+  const through = waypoints.length === 0 ? '' : `&waypoints=${waypoints.map(latLonText).join('%7C')}`;
+  return `https://www.google.com/maps/dir/?api=1&destination=${latLonText(destination)}${through}&travelmode=driving`;
+}
+
+/** Before iOS 18.4, Apple Maps accepts a link with waypoints but cannot read it. */
+function appleReadsWaypoints(osVersion: string | number = 0): boolean {
+  const [major = 0, minor = 0] = String(osVersion).split('.').map(Number);
+  return major > 18 || (major === 18 && minor >= 4);
 }
 
 /** Links for driving from where the phone is through `points` in order, to be tried one after another. */
-export function drivingLinks(platform: string, points: readonly LatLon[]): string[] {
+export function drivingLinks(
+  platform: string,
+  points: readonly LatLon[],
+  osVersion?: string | number,
+): string[] {
   const destination = points.at(-1);
   if (!destination) return [];
   const waypoints = points.slice(0, -1);
   const anywhere = googleLink(destination, waypoints);
-  if (platform === 'ios') return [appleLink(destination, waypoints), anywhere];
+  if (platform === 'ios' && (waypoints.length === 0 || appleReadsWaypoints(osVersion))) {
+    return [appleLink(destination, waypoints), anywhere];
+  }
   if (platform === 'android' && waypoints.length === 0) {
-    return [`google.navigation:q=${pairOf(destination)}&mode=d`, anywhere];
+    return [`google.navigation:q=${latLonText(destination)}&mode=d`, anywhere];
   }
   return [anywhere];
 }
@@ -43,4 +53,4 @@ export function remainingLegs<Stop extends LatLon & { visited: boolean }, End ex
 
 /** A link that shows the point on a map on anyone's phone. */
 export const shareLink = (point: LatLon) =>
-  `https://www.google.com/maps/search/?api=1&query=${pairOf(point)}`;
+  `https://www.google.com/maps/search/?api=1&query=${latLonText(point)}`;
