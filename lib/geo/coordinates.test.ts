@@ -41,6 +41,7 @@ test.each([
   ['44.5N 120.25S', /one of E or W/],
   ['44,5', /decimal mark or a separator/],
   ['44.5, -120.25, 300', /could not be read/],
+  ['44-30 120-15', /could not be read/],
   ['44.5.1, 120.2.3', /could not be read/],
 ])('names what is wrong with %s', (text, cause) => {
   expect(readCoordinates(text)).toEqual({ kind: 'invalid', message: expect.stringMatching(cause) });
@@ -60,4 +61,23 @@ test('reads back any printed point, at any precision', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('any text is a point on the globe, a named fault or a search', () => {
+  const piece = fc.oneof(
+    fc.nat(200).map(String),
+    fc.constantFrom(...'.,;:/+-−°\'"′″ NSEWe(', ' ', ', ', '9'.repeat(400), 'north', '٤٤', '🧭', '\ud83d'),
+  );
+  const kinds = new Set<string>();
+  fc.assert(
+    fc.property(fc.string({ unit: piece, maxLength: 9 }), (text) => {
+      const reading = readCoordinates(text);
+      kinds.add(reading.kind);
+      return (
+        reading.kind !== 'point' || (Math.abs(reading.point.lat) <= 90 && Math.abs(reading.point.lon) <= 180)
+      );
+    }),
+    { seed: 2, numRuns: 10_000 },
+  );
+  expect(kinds).toEqual(new Set(['point', 'invalid', 'text']));
 });

@@ -49,6 +49,9 @@ function halvesOf(text: string): [string, string] | null {
   return [numbers.slice(0, numbers.length / 2).join(' '), numbers.slice(numbers.length / 2).join(' ')];
 }
 
+/** In "44-30 120-15" the dashes may only separate, so the sign is unknown. */
+const hasInnerMinus = (half: string) => /\d\D*-/.test(half);
+
 function faultIn({ parts, isNegative, letter }: Angle, name: string, limit: number): string | null {
   const [degrees = 0, ...smaller] = parts;
   if (parts.length === 0 || parts.length > 3 || !parts.slice(0, -1).every(Number.isInteger))
@@ -85,7 +88,7 @@ export function readCoordinates(input: string): CoordinateReading {
   }
 
   const halves = halvesOf(text);
-  if (!halves || /\.\d*\./.test(text)) return invalid(UNREADABLE);
+  if (!halves || halves.some(hasInnerMinus) || /\.\d*\./.test(text)) return invalid(UNREADABLE);
   const [first, second] = [angleOf(halves[0]), angleOf(halves[1])];
   const [lat, lon] = /[EW]/.test(first.letter) ? [second, first] : [first, second];
   if (/[EW]/.test(lat.letter) || /[NS]/.test(lon.letter))

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { factsOf } from './facts';
 
 it.each([
@@ -17,7 +19,9 @@ it('uses metres for someone who chose them', () => {
 
 it.each([
   ['www.nps.gov/crla', 'https://www.nps.gov/crla'],
-  ['http://example.org;https://example.com', 'http://example.org'],
+  ['http://example.org;https://example.com', 'http://example.org/'],
+  ['HTTPS://Example.org/"><b>', 'https://example.org/%22%3E%3Cb%3E'],
+  ['example.org:99999', undefined],
   ['javascript:alert(1)', undefined],
   ['tel:5551234', undefined],
   ['ask at the gate', undefined],
@@ -37,4 +41,34 @@ it('prefers the amount of a fee, and leaves out what it cannot put in words', ()
     { label: 'Fee', value: '5 USD' },
     { label: 'Permit', value: 'Required' },
   ]);
+});
+
+it('turns any text into words, and into no link but a plain web address', () => {
+  const piece = fc.constantFrom(
+    ...[
+      'https://',
+      'javascript:',
+      'en:',
+      'example.org',
+      'ft',
+      'km',
+      '12',
+      '9'.repeat(400),
+      '<b>',
+      '🏞',
+      'نهر',
+    ],
+    ...'.,;:/\\@#?%-\'" \n\u202e',
+    '\ud83d',
+  );
+  const keys = ['height', 'ele', 'distance', 'charge', 'operator', 'dog', 'website', 'wikipedia'];
+  fc.assert(
+    fc.property(fc.string({ unit: piece, maxLength: 6 }), (text) => {
+      for (const { value, url } of factsOf(Object.fromEntries(keys.map((key) => [key, text])), 'imperial')) {
+        expect(value).not.toMatch(/^$|NaN|Infinity|e\+/);
+        if (url) expect(url).toMatch(/^https?:\/\/[a-z\d.:-]+\/[!#-;=?-~]*$/);
+      }
+    }),
+    { seed: 3, numRuns: 2000 },
+  );
 });

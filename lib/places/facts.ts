@@ -1,5 +1,9 @@
+import { z } from 'zod';
+
 import { formatDistance, formatHeight, type UnitSystem } from '@/lib/format/units';
+
 import type { Tags } from './types';
+import { wellFormed } from './wellFormed';
 
 export interface Fact {
   label: string;
@@ -24,7 +28,7 @@ const METRES_PER_UNIT = new Map([
 /** Reads `12`, `12,5 m`, `4,050 ft`, `620'` and `432'1"`. */
 function readMetres(written: string, bareUnit: string): number | null {
   const tidy = written.replace(/,(?=\d{3}(\D|$))/g, '').replace(',', '.');
-  const match = /^(-?\d+(?:\.\d+)?)\s*([a-z]+|')?\s*(?:(\d+)")?$/i.exec(tidy);
+  const match = /^(-?\d{1,6}(?:\.\d+)?)\s*(?:([a-z]+|')\s*(?:(\d\d?)")?)?$/i.exec(tidy);
   const factor = match && METRES_PER_UNIT.get(match[2]?.toLowerCase() ?? bareUnit);
   if (!match || !factor) return null;
   return Number(match[1]) * factor + (Number(match[3] ?? 0) / 12) * METRES_PER_FOOT;
@@ -49,17 +53,22 @@ function oneOf(wording: Record<string, string>): Reader {
   };
 }
 
+/** Escapes what a link may not hold, and refuses what a browser would. */
+const linkSchema = z.url({ normalize: true });
+
 const website: Reader = (written) => {
   const [first = ''] = written.split(/\s*;\s*/);
   const url = /^[a-z][a-z+-]*:/i.test(first) ? first : `https://${first}`;
   const host = /^https?:\/\/(?:www\.)?([\p{L}\d-]+(?:\.[\p{L}\d-]+)+)(?::\d+)?(?:[/?#]\S*)?$/iu.exec(
     url,
   )?.[1];
-  return host ? { value: host, url } : { value: first };
+  const link = linkSchema.safeParse(url).data;
+  if (host && link) return { value: host, url: link };
+  return first ? { value: first } : null;
 };
 
 const wikipedia: Reader = (written) => {
-  const [, language, title] = /^([a-z-]{2,12}):(?!\/\/)(.+)$/.exec(written) ?? [];
+  const [, language, title] = /^([a-z]{2}[a-z-]{0,10}):(?!\/\/)(.+)$/.exec(written) ?? [];
   if (!language || !title) return null;
   const page = encodeURIComponent(title.replaceAll(' ', '_')).replace('%23', '#');
   return { value: title, url: `https://${language}.wikipedia.org/wiki/${page}` };
@@ -125,7 +134,7 @@ const READERS: [label: string, tag: string, read: Reader][] = [
 export function factsOf(tags: Tags, units: UnitSystem): Fact[] {
   const facts = new Map<string, Fact>();
   for (const [label, tag, read] of READERS) {
-    const written = tags[tag]?.trim();
+    const written = wellFormed(tags[tag] ?? '').trim();
     const reading = written && !facts.has(label) ? read(written, units) : null;
     if (reading) facts.set(label, { label, ...reading });
   }

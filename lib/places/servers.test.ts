@@ -1,4 +1,6 @@
-import { readServers } from './servers';
+import fc from 'fast-check';
+
+import { readServers, serversSchema } from './servers';
 
 const env = {
   EXPO_PUBLIC_OSRM_URL: 'https://example.org/routed-car/',
@@ -23,8 +25,37 @@ test('addresses are tidied', () => {
 test.each([
   ['EXPO_PUBLIC_OSRM_URL', 'http://example.org'],
   ['EXPO_PUBLIC_OSRM_URL', 'http://localhost.example.org'],
+  ['EXPO_PUBLIC_OSRM_URL', 'https://example.org:port'],
+  ['EXPO_PUBLIC_OSRM_URL', 'https://exa%mple.org'],
   ['EXPO_PUBLIC_OVERPASS_URL', undefined],
+  ['EXPO_PUBLIC_CONTACT', 'me\r\nCookie: a'],
   ['EXPO_PUBLIC_CONTACT', ''],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readServers({ ...env, [name]: value })).toThrow(name);
+});
+
+test('an accepted address leads to the host that was typed, and is accepted again once stored', () => {
+  const piece = fc.constantFrom(
+    'example.org',
+    'localhost',
+    'interpreter',
+    '[::1]',
+    '80',
+    '99999',
+    'é',
+    ...'/\\:@.%?#[ ',
+  );
+  const typed = fc.tuple(fc.constantFrom('https://', 'http://'), fc.string({ unit: piece, maxLength: 5 }));
+  fc.assert(
+    fc.property(typed, ([scheme, rest]) => {
+      const { data } = serversSchema.safeParse({ ...readServers(env), overpassUrl: scheme + rest });
+      if (!data) return;
+      const { origin, protocol, hostname, username, search } = new URL(`${data.overpassUrl}/interpreter`);
+      expect(origin).toBe(new URL(scheme + rest).origin);
+      expect(username + search).toBe('');
+      if (protocol === 'http:') expect(['localhost', '[::1]']).toContain(hostname);
+      expect(serversSchema.safeParse(data).success).toBe(true);
+    }),
+    { seed: 4, numRuns: 3000 },
+  );
 });

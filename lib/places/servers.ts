@@ -2,20 +2,25 @@ import { z } from 'zod';
 
 import type { Servers } from './types';
 
-const HTTPS = /^https:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
-const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/[^\s?#]*)?$/i;
+const HTTPS = /^https:\/\/[^\s/\\?#@]+(\/[^\s\\?#]*)?$/i;
+const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/[^\s\\?#]*)?$/i;
+const MAX_ADDRESS_LENGTH = 2000;
+
+const webUrl = z.url({ protocol: /^https?$/ });
+const isUsable = (url: string) => (HTTPS.test(url) || LOOPBACK.test(url)) && webUrl.safeParse(url).success;
 
 const address = z
   .string('Enter an address')
   .trim()
-  .refine((url) => HTTPS.test(url) || LOOPBACK.test(url), 'Enter an address that starts with https://')
+  .max(MAX_ADDRESS_LENGTH, { error: 'This address is too long', abort: true })
+  .refine(isUsable, 'Enter an address that starts with https://')
   .overwrite((url) => url.replace(/\/+$/, ''));
 
 const CONTACT_HINT = 'Enter an email address or a website';
 
 export const serversSchema = z.object({
   osrmUrl: address,
-  overpassUrl: address.overwrite((url) => url.replace(/\/interpreter$/, '')),
+  overpassUrl: address.overwrite((url) => url.replace(/([^/:])\/+interpreter$/, '$1')),
   nominatimUrl: address,
   // It travels in a header, which takes printable ASCII only.
   contact: z
