@@ -1,5 +1,6 @@
-import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import { boundsOf } from '@/lib/geo/bounds';
+import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
+import { MEMBERS_TAG } from '@/lib/places/osm/queries';
 import type { Tags } from '@/lib/places/types';
 
 /** A mapped object with its whole geometry, in the form that Overpass prints. */
@@ -9,11 +10,14 @@ export type OsmElement = { id: number; tags: Tags } & (
   | { type: 'relation'; members: { geometry: LatLon[] }[] }
 );
 
+type Way = Extract<OsmElement, { type: 'way' }>;
 type Printed = { type: string; id: number } & Record<string, unknown>;
 type Test = (element: OsmElement) => boolean;
 
 /** Long edges are sampled this finely, so that a line is found in an area that holds none of its vertices. */
 const SAMPLE_M = 100;
+/** Member ways are numbered from here, clear of the ids that tests choose. */
+const FIRST_MEMBER_ID = 1e12;
 
 function linesOf(element: OsmElement): LatLon[][] {
   if (element.type === 'node') return [[element]];
@@ -69,14 +73,20 @@ function condition(statement: string): Test {
   };
 }
 
-function selector(statement: string): Test {
-  const [, type = '', poly = ''] = /^(\w+).*\(poly:"([^"]+)"\)/.exec(statement) ?? [];
-  const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'] }[type] ?? [type];
+function areaIn(statement: string) {
+  const [, poly = ''] = /\(poly:"([^"]+)"\)/.exec(statement) ?? [];
   const ring = [...poly.matchAll(/(\S+) (\S+)/g)].map(([, lat, lon]): Position => [Number(lon), Number(lat)]);
   const [west, south, east, north] = boundsOf(ring);
   const isInBox = ({ lat, lon }: LatLon) => lat >= south && lat <= north && lon >= west && lon <= east;
   const touches: Test = (element) =>
     samplesOf(element).some((point) => isInBox(point) && isInside(point, ring));
+  return { isInBox, touches };
+}
+
+function selector(statement: string): Test {
+  const [type = ''] = /^\w+/.exec(statement) ?? [];
+  const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'] }[type] ?? [type];
+  const { isInBox, touches } = areaIn(statement);
   const tests = [tagTest(statement), condition(statement), touches];
   return (element) =>
     (element.type !== 'node' || isInBox(element)) &&
@@ -103,22 +113,15 @@ function withCenter(element: OsmElement): Printed {
 }
 
 /** Keeps the edges that reach into the box, as Overpass keeps one point past each side. */
-function clipped(element: OsmElement, [south = 0, west = 0, north = 0, east = 0]: number[]): Printed {
+function clipped({ id, geometry }: Way, [south = 0, west = 0, north = 0, east = 0]: number[]): Printed {
   const reachesIn = (from: LatLon, to = from) => {
     const { minlat, minlon, maxlat, maxlon } = boundsFor([from, to]);
     return maxlat >= south && minlat <= north && maxlon >= west && minlon <= east;
   };
-  const lines = linesOf(element).map((line) =>
-    line.map((point, index) =>
-      reachesIn(point, line[index - 1]) || reachesIn(point, line[index + 1]) ? point : null,
-    ),
+  const line = geometry.map((point, index) =>
+    reachesIn(point, geometry[index - 1]) || reachesIn(point, geometry[index + 1]) ? point : null,
   );
-  const { type, id, tags } = element;
-  const shape =
-    type === 'way'
-      ? { geometry: lines[0] }
-      : { members: lines.map((geometry) => ({ type: 'way', geometry })) };
-  return { type, id, tags, bounds: boundsFor(lines.flat().filter((point) => point !== null)), ...shape };
+  return { type: 'way', id, bounds: boundsFor(line.filter((point) => point !== null)), geometry: line };
 }
 
 function numbersAt(query: string, pattern: RegExp): number[] {
@@ -130,15 +133,31 @@ function numbersAt(query: string, pattern: RegExp): number[] {
 function answerPlaces(query: string, elements: readonly OsmElement[]): Printed[] {
   const selectors = query
     .split('\n')
-    .filter((line) => line.includes('(poly:'))
+    .filter((line) => /^\w+\[/.test(line))
     .map(selector);
+  const memberAreas = (query.match(/way\(r\.groups\)[^;]+/g) ?? []).map(areaIn);
   const [longM = 0] = numbersAt(query, /length\(\)>(\d+)/);
   const clip = numbersAt(query, /geom\(([^)]+)\)/);
-  const isLarge: Test = (element) =>
-    element.type === 'relation' || (element.type === 'way' && lengthOf(element.geometry) > longM);
-  return elements
-    .filter((element) => selectors.some((test) => test(element)))
-    .map((element) => (isLarge(element) ? clipped(element, clip) : withBounds(element)));
+  let memberId = FIRST_MEMBER_ID;
+
+  function print(element: OsmElement): Printed[] {
+    const { type, id, tags } = element;
+    if (type === 'way' && lengthOf(element.geometry) > longM) return [{ ...clipped(element, clip), tags }];
+    if (type !== 'relation') return [withBounds(element)];
+    const ways = element.members.map(({ geometry }): Way => ({
+      type: 'way',
+      id: memberId++,
+      tags: {},
+      geometry,
+    }));
+    return [
+      { type, id, tags: { ...tags, [MEMBERS_TAG]: ways.map((way) => `way/${way.id}`).join(';') } },
+      ...ways
+        .filter((way) => memberAreas.some(({ touches }) => touches(way)))
+        .map((way) => clipped(way, clip)),
+    ];
+  }
+  return elements.filter((element) => selectors.some((test) => test(element))).flatMap(print);
 }
 
 function answerEnclosing(query: string, elements: readonly OsmElement[]): Printed[] {
@@ -152,13 +171,17 @@ function answerEnclosing(query: string, elements: readonly OsmElement[]): Printe
 function answerAccess(query: string, elements: readonly OsmElement[]): Printed[] {
   const [walkM = 0, lat = 0, lon = 0] = numbersAt(query, /around:([^)]+)\)/);
   const place = elements.find(({ type, id }) => query.includes(`${type}(${id})->.place`));
-  const [shoreM = 0] = place ? numbersAt(query, /around\.place:(\d+)/) : [];
+  const [shoreM = 0] = place ? numbersAt(query, /around\.edge:(\d+)/) : [];
   const edge = place ? samplesOf(place) : [];
   const lots = (test: (point: LatLon) => boolean) =>
     elements
       .filter(({ tags }) => tags.amenity === 'parking' || tags.highway === 'trailhead')
       .filter((lot) => samplesOf(lot).some(test))
       .map(withCenter);
+  const [, roadKinds, roadsideM] = /"highway"~"([^"]+)".*around:(\d+)/.exec(query) ?? [];
+  const isRoadBeside: Test = (way) =>
+    new RegExp(roadKinds!).test(way.tags.highway ?? '') &&
+    samplesOf(way).some((point) => distanceM(point, { lat, lon }) <= Number(roadsideM));
   return [
     ...(place && query.includes('map_to_area') ? lots((point) => encloses(place, point)) : []),
     { type: 'count', id: 0, tags: {} },
@@ -168,6 +191,7 @@ function answerAccess(query: string, elements: readonly OsmElement[]): Printed[]
     ...elements.filter(
       (node) => node.type === 'node' && node.tags.entrance && edge.some((on) => distanceM(on, node) < 1),
     ),
+    ...(roadKinds ? elements.filter(isRoadBeside) : []).map(({ type, id, tags }) => ({ type, id, tags })),
   ];
 }
 

@@ -17,17 +17,18 @@ export interface StandInRequest {
   query: string;
   userAgent: string | undefined;
   at: number;
-  /** The ids of the elements sent back, such as `node/1`. */
+  /** The ids of the tagged elements sent back, such as `node/1`. */
   sent: string[];
 }
 
-/** A reply in place of the right one, a connection cut without a word, or no answer at all. */
-export type Fault = { status: number; body: string } | 'drop' | 'hang';
+/** A reply in place of the right one, a cut connection, no answer, or an oversized reply that never ends. */
+export type Fault = { status: number; body: string } | 'drop' | 'hang' | 'flood';
 
 export const FAULTS = {
   rateLimited: { status: 429, body: '<html>rate_limited</html>' },
   tooBusy: { status: 504, body: '<html>The server is probably too busy</html>' },
-  html: { status: 200, body: '<html>duplicate_query</html>' },
+  html: { status: 200, body: '<html>runtime error</html>' },
+  duplicate: { status: 200, body: '<html>duplicate_query</html>' },
   cutOff: { status: 200, body: '{"elements":[{"type":"no' },
   timedOut: {
     status: 200,
@@ -64,6 +65,12 @@ export interface StandIn {
 }
 
 const METRES_PER_SECOND = 25;
+const FLOOD_BYTES = 30_000_000;
+const HEADERS = {
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Headers': '*',
+  Connection: 'close',
+};
 const json = (value: unknown, status = 200) => ({ status, body: JSON.stringify(value) });
 
 function answerRoutes({ pathname }: URL, given?: Position[][]) {
@@ -140,20 +147,15 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
     if (service === 'osrm') return answerRoutes(url, options.routes);
     if (service === 'nominatim') return answerNominatim(url, options);
     const elements = answerOverpass(query, options.elements);
-    request.sent = elements.map(({ type, id }) => `${type}/${id}`);
+    request.sent = elements.filter(({ tags }) => tags).map(({ type, id }) => `${type}/${id}`);
     return json({ version: 0.6, elements });
   }
 
   const server = createServer(async (incoming, response) => {
     const reply = await answer(incoming).catch((error: unknown) => ({ status: 400, body: String(error) }));
     if (reply === 'drop') response.destroy();
-    if (typeof reply === 'string') return;
-    response.writeHead(reply.status, {
-      'Access-Control-Allow-Origin': '*',
-      'Access-Control-Allow-Headers': '*',
-      Connection: 'close',
-    });
-    response.end(reply.body);
+    if (reply === 'flood') response.writeHead(200, HEADERS).write(' '.repeat(FLOOD_BYTES));
+    if (typeof reply !== 'string') response.writeHead(reply.status, HEADERS).end(reply.body);
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const base = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

@@ -14,6 +14,9 @@ test.each<[Tags, string]>([
   [{ boundary: 'protected_area', protection_title: 'National Park' }, 'National park'],
   [{ boundary: 'national_park', name: 'Smith Rock State Park' }, 'Park'],
   [{ natural: 'beach', access: 'permit' }, 'Beach'],
+  [{ highway: 'path', oneway: 'yes' }, 'Trail'],
+  [{ highway: 'path', oneway: 'yes', 'mtb:scale': '2', foot: 'yes' }, 'Trail'],
+  [{ leisure: 'park', name: 'Kimball Park' }, 'Park'],
   [{ highway: 'path', access: 'no', foot: 'yes' }, 'Trail'],
 ])('%j is a %s, also from the tags that are kept', (tags, label) => {
   expect(kindOf(tags)?.label).toBe(label);
@@ -28,6 +31,9 @@ test.each<Tags>([
   { highway: 'path', informal: 'yes' },
   { tourism: 'viewpoint', disused: 'yes' },
   { leisure: 'water' },
+  { highway: 'path', oneway: 'yes', 'mtb:scale': '2' },
+  { leisure: 'park', historic: 'district' },
+  { leisure: 'park', name: 'Mill Street Ball Park' },
 ])('%j is left out', (tags) => {
   expect(kindOf(tags)).toBeNull();
 });

@@ -46,6 +46,15 @@ const has = (key: string, pattern: RegExp) => ({ when: (tags: Tags) => pattern.t
 const isLesserPark = ({ protection_title, name }: Tags) =>
   /\b(state|provincial|regional|county) /i.test(`${protection_title} ${name}`);
 
+/** One-way paths for bikes are downhill runs, unsafe on foot. */
+const isForWalking = ({ oneway, bicycle, foot, 'mtb:scale': bikeGrade }: Tags) =>
+  oneway !== 'yes' || !(bikeGrade || bicycle === 'designated') || foot === 'yes' || foot === 'designated';
+
+// The park tag is also put on sports grounds, and an import put it on historic districts.
+const isGreenSpace = ({ historic, name = '' }: Tags) =>
+  historic !== 'district' &&
+  !/\b(ball ?(park|field)|basketball|playground|tot lot|sports complex)s?\b/i.test(name);
+
 /** Drives both the queries and the reading of replies. The first row that fits wins. */
 export const KINDS: readonly Kind[] = [
   kind('waterway=waterfall', 'waterfall', 'Waterfall', 70, sight),
@@ -69,7 +78,7 @@ export const KINDS: readonly Kind[] = [
   kind('natural=cave_entrance', 'landmark', 'Cave', 35, { types: POINTS }),
   kind('route=hiking', 'trail', 'Hiking route', 35, { types: ['relation'] }),
   kind('route=foot', 'trail', 'Walking route', 20, { types: ['relation'] }),
-  kind('highway=path', 'trail', 'Trail', 15, { types: ['way'] }),
+  kind('highway=path', 'trail', 'Trail', 15, { types: ['way'], when: isForWalking }),
   kind('mountain_pass=yes', 'scenic', 'Mountain pass', 18, { types: ['node'] }),
   kind('tower:type=observation', 'scenic', 'Lookout tower', 20, { types: POINTS }),
 
@@ -80,7 +89,7 @@ export const KINDS: readonly Kind[] = [
 
   kind('leisure=nature_reserve', 'park', 'Nature reserve', 20),
   kind('boundary=protected_area', 'park', 'Protected area', 20, { types: AREAS }),
-  kind('leisure=park', 'park', 'Park', 10),
+  kind('leisure=park', 'park', 'Park', 10, { when: isGreenSpace }),
 
   kind('natural=glacier', 'landmark', 'Glacier', 20),
   kind('natural=gorge', 'landmark', 'Gorge', 20, { types: POINTS }),

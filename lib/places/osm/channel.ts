@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError } from 'axios';
+import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
 import PQueue from 'p-queue';
 import type { z } from 'zod';
 
@@ -51,12 +51,15 @@ export function createChannel(options: ChannelOptions): Channel {
     maxContentLength: MAX_REPLY_BYTES,
     responseType: 'text',
     validateStatus: null,
+    // React Native keeps and sends cookies unless told not to.
+    withCredentials: false,
     transitional: { clarifyTimeoutError: true },
     headers: userAgent ? { 'User-Agent': userAgent } : {},
   });
   let quietUntil = 0;
 
   function explain(error: unknown): unknown {
+    if (isCancel(error)) return tooLarge();
     if (!isAxiosError(error)) return error;
     if (error.code === AxiosError.ETIMEDOUT) return timeoutFailure();
     if (error.message.includes('maxContentLength')) return tooLarge();
@@ -70,12 +73,20 @@ export function createChannel(options: ChannelOptions): Channel {
       data: form,
       headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     };
+    // Only Node honours maxContentLength. Phones and browsers have to be stopped as the bytes arrive.
+    const download = new AbortController();
     const { status, data } = await http
-      .request<string>({ url: path, params, ...(form ? post : {}) })
+      .request<string>({
+        url: path,
+        params,
+        signal: download.signal,
+        onDownloadProgress: ({ loaded }) => loaded > MAX_REPLY_BYTES && download.abort(),
+        ...(form ? post : {}),
+      })
       .catch((error: unknown) => {
         throw explain(error);
       });
-    // Phones and browsers ignore maxContentLength.
+    // Progress may have counted compressed bytes.
     if (data.length > MAX_REPLY_BYTES) throw tooLarge();
     return { status, body: data };
   }
@@ -96,7 +107,7 @@ export function createChannel(options: ChannelOptions): Channel {
     );
 }
 
-export function requireSuccess({ status }: Reply): void {
+function requireSuccess({ status }: Reply): void {
   if (status === 200) return;
   if (status === 429) throw new ServiceFailure('busy', 'The server asks for fewer requests', LONG_PAUSE_MS);
   if (status >= 500 || status === 408) throw busy(`The server is busy (HTTP ${status})`);

@@ -1,74 +1,74 @@
-import simplify from 'simplify-js';
-
+import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { cellAt } from '@/lib/geo/grid';
-import { toLatLon, type LatLon, type Position } from '@/lib/geo/point';
+import { toLatLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
 import { kindOf, layerOf } from '@/lib/places/categories';
-import type { Feature, Layer } from '@/lib/places/types';
+import type { Feature, Layer, Tags } from '@/lib/places/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
-import { middleOf, type Element, type Geometry } from './elements';
+import { idOf, type Element } from './elements';
+import { readShapes, type Shape } from './shapes';
 import { usefulTags } from './tags';
 
-/** About 30 m, well under the tenth of a mile that distances are shown in. */
-const TOLERANCE_DEGREES = 0.0003;
+/** Bounds only rank and merge places, and some sea reserves span half the world. */
+const BOUNDS_REACH_M = 200_000;
 
-const toMetre = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
-
-function unbrokenParts(geometry: Geometry): LatLon[][] {
-  const parts: LatLon[][] = [[]];
-  for (const point of geometry) {
-    if (point) parts[parts.length - 1]?.push(point);
-    else parts.push([]);
-  }
-  return parts.filter((part) => part.length > 1);
-}
-
-function linesOf({ geometry, members = [] }: Element): Position[][] {
-  const geometries = geometry ? [geometry] : members.map((member) => member.geometry ?? []);
-  return geometries.flatMap(unbrokenParts).map((part) => {
-    const points = part.map(({ lat, lon }) => ({ x: lon, y: lat }));
-    return simplify(points, TOLERANCE_DEGREES).map(({ x, y }): Position => [toMetre(x), toMetre(y)]);
-  });
-}
+/** Of several names joined by semicolons, the first. */
+const nameIn = (tags: Tags) => (tags['name:en'] || tags.name || '').replace(/;.*/s, '').trim();
 
 /** A point on the feature itself, in the ground that was asked for where there is one. */
-function pointOn(lines: Position[][], cells?: ReadonlySet<number>): LatLon | null {
-  const vertices = lines.flat();
+function pointAmong(vertices: Position[], cells?: ReadonlySet<number>): LatLon | null {
   const vertex = vertices.find((position) => cells?.has(cellAt(toLatLon(position)))) ?? vertices[0];
   return vertex ? toLatLon(vertex) : null;
+}
+
+function boundsNear(point: LatLon, [west, south, east, north]: Bounds): Bounds | undefined {
+  const reach = boundsAround(point, BOUNDS_REACH_M);
+  const near: Bounds = [
+    Math.max(west, reach[0]),
+    Math.max(south, reach[1]),
+    Math.min(east, reach[2]),
+    Math.min(north, reach[3]),
+  ];
+  return near[0] <= near[2] && near[1] <= near[3] ? near : undefined;
 }
 
 interface Wanted {
   layers: readonly Layer[];
   cells?: ReadonlySet<number>;
+  /** Puts every feature here. */
+  at?: LatLon;
 }
 
-function toFeature(element: Element, { layers, cells }: Wanted): Feature | null {
-  const { type, id, tags, bounds } = element;
+function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): Feature | null {
+  const { tags, bounds: sent } = element;
   const kind = kindOf(tags);
-  const name = (tags['name:en'] ?? tags.name ?? '').trim();
-  if (!kind || !layers.includes(layerOf(kind)) || !(name || kind.mayBeUnnamed)) return null;
+  const name = nameIn(tags);
+  if (!kind || !wanted.layers.includes(layerOf(kind)) || !(name || kind.mayBeUnnamed)) return null;
 
-  const lines = linesOf(element);
-  const point = pointOn(lines, cells) ?? middleOf(element);
+  const vertices = lines.flat();
+  const point = wanted.at ?? pointAmong(vertices, wanted.cells) ?? middle;
   if (!point) return null;
 
   const feature: Feature = {
-    id: `${type}/${id}`,
+    id: idOf(element),
     name,
     category: kind.category,
     ...point,
     tags: usefulTags(tags),
   };
-  if (bounds) feature.bounds = [bounds.minlon, bounds.minlat, bounds.maxlon, bounds.maxlat];
   if (lines.length > 0) feature.lines = lines;
+  if (sent || feature.lines) {
+    const whole: Bounds = sent ? [sent.minlon, sent.minlat, sent.maxlon, sent.maxlat] : boundsOf(vertices);
+    feature.bounds = boundsNear(point, whole);
+  }
   return feature;
 }
 
 export async function toFeatures(elements: Element[], wanted: Wanted): Promise<Feature[]> {
+  const shapeOf = await readShapes(elements);
   const features: Feature[] = [];
   await forEachInSlices(elements, (element) => {
-    const feature = toFeature(element, wanted);
+    const feature = toFeature(element, shapeOf(element), wanted);
     if (feature) features.push(feature);
   });
   return features;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { wrapLon, type LatLon } from '@/lib/geo/point';
 import { kindOf } from '@/lib/places/categories';
 import type { PlaceService, SearchResult, Tags } from '@/lib/places/types';
+import { wellFormed } from '@/lib/places/wellFormed';
 
 import { createAnswerCache } from './answerCache';
 import { readJson, type Channel, type Reply } from './channel';
@@ -11,10 +12,12 @@ import { usefulTags } from './tags';
 const COMMON_PARAMS = { format: 'jsonv2', addressdetails: 1, 'accept-language': 'en' };
 const STATE_ZOOM = 5;
 const NEAR_DEGREES = 1;
+/** The public server takes such a search for abuse. */
+const IP_ADDRESS = /^\d{1,3}(\.\d{1,3}){3}$/;
 
 const words = z.record(z.string(), z.string());
 const degrees = (limit: number) =>
-  z.string().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
+  z.string().regex(/^-?\d/).transform(Number).pipe(z.number().min(-limit).max(limit));
 
 const hitSchema = z.object({
   osm_type: z.string().optional(),
@@ -33,7 +36,7 @@ type Hit = z.infer<typeof hitSchema>;
 
 const reverseSchema = z.union([z.object({ address: words }), z.object({ error: z.string() })]);
 
-const stateIn = (address: Tags = {}) => address.state ?? address.province ?? address.territory ?? null;
+const stateIn = (address: Tags = {}) => address.state || address.province || address.territory || null;
 
 function plainKind({ category, type, addresstype }: Hit): string {
   const isVague = type === 'administrative' || type === 'yes' || category === 'highway';
@@ -62,12 +65,12 @@ function toResult(hit: Hit): SearchResult {
   };
 }
 
-export function readSearch(reply: Reply): SearchResult[] {
+function readSearch(reply: Reply): SearchResult[] {
   const results = readJson(reply, z.array(hitSchema)).map(toResult);
   return results.filter(({ id }, index) => results.findIndex((other) => other.id === id) === index);
 }
 
-export function readState(reply: Reply): string | null {
+function readState(reply: Reply): string | null {
   const answer = readJson(reply, reverseSchema);
   return 'address' in answer ? stateIn(answer.address) : null;
 }
@@ -86,8 +89,8 @@ export function createNominatim(channel: Channel): Pick<PlaceService, 'search' |
 
   return {
     async search(text, near) {
-      const q = text.trim().replace(/\s+/g, ' ');
-      if (!q) return [];
+      const q = wellFormed(text).trim().replace(/\s+/g, ' ');
+      if (!q || IP_ADDRESS.test(q)) return [];
       const viewbox = near && viewboxAround(near);
       const params = { ...COMMON_PARAMS, q, viewbox, extratags: 1 };
       return cachedSearch(`${viewbox} ${q.toLowerCase()}`, () =>

@@ -1,17 +1,24 @@
 import { z } from 'zod';
 
-import { wrapLon, type LatLon } from '@/lib/geo/point';
+import { lonLatText } from '@/lib/geo/coordinatesText';
+import { distanceM, toLatLon } from '@/lib/geo/point';
+import { decodePath } from '@/lib/geo/polyline';
 import { ServiceFailure } from '@/lib/places/failure';
 import type { PlaceService, Route } from '@/lib/places/types';
+import { forEachInSlices } from '@/lib/time/clock';
 
 import { createAnswerCache } from './answerCache';
-import { check, readJson, type Channel, type Reply } from './channel';
+import { busy, check, readJson, type Channel, type Reply } from './channel';
 
 const MAX_ROUTES = 3;
 const MAX_ROUTE_M = 10_000_000;
 const ROADS_NAMED = 2;
+const LENGTH_SLACK = { share: 0.05, metres: 100 };
+/** The public server answers `InvalidOptions` to a point at 0,0. */
+const NO_ROAD_CODES = ['NoRoute', 'NoSegment', 'InvalidOptions'];
 
-const amount = z.number().nonnegative();
+/** Metres or seconds. No drive comes near the limit. */
+const amount = z.number().min(0).max(1e8);
 const stepSchema = z.object({
   name: z.string().optional(),
   ref: z.string().optional(),
@@ -44,19 +51,35 @@ function mainRoads(steps: z.infer<typeof stepSchema>[]): string[] {
   return [...lengths.keys()].filter((road) => longest.has(road));
 }
 
-export function readRoutes(reply: Reply): Route[] {
+/** A damaged polyline still decodes, to a line that leaves the globe or is not as long as the route. */
+async function checkGeometry({ geometry, distance }: { geometry: string; distance: number }) {
+  const path = decodePath(geometry);
+  let previous = toLatLon(path[0]!);
+  let lengthM = 0;
+  await forEachInSlices(path, (position) => {
+    const point = toLatLon(position);
+    if (Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180) throw busy('The route leaves the globe');
+    lengthM += distanceM(previous, point);
+    previous = point;
+  });
+  if (Math.abs(lengthM - distance) > distance * LENGTH_SLACK.share + LENGTH_SLACK.metres)
+    throw busy('The route is not as long as its line');
+}
+
+async function readRoutes(reply: Reply): Promise<Route[]> {
   // OSRM explains a 400 in JSON, and can put an error in a 200.
-  const answer = readJson(reply.status === 400 ? { ...reply, status: 200 } : reply, verdictSchema);
-  if (answer.code === 'NoRoute' || answer.code === 'NoSegment')
-    throw new ServiceFailure('noRoute', 'No driving route');
+  const isExplained = reply.status === 400 && reply.body.startsWith('{');
+  const answer = readJson(isExplained ? { ...reply, status: 200 } : reply, verdictSchema);
+  if (NO_ROAD_CODES.includes(answer.code)) throw new ServiceFailure('noRoute', 'No driving route');
   if (answer.code !== 'Ok')
     throw new ServiceFailure('refused', `The router refused the request (${answer.code})`);
 
   const { routes, waypoints } = check(answer, routesSchema);
-  const drivable = routes.filter(({ distance }) => distance <= MAX_ROUTE_M);
+  const drivable = routes.filter(({ distance }) => distance <= MAX_ROUTE_M).slice(0, MAX_ROUTES);
   if (drivable.length === 0) throw new ServiceFailure('routeTooLong', 'The route is longer than 10,000 km');
+  for (const route of drivable) await checkGeometry(route);
 
-  return drivable.slice(0, MAX_ROUTES).map(({ geometry, distance, duration, legs }) => {
+  return drivable.map(({ geometry, distance, duration, legs }) => {
     const steps = legs.flatMap((leg) => leg.steps);
     return {
       geometry,
@@ -70,16 +93,16 @@ export function readRoutes(reply: Reply): Route[] {
   });
 }
 
-const lonLat = ({ lat, lon }: LatLon) => `${wrapLon(lon).toFixed(6)},${lat.toFixed(6)}`;
-
 export function createOsrm(channel: Channel): Pick<PlaceService, 'routes'> {
   const cached = createAnswerCache<Route[]>(6);
 
   return {
     routes(start, destination, via) {
-      const path = `/route/v1/driving/${(via ? [start, via, destination] : [start, destination]).map(lonLat).join(';')}`;
+      const path = `/route/v1/driving/${(via ? [start, via, destination] : [start, destination]).map(lonLatText).join(';')}`;
       const params = {
         alternatives: via ? 'false' : MAX_ROUTES - 1,
+        // A visitor parks and turns round, which the car profile does not allow for by default.
+        continue_straight: via && 'false',
         overview: 'full',
         geometries: 'polyline6',
         steps: 'true',

@@ -46,8 +46,11 @@ export function createOverpass(channel: Channel): Overpass {
     parksAround({ lat, lon }) {
       const query = enclosingParksQuery({ lat, lon });
       return cachedParks(query, async () => {
-        const features = await toFeatures(await ask(query), { layers: ['highlights', 'park'] });
-        return features.filter(({ category }) => category === 'park').map((park) => ({ ...park, lat, lon }));
+        const features = await toFeatures(await ask(query), {
+          layers: ['highlights', 'park'],
+          at: { lat, lon },
+        });
+        return features.filter(({ category }) => category === 'park');
       });
     },
 

@@ -1,8 +1,9 @@
-import { wrapLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
+import { boundsAround, boundsOf } from '@/lib/geo/bounds';
+import { latLonText } from '@/lib/geo/coordinatesText';
+import type { Bounds, LatLon, Position } from '@/lib/geo/point';
 import { ELEMENT_TYPES, KINDS, layerOf, NOT_LAKES, type Kind } from '@/lib/places/categories';
 import type { Layer } from '@/lib/places/types';
 
-import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { outlinesOf } from './outlines';
 
 /** Under the client's 15 s. The less a query declares, the sooner a loaded server admits it. */
@@ -14,7 +15,12 @@ const CLIP_MARGIN_DEGREES = 0.02;
 /** Under the 2,000 m at which `around` turns slow. */
 const WALK_M = 1500;
 const SHORE_M = 300;
+const ROADSIDE_M = 100;
+const ROADS = ['primary', 'secondary', 'tertiary', 'unclassified', 'residential'];
 const ACCESS_REACH_M = 12_000;
+
+/** A tag that the server adds to each relation: its members, as `way/1;node/2`. */
+export const MEMBERS_TAG = '@members';
 
 const distinct = (items: string[]) => [...new Set(items)];
 const oneOf = (items: string[]) => `"^(${distinct(items).join('|')})$"`;
@@ -23,7 +29,6 @@ const anyOf = (kinds: Kind[]) =>
 const tagTests = (kinds: Kind[], operator: string) =>
   distinct(kinds.map(({ key, value }) => `t["${key}"]${operator}"${value}"`));
 
-const latLon = ({ lat, lon }: LatLon) => `${lat.toFixed(6)},${wrapLon(lon).toFixed(6)}`;
 const poly = (outline: Position[]) =>
   `(poly:"${outline.map(([lon, lat]) => `${lat.toFixed(2)} ${lon.toFixed(2)}`).join(' ')}")`;
 
@@ -61,7 +66,10 @@ function regexSelectors(kinds: Kind[], area: string): string[] {
   });
 }
 
-/** Null when there is nothing to ask. */
+/**
+ * Null when there is nothing to ask. Small shapes come with their bounds and long ways with their line.
+ * A relation only lists its members, and those that touch the ground are sent once, without tags.
+ */
 export function placesQuery(cells: readonly number[], layers: readonly Layer[]): string | null {
   const kinds = KINDS.filter((kind) => layers.includes(layerOf(kind)));
   if (kinds.length === 0 || cells.length === 0) return null;
@@ -69,38 +77,48 @@ export function placesQuery(cells: readonly number[], layers: readonly Layer[]):
   const onlyHighlights = kinds.every((kind) => kind.isHighlight);
   const outlines = outlinesOf(cells, onlyHighlights ? Infinity : LOCAL_PLAN_SQUARE_DEGREES);
   const selectors = onlyHighlights ? exactSelectors : regexSelectors;
+  const areas = outlines.map(poly);
   const clip = box(boundsOf(outlines.flat()), CLIP_MARGIN_DEGREES);
   return [
     HEADER,
     '(',
-    ...outlines.flatMap((outline) => selectors(kinds, poly(outline))),
+    ...areas.flatMap((area) => selectors(kinds, area)),
     ')->.found;',
     `way.found(if:length()>${LONG_WAY_M})->.long;`,
     '((node.found;way.found;);-way.long;);out tags bb qt;',
     `.long out tags geom${clip} qt;`,
-    `relation.found;out geom${clip} qt;`,
+    'relation.found->.groups;',
+    `.groups convert relation ::id=id(),::=::,"${MEMBERS_TAG}"=per_member(mtype()+"/"+ref());out;`,
+    `((${areas.map((area) => `node(r.groups)${area};way(r.groups)${area};`).join('')});-way.long;);`,
+    `out ids geom${clip} qt;`,
   ].join('\n');
 }
 
 export function enclosingParksQuery(point: LatLon): string {
   const parks = anyOf(KINDS.filter(({ category }) => category === 'park'));
-  return `${HEADER}\nis_in(${latLon(point)})->.areas;\n(way(pivot.areas)${parks};relation(pivot.areas)${parks};);out tags bb qt;`;
+  return `${HEADER}\nis_in(${latLonText(point)})->.areas;\n(way(pivot.areas)${parks};relation(pivot.areas)${parks};);out tags bb qt;`;
 }
 
-/** Lists what lies inside a park, then a count as a divider, then what lies nearby. */
+/**
+ * Lists what lies inside a park, then a count as a divider, then what lies nearby.
+ * Last come a shape's entrances, or one road beside a point.
+ */
 export function accessQuery(place: LatLon & { id: string }, isPark: boolean): string {
   const [, type, id] = /^(way|relation)\/(\d+)$/.exec(place.id) ?? [];
   const reach = box(boundsAround(place, ACCESS_REACH_M));
   const lots = (area: string) => `nwr["amenity"="parking"]${area};nw["highway"="trailhead"]${area};`;
   const inside = `.place map_to_area->.grounds;(${lots(`(area.grounds)${reach}`)});out tags center qt;`;
-  const alongEdge = type ? lots(`(around.place:${SHORE_M})${reach}`) : '';
-  const entrances = `(way.place;way(r.place);)->.edge;node(w.edge)["entrance"~"^(main|yes)$"]${reach};out qt;`;
+  // Only the nearby part of the edge: `around` compares each lot with every segment that it is given.
+  const outline = `${type}(${id})->.place;(way.place;way(r.place)${reach};)->.edge;`;
+  const alongEdge = type ? lots(`(around.edge:${SHORE_M})${reach}`) : '';
+  const entrances = `node(w.edge)["entrance"~"^(main|yes)$"]${reach};out qt;`;
+  const road = `way["highway"~${oneOf(ROADS)}]["access"!~"^(private|no)$"](around:${ROADSIDE_M},${latLonText(place)});out tags 1;`;
   return [
     HEADER,
-    type ? `${type}(${id})->.place;` : '',
+    type ? outline : '',
     type && isPark ? inside : '',
     'out count;',
-    `(${lots(`(around:${WALK_M},${latLon(place)})`)}${alongEdge});out tags center qt;`,
-    type ? entrances : '',
+    `(${lots(`(around:${WALK_M},${latLonText(place)})`)}${alongEdge});out tags center qt;`,
+    type ? entrances : road,
   ].join('\n');
 }

@@ -79,6 +79,23 @@ describe('places', () => {
     expect(trail?.lat).toBeCloseTo(44, 1);
   });
 
+  test('a route is drawn from its ways in the ground asked for, and from no others', async () => {
+    const way = (from: number, to: number) => ({
+      geometry: [from, to].map((lat) => ({ lat, lon: -120.49 })),
+    });
+    const members = [way(44.01, 44.02), way(44.02, 44.055), way(44.055, 44.06)];
+    const tags = { route: 'hiking', name: 'Rim Route;Old Rim Route' };
+    const { places } = await setUp({ elements: [{ type: 'relation', id: 1, tags, members }] });
+    const [route] = await places.placesAlong(chunk, ['trail']);
+    expect(route).toMatchObject({
+      id: 'relation/1',
+      name: 'Rim Route',
+      bounds: [-120.49, 44.01, -120.49, 44.055],
+    });
+    expect(route?.tags).toEqual({ route: 'hiking' });
+    expect(route?.lines).toHaveLength(2);
+  });
+
   test('nearby keeps to the radius', async () => {
     const { places } = await setUp({ elements });
     expect((await places.nearby(44.01, -120.49, 2000)).map(({ id }) => id)).toEqual(['node/1', 'node/2']);
@@ -130,10 +147,30 @@ describe('where to leave the car', () => {
     expect(await places.accessTo(place)).toEqual({ kind: 'entrance', name: null, lat: 44.04, lon: -120.495 });
   });
 
-  test('a private lot is passed over, and no lot is null', async () => {
+  test('a lot beats an entrance that bears the name of the park, and is asked for once', async () => {
+    const park = osmWay(1, ring(-120.505, 44, -120.495, 44.04), { leisure: 'park' });
+    const gate = osmNode(2, 44.04, -120.495, { entrance: 'main', name: 'Point Park' });
+    const { places } = await setUp({ elements: [park, gate, osmNode(3, 44.002, -120.5, parking)] });
+    const place = { id: 'way/1', name: 'Point Park', category: 'park', lat: 44.02, lon: -120.5 } as const;
+    await places.accessTo(place);
+    expect(await places.accessTo(place)).toMatchObject({ kind: 'parking' });
+    expect(standIn.requests).toHaveLength(1);
+  });
+
+  test('a lot a kilometre away serves a remote viewpoint, but not one beside a road', async () => {
+    const road = osmWay(1, ring(-120, 44, -119.99, 44.001), { highway: 'secondary' });
+    const lots = [osmNode(2, 44.01, -120, parking), osmNode(3, 44.01, -121, parking)];
+    const { places } = await setUp({ elements: [road, ...lots] });
+    const view = { id: 'node/9', name: 'Rim View', category: 'scenic' } as const;
+    expect(await places.accessTo({ ...view, ...start })).toMatchObject({ lat: 44.01 });
+    expect(await places.accessTo({ ...view, ...end })).toBeNull();
+  });
+
+  test('a private or reserved lot is passed over, and no lot is null', async () => {
     const { places } = await setUp({
       elements: [
         osmNode(2, 44.0002, -120, { ...parking, access: 'private' }),
+        osmNode(4, 44.0003, -120, { ...parking, name: 'Trailer Parking' }),
         osmNode(3, 44.002, -120, parking),
       ],
     });
@@ -149,6 +186,36 @@ describe('manners', () => {
     await places.routes({ lat: 1e-7, lon: -180.03 }, { lat: 1, lon: 179 });
     expect(standIn.requests[0]?.url).toContain('/driving/179.970000,0.000000;179.000000,1.000000?');
     expect(standIn.requests[0]?.userAgent).toBe('OutdoorRouteDiscovery/1.0 (tests@example.org)');
+  });
+
+  test('a drive may turn round at its via point', async () => {
+    const { places } = await setUp();
+    await places.routes(start, end, { lat: 44.1, lon: -120.5 });
+    expect(standIn.requests[0]?.url).toContain('continue_straight=false');
+  });
+
+  test.each<[number, string, string]>([
+    [400, '{"code":"NoRoute"}', 'noRoute'],
+    [200, '{"code":"InvalidOptions"}', 'noRoute'],
+    [400, '{"code":"TooBig"}', 'refused'],
+    [400, '<html>Bad Request</html>', 'refused'],
+  ])('a router that answers %i %s means %s', async (status, body, kind) => {
+    const { places } = await setUp({ fault: () => ({ status, body }) });
+    await expect(places.routes(start, end)).rejects.toMatchObject({ kind });
+  });
+
+  test('search text arrives as it was typed, in one parameter', async () => {
+    const { places } = await setUp();
+    const texts = [`O'Neil's "Falls" <b>&limit=40#x`, '50% + a;b=c?d/../e', '🏞 بحيرة \u202eabc'];
+    for (const text of [...texts, 'half \ud83c', '10.0.0.1']) await places.search(text);
+    expect(standIn.requests.map(({ query }) => query)).toEqual([...texts, 'half']);
+    for (const { url } of standIn.requests) expect(url).toMatch(/^\/nominatim\/search\?(?!.*&limit=)[!-~]+$/);
+  });
+
+  test("a place's name and id never reach a query", async () => {
+    const { places } = await setUp();
+    await places.accessTo({ id: 'way/1);out;(', name: '"];out meta;', category: 'park', ...start });
+    expect(standIn.requests[0]?.query).not.toMatch(/meta|way\(1/);
   });
 
   test('a route over 10,000 km is refused', async () => {
@@ -193,10 +260,11 @@ describe('failures', () => {
     ['a 429', FAULTS.rateLimited, 'busy', 30_000],
     ['a 504', FAULTS.tooBusy, 'busy', 2000],
     ['HTML in a 200', FAULTS.html, 'busy', 2000],
+    ['a repeated query', FAULTS.duplicate, 'busy', 15_000],
     ['cut-off JSON', FAULTS.cutOff, 'busy', 2000],
     ['a misshapen element', { status: 200, body: '{"elements":[{"type":"node"}]}' }, 'busy', 2000],
     ['a remark', FAULTS.timedOut, 'tooHeavy', 2000],
-    ['a huge reply', { status: 200, body: ' '.repeat(25e6) }, 'tooHeavy', 0],
+    ['a reply without end', 'flood', 'tooHeavy', 0],
     ['a 406', { status: 406, body: '' }, 'refused', 10_000],
     ['a dropped connection', 'drop', 'offline', 0],
   ])('%s is not retried, and the next request waits out its pause', async (_, fault, kind, pauseMs) => {
