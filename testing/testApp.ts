@@ -22,7 +22,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
   // Each native call takes a millisecond, so that no two Quests share a time.
   const clock = { now: () => fastClock.now() + calls, sleep: fastClock.sleep };
   const billing = createLocalBilling();
-  let securedCount: number | null = null;
+  const keychain = { count: null as number | null, failing: [] as readonly ('read' | 'write')[] };
   let [launches, calls, ids] = [0, 0, 0];
 
   async function launch(): Promise<App> {
@@ -51,12 +51,18 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       };
     }
 
+    const inKeychain = <T>(access: 'read' | 'write', call: () => T) =>
+      native(() => {
+        if (keychain.failing.includes(access)) throw new Error('The keychain is not available');
+        return call();
+      });
+
     const app = createApp({
       storage: onDisk(stored),
       cacheFiles: onDisk(cached),
       secureCount: {
-        read: () => native(() => securedCount),
-        write: (count) => native(() => void (securedCount = count)),
+        read: () => inKeychain('read', () => keychain.count),
+        write: (count) => inKeychain('write', () => void (keychain.count = count)),
       },
       billing,
       location: {
@@ -95,7 +101,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
     }
   }
 
-  return { stored, cached, disk, clock, launch, settle };
+  return { stored, cached, disk, keychain, clock, launch, settle };
 }
 
 export type TestPhone = ReturnType<typeof createTestPhone>;

@@ -1,17 +1,35 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { readdirSync, readFileSync } from 'node:fs';
 import type { ClientRequest } from 'node:http';
+import { join } from 'node:path';
 
+import { remainingLegs } from '@/lib/directions/links';
+import { createPicker } from '@/lib/picker/picker';
 import { createOsmService } from '@/lib/places/osm/service';
+import { loadTowns } from '@/lib/places/towns';
+import type { PlaceService } from '@/lib/places/types';
 import { createFastClock } from '@/testing/fakePlaces';
 import { osmNode, startStandIn } from '@/testing/standIn';
-import { createTestPhone, EASTERBY, recordHike, startQuest, WESTERBY } from '@/testing/testApp';
+import {
+  createTestPhone,
+  EASTERBY,
+  recordHike,
+  startQuest,
+  WESTERBY,
+  type TestPhone,
+} from '@/testing/testApp';
+
+import type { App } from './createApp';
 
 const REQUEST_STARTED = 'http.client.request.start';
 const TRAILHEAD = { label: 'Trailhead', lat: 38.7654, lon: -109.8765 };
+const VIA = { label: 'Secret cabin', lat: 44.1, lon: -120.5 };
+/** So near Canada that its state is asked for. */
+const BORDER_FALLS = { lat: 48.995, lon: -120.9 };
 
 const ALLOWED_HEADERS = ['accept', 'accept-encoding', 'content-length', 'content-type', 'host', 'user-agent'];
 const ALLOWED_PARAMETERS = {
-  osrm: ['alternatives', 'overview', 'geometries', 'steps'],
+  osrm: ['alternatives', 'continue_straight', 'overview', 'geometries', 'steps'],
   overpass: [],
   nominatim: [
     'q',
@@ -26,41 +44,77 @@ const ALLOWED_PARAMETERS = {
   ],
 };
 
+async function useEveryFeature(app: App, phone: TestPhone) {
+  const { planner, quests, explore, directions } = app;
+  const picker = createPicker({ ...app, loadTowns, near: TRAILHEAD });
+  await picker.load();
+  picker.setText('Secret, typed but never submitted');
+  picker.setText('north rim');
+  await picker.submit();
+
+  const id = (await startQuest(app))!;
+  await phone.settle(app);
+  await quests.save(id, 'Secret weekend');
+  const place = quests.store.getState().open!.findings.discoveries[0]!;
+  await quests.toggleStop(id, place);
+  expect(await quests.detourTo(place)).toBeDefined();
+  quests.setScope(id, { rangeMiles: 25, categories: ['waterfall', 'park'] });
+  await phone.settle(app);
+  await directions.openPlace(place);
+  await directions.openLeg(remainingLegs([{ ...place, visited: false }], EASTERBY)[0]!);
+  await quests.complete(id);
+
+  await planner.goVia(VIA);
+  planner.setStart({ ...BORDER_FALLS, label: 'Secret home' });
+  await planner.findRoutes();
+  quests.start(planner.store.getState());
+  await phone.settle(app);
+
+  await explore.locate();
+  await explore.lookAround({ ...EASTERBY, lat: 43 });
+  await explore.placeSearch.submit('hot springs', WESTERBY);
+  await explore.placeSearch.submit('44.5, -120.5');
+  await phone.settle(app);
+  await app.deleteAllData();
+}
+
 test('only coordinates and search text leave the phone, and only for the configured servers', async () => {
   const { servers, requests, close } = await startStandIn({
-    elements: [osmNode(1, 44.01, -120.9, { waterway: 'waterfall', name: 'Early Falls' })],
+    elements: [
+      osmNode(1, 44.01, -120.9, { waterway: 'waterfall', name: 'Early Falls' }),
+      osmNode(2, BORDER_FALLS.lat, BORDER_FALLS.lon, { waterway: 'waterfall' }),
+    ],
   });
+  const places = createOsmService({ servers, clock: createFastClock(), canSetUserAgent: true });
+  const calls = (Object.keys(places) as (keyof PlaceService)[]).map((name) => ({
+    name,
+    spy: jest.spyOn(places, name),
+  }));
+  const links: string[] = [];
   const outgoing: ClientRequest[] = [];
   const record = (message: unknown) => outgoing.push((message as { request: ClientRequest }).request);
   subscribe(REQUEST_STARTED, record);
   const fetched = jest.spyOn(globalThis, 'fetch');
   try {
-    const places = createOsmService({ servers, clock: createFastClock(), canSetUserAgent: true });
-    const phone = createTestPhone(places, { builtInServers: servers });
+    const phone = createTestPhone(places, {
+      builtInServers: servers,
+      openUrl: async (link) => links.push(link),
+    });
     const app = await phone.launch();
     await app.unlock.buy();
+    await app.unlock.restore();
     const hike = await recordHike(app, phone, TRAILHEAD);
     await app.hikes.edit(hike!.id, { title: 'Secret ridge', notes: 'Secret notes' });
     await phone.settle(app);
     expect(outgoing).toEqual([]);
-
-    const id = (await startQuest(app))!;
-    await phone.settle(app);
-    await app.quests.save(id, 'Secret weekend');
-    const place = app.quests.store.getState().open!.findings.discoveries[0]!;
-    await app.quests.toggleStop(id, place);
-    expect(await app.quests.detourTo(place)).toBeDefined();
-    await app.directions.openPlace(place);
-    await app.explore.locate();
-    await app.explore.placeSearch.submit('hot springs', WESTERBY);
-    await app.explore.placeSearch.submit('44.5, -120.5');
-    await app.quests.complete(id);
-    await phone.settle(app);
+    await useEveryFeature(app, phone);
   } finally {
     unsubscribe(REQUEST_STARTED, record);
     await close();
   }
 
+  // Explore goes through `placesAlong`, and so does `nearby`. A new call fails here until it is used above.
+  expect(calls.filter(({ spy }) => spy.mock.calls.length === 0).map(({ name }) => name)).toEqual(['nearby']);
   expect(fetched).not.toHaveBeenCalled();
   expect(outgoing).toHaveLength(requests.length);
   for (const request of outgoing) {
@@ -77,5 +131,23 @@ test('only coordinates and search text leave the phone, and only for the configu
     expect(secrets.filter((secret) => `${decodeURIComponent(url)} ${query}`.includes(secret))).toEqual([]);
   }
   const searches = requests.filter(({ url }) => url.includes('/search'));
-  expect(searches.map(({ query }) => query)).toEqual(['hot springs']);
+  expect(searches.map(({ query }) => query)).toEqual(['north rim', 'hot springs']);
+  expect(links).toHaveLength(2);
+  for (const link of links) expect(link).toMatch(/^https:\/\/[a-z./]+\?(\w+=([-\d.,]+|d|driving)(&|$))+$/);
+});
+
+test('no code but the place servers’ channel and the map tiles can make a request', () => {
+  const root = join(__dirname, '../..');
+  const networking =
+    /from 'axios'|\b(fetch|sendBeacon|downloadFileAsync)\(|XMLHttpRequest|WebSocket|EventSource/;
+  const files = ['app', 'components', 'lib']
+    .flatMap((folder) =>
+      readdirSync(join(root, folder), { recursive: true, encoding: 'utf8' }).map((file) =>
+        join(folder, file),
+      ),
+    )
+    .filter(
+      (file) => /(?<!\.test)\.tsx?$/.test(file) && networking.test(readFileSync(join(root, file), 'utf8')),
+    );
+  expect(files.sort()).toEqual([join('lib/places/osm/channel.ts'), join('lib/tiles/googleTiles.ts')]);
 });

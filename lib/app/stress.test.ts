@@ -16,6 +16,7 @@ const FEATURES = [
 ];
 const ROUTES = [routeAlong(eastward(0.3)), routeAlong(eastward(0.3, 44.05))];
 const FAULTS: FailureKind[] = ['offline', 'busy', 'tooHeavy', 'refused'];
+const KEYCHAIN_FAULTS = [['read'], ['write'], ['read', 'write']] as const;
 
 const pick = <T>(items: readonly T[], dice: number) => items[dice % items.length];
 const questsOf = (app: App) => app.quests.store.getState().all.filter(({ status }) => status !== 'draft');
@@ -104,6 +105,7 @@ const ACTIONS = {
   kill: (world) => world.relaunch(),
   fillOrFreeDisk: ({ phone }, dice) => (phone.disk.isFull = dice % 2 === 0),
   breakOrMendServer: ({ server }, dice) => (server.fault = dice % 2 ? pick(FAULTS, dice >> 1) : undefined),
+  breakOrMendKeychain: ({ phone }, dice) => (phone.keychain.failing = KEYCHAIN_FAULTS[dice % 4] ?? []),
   retryWrites: ({ app }) => app.records.retryUnsaved(),
 } satisfies Record<string, Action>;
 
@@ -126,7 +128,7 @@ function expectFairCount({ app, phone, startedQuests }: World) {
   expect(stored.length).toBeLessThanOrEqual(FREE_STARTS);
 }
 
-test('random actions, kills, failed writes and server faults lose nothing and leave nothing stuck', async () => {
+test('random actions, kills, and disk, keychain and server faults lose nothing and leave nothing stuck', async () => {
   const steps = fc.array(step, { minLength: 30, maxLength: 30 });
   const property = fc.asyncProperty(fc.boolean(), steps, async (isUnlocked, run) => {
     const world = await createWorld();
@@ -149,8 +151,40 @@ test('random actions, kills, failed writes and server faults lose nothing and le
     else expectFairCount(world);
     for (const { id } of questsOf(app)) expect(await app.quests.open(id)).toBe(true);
     await world.phone.settle(app);
+
+    world.phone.keychain.failing = [];
+    await world.relaunch();
+    expect(world.phone.keychain.count ?? 0).toBe(startsUsed(world.app));
+    if (!isUnlocked) expectFairCount(world);
   });
   await fc.assert(property, { seed: 8, numRuns: Number(process.env.STRESS_RUNS ?? 25), endOnFailure: true });
+});
+
+test.each(KEYCHAIN_FAULTS.map((failing) => [failing]))(
+  'starts made while the keychain cannot %j are counted, and reach it once it works',
+  async (failing) => {
+    const world = await createWorld();
+    const { phone } = world;
+    await ACTIONS.startAndWait(world);
+    phone.keychain.failing = failing;
+    await world.relaunch();
+    for (let start = 0; start < FREE_STARTS; start++) await ACTIONS.startAndWait(world);
+    expect(world.startedQuests.size).toBe(FREE_STARTS);
+
+    phone.keychain.failing = [];
+    await world.relaunch();
+    phone.stored.clear();
+    await world.relaunch();
+    expect(startsUsed(world.app)).toBe(FREE_STARTS);
+  },
+);
+
+test('an unreadable keychain is never overwritten by the lower count of a fresh install', async () => {
+  const world = await createWorld();
+  Object.assign(world.phone.keychain, { count: 4, failing: ['read'] });
+  await world.relaunch();
+  await ACTIONS.startAndWait(world);
+  expect(world.phone.keychain.count).toBe(4);
 });
 
 async function createUsedWorld() {
