@@ -7,6 +7,7 @@ import { decodePath } from '@/lib/geo/polyline';
 import { createRouteLine } from '@/lib/geo/routeLine';
 import { createOsmService } from '@/lib/places/osm/service';
 import { readRouteFile } from '@/scripts/cli/routeFile';
+import { environmentFor } from '@/testing/environment';
 import { createFastClock } from '@/testing/fakePlaces';
 import { findAlong, groundOf, within } from '@/testing/findAlong';
 import { readGnis } from '@/testing/gnis';
@@ -47,18 +48,10 @@ function bruteForce(path, lengths, place) {
 
 test('Virginia: the quest tool is within 0.5% of brute force, and lists what the app lists', async () => {
   const ground = await serve('virginia');
-  const { osrmUrl, overpassUrl, nominatimUrl, contact } = standIn.servers;
-  const env = {
-    ...process.env,
-    EXPO_PUBLIC_OSRM_URL: osrmUrl,
-    EXPO_PUBLIC_OVERPASS_URL: overpassUrl,
-    EXPO_PUBLIC_NOMINATIM_URL: nominatimUrl,
-    EXPO_PUBLIC_CONTACT: contact,
-  };
   const { stdout } = await promisify(execFile)(
     'npm',
     ['run', '-s', 'quest', '--', '--route', routeFile('virginia'), '--json'],
-    { env },
+    { env: environmentFor(standIn.servers) },
   );
   const { discoveries, unsearched, found } = JSON.parse(stdout);
   expect([discoveries.length, unsearched]).toEqual([300, []]);

@@ -6,7 +6,7 @@ import { forEachInSlices } from '@/lib/time/clock';
 
 import { RANGES, type RangeMiles, type Stretch } from './types';
 
-const CHUNK_M = 50_000;
+export const CHUNK_M = 50_000;
 /** Highlights are few, so they are asked for in coarse squares, which keeps the query short. */
 const HIGHLIGHT_SQUARE = 5;
 const CELL_REACH_M = 4000;
