@@ -107,11 +107,12 @@ export function createGround({ places, files, clock, source = () => 'servers' }:
       }),
 
     /** A search by area matches outlines, so it misses a park that holds the whole area. */
-    async parksAround(point: LatLon, isHeldOnly: boolean): Promise<Parcel | undefined> {
+    async parksAround(point: LatLon, isHeldOnly: boolean): Promise<Parcel[]> {
       const from = `${source()} around ${point.lat.toFixed(3)},${point.lon.toFixed(3)}`;
       const [label] = await labelsOf(from);
       const parcel = label && (await cache.read(label));
-      return parcel || isHeldOnly ? parcel : keep(from, [cellAt(point)], 0, places.parksAround(point));
+      if (parcel) return [parcel];
+      return isHeldOnly ? [] : [await keep(from, [cellAt(point)], 0, places.parksAround(point))];
     },
 
     clear() {

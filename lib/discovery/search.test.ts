@@ -147,3 +147,17 @@ test('a park that holds the whole search is found, and is still listed from the 
     expect(seen.discoveries).toMatchObject([{ name: 'Vast Park', offRouteM: expect.closeTo(0) }]);
   }
 });
+
+test('a failed lookup of enclosing parks is a named gap, and a retry asks only for it', async () => {
+  const { places, requests } = createFakePlaces(LAKES);
+  places.parksAround = () => Promise.reject(new ServiceFailure('busy', 'Busy'));
+  const { seen, search } = await findAlong(groundOf(places), NINETY_MILES);
+  expect([names(seen).length, seen.unsearched, seen.progress.failure]).toEqual([3, [[0, 1609.34]], 'busy']);
+
+  places.parksAround = async ({ lat, lon }) => [
+    feature('Vast Park', { boundary: 'national_park' }, lat, lon),
+  ];
+  requests.length = 0;
+  await search.retry();
+  expect([names(seen).at(-1), seen.unsearched, requests]).toEqual(['Vast Park', [], []]);
+});

@@ -1,9 +1,8 @@
-import { toLatLon } from '@/lib/geo/point';
+import { METRES_PER_MILE, toLatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { loadStateAtlas, type StateAtlas } from '@/lib/geo/states';
 import { ServiceFailure } from '@/lib/places/failure';
 import type { Layer } from '@/lib/places/types';
-import { unlessUnavailable } from '@/lib/places/unavailable';
 import { forEachInSlices } from '@/lib/time/clock';
 
 import { lacking, type Ground } from './ground';
@@ -57,6 +56,9 @@ export function searchPlaces(options: SearchOptions) {
     loadAtlas = loadStateAtlas,
   } = options;
   const poolReady = loadAtlas().then((atlas) => createPool(line, routeDistanceM, atlas));
+  const start = toLatLon(line.path[0]!);
+  /** Stands for the parks that enclose the start, so that a failure to find them is a gap like any other. */
+  const enclosure: PlannedChunk = { stretch: [0, Math.min(METRES_PER_MILE, line.lengthM)], cells: [] };
   const known = new Set<ParcelLabel>();
   let pool: Awaited<typeof poolReady> | undefined;
   let scope = options.scope;
@@ -95,9 +97,9 @@ export function searchPlaces(options: SearchOptions) {
     const isCovered = async (cells: number[], wanted = layers) =>
       (await lacking(cells, wanted, [...known])).size === 0;
 
-    async function ask(cells: number[], wanted: Layer[], attempt: Attempt) {
+    async function ask(answer: Promise<Parcel[]>, attempt: Attempt) {
       try {
-        await absorb(await ground.obtain(cells, wanted, known, signal));
+        await absorb(await answer);
         policy.succeeded();
         return 'done';
       } catch (error) {
@@ -118,7 +120,7 @@ export function searchPlaces(options: SearchOptions) {
     if (!isHeldOnly && line.lengthM > 0 && !(await isCovered(wide, ['highlights']))) {
       for (let tries = 1; tries <= 2 && !signal.aborted; tries++) {
         if (outcome !== 'done') await ground.clock.sleep(outcome.pauseMs);
-        outcome = await ask(wide, ['highlights'], { tries, splits: 0 });
+        outcome = await ask(ground.obtain(wide, ['highlights'], known, signal), { tries, splits: 0 });
         if (outcome === 'done') tell({ failure: null });
         if (outcome === 'done' || outcome.step !== 'retry') break;
       }
@@ -126,15 +128,25 @@ export function searchPlaces(options: SearchOptions) {
 
     const chunks = await planning;
     const remaining = new Set<PlannedChunk>();
+    if (scope.categories.includes('park')) {
+      const parks = await ground.parksAround(start, true);
+      if (parks.length > 0) await absorb(parks);
+      else remaining.add(enclosure);
+    }
     for (const chunk of chunks) if (!(await isCovered(chunk.cells))) remaining.add(chunk);
     if (signal.aborted) return;
     open = remaining;
-    const counts = () => ({ chunksTotal: chunks.length, chunksDone: chunks.length - remaining.size });
+    const counts = () => ({
+      chunksTotal: chunks.length,
+      chunksDone: chunks.filter((chunk) => !remaining.has(chunk)).length,
+    });
     tell(counts());
 
     const jobs: Job[] = isHeldOnly
       ? []
-      : [...remaining].map((chunk) => ({ chunk, cells: chunk.cells, tries: 0, splits: 0 }));
+      : [...chunks, enclosure]
+          .filter((chunk) => remaining.has(chunk))
+          .map((chunk) => ({ chunk, cells: chunk.cells, tries: 0, splits: 0 }));
     const isFavoured = ({ chunk: { stretch }, splits }: Job) =>
       splits === 0 && favoured !== undefined && stretch[1] > favoured[0] && stretch[0] < favoured[1];
     let lastFailure = progress.failure;
@@ -142,7 +154,11 @@ export function searchPlaces(options: SearchOptions) {
       if (outcome !== 'done') await ground.clock.sleep(outcome.pauseMs);
       const job = jobs.splice(Math.max(0, jobs.findIndex(isFavoured)), 1)[0]!;
       job.tries++;
-      outcome = await ask(job.cells, layers, job);
+      const answer =
+        job.chunk === enclosure
+          ? ground.parksAround(start, false)
+          : ground.obtain(job.cells, layers, known, signal);
+      outcome = await ask(answer, job);
       if (outcome === 'done') {
         if (await isCovered(job.chunk.cells)) remaining.delete(job.chunk);
         tell({ ...counts(), failure: null });
@@ -155,10 +171,6 @@ export function searchPlaces(options: SearchOptions) {
       }
     }
 
-    if (!signal.aborted && outcome === 'done' && scope.categories.includes('park')) {
-      const parks = await unlessUnavailable(ground.parksAround(toLatLon(line.path[0]!), isHeldOnly));
-      if (parks) await absorb([parks]);
-    }
     tell({ isRunning: false, failure: remaining.size > 0 ? lastFailure : null });
   }
 
