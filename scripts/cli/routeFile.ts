@@ -24,6 +24,7 @@ function lineStringsIn(json: unknown): unknown[] {
   const { data } = containerSchema.safeParse(json);
   if (!data) return [];
   if (data.type === 'LineString') return [data.coordinates];
+  if (data.type === 'MultiLineString') return [data.coordinates].flat();
   return [data.geometry, ...data.features, ...data.geometries].flatMap(lineStringsIn);
 }
 
@@ -35,7 +36,7 @@ function readJson(file: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    throw new Error(`${file} is not JSON in UTF-8.`, { cause });
+    throw new Error(`${file} is not JSON in UTF-8: ${(cause as Error).message}`, { cause });
   }
 }
 
