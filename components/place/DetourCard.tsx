@@ -7,11 +7,20 @@ import type { Detour } from '@/lib/quest/types';
 import { InfoCard } from './InfoCard';
 import { useAnswer } from './useAnswer';
 
-export function DetourCard({ place, stored }: { place: Discovery; stored: Detour | undefined }) {
+interface DetourCardProps {
+  place: Discovery;
+  isToPlaceItself: boolean;
+  stored: Detour | undefined;
+}
+
+export function DetourCard({ place, isToPlaceItself, stored }: DetourCardProps) {
   const { quests } = useApp();
   const units = useUnits();
   const detour = useAnswer(
-    useCallback(() => quests.detourTo(place), [quests, place]),
+    useCallback(
+      () => quests.detourTo(place, isToPlaceItself ? place : undefined),
+      [quests, place, isToPlaceItself],
+    ),
     stored,
   );
   if (detour.kind !== 'known') return null;

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,6 +13,7 @@ export function StorageBanner() {
   const { bottom } = useSafeAreaInsets();
   const hasUnsaved = useStore(records.store, ({ unsavedKeys }) => unsavedKeys.length > 0);
   const hasUnreadable = useStore(records.store, ({ unreadableKeys }) => unreadableKeys.length > 0);
+  useEffect(() => void records.recallUnreadable(), [records]);
   if (!hasUnsaved && !hasUnreadable) return null;
   return (
     <View style={[styles.banner, { paddingBottom: Math.max(bottom, styles.banner.padding) }]}>
@@ -29,7 +31,7 @@ export function StorageBanner() {
           kind="caution"
           title="Some saved data could not be opened"
           message="It is kept on this device. Everything else works."
-          action={{ label: 'OK', onPress: records.dismissUnreadable }}
+          action={{ label: 'OK', onPress: () => void records.dismissUnreadable() }}
         />
       )}
     </View>

@@ -27,13 +27,15 @@ export function createArchive(records: Records) {
       for (const [index, route] of routes.entries())
         await records.write(partKey(id, `route-${index}`), route);
     },
-    async readRoutes({ id, routeCount }: Quest): Promise<Route[] | undefined> {
-      const routes = await Promise.all(
-        Array.from({ length: routeCount }, (_, index) =>
-          records.read(partKey(id, `route-${index}`), routeSchema),
-        ),
-      );
-      return routes.every((route) => route !== undefined) ? routes : undefined;
+    /** The routes up to the first that cannot be read, so that each keeps its index. */
+    async readRoutes({ id, routeCount }: Quest): Promise<Route[]> {
+      const routes: Route[] = [];
+      while (routes.length < routeCount) {
+        const route = await records.read(partKey(id, `route-${routes.length}`), routeSchema);
+        if (!route) break;
+        routes.push(route);
+      }
+      return routes;
     },
     readFindings: (id: string) => records.read(partKey(id, 'findings'), storedFindingsSchema),
     writeFindings: (id: string, findings: StoredFindings) => records.write(partKey(id, 'findings'), findings),

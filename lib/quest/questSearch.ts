@@ -7,6 +7,7 @@ import type { RouteLine } from '@/lib/geo/routeLine';
 import { loadStateAtlas } from '@/lib/geo/states';
 import type { PlaceService } from '@/lib/places/types';
 
+import { isOutdoors } from './stops';
 import type { Quest, StoredFindings } from './types';
 
 const STORE_EVERY_MS = 3000;
@@ -103,7 +104,10 @@ export function followQuest({
     scope: scopeOf(getQuest()),
     cap: QUEST_CAP,
     routeDistanceM: getQuest().routeDistanceM,
-    kept: () => getQuest().stops.map(({ place }) => place),
+    kept: () =>
+      getQuest()
+        .stops.map(({ place }) => place)
+        .filter(isOutdoors),
     isHeldOnly: isAnswered(getQuest()),
     onChange: receive,
   });

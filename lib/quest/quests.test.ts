@@ -139,6 +139,71 @@ test('stops go in by route mile, and a dragged order is kept over a restart', as
   expect((await launch(app.values)).stopNames()).toEqual(['Mile 40', 'Mile 10', 'Mile 25', 'Mile 30']);
 });
 
+const LOT = { kind: 'parking', name: 'Falls Lot', lat: 44.005, lon: -120.8 };
+
+test('a stop keeps the chosen target over a late lookup and a restart, and its detour follows', async () => {
+  const app = await launch();
+  const id = await app.start();
+  app.places.accessTo = () => new Promise((resolve) => setTimeout(resolve, 5, LOT));
+  app.places.routes = async (_from, _to, via) => [{ distanceM: via ? via.lat : 0, durationS: 0 }];
+  await app.add('Mile 10');
+  const stopId = app.active().stops[0].id;
+  await app.quests.setTarget(id, stopId, 'place', LOT);
+  await settle(app.quests);
+  expect((await launch(app.values)).active().stops).toMatchObject([
+    { access: null, declinedAccess: LOT, detour: { distanceM: 44.01 } },
+  ]);
+
+  await app.quests.setTarget(id, stopId, 'access', LOT);
+  await settle(app.quests);
+  const [{ access, declinedAccess, detour }] = app.active().stops;
+  expect([access, declinedAccess, detour.distanceM]).toEqual([LOT, undefined, LOT.lat]);
+});
+
+test('a stop added with no connection stores its parking when it is next looked up', async () => {
+  const app = await launch();
+  const id = await app.start();
+  app.places.accessTo = async () => offline();
+  await app.add('Mile 10');
+  await settle(app.quests);
+  expect(app.active().stops[0].access).toBeUndefined();
+  app.places.accessTo = async () => LOT;
+  await app.quests.lookUpStop(id, app.active().stops[0].id);
+  expect((await launch(app.values)).active().stops[0].access).toEqual(LOT);
+});
+
+test('a town that is a stop gets no parking, and is not listed as a landmark', async () => {
+  const app = await launch();
+  const id = await app.start();
+  app.places.accessTo = async () => LOT;
+  const [nearby] = app.open().findings.discoveries;
+  await app.quests.toggleStop(id, {
+    ...nearby,
+    id: 'node/town',
+    name: 'Midtown',
+    category: 'landmark',
+    tags: {},
+  });
+  app.quests.setScope(id, within(25));
+  await settle(app.quests);
+  expect(app.active().stops).toMatchObject([{ place: { name: 'Midtown' }, access: null }]);
+  expect(app.open().findings.discoveries.map(({ name }) => name)).not.toContain('Midtown');
+});
+
+test('a Quest saved before its places arrive is kept, and finds them when next opened', async () => {
+  const first = await launch();
+  first.control.fault = offline;
+  const id = await first.start();
+  expect(await first.quests.save(id, 'For later')).toBe(true);
+  first.quests.abandonDraft();
+
+  const app = await launch(first.values);
+  expect(app.quests.store.getState().all).toMatchObject([{ name: 'For later', status: 'saved' }]);
+  expect(await app.quests.open(id)).toBe(true);
+  await settle(app.quests);
+  expect([app.open().routes.length, app.open().findings.found]).toEqual([2, 5]);
+});
+
 test('a stored Quest opens, narrows and widens again with no network and no cache', async () => {
   const first = await launch();
   const id = await first.start();

@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { Ground } from '@/lib/discovery/ground';
 import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
 import type { Discovery, Scope } from '@/lib/discovery/types';
+import type { LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { unlessUnavailable } from '@/lib/places/unavailable';
-import type { PlaceService, Route } from '@/lib/places/types';
-import type { Records } from '@/lib/storage/records';
+import type { AccessPoint, PlaceService, Route } from '@/lib/places/types';
+import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 
@@ -15,7 +16,7 @@ import { askDetour } from './detour';
 import { draftQuest, routeFacts } from './draft';
 import type { PlannerState } from './planner';
 import { followQuest, type QuestSearch } from './questSearch';
-import { insertByRoute, measureAgain, sortByRoute } from './stops';
+import { aimStop, insertByRoute, isOutdoors, measureAgain, sortByRoute, type Target } from './stops';
 import { questNameSchema, type OpenQuest, type Quest, type Stop, type StoredFindings } from './types';
 
 export interface QuestsState {
@@ -40,13 +41,6 @@ interface Dependencies {
   };
 }
 
-/** The records layer shows a failed write to the user, so callers only need to know whether it worked. */
-const succeeds = (write: Promise<unknown>) =>
-  write.then(
-    () => true,
-    () => false,
-  );
-
 export function createQuests({ records, places, ground, clock, newId, unlock }: Dependencies) {
   const store = createStore<QuestsState>(() => ({ all: [], open: null }));
   const archive = createArchive(records);
@@ -68,8 +62,9 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
 
   const changeStops = (id: string, edit: (stops: Stop[]) => Stop[]) =>
     change(id, ({ stops }) => ({ stops: edit(stops) }));
-  const changeStop = (id: string, stopId: string, patch: Partial<Stop>) =>
-    changeStops(id, (stops) => stops.map((stop) => (stop.id === stopId ? { ...stop, ...patch } : stop)));
+  const changeStop = (id: string, stopId: string, edit: (stop: Stop) => Stop) =>
+    changeStops(id, (stops) => stops.map((stop) => (stop.id === stopId ? edit(stop) : stop)));
+  const findStop = (id: string, stopId: string) => find(id)?.stops.find((stop) => stop.id === stopId);
 
   function close() {
     search?.stop();
@@ -125,26 +120,46 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     return true;
   }
 
-  /** The real detour to a place of the open Quest; undefined when it cannot be had. */
-  async function detourTo(place: Discovery) {
+  /** The real detour to a place of the open Quest, by default to its parking; undefined when it cannot be had. */
+  async function detourTo(place: Discovery, target?: LatLon) {
     const line = store.getState().open?.line;
     if (!line) return undefined;
-    const access = await unlessUnavailable(places.accessTo(place));
-    return unlessUnavailable(askDetour(places, line, place, access ?? place));
+    const end = target ?? (await unlessUnavailable(places.accessTo(place))) ?? place;
+    return unlessUnavailable(askDetour(places, line, place, end));
   }
 
-  async function lookUpStop(id: string, stop: Stop) {
-    const routeIndex = find(id)?.routeIndex;
-    const access = await unlessUnavailable(places.accessTo(stop.place));
-    if (access !== undefined) await changeStop(id, stop.id, { access });
-    const detour = wantedId === id ? await detourTo(stop.place) : undefined;
-    if (detour && find(id)?.routeIndex === routeIndex) await changeStop(id, stop.id, { detour });
+  /** Stores whichever of its parking and its detour the stop still lacks. */
+  async function lookUpStop(id: string, stopId: string) {
+    const asked = findStop(id, stopId);
+    if (asked && asked.access === undefined) {
+      const access = await unlessUnavailable(places.accessTo(asked.place));
+      // The user may have chosen a target in the meantime.
+      if (access !== undefined && findStop(id, stopId)?.access === undefined)
+        await changeStop(id, stopId, (stop) => ({ ...stop, access }));
+    }
+    const stop = findStop(id, stopId);
+    if (!stop || stop.detour || wantedId !== id) return;
+    const detour = await detourTo(stop.place, stop.access ?? stop.place);
+    // Another route replaces the stop's place, and another target its access.
+    const latest = findStop(id, stopId);
+    if (detour && latest?.place === stop.place && latest.access === stop.access)
+      await changeStop(id, stopId, (current) => ({ ...current, detour }));
+  }
+
+  /** A draft is saved with its routes, and finds its places when it is next opened. */
+  async function save(id: string, typedName: string) {
+    const name = questNameSchema.parse(typedName);
+    const { open } = store.getState();
+    const isDraft = open?.id === id && find(id)?.status === 'draft';
+    if (isDraft && !(await succeeds(archive.writeRoutes(id, open.routes)))) return false;
+    return change(id, ({ status }) => ({ name, status: status === 'completed' ? status : 'saved' }));
   }
 
   return {
     store,
     remove,
     detourTo,
+    lookUpStop,
 
     async load() {
       const all = await archive.readAll();
@@ -181,7 +196,6 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       close();
       wantedId = id;
       const [routes, stored] = await Promise.all([archive.readRoutes(quest), archive.readFindings(id)]);
-      if (!routes) return false;
       return wantedId !== id || store.getState().open?.id === id || show(id, routes, stored);
     },
 
@@ -218,22 +232,26 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       if (find(id)?.stops.some((stop) => stop.place.id === place.id)) {
         return changeStops(id, (stops) => stops.filter((stop) => stop.place.id !== place.id));
       }
-      const stop = { id: newId(), place, visited: false };
+      // A town or an address is driven to as it is, not to some car park near its middle.
+      const stop = { id: newId(), place, visited: false, ...(!isOutdoors(place) && { access: null }) };
       const added = changeStops(id, (stops) => insertByRoute(stops, stop));
-      void lookUpStop(id, stop);
+      void lookUpStop(id, stop.id);
       return added;
     },
     /** For a drag, a removal and its undo. */
     setStops: (id: string, stops: Stop[]) => changeStops(id, () => stops),
     sortStops: (id: string) => changeStops(id, sortByRoute),
-    setVisited: (id: string, stopId: string, visited: boolean) => changeStop(id, stopId, { visited }),
+    setVisited: (id: string, stopId: string, visited: boolean) =>
+      changeStop(id, stopId, (stop) => ({ ...stop, visited })),
+    /** Chooses whether Navigate leads to the stop's parking, `access`, or to the place itself. */
+    setTarget(id: string, stopId: string, target: Target, access: AccessPoint) {
+      const changed = changeStop(id, stopId, (stop) => aimStop(stop, target, access));
+      void lookUpStop(id, stopId);
+      return changed;
+    },
 
     /** `name` must pass `questNameSchema`. */
-    save: (id: string, name: string) =>
-      change(id, ({ status }) => ({
-        name: questNameSchema.parse(name),
-        status: status === 'active' ? 'saved' : status,
-      })),
+    save,
     complete: (id: string) =>
       change(id, ({ status }) =>
         status === 'draft' ? {} : { status: 'completed', completedAt: clock.now() },

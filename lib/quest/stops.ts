@@ -1,10 +1,26 @@
 import { segmentAt } from '@/lib/discovery/filter';
 import type { RouteLine } from '@/lib/geo/routeLine';
+import { kindOf } from '@/lib/places/categories';
+import type { AccessPoint, Tags } from '@/lib/places/types';
 
 import type { Detour, Quest, Stop } from './types';
 
 const WINDING = 1.4;
 const SIDE_ROAD_M_PER_S = 14;
+
+/** A searched town or address is stored with a category like any stop, so only its tags tell. */
+export const isOutdoors = ({ tags }: { tags: Tags }) => kindOf(tags) !== null;
+
+export type Target = 'access' | 'place';
+
+/** Points Navigate at the parking or at the place itself. The detour was measured to the other one. */
+export function aimStop(
+  { detour: _stale, declinedAccess: _earlier, ...stop }: Stop,
+  target: Target,
+  access: AccessPoint,
+): Stop {
+  return target === 'access' ? { ...stop, access } : { ...stop, access: null, declinedAccess: access };
+}
 
 /** Puts the stop after the last one that it follows on the route, so a dragged order is kept. */
 export function insertByRoute(stops: readonly Stop[], stop: Stop): Stop[] {

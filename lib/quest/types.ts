@@ -5,6 +5,9 @@ import type { RouteLine } from '@/lib/geo/routeLine';
 import { placeFields } from '@/lib/places/placeFields';
 import { CATEGORIES, type Route } from '@/lib/places/types';
 
+/** Far more than a Quest has; a damaged count must not start a read without end. */
+const MOST_STORED_ROUTES = 20;
+
 const point = { lat: z.number(), lon: z.number() };
 const spot = z.object({ ...point, label: z.string() });
 const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
@@ -18,15 +21,20 @@ const discoverySchema = z.object({
   score: z.number(),
 }) satisfies z.ZodType<Discovery>;
 
+const accessSchema = z.object({
+  ...point,
+  kind: z.enum(['trailhead', 'entrance', 'parking']),
+  name: z.string().nullable(),
+});
+
 const stopSchema = z.object({
   id: z.string(),
   place: discoverySchema,
   visited: z.boolean(),
-  /** Where to park: absent until looked up, null when none is mapped. */
-  access: z
-    .object({ ...point, kind: z.enum(['trailhead', 'entrance', 'parking']), name: z.string().nullable() })
-    .nullable()
-    .optional(),
+  /** Where Navigate leads: absent until looked up, null for the place itself. */
+  access: accessSchema.nullable().optional(),
+  /** The mapped parking that the user passed over for the place itself. */
+  declinedAccess: accessSchema.optional(),
   detour: z.object({ distanceM: z.number(), durationS: z.number() }).optional(),
 });
 
@@ -38,7 +46,7 @@ export const questSchema = z.object({
   status: z.enum(['draft', 'active', 'saved', 'completed']),
   start: spot,
   destination: spot,
-  routeCount: z.int().min(1),
+  routeCount: z.int().min(1).max(MOST_STORED_ROUTES),
   routeIndex: z.int().min(0),
   routeDistanceM: z.number(),
   routeDurationS: z.number(),

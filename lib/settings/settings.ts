@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { serversSchema } from '@/lib/places/servers';
 import type { Servers } from '@/lib/places/types';
-import type { Records } from '@/lib/storage/records';
+import { succeeds, type Records } from '@/lib/storage/records';
 
 /** The one record that "Delete all data" keeps. */
 export const SETTINGS_KEY = 'appState';
@@ -14,7 +14,17 @@ const savedSchema = z.object({
   isUnlocked: z.boolean(),
   freeQuestStartsUsed: z.number().int().min(0),
   /** Only the user's own choice is saved, so that an update can change the built-in servers. */
-  ownServers: serversSchema.nullable().catch(null),
+  ownServers: serversSchema.nullable(),
+});
+
+const { shape } = savedSchema;
+/** Keeps the sound fields of a damaged record, so that one bad field cannot cost the unlock. */
+const salvageSchema = z.object({
+  unitSystem: shape.unitSystem.catch('imperial'),
+  safetyAcknowledged: shape.safetyAcknowledged.catch(false),
+  isUnlocked: shape.isUnlocked.catch(false),
+  freeQuestStartsUsed: shape.freeQuestStartsUsed.catch(0),
+  ownServers: shape.ownServers.catch(null),
 });
 
 export interface SettingsState extends Omit<z.infer<typeof savedSchema>, 'ownServers'> {
@@ -41,7 +51,8 @@ export function createSettings({
     store,
     builtInServers,
     async load() {
-      const saved = await records.read(SETTINGS_KEY, savedSchema);
+      const saved =
+        (await records.read(SETTINGS_KEY, savedSchema)) ?? (await records.read(SETTINGS_KEY, salvageSchema));
       if (!saved) return;
       const { ownServers, ...rest } = saved;
       store.setState({ ...rest, servers: ownServers ?? builtInServers });
@@ -50,12 +61,9 @@ export function createSettings({
     async update(patch: Partial<SettingsState>): Promise<boolean> {
       store.setState(patch);
       const { servers, ...rest } = store.getState();
-      return records
-        .write(SETTINGS_KEY, { ...rest, ownServers: servers === builtInServers ? null : servers })
-        .then(
-          () => true,
-          () => false,
-        );
+      return succeeds(
+        records.write(SETTINGS_KEY, { ...rest, ownServers: servers === builtInServers ? null : servers }),
+      );
     },
   };
 }

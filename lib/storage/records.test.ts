@@ -27,17 +27,35 @@ test.each([
   ['cut short', '{"format":1,"val'],
   ['of the wrong shape', '{"format":1,"value":{"name":7}}'],
   ['from a newer version', '{"format":2,"value":{"name":"Moab"}}'],
-])('a record %s is reported once and survives a write', async (_, text) => {
+])('a record %s is reported until dismissed, and survives a write', async (_, text) => {
   const { kv, values, records } = setUp({ a: text, b: '{"format":1,"value":{"name":"Aspen"}}' });
   expect(await records.read('a', schema)).toBeUndefined();
   expect(await records.read('b', schema)).toEqual({ name: 'Aspen' });
   expect(records.store.getState().unreadableKeys).toEqual(['a']);
 
+  await records.write('a', { name: 'new' });
+  expect([...values.values()]).toContain(text);
+
+  const relaunched = createRecords(kv);
+  await relaunched.recallUnreadable();
+  expect(relaunched.store.getState().unreadableKeys).toEqual(['a']);
+});
+
+test('a dismissed report stays away, though the record is still damaged', async () => {
+  const { kv, records } = setUp({ a: '{' });
+  await records.read('a', schema);
+  await records.dismissUnreadable();
   const relaunched = createRecords(kv);
   await relaunched.read('a', schema);
-  expect(relaunched.store.getState().unreadableKeys).toEqual([]);
-  await relaunched.write('a', { name: 'new' });
-  expect([...values.values()]).toContain(text);
+  await relaunched.recallUnreadable();
+  expect([records, relaunched].map(({ store }) => store.getState().unreadableKeys)).toEqual([[], []]);
+});
+
+test('erasing every key also withdraws the report', async () => {
+  const { values, records } = setUp({ a: '{' });
+  await records.read('a', schema);
+  for (const key of await records.keys('')) await records.remove(key);
+  expect([values.size, records.store.getState().unreadableKeys]).toEqual([0, []]);
 });
 
 test('a record that the device failed to read is set aside before it is replaced', async () => {

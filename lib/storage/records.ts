@@ -6,6 +6,8 @@ import type { KeyValueStore } from './keyValue';
 
 const FORMAT = 1;
 const SET_ASIDE_PREFIX = 'setAside:';
+/** Marks a record that was set aside, until the user has dismissed the report. */
+const UNSEEN_PREFIX = 'unseen:';
 /** Android writes a value of over 2 MB but cannot read it back, and a character takes up to 3 bytes. */
 const MAX_BYTES = 1_500_000;
 
@@ -49,6 +51,12 @@ export function createRecords(kv: KeyValueStore) {
     store.setState(({ unreadableKeys }) => ({ unreadableKeys: [...new Set([...unreadableKeys, key])] }));
   }
 
+  function withdrawReport(key: string) {
+    store.setState(({ unreadableKeys }) => ({
+      unreadableKeys: unreadableKeys.filter((other) => other !== key),
+    }));
+  }
+
   /** Resolves false when this very text was set aside before. */
   async function setAside(key: string, text: string): Promise<boolean> {
     for (let copy = 1; ; copy++) {
@@ -56,6 +64,8 @@ export function createRecords(kv: KeyValueStore) {
       const held = await kv.getItem(copyKey);
       if (held === text) return false;
       if (held !== null) continue;
+      // Marked first, so that a kill between the two writes cannot lose the report.
+      await kv.setItem(UNSEEN_PREFIX + key, copyKey);
       await kv.setItem(copyKey, text);
       return true;
     }
@@ -94,6 +104,7 @@ export function createRecords(kv: KeyValueStore) {
     await kv.removeItem(key);
     awaitingCopy.delete(key);
     setUnsaved(key, null);
+    if (key.startsWith(UNSEEN_PREFIX)) withdrawReport(key.slice(UNSEEN_PREFIX.length));
   }
 
   return {
@@ -115,8 +126,28 @@ export function createRecords(kv: KeyValueStore) {
       queue.add(async () => {
         for (const [key, text] of [...unsaved]) await Promise.allSettled([writeNow(key, text)]);
       }),
-    dismissUnreadable: () => store.setState({ unreadableKeys: [] }),
+    /** Reports again what an earlier launch set aside and the user has not dismissed. */
+    recallUnreadable: (): Promise<void> =>
+      queue.add(async () => {
+        for (const key of await kv.getAllKeys())
+          if (key.startsWith(UNSEEN_PREFIX)) reportUnreadable(key.slice(UNSEEN_PREFIX.length));
+      }),
+    /** A mark that cannot be removed only brings its report back at the next launch. */
+    async dismissUnreadable(): Promise<void> {
+      const { unreadableKeys } = store.getState();
+      store.setState({ unreadableKeys: [] });
+      await queue.add(() =>
+        Promise.allSettled(unreadableKeys.map((key) => kv.removeItem(UNSEEN_PREFIX + key))),
+      );
+    },
   };
 }
 
 export type Records = ReturnType<typeof createRecords>;
+
+/** The records show a failed write to the user, so callers only need to know whether it worked. */
+export const succeeds = (write: Promise<unknown>) =>
+  write.then(
+    () => true,
+    () => false,
+  );
