@@ -17,9 +17,32 @@ test('acceptance 11: denied location is explained with a settings link, and sear
   await expect(text(page, 'Explore needs your location')).toBeVisible();
   await expect(button(page, 'Open settings')).toBeVisible();
 
+  await searchFor(page, '95, 10');
+  await expect(text(page, 'Check the coordinates')).toBeVisible();
   await searchFor(page, 'Multnomah Falls');
   await button(page, 'Explore around Multnomah Falls').click();
   await expect(button(page, 'Directions to Wahkeena Falls')).toBeVisible();
+  await expect(button(page, /^Multnomah Falls, .*Here/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Search places' })).toHaveValue('');
+});
+
+test('other servers clear what the former ones listed', async ({ page }) => {
+  const standIn = await startPlainsStandIn();
+  try {
+    await launch(page, '/explore', { ownServers: standIn.servers });
+    await searchFor(page, 'Westerby');
+    await button(page, 'Explore around Westerby').click();
+    await expect(button(page, 'Directions to Early Falls')).toBeVisible();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await button(page, /^Map data/).click();
+    await page.getByRole('textbox', { name: 'Contact' }).fill('other@example.org');
+    await button(page, 'Save').click();
+    await page.getByRole('tab', { name: 'Explore' }).click();
+    await expect(page.getByRole('heading', { name: 'Explore' })).toBeVisible();
+    await expect(button(page, 'Directions to Early Falls')).toHaveCount(0);
+  } finally {
+    await standIn.close();
+  }
 });
 
 test.describe('with a position', () => {

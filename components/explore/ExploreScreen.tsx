@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
-import { Notice, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
+import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 
@@ -12,12 +11,7 @@ export function ExploreScreen() {
   if (isUnlocked || freeStartsLeft > 0) return <Explorer />;
   return (
     <Screen title="Explore">
-      <Notice
-        kind="locked"
-        title="Explore needs the full version"
-        message="Your free Quests are used up. One purchase unlocks Explore for good."
-        action={{ label: 'See the full version', onPress: () => router.navigate('/upgrade') }}
-      />
+      <LockedNotice feature="explore" label="See the full version" />
     </Screen>
   );
 }

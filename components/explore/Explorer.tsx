@@ -1,20 +1,19 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { AppState, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { MapButton } from '@/components/map/MapButton';
-import { MapTray } from '@/components/map/MapTray';
+import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { ActionButton, DataCredit, makeStyles, SearchBox, Type } from '@/components/ui';
-import { cornersAround } from '@/lib/explore/nearby';
+import { DataCredit, Type } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
+import { ExploreControls } from './ExploreControls';
 import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
 import { SearchResults } from './SearchResults';
+import { useExploreMap } from './useExploreMap';
 
 /** Permission may have been changed in the system's settings, and the user may have moved. */
 function useFreshPosition() {
@@ -31,12 +30,10 @@ function useFreshPosition() {
 }
 
 export function Explorer() {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const { explore } = useApp();
-  const { centre, you, rangeMiles, categories, places } = useStore(explore.store);
+  const { centre, you, categories, places } = useStore(explore.store);
   const search = useStore(explore.placeSearch.store);
-  const [text, setText] = useState('');
+  const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [trayHeight, setTrayHeight] = useState(0);
@@ -44,8 +41,8 @@ export function Explorer() {
     () => places.filter(({ category }) => categories.includes(category)),
     [places, categories],
   );
-  const fitTo = useMemo(() => (centre ? cornersAround(centre, rangeMiles) : []), [centre, rangeMiles]);
-  const isSearching = search.status !== 'idle' && search.status !== 'invalid';
+  const layers = useExploreMap(shown);
+  const isSearching = search.status !== 'idle';
 
   useFreshPosition();
   useEffect(
@@ -58,68 +55,35 @@ export function Explorer() {
     [explore],
   );
 
-  const submit = () => void explore.placeSearch.submit(text, pannedTo ?? centre ?? undefined);
-  function changeText(next: string) {
-    setText(next);
-    if (next === '' || search.status === 'invalid') explore.placeSearch.clear();
-  }
-  function locate() {
-    changeText('');
-    void explore.locate();
+  function searchFor(text: string) {
+    void explore.placeSearch.submit(text, pannedTo ?? centre ?? undefined);
+    setPannedTo(null);
+    tray.current?.moveTo('mid');
   }
 
+  const header =
+    centre && !isSearching ? (
+      <NearbyHeader count={shown.length} />
+    ) : (
+      <Type variant="trayHead" role="heading">
+        {isSearching ? 'Search results' : 'Explore'}
+      </Type>
+    );
   return (
     <View style={styles.fill}>
       <OutdoorMap
+        {...layers}
         label="Map of nearby places"
-        places={shown}
         selectedPlaceId={selectedId}
         you={you}
-        fitTo={fitTo}
         bottomInset={trayHeight}
         onPressPlace={setSelectedId}
         onUserPan={setPannedTo}
       />
-      <View style={[styles.controls, { top }]}>
-        <View style={styles.searchRow}>
-          <View style={styles.fill}>
-            <SearchBox
-              floating
-              label="Search places"
-              value={text}
-              busy={search.status === 'searching'}
-              error={search.status === 'invalid' ? search.message : null}
-              onChangeText={changeText}
-              onSubmit={submit}
-            />
-          </View>
-          <MapButton icon="locate-outline" label="Explore around me" onPress={locate} style={styles.locate} />
-        </View>
-        {pannedTo && (
-          <ActionButton
-            kind="outlined"
-            size="small"
-            icon="refresh-outline"
-            label="Search this area"
-            onPress={() => void explore.lookAround({ ...pannedTo, label: 'the middle of the map' })}
-            style={styles.searchArea}
-          />
-        )}
-      </View>
-      <MapTray
-        onHeightChange={setTrayHeight}
-        header={
-          centre && !isSearching ? (
-            <NearbyHeader count={shown.length} />
-          ) : (
-            <Type variant="trayHead" role="heading">
-              {isSearching ? 'Search results' : 'Explore'}
-            </Type>
-          )
-        }
-      >
+      <ExploreControls pannedTo={pannedTo} onSearch={searchFor} />
+      <MapTray ref={tray} header={header} onHeightChange={setTrayHeight}>
         {isSearching ? (
-          <SearchResults search={search} onRetry={submit} />
+          <SearchResults search={search} selectedId={selectedId} />
         ) : (
           <NearbyList places={shown} selectedId={selectedId} />
         )}
@@ -129,24 +93,4 @@ export function Explorer() {
   );
 }
 
-const useStyles = makeStyles(({ space, size }) => ({
-  fill: { flex: 1 },
-  controls: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    margin: space.md,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-  searchRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.content,
-    gap: space.sm,
-  },
-  locate: { padding: (size.field - size.target) / 2 },
-  searchArea: { alignSelf: 'center' },
-}));
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -17,6 +17,8 @@ import { NearbyStatus } from './NearbyStatus';
 
 // Places arrive above those already listed, and the nearest must stay in view.
 const STAY_AT_OFFSET = { disabled: true };
+/** Anything nearer would read "0.0 mi", in a direction that means nothing. */
+const HERE_M = 81;
 
 export function NearbyList({ places, selectedId }: { places: Discovery[]; selectedId: string | null }) {
   const styles = useStyles();
@@ -37,12 +39,20 @@ export function NearbyList({ places, selectedId }: { places: Discovery[]; select
       <PlaceRow
         name={place.name}
         category={place.category}
-        distance={`${formatDistance(place.offRouteM, units)} ${centre ? compassDirection(centre, place) : 'away'}`}
-        detail={[kindOf(place.tags)?.label ?? CATEGORY_LABELS[place.category].one, place.state]
+        distance={
+          centre && place.offRouteM >= HERE_M
+            ? `${formatDistance(place.offRouteM, units)} ${compassDirection(centre, place)}`
+            : 'Here'
+        }
+        detail={[
+          kindOf(place.tags)?.label ?? CATEGORY_LABELS[place.category].one,
+          place.state,
+          place.tags.access === 'permit' && 'Permit',
+        ]
           .filter(Boolean)
           .join(' · ')}
         selected={place.id === selectedId}
-        onPress={() => openPlaceDetail({ place })}
+        onPress={() => openPlaceDetail({ place, measuredFrom: centre?.label })}
         action={
           <IconButton
             icon="navigate-outline"

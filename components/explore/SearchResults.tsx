@@ -18,16 +18,28 @@ import { distanceM } from '@/lib/geo/point';
 import { kindOf } from '@/lib/places/categories';
 import type { SearchResult } from '@/lib/places/types';
 
-export function SearchResults({ search, onRetry }: { search: PlaceSearchState; onRetry: () => void }) {
+export function SearchResults({
+  search,
+  selectedId,
+}: {
+  search: PlaceSearchState;
+  selectedId: string | null;
+}) {
   const styles = useStyles();
+  const { placeSearch } = useApp().explore;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {search.status === 'searching' && <Placeholder label="Loading results" />}
-      {search.status === 'failed' && <FailureNotice kind={search.failure} onRetry={onRetry} />}
+      {search.status === 'failed' && (
+        <FailureNotice kind={search.failure} onRetry={() => void placeSearch.retry()} />
+      )}
+      {search.status === 'invalid' && (
+        <Notice kind="caution" title="Check the coordinates" message={search.message} />
+      )}
       {search.status === 'answered' && (
         <>
           {search.results.map((place) => (
-            <ResultRow key={place.id} place={place} />
+            <ResultRow key={place.id} place={place} isSelected={place.id === selectedId} />
           ))}
           {search.results.length === 0 && (
             <Notice
@@ -42,7 +54,7 @@ export function SearchResults({ search, onRetry }: { search: PlaceSearchState; o
   );
 }
 
-function ResultRow({ place }: { place: SearchResult }) {
+function ResultRow({ place, isSelected }: { place: SearchResult; isSelected: boolean }) {
   const units = useUnits();
   const { explore } = useApp();
   const you = useStore(explore.store, (state) => state.you);
@@ -53,6 +65,7 @@ function ResultRow({ place }: { place: SearchResult }) {
       category={kindOf(place.tags)?.category ?? null}
       distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
       detail={[place.kind, place.state].filter(Boolean).join(' · ')}
+      selected={isSelected}
       onPress={() => openPlaceDetail({ place, distanceM: awayM })}
       action={
         <IconButton

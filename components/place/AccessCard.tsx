@@ -2,9 +2,11 @@ import { ActionButton, makeStyles, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import type { AccessPoint } from '@/lib/places/types';
+import type { Target } from '@/lib/quest/stops';
 import { InfoCard } from './InfoCard';
 import type { Answer } from './useAnswer';
 
+const THE_PLACE = 'the place itself';
 const KINDS = { trailhead: 'Trailhead', entrance: 'Entrance', parking: 'Parking' };
 
 const WITHOUT_ACCESS = {
@@ -22,26 +24,30 @@ const WITHOUT_ACCESS = {
 interface AccessCardProps {
   place: LatLon;
   access: Answer<AccessPoint | null>;
-  onDriveToPlace: () => void;
+  /** The parking that a stop's Navigate passes over. */
+  declined: AccessPoint | undefined;
+  onChoose: (target: Target, parking: AccessPoint) => void;
 }
 
-export function AccessCard({ place, access, onDriveToPlace }: AccessCardProps) {
+export function AccessCard({ place, access, declined, onChoose }: AccessCardProps) {
   const styles = useStyles();
   const units = useUnits();
-  if (access.kind !== 'known' || !access.value)
-    return <InfoCard icon="car-outline" {...WITHOUT_ACCESS[access.kind]} />;
-  const { name, kind } = access.value;
+  const parking = declined ?? (access.kind === 'known' ? access.value : null);
+  if (!parking) return <InfoCard icon="car-outline" {...WITHOUT_ACCESS[access.kind]} />;
+  const name = parking.name ?? `the ${parking.kind}`;
+  const gap = formatDistance(distanceM(place, parking), units);
+  const [chosen, other] = declined ? [THE_PLACE, name] : [name, THE_PLACE];
   return (
     <InfoCard
       icon="car-outline"
-      title={`Directions lead to ${name ?? `the ${kind}`}`}
-      message={`${KINDS[kind]} · ${formatDistance(distanceM(place, access.value), units)} from the place`}
+      title={`Directions lead to ${chosen}`}
+      message={declined ? 'It may be far from a road.' : `${KINDS[parking.kind]} · ${gap} from the place`}
     >
       <ActionButton
         kind="plain"
         size="small"
-        label="Drive to the place itself"
-        onPress={onDriveToPlace}
+        label={`Drive to ${other}`}
+        onPress={() => onChoose(declined ? 'access' : 'place', parking)}
         style={styles.instead}
       />
     </InfoCard>

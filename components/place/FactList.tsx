@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { Linking, Pressable, View } from 'react-native';
+import { Linking, Platform, Pressable, View } from 'react-native';
 import { Icon, makeStyles, Type, useUnits, type IconName } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
-import { factsOf } from '@/lib/places/facts';
+import { factsOf, type Fact } from '@/lib/places/facts';
 import type { Tags } from '@/lib/places/types';
 
 const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
@@ -11,6 +11,7 @@ const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixe
 interface FactLineProps {
   label: string;
   value: string;
+  isMonospace?: boolean;
   action?: {
     role: 'link' | 'button';
     verb: string;
@@ -20,7 +21,7 @@ interface FactLineProps {
   };
 }
 
-function FactLine({ label, value, action }: FactLineProps) {
+function FactLine({ label, value, isMonospace = false, action }: FactLineProps) {
   const styles = useStyles();
   const [outcome, setOutcome] = useState<string>();
   const words = (
@@ -28,7 +29,11 @@ function FactLine({ label, value, action }: FactLineProps) {
       <Type variant="aside" color="inkSoft" aria-live="polite">
         {outcome ?? label}
       </Type>
-      <Type variant="asideBold" color={action?.role === 'link' ? 'clayInk' : 'ink'} style={styles.value}>
+      <Type
+        variant="asideBold"
+        color={action?.role === 'link' ? 'clayInk' : 'ink'}
+        style={[styles.value, isMonospace && styles.monospace]}
+      >
         {value}
       </Type>
     </>
@@ -52,14 +57,15 @@ function FactLine({ label, value, action }: FactLineProps) {
   );
 }
 
-export function FactList({ place }: { place: LatLon & { tags: Tags; state: string | null } }) {
+export function FactList({ place, leading }: { place: LatLon & { tags: Tags }; leading: Fact[] }) {
   const units = useUnits();
   const coordinates = coordinatesOf(place);
-  const copy = () => setStringAsync(coordinates);
+  async function copy() {
+    if (!(await setStringAsync(coordinates))) throw new Error('The clipboard refused the text');
+  }
   return (
     <View>
-      <FactLine label="State" value={place.state ?? 'Unknown'} />
-      {factsOf(place.tags, units).map(({ label, value, url }) => (
+      {[...leading, ...factsOf(place.tags, units)].map(({ label, value, url }) => (
         <FactLine
           key={label}
           label={label}
@@ -74,6 +80,7 @@ export function FactList({ place }: { place: LatLon & { tags: Tags; state: strin
       <FactLine
         label="Coordinates"
         value={coordinates}
+        isMonospace
         action={{ role: 'button', verb: 'Copy', icon: 'copy-outline', done: 'Copied', run: copy }}
       />
     </View>
@@ -92,4 +99,5 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
   },
   pressed: { backgroundColor: colors.cardPressed },
   value: { flex: 1, textAlign: 'right' },
+  monospace: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), fontSize: 13 },
 }));

@@ -7,6 +7,8 @@ import { ACTION_BAR_CLEARANCE, ActionBar, goBack, makeStyles } from '@/component
 
 interface MapPageProps {
   map: ReactNode;
+  /** A map button, across from Back. */
+  corner?: ReactNode;
   buttons: ReactNode;
   /** Floats just above the buttons. */
   toast?: ReactNode;
@@ -15,7 +17,7 @@ interface MapPageProps {
 }
 
 /** A strip of map, a page that scrolls under it, and a bar of buttons. */
-export function MapPage({ map, buttons, toast, scrollRef, children }: MapPageProps) {
+export function MapPage({ map, corner, buttons, toast, scrollRef, children }: MapPageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -24,8 +26,9 @@ export function MapPage({ map, buttons, toast, scrollRef, children }: MapPagePro
     <View style={styles.page}>
       <View style={[styles.map, { height: insets.top + height * 0.26 }]}>
         {map}
-        <View style={[styles.back, { top: insets.top }]}>
+        <View style={[styles.mapButtons, { top: insets.top }]}>
           <MapButton icon="chevron-back" label="Back" onPress={goBack} />
+          {corner}
         </View>
       </View>
       <Animated.ScrollView
@@ -43,7 +46,15 @@ export function MapPage({ map, buttons, toast, scrollRef, children }: MapPagePro
 const useStyles = makeStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   map: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.rule },
-  back: { position: 'absolute', left: 0, margin: space.md },
+  mapButtons: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    margin: space.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   body: { width: '100%', maxWidth: size.content, alignSelf: 'center', gap: space.md, padding: space.lg },
   toast: {
     position: 'absolute',

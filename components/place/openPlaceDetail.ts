@@ -9,6 +9,8 @@ export interface ShownPlace {
   questId?: string;
   /** How far away a search result is, when that is known. */
   distanceM?: number;
+  /** What the distance was measured from, unless it is the user. */
+  measuredFrom?: string;
 }
 
 /** A place is too large for a link's parameters, and has no home in storage to be read from. */

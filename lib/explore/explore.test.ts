@@ -65,6 +65,20 @@ test.each<[string, FixResult]>([
   expect(state().locationStatus).toBe(status);
 });
 
+test('coming back with an old position keeps the list, unless the user has moved', async () => {
+  const { explore, location, state } = setUp({ ...FIX, ageMs: 600_000 });
+  await explore.open();
+  const { centre, places } = state();
+  location.currentFix.mockResolvedValue({ ...FIX, ageMs: 600_000, point: { lat: 45.6691, lon: -121.89 } });
+  await explore.open();
+  expect(state().centre).toBe(centre);
+  expect(state().places).toBe(places);
+
+  location.currentFix.mockResolvedValue({ ...FIX, point: { lat: 45.7, lon: -121.89 } });
+  await explore.open();
+  expect(state().centre?.lat).toBe(45.7);
+});
+
 test('a late fix does not pull the user away from the place they chose', async () => {
   let deliver!: (fix: FixResult) => void;
   const { explore, state } = setUp(new Promise((resolve) => (deliver = resolve)));

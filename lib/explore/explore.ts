@@ -5,7 +5,7 @@ import { sortPlaces } from '@/lib/discovery/filter';
 import type { Ground } from '@/lib/discovery/ground';
 import { NOT_RUNNING } from '@/lib/discovery/search';
 import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
-import type { LatLon } from '@/lib/geo/point';
+import { distanceM, type LatLon } from '@/lib/geo/point';
 import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';
 
@@ -14,6 +14,8 @@ import { createPlaceSearch } from './placeSearch';
 
 const STALE_FIX_MS = 5 * 60_000;
 const APPROXIMATE_FIX_M = 1000;
+/** Less than the listed distances can show. */
+const UNMOVED_M = 80;
 
 export type LocationStatus =
   'unchecked' | 'unasked' | 'locating' | 'denied' | 'off' | 'timeout' | 'stale' | 'approximate' | 'found';
@@ -68,8 +70,13 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
     return nearby.done;
   }
 
-  /** May show the system's permission prompt. */
-  async function locate() {
+  function isListedAround(point: LatLon) {
+    const { centre, progress } = store.getState();
+    return centre !== null && !centre.label && !progress.failure && distanceM(centre, point) < UNMOVED_M;
+  }
+
+  /** May show the system's permission prompt. A refresh leaves the list alone unless the user has moved. */
+  async function locate({ isRefresh = false } = {}) {
     const move = ++latestMove;
     store.setState({ locationStatus: 'locating' });
     const fix = await location.currentFix();
@@ -80,7 +87,8 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
       you: { ...fix.point, takenAt: clock.now() - fix.ageMs },
     });
     // The user may have chosen somewhere else while the fix was on its way.
-    if (move === latestMove) await centreOn(fix.point);
+    if (move !== latestMove) return;
+    if (!isRefresh || !isListedAround(fix.point)) await centreOn(fix.point);
   }
 
   function needsPosition() {
@@ -97,7 +105,7 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
     async open() {
       const permission = await location.permission();
       if (!needsPosition()) return;
-      if (permission === 'granted') return locate();
+      if (permission === 'granted') return locate({ isRefresh: true });
       store.setState({ locationStatus: permission === 'denied' ? 'denied' : 'unasked' });
     },
     lookAround({ lat, lon, label }: Spot) {

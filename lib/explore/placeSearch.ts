@@ -21,6 +21,7 @@ function resultAt(point: LatLon): SearchResult {
 export function createPlaceSearch(places: Pick<PlaceService, 'search'>) {
   const store = createStore<PlaceSearchState>(() => ({ status: 'idle' }));
   let latest = 0;
+  let asked: [text: string, near?: LatLon] = [''];
 
   async function answer(text: string, near?: LatLon): Promise<PlaceSearchState> {
     const reading = readCoordinates(text);
@@ -35,16 +36,18 @@ export function createPlaceSearch(places: Pick<PlaceService, 'search'>) {
 
   function clear() {
     latest++;
+    asked = [''];
     store.setState({ status: 'idle' }, true);
   }
 
   async function submit(text: string, near?: LatLon) {
     if (!text.trim()) return clear();
+    asked = [text, near];
     const request = ++latest;
     store.setState({ status: 'searching' }, true);
     const state = await answer(text.trim(), near);
     if (request === latest) store.setState(state, true);
   }
 
-  return { store, submit, clear };
+  return { store, submit, clear, retry: () => submit(...asked) };
 }

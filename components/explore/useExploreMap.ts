@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import type { MapPlace } from '@/components/map/types';
+import { cornersAround } from '@/lib/explore/nearby';
+import { toPosition } from '@/lib/geo/point';
+import { kindOf } from '@/lib/places/categories';
+
+/** The pins and the view that match the tray: the outdoor places among search results, or else those nearby. */
+export function useExploreMap(nearby: readonly MapPlace[]) {
+  const { explore } = useApp();
+  const centre = useStore(explore.store, (state) => state.centre);
+  const rangeMiles = useStore(explore.store, (state) => state.rangeMiles);
+  const search = useStore(explore.placeSearch.store);
+  const range = useMemo(() => (centre ? cornersAround(centre, rangeMiles) : []), [centre, rangeMiles]);
+  const found = useMemo(() => {
+    const results = search.status === 'answered' ? search.results : [];
+    const places = results.flatMap((result) => {
+      const kind = kindOf(result.tags);
+      return kind ? [{ ...result, category: kind.category }] : [];
+    });
+    return places.length > 0 ? { places, fitTo: places.map(toPosition) } : null;
+  }, [search]);
+  return found ?? { places: nearby, fitTo: range };
+}

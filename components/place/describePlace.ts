@@ -1,0 +1,30 @@
+import { formatMarker } from '@/lib/format/route';
+import { formatDistance, type UnitSystem } from '@/lib/format/units';
+import { CATEGORY_LABELS, kindOf } from '@/lib/places/categories';
+import type { Quest } from '@/lib/quest/types';
+
+import type { ShownPlace } from './openPlaceDetail';
+
+/** "Landmark · Natural arch", or "City". A town that is a stop keeps no word for its kind. */
+export function kickerOf({ place }: ShownPlace): string {
+  const kind = kindOf(place.tags);
+  if (!kind) return 'kind' in place ? place.kind : 'Place';
+  const category = 'category' in place ? place.category : kind.category;
+  return [...new Set([CATEGORY_LABELS[category].one, kind.label])].join(' · ');
+}
+
+export function distancesOf(
+  { place, distanceM, measuredFrom }: ShownPlace,
+  quest: Quest | undefined,
+  units: UnitSystem,
+) {
+  if (quest && 'offRouteM' in place) {
+    return [
+      { label: 'Off route', value: formatDistance(place.offRouteM, units) },
+      { label: 'Along route', value: formatMarker(place.alongRouteM, quest.routeDistanceM, units) },
+    ];
+  }
+  const awayM = distanceM ?? ('offRouteM' in place ? place.offRouteM : undefined);
+  const label = measuredFrom ? `From ${measuredFrom}` : 'Distance';
+  return awayM === undefined ? [] : [{ label, value: formatDistance(awayM, units) }];
+}
