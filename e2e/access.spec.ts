@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/app';
-import { tour } from './support/tour';
+import { tour, tourHike, tourLocked } from './support/tour';
 
 const SMALLEST_TARGET = 44;
 const TARGETS = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
@@ -10,9 +10,9 @@ const TARGETS = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
   .concat('button', 'input', 'textarea')
   .join();
 
-async function seriousFindings(page: Page) {
+async function seriousFindings(page: Page, options: { runOnly?: string[] } = {}) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ ...options, resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   return violations
@@ -34,10 +34,21 @@ const smallTargets = (page: Page) =>
       SMALLEST_TARGET,
     );
 
-test('the main screens have no serious axe finding and no target under 44 points', async ({ page }) => {
-  test.slow();
-  await tour(page, async (screen) => {
-    expect.soft(await seriousFindings(page), `axe on ${screen}`).toEqual([]);
-    expect.soft(await smallTargets(page), `targets on ${screen}`).toEqual([]);
+// A dialog that is still fading in would be measured at part of its contrast.
+test.use({ reducedMotion: 'reduce' });
+
+for (const [screens, walk] of Object.entries({ main: tour, hike: tourHike, locked: tourLocked })) {
+  test(`the ${screens} screens have no serious axe finding in light or dark, and no small target`, async ({
+    page,
+  }) => {
+    test.slow();
+    await walk(page, async (screen) => {
+      expect.soft(await seriousFindings(page), `axe on ${screen}`).toEqual([]);
+      expect.soft(await smallTargets(page), `targets on ${screen}`).toEqual([]);
+      // Only the colours differ in the dark.
+      await page.emulateMedia({ colorScheme: 'dark' });
+      expect.soft(await seriousFindings(page, { runOnly: ['color-contrast'] }), `dark ${screen}`).toEqual([]);
+      await page.emulateMedia({ colorScheme: 'light' });
+    });
   });
-});
+}
