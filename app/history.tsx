@@ -1,1 +1,1 @@
-export { QuestHistoryScreen as default } from '@/components/questLists/QuestHistoryScreen';
+export { QuestHistoryScreen as default } from '@/components/history/QuestLists';

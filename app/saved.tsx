@@ -1,1 +1,1 @@
-export { SavedQuestsScreen as default } from '@/components/questLists/SavedQuestsScreen';
+export { SavedQuestsScreen as default } from '@/components/history/QuestLists';

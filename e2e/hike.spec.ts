@@ -58,7 +58,7 @@ test('acceptance 8: a pause is not in the elapsed time, and the hike is in Hike 
   await page.getByLabel('Title').fill('Misery Ridge');
   await button(page, 'Back').click();
   await button(page, 'Hike History').click();
-  await expect(button(page, /^Misery Ridge, .* 0\.10 mi · 33 ft gain/)).toBeVisible();
+  await expect(button(page, /^Misery Ridge, .* 0\.10\smi\s· 33\sft\sgain/)).toBeVisible();
 
   await page.reload();
   await button(page, /^Misery Ridge/).click({ delay: 900 });

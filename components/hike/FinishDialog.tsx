@@ -5,7 +5,7 @@ import { useApp } from '@/components/AppContext';
 import { Dialog } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
-export function FinishDialog({ onClose }: { onClose: () => void }) {
+export function FinishDialog({ isPaused, onClose }: { isPaused: boolean; onClose: () => void }) {
   const { recorder } = useApp().hikes;
   const [step, setStep] = useState<'asking' | 'saving' | 'discarding' | 'discardFailed'>('asking');
 
@@ -46,7 +46,7 @@ export function FinishDialog({ onClose }: { onClose: () => void }) {
         disabled: step === 'saving',
         onPress: () => setStep('discarding'),
       }}
-      cancelLabel="Keep recording"
+      cancelLabel={isPaused ? 'Not yet' : 'Keep recording'}
       onClose={onClose}
     />
   );

@@ -56,7 +56,8 @@ export function HikeCard({ hike, lines, theme, width, ref }: HikeCardProps) {
       <RouteOutline
         lines={lines}
         width={width - 2 * PADDING}
-        height={width * 0.6}
+        // A fraction of a point would leave a pale line along the image's edge.
+        height={Math.round(width * 0.6)}
         stroke={route}
         strokeWidth={4}
       />

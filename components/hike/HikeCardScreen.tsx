@@ -23,7 +23,7 @@ function CardMaker({ hike, meter }: { hike: Hike; meter: Meter }) {
   const styles = useStyles();
   const { space } = useTheme();
   const { hikes } = useApp();
-  const width = Math.min(WIDEST_CARD, useWindowDimensions().width - 2 * space.lg);
+  const width = Math.min(WIDEST_CARD, Math.floor(useWindowDimensions().width) - 2 * space.lg);
   const card = useRef<View>(null);
   const lines = useMemo(() => meter.lines(OUTLINE_POINTS), [meter]);
   const [theme, setTheme] = useState<CardTheme>(hike.card?.theme ?? 'forest');

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { ActionButton, makeStyles, Screen, StatTiles, useUnits } from '@/components/ui';
+import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { formatHeight } from '@/lib/format/units';
 import type { Figures } from '@/lib/hike/types';
@@ -11,7 +12,6 @@ import { formatWalked } from '@/lib/hike/wording';
 
 import { BreadcrumbMap } from './BreadcrumbMap';
 import { ClimbTiles } from './ClimbTiles';
-import { HikesLocked } from './HikesLocked';
 import { HikeTimer } from './HikeTimer';
 import { RecorderControls } from './RecorderControls';
 import { RecorderNotices } from './RecorderNotices';
@@ -31,7 +31,7 @@ export function HikeRecorderScreen() {
   if (!isUnlocked && !recording) {
     return (
       <Screen title={TITLE}>
-        <HikesLocked />
+        <LockedNotice feature="hikes" />
       </Screen>
     );
   }

@@ -10,7 +10,7 @@ import { formatElapsed } from '@/lib/hike/wording';
 const WEAK_AFTER_MS = 20_000;
 
 function statusOf(recording: Recording | null, now: number): { text: string; isWeak?: true } {
-  if (!recording) return { text: 'Your location draws the route, kept on this phone.' };
+  if (!recording) return { text: 'Your route stays on this phone.' };
   const { hike, latest } = recording;
   if (hike.status === 'paused') return { text: 'Paused' };
   const silentSince = Math.max(latest?.t ?? 0, hike.spans.at(-1)?.from ?? 0);

@@ -38,7 +38,7 @@ export function RecorderControls({ status }: { status: Hike['status'] | undefine
           style={styles.button}
         />
       )}
-      {isFinishing && <FinishDialog onClose={() => setIsFinishing(false)} />}
+      {isFinishing && <FinishDialog isPaused={status === 'paused'} onClose={() => setIsFinishing(false)} />}
     </View>
   );
 }

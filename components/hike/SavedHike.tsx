@@ -4,12 +4,11 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { Notice, Placeholder, Screen } from '@/components/ui';
+import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import type { Meter } from '@/lib/hike/meter';
 import { measureTrack } from '@/lib/hike/track';
 import type { Hike } from '@/lib/hike/types';
-
-import { HikesLocked } from './HikesLocked';
 
 interface SavedHikeProps {
   title: string;
@@ -39,12 +38,13 @@ export function SavedHike({ title, children }: SavedHikeProps) {
   if (isUnlocked && hike && measured?.id === id) return children(hike, measured.meter);
   return (
     <Screen title={title} back>
-      {!isUnlocked && <HikesLocked />}
+      {!isUnlocked && <LockedNotice feature="hikes" />}
       {isUnlocked && hike && <Placeholder label="Loading the hike" />}
       {isUnlocked && !hike && (
         <Notice
           title="This hike is no longer here"
-          action={{ label: 'Hike History', onPress: () => router.replace('/hikes') }}
+          message="It was deleted, or the link is mistyped."
+          action={{ label: 'Hike History', onPress: () => router.dismissTo('/hikes') }}
         />
       )}
     </Screen>

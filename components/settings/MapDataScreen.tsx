@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
@@ -36,22 +38,33 @@ const FIELDS = [
 const BLANK: Servers = { osrmUrl: '', overpassUrl: '', nominatimUrl: '', contact: '' };
 
 export function MapDataScreen() {
-  const { settings } = useApp();
+  const { settings, explore, planner } = useApp();
+  const navigation = useNavigation();
   const servers = useStore(settings.store, (state) => state.servers);
   const [draft, setDraft] = useState(servers ?? BLANK);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [isDone, setIsDone] = useState(false);
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   const checked = serversSchema.safeParse(draft);
   const isEdited = FIELDS.some(({ name }) => draft[name] !== (servers ?? BLANK)[name]);
 
+  // Also holds back the edge swipe and Android's back button.
+  usePreventRemove(isEdited && !isDone, ({ data }) => setHeldExit(data.action));
+  useEffect(() => {
+    if (isDone) goBack();
+  }, [isDone]);
+
   function apply(next: Servers | null) {
     void settings.update({ servers: next });
-    goBack();
+    // What the former servers gave must not stay on screen under the new ones' credit.
+    explore.reset();
+    planner.reset();
+    setIsDone(true);
   }
 
   function discard() {
-    setIsLeaving(false);
-    goBack();
+    setHeldExit(null);
+    if (heldExit) navigation.dispatch(heldExit);
   }
 
   const save = () => (checked.success ? apply(checked.data) : setShowsErrors(true));
@@ -59,11 +72,7 @@ export function MapDataScreen() {
     showsErrors ? checked.error?.issues.find(({ path }) => path[0] === name)?.message : null;
 
   return (
-    <Screen
-      title="Map data"
-      onBack={isEdited ? () => setIsLeaving(true) : goBack}
-      footer={<ActionButton label="Save" disabled={!isEdited} onPress={save} />}
-    >
+    <Screen title="Map data" back footer={<ActionButton label="Save" disabled={!isEdited} onPress={save} />}>
       <Type color="inkSoft">
         {servers
           ? 'Routes, places and search come from these OpenStreetMap servers.'
@@ -91,11 +100,11 @@ export function MapDataScreen() {
         />
       )}
       <Dialog
-        visible={isLeaving}
+        visible={heldExit !== null}
         title="Discard your changes?"
         action={{ label: 'Discard', destructive: true, onPress: discard }}
         cancelLabel="Keep editing"
-        onClose={() => setIsLeaving(false)}
+        onClose={() => setHeldExit(null)}
       />
     </Screen>
   );

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
 import { SettingLine, Type } from '@/components/ui';
+import { openUpgrade } from '@/components/unlock/lockedFeatures';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { usePurchase } from '@/components/unlock/usePurchase';
@@ -25,7 +24,7 @@ export function PurchaseLines() {
           tone="clay"
           title="Upgrade"
           detail={describeFreeStarts(left)}
-          onPress={() => router.push('/upgrade')}
+          onPress={() => openUpgrade()}
         />
       )}
       <SettingLine

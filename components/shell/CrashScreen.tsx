@@ -1,26 +1,32 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { makeStyles, Notice } from '@/components/ui';
+import { goBack, makeStyles, Notice } from '@/components/ui';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+/** On its own it stands in for the whole app, when there is no screen left to go back to. */
+export function CrashScreen({ retry, onLeave }: ErrorBoundaryProps & { onLeave?: () => void }) {
   const styles = useStyles();
   // A failure at launch would otherwise stay hidden behind the splash.
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <View style={styles.page}>
+    <ScrollView style={styles.page} contentContainerStyle={styles.centre}>
       <Notice
         kind="error"
         title="This screen could not be shown"
         message="What you saved is still on this device."
         action={{ label: 'Try again', onPress: () => void retry() }}
+        secondaryAction={onLeave && { label: 'Go back', onPress: onLeave }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
+/** Stands in for one screen. The others, and the tabs, go on working. */
+export const ScreenCrash = (props: ErrorBoundaryProps) => <CrashScreen {...props} onLeave={goBack} />;
+
 const useStyles = makeStyles(({ colors }) => ({
-  page: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+  page: { backgroundColor: colors.page },
+  centre: { flexGrow: 1, justifyContent: 'center' },
 }));

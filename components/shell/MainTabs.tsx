@@ -1,10 +1,7 @@
-import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
-import { useApp } from '@/components/AppContext';
 import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
 import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
 
@@ -25,9 +22,7 @@ export function MainTabs() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const labelGrowth = LABEL_HEIGHT * (Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE) - 1);
-  const hasReadNotice = useStore(useApp().settings.store, (settings) => settings.safetyAcknowledged);
   useInterruptedHike();
-  if (!hasReadNotice) return <Redirect href="/safety" />;
   return (
     <Tabs
       screenOptions={{

@@ -8,7 +8,7 @@ export function NotFoundScreen() {
       <Notice
         title="There is nothing at this link"
         message="It may be old or mistyped."
-        action={{ label: 'Plan a Quest', onPress: () => router.replace('/') }}
+        action={{ label: 'Plan a Quest', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -8,11 +8,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
-import { AppProvider } from '@/components/AppContext';
+import { AppProvider, useApp } from '@/components/AppContext';
+import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { StorageBanner } from '@/components/settings/StorageBanner';
 import { makeStyles, useTheme } from '@/components/ui';
 import { FONTS } from '@/lib/theme';
+
+import { ScreenCrash } from './CrashScreen';
 
 const FONT_FILES = {
   [FONTS.title]: BarlowCondensed_700Bold,
@@ -37,7 +41,13 @@ export function RootLayout() {
 function Screens() {
   const { scheme, colors } = useTheme();
   const isStill = useReducedMotion();
+  const { settings } = useApp();
+  const hasReadNotice = useStore(settings.store, (state) => state.safetyAcknowledged);
   useEffect(() => SplashScreen.hide(), []);
+
+  // In place of every screen, so that no link gets past it. The link opens afterwards.
+  if (!hasReadNotice)
+    return <SafetyNotice onAcknowledge={() => void settings.update({ safetyAcknowledged: true })} />;
 
   const rising = isStill ? 'none' : 'slide_from_bottom';
   const navigationColors = {
@@ -50,7 +60,10 @@ function Screens() {
   };
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors: navigationColors }}>
-      <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}>
+      <Stack
+        unstable_screenErrorBoundary={ScreenCrash}
+        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="safety" options={{ animation: 'fade' }} />
         <Stack.Screen name="pick" options={{ animation: rising }} />

@@ -6,19 +6,19 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'trail-sign-outline',
     title: 'Unlimited Quests and Explore',
-    detail: 'Plan every drive and look around anywhere.',
+    detail: 'Every drive, wherever you are.',
   },
   {
     icon: 'bookmark-outline',
     title: 'Saved Quests and Quest History',
-    detail: 'Keep your plans and the trips you finish.',
+    detail: 'Your plans and finished trips.',
   },
   {
     icon: 'footsteps-outline',
     title: 'Hike recording and history',
-    detail: 'Route, distance, time and elevation.',
+    detail: 'Route, distance, time and climb.',
   },
-  { icon: 'share-outline', title: 'Hike Card sharing', detail: 'Turn a hike into a picture to send.' },
+  { icon: 'share-outline', title: 'Hike Card sharing', detail: 'Your hike as a picture to send.' },
 ];
 
 export function Benefits() {
@@ -41,7 +41,7 @@ export function Benefits() {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  list: { gap: space.lg, paddingVertical: space.sm },
+  list: { gap: space.md, paddingVertical: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 }));

@@ -1,21 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Landscape } from '@/components/safety/Landscape';
 import { ActionButton, goBack, IconButton, IconTile, makeStyles, Type } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { describeFreeStarts, FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { Benefits } from './Benefits';
+import { LOCKED_FEATURES } from './lockedFeatures';
 import { PurchaseControls } from './PurchaseControls';
 import { useFreeStartsLeft } from './useFreeStartsLeft';
 import { useIsUnlocked } from './useIsUnlocked';
+
+function whyItOpened(asked: string | undefined, left: number): string {
+  const [, feature] = Object.entries(LOCKED_FEATURES).find(([name]) => name === asked) ?? [];
+  if (feature) return `${feature.title}.`;
+  return left === 0
+    ? `You have used your ${FREE_STARTS} free Quests.`
+    : `You have ${describeFreeStarts(left)}.`;
+}
 
 export function UpgradeScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isUnlocked = useIsUnlocked();
   const left = useFreeStartsLeft();
+  const asked = useLocalSearchParams<{ for?: string }>().for;
   const [wasLocked] = useState(!isUnlocked);
 
   useEffect(() => {
@@ -24,11 +36,11 @@ export function UpgradeScreen() {
     goBack();
   }, [wasLocked, isUnlocked]);
 
-  const standing =
-    left === 0 ? `You have used your ${FREE_STARTS} free Quests.` : `You have ${describeFreeStarts(left)}.`;
   return (
-    <View style={[styles.backdrop, { paddingTop: insets.top }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={StyleSheet.absoluteFill} />
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={styles.scenery}>
+        <Landscape />
+      </Pressable>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]} onAccessibilityEscape={goBack}>
         <View style={styles.header}>
           <IconTile icon="lock-open-outline" size={44} />
@@ -37,9 +49,9 @@ export function UpgradeScreen() {
           </Type>
           <IconButton icon="close" label="Close" kind="plain" onPress={goBack} />
         </View>
-        <ScrollView contentContainerStyle={styles.body}>
+        <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.body}>
           <Type variant="figure">{isUnlocked ? 'You have the full version' : 'Unlock the full version'}</Type>
-          {!isUnlocked && <Type color="inkSoft">{standing} One purchase adds all of this for good.</Type>}
+          {!isUnlocked && <Type color="inkSoft">{whyItOpened(asked, left)}</Type>}
           <Benefits />
         </ScrollView>
         <View style={styles.footer}>
@@ -51,12 +63,20 @@ export function UpgradeScreen() {
 }
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.backdrop },
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  // Reaches under the sheet's round corners.
+  scenery: {
+    flexGrow: 1,
+    minHeight: radius.tray + space.lg,
+    width: '100%',
+    maxWidth: size.content,
+    marginBottom: -radius.tray,
+    overflow: 'hidden',
+  },
   sheet: {
     flexShrink: 1,
     width: '100%',
     maxWidth: size.content,
-    marginTop: space.lg,
     borderTopLeftRadius: radius.tray,
     borderTopRightRadius: radius.tray,
     backgroundColor: colors.cardLifted,
@@ -69,6 +89,13 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     paddingBottom: space.sm,
   },
   title: { flex: 1 },
-  body: { gap: space.sm, paddingHorizontal: space.tray },
-  footer: { paddingHorizontal: space.tray, paddingVertical: space.md },
+  scroller: { flexGrow: 0 },
+  body: { gap: space.sm, paddingHorizontal: space.tray, paddingBottom: space.sm },
+  footer: {
+    paddingHorizontal: space.tray,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.rule,
+  },
 }));

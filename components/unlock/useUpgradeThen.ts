@@ -1,10 +1,12 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useApp } from '@/components/AppContext';
 
+import { openUpgrade, type LockedFeature } from './lockedFeatures';
+
 /** Returns a function that opens Upgrade, and carries on with `action` if the user comes back unlocked. */
-export function useUpgradeThen(action: () => void): () => void {
+export function useUpgradeThen(action: () => void, feature?: LockedFeature): () => void {
   const { settings } = useApp();
   const isWaiting = useRef(false);
   const latestAction = useRef(action);
@@ -19,6 +21,6 @@ export function useUpgradeThen(action: () => void): () => void {
   );
   return () => {
     isWaiting.current = true;
-    router.push('/upgrade');
+    openUpgrade(feature);
   };
 }

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+
+import { Dialog, HistoryRow, makeStyles, Screen } from '@/components/ui';
+import type { LockedFeature } from '@/components/unlock/lockedFeatures';
+import { LockedNotice } from '@/components/unlock/LockedNotice';
+import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { decodePath } from '@/lib/geo/polyline';
+
+interface HistoryScreenProps<Item> {
+  title: string;
+  feature: LockedFeature;
+  items: readonly Item[];
+  describe: (item: Item) => { name: string; facts: string[]; outline: string[] };
+  empty: ReactElement;
+  /** For the question before deleting: "Quest" and "stops". */
+  words: { item: string; parts: string };
+  onOpen: (item: Item) => void;
+  /** Resolves whether it was erased. */
+  onDelete: (item: Item) => Promise<boolean>;
+}
+
+/** A narrow row breaks between facts, never inside one. */
+const joinFacts = (facts: string[]) => facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+
+/** The list of Saved Quests, Quest History and Hike History. */
+export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenProps<Item>) {
+  const { title, feature, items, describe, empty, words, onOpen, onDelete } = props;
+  const styles = useStyles();
+  const isUnlocked = useIsUnlocked();
+  const [doomed, setDoomed] = useState<{ item: Item; hasFailed?: true } | null>(null);
+
+  async function erase(item: Item) {
+    setDoomed((await onDelete(item)) ? null : { item, hasFailed: true });
+  }
+
+  function renderRow({ item }: { item: Item }) {
+    const { name, facts, outline } = describe(item);
+    return (
+      <HistoryRow
+        // The key stops a recycled row from keeping another row's swipe.
+        key={item.id}
+        name={name}
+        facts={joinFacts(facts)}
+        lines={outline.map(decodePath)}
+        onPress={() => onOpen(item)}
+        onDelete={() => setDoomed({ item })}
+      />
+    );
+  }
+
+  return (
+    <Screen title={title} back scroll={!isUnlocked}>
+      {isUnlocked ? (
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={renderRow}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={empty}
+        />
+      ) : (
+        <LockedNotice feature={feature} />
+      )}
+      {doomed && (
+        <Dialog
+          visible
+          title={`Delete this ${words.item}?`}
+          message={
+            doomed.hasFailed
+              ? 'It could not be erased. Try again.'
+              : `“${describe(doomed.item).name}” and its ${words.parts} will be erased.`
+          }
+          action={{ label: 'Delete', destructive: true, onPress: () => void erase(doomed.item) }}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+}));
