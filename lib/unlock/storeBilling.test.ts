@@ -15,7 +15,7 @@ function createShop() {
   const client = {
     initConnection: jest.fn(async () => true),
     fetchProducts: async () => [{ id: SKU, displayPrice: '9,99 €' } as Product],
-    requestPurchase: jest.fn(async () => null),
+    requestPurchase: jest.fn(async (): Promise<Purchase | Purchase[] | null> => null),
     finishTransaction: jest.fn(async () => undefined),
     getAvailablePurchases: async () => owned,
     restorePurchases: jest.fn(async () => undefined),
@@ -109,4 +109,25 @@ test('restore tells an unreachable store from no purchase', async () => {
   expect(await billing.restore()).toBe('none');
   shop.client.restorePurchases.mockRejectedValueOnce(refusal('network-error'));
   expect(await billing.restore()).toBe('unreachable');
+});
+
+test.each([[purchaseIn('purchased')], [[purchaseIn('purchased')]]])(
+  'Buy ends when the store answers the request and sends no event',
+  async (answer) => {
+    const shop = createShop();
+    const { billing } = await shop.launch();
+    shop.client.requestPurchase.mockResolvedValueOnce(answer);
+    expect(await billing.buy()).toBe('purchased');
+  },
+);
+
+test('restore finds a purchase that the phone knows of without a sign-in, and any other with one', async () => {
+  const shop = createShop();
+  const { billing } = await shop.launch();
+  shop.client.restorePurchases.mockImplementationOnce(
+    async () => void shop.owned.push(purchaseIn('purchased')),
+  );
+  expect(await billing.restore()).toBe('found');
+  shop.client.restorePurchases.mockRejectedValue(refusal('sync-error'));
+  expect(await billing.restore()).toBe('found');
 });

@@ -34,11 +34,13 @@ export function createStoreBilling(client: StoreClient, sku: string): Billing {
     await Promise.allSettled([client.finishTransaction({ purchase, isConsumable: false })]);
   }
 
+  function settleWith({ productId, purchaseState }: Iap.Purchase) {
+    if (productId === sku) settleBuy?.(purchaseState === 'unknown' ? 'failed' : purchaseState);
+  }
+
   async function handleUpdate(purchase: Iap.Purchase) {
-    if (purchase.productId !== sku) return;
-    if (!isPaid(purchase)) return settleBuy?.(purchase.purchaseState === 'pending' ? 'pending' : 'failed');
-    settleBuy?.('purchased');
-    await deliver(purchase);
+    settleWith(purchase);
+    if (isPaid(purchase)) await deliver(purchase);
   }
 
   async function handleError(error: unknown) {
@@ -80,7 +82,12 @@ export function createStoreBilling(client: StoreClient, sku: string): Billing {
   async function request() {
     // Google Play sells only a product whose details were fetched on this connection.
     if (!(await fetchProduct())) throw new Error(`The store does not list ${sku}`);
-    await client.requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } });
+    const answer = await client.requestPurchase({
+      type: 'in-app',
+      request: { apple: { sku }, google: { skus: [sku] } },
+    });
+    // On iOS a transaction reaches the listener only once, so a repeated Buy is answered only here.
+    [answer ?? []].flat().forEach(settleWith);
   }
 
   return {
@@ -99,8 +106,8 @@ export function createStoreBilling(client: StoreClient, sku: string): Billing {
       });
       return buying;
     },
-    // Syncing can ask for a sign-in on iOS, so it happens only on a tap.
-    restore: () => findOwned({ sync: true }),
+    // On iOS syncing asks for a sign-in and fails without one, so it is the last resort.
+    restore: async () => ((await findOwned()) === 'found' ? 'found' : findOwned({ sync: true })),
     async watch(listener) {
       onOwned = listener;
       await findOwned();
