@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { createMemoryStore } from '@/lib/storage/keyValue';
+import { createRecords } from '@/lib/storage/records';
+
 import { createGoogleTiles, type Viewport } from './googleTiles';
 
 const OREGON: Viewport = { bounds: [-124, 42, -117, 46], zoom: 6.4 };
@@ -33,11 +36,10 @@ async function startStandIn() {
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const headers = { 'X-Ios-Bundle-Identifier': 'app.example' };
-  return {
-    world,
-    url,
-    tiles: createGoogleTiles({ key: 'K', headers, url, clock: { now: () => world.now } }),
-  };
+  const records = createRecords(createMemoryStore());
+  const launch = () =>
+    createGoogleTiles({ key: 'K', headers, url, records, clock: { now: () => world.now } });
+  return { world, url, launch, tiles: launch() };
 }
 
 test('maps share one token, and every request carries the key and its restriction', async () => {
@@ -63,16 +65,28 @@ test('the token is renewed before it expires', async () => {
   expect((await tiles.baseMapFor(OREGON))?.tileUrl).toContain('token2');
 });
 
-test('a refusal gives no base map, a pause, and then a new token', async () => {
+test('the token outlives a launch, until it expires', async () => {
+  const { world, tiles, launch } = await startStandIn();
+  await tiles.baseMapFor(OREGON);
+  expect((await launch().baseMapFor(OREGON))?.tileUrl).toContain('token1');
+  world.now = TWO_WEEKS_MS;
+  expect((await launch().baseMapFor(OREGON))?.tileUrl).toContain('token2');
+});
+
+test.each([
+  [400, 'token2'],
+  [429, 'token1'],
+  [503, 'token1'],
+])('HTTP %i gives no base map, a pause, and then tiles with %s', async (status, token) => {
   const { world, tiles } = await startStandIn();
   await tiles.baseMapFor(OREGON);
-  world.status = 429;
+  world.status = status;
   expect(await tiles.baseMapFor(OREGON)).toBeNull();
   world.status = 200;
   expect(await tiles.baseMapFor(OREGON)).toBeNull();
   expect(world.requests).toHaveLength(3);
   world.now += 2000;
-  expect((await tiles.baseMapFor(OREGON))?.tileUrl).toContain('token2');
+  expect((await tiles.baseMapFor(OREGON))?.tileUrl).toContain(token);
 });
 
 test('a broken reply gives no base map', async () => {

@@ -2,6 +2,7 @@ import axios, { isAxiosError } from 'axios';
 import { z, ZodError } from 'zod';
 
 import type { Bounds } from '@/lib/geo/point';
+import type { Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 
 export const GOOGLE_TILES_URL = 'https://tile.googleapis.com';
@@ -11,6 +12,16 @@ const RENEW_EARLY_MS = 3_600_000;
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 300_000;
 const MAX_ZOOM = 22;
+const TOKEN_KEY = 'tileToken';
+
+const MAP_STYLE = {
+  mapType: 'roadmap',
+  language: 'en-US',
+  region: 'US',
+  // Twice the pixels over the same ground; plain tiles are blurred on a phone's screen.
+  scale: 'scaleFactor2x',
+  highDpi: true,
+};
 
 const tokenSchema = z.object({ session: z.string().min(1), expiry: z.coerce.number() });
 const creditSchema = z.object({ copyright: z.string() });
@@ -33,30 +44,35 @@ interface Options {
   /** What a restricted key needs. */
   headers: Record<string, string>;
   clock: Pick<Clock, 'now'>;
+  /** Keeps the token between launches. It is part of each tile's address, so a new one empties the HTTP cache. */
+  records?: Pick<Records, 'read' | 'write'>;
   url?: string;
 }
 
-export function createGoogleTiles({ key, headers, clock, url = GOOGLE_TILES_URL }: Options) {
+export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_TILES_URL }: Options) {
   const http = axios.create({ baseURL: url, timeout: TIMEOUT_MS, headers, params: { key } });
   let token: Token | undefined;
+  let reading: Promise<Token | undefined> | undefined;
   let renewal: Promise<Token> | undefined;
   let pauseMs = 0;
   let pausedUntil = 0;
 
+  const readStored = async () => (token = await records?.read(TOKEN_KEY, tokenSchema));
+
   async function renew(): Promise<Token> {
     try {
-      const { data } = await http.post('/v1/createSession', {
-        mapType: 'roadmap',
-        language: 'en-US',
-        region: 'US',
-      });
-      return (token = tokenSchema.parse(data));
+      const { data } = await http.post('/v1/createSession', MAP_STYLE);
+      const fresh = (token = tokenSchema.parse(data));
+      // A token that cannot be stored still serves this launch.
+      await Promise.allSettled([records?.write(TOKEN_KEY, fresh)]);
+      return fresh;
     } finally {
       renewal = undefined;
     }
   }
 
   async function ask({ bounds: [west, south, east, north], zoom }: Viewport): Promise<BaseMap> {
+    await (reading ??= readStored());
     const { session } =
       token && token.expiry * 1000 - RENEW_EARLY_MS > clock.now() ? token : await (renewal ??= renew());
     const params = {
@@ -84,8 +100,9 @@ export function createGoogleTiles({ key, headers, clock, url = GOOGLE_TILES_URL 
         return baseMap;
       } catch (error) {
         if (!isAxiosError(error) && !(error instanceof ZodError)) throw error;
-        // An expired token has no documented status, so any refusal earns a new one.
-        if (isAxiosError(error) && error.response) token = undefined;
+        // An expired token has no documented status, so any refusal earns a new one, unless it says "busy".
+        const status = isAxiosError(error) ? error.response?.status : undefined;
+        if (status && status < 500 && status !== 429) token = undefined;
         pauseMs = Math.min(LONGEST_PAUSE_MS, pauseMs * 2 || FIRST_PAUSE_MS);
         pausedUntil = clock.now() + pauseMs;
         return null;
