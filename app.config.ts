@@ -68,6 +68,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withStorageSize',
+    './plugins/withoutBackgroundFetch',
   ],
 };
 

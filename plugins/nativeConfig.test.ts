@@ -19,12 +19,17 @@ test('the native projects have what hike recording and storage need, and no back
     });
   }
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  // `allowBackup` does not stop a transfer to a new phone; these rules leave the app's database out of it.
+  expect(manifest.application[0].$['android:dataExtractionRules']).toBe(
+    '@xml/secure_store_data_extraction_rules',
+  );
+  expect(JSON.stringify(manifest)).not.toContain('ACCESS_BACKGROUND_LOCATION');
   expect(android.gradleProperties).toContainEqual({
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',
     value: '200',
   });
-  expect(ios.infoPlist.UIBackgroundModes).toContain('location');
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
   expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toContain('hikes');
 });
 
