@@ -2,16 +2,24 @@ import { z } from 'zod';
 
 import type { Records } from '@/lib/storage/records';
 
+import { isUsable } from './fixes';
 import { hikeSchema, type Hike, type TrackPoint } from './types';
 
 const HIKE_PREFIX = 'hike/';
 const TRACK_PREFIX = 'track/';
 const POINTS_PER_PAGE = 100;
 
-const pageSchema = z.array(
-  z.tuple([z.number(), z.number(), z.number().nullable(), z.number(), z.number(), z.number()]),
-);
-type Row = z.infer<typeof pageSchema>[number];
+const rowSchema = z.tuple([
+  z.number(),
+  z.number(),
+  z.number().nullable(),
+  z.number(),
+  z.number(),
+  z.number(),
+]);
+type Row = z.infer<typeof rowSchema>;
+/** A damaged row costs only itself. */
+const pageSchema = z.array(rowSchema.nullable().catch(null));
 
 const toRow = ({ lat, lon, altM, accuracyM, t, segment }: TrackPoint): Row => [
   lat,
@@ -51,9 +59,14 @@ export function createArchive(records: Records) {
       const prefix = pagePrefix(hikeId);
       const keys = await records.keys(prefix);
       const pages = await Promise.all(keys.map((key) => records.read(key, pageSchema)));
+      const pageNumbers = keys.map((key) => Number(key.slice(prefix.length))).filter(Number.isSafeInteger);
       return {
-        points: pages.flatMap((page) => page?.map(toPoint) ?? []),
-        freePage: Math.max(-1, ...keys.map((key) => Number(key.slice(prefix.length)))) + 1,
+        points: pages
+          .flatMap((page) => page ?? [])
+          .filter((row) => row !== null)
+          .map(toPoint)
+          .filter(isUsable),
+        freePage: Math.max(-1, ...pageNumbers) + 1,
       };
     },
 

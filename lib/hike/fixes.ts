@@ -26,6 +26,8 @@ export function isSampleDue(previous: TrackPoint | undefined, point: TrackPoint)
   return point.t - previous.t >= SAMPLE_EVERY_MS || distanceM(previous, point) >= SAMPLE_EVERY_M;
 }
 
+export const secondsBetween = (a: Pick<Fix, 't'>, b: Pick<Fix, 't'>) => (b.t - a.t) / 1000;
+
 export const byTime = (a: Fix, b: Fix) => a.t - b.t;
 
 /** What expo-location and browsers both report. */

@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+
 import { createMemoryStore, type KeyValueStore } from '@/lib/storage/keyValue';
 import { createRecords } from '@/lib/storage/records';
 import { fixAt, HIKE_START, walk } from '@/testing/hikeFixes';
 
+import { createArchive } from './archive';
 import { createHikes } from './hikes';
 import type { TrackerStart } from './types';
 
@@ -171,4 +174,74 @@ test('edits are checked and kept; deleting all data leaves nothing and stops the
   await hikes.deleteAll();
   expect([...phone.values.keys()]).toEqual([]);
   expect(phone.isTracking).toBe(false);
+});
+
+describe('damaged storage', () => {
+  const PAGE = 'track/id-0/1';
+  const readTrack = (values: Map<string, string>) =>
+    createArchive(createRecords(createMemoryStore(values))).readTrack('id-0');
+
+  /** Three pages of track, 1,794 m in all, left behind by a kill. */
+  async function killedHike() {
+    const { phone, recorder } = await startHike();
+    await recorder.addFixes(walk(300));
+    phone.seconds = 1500;
+    return phone;
+  }
+
+  test.each<[string, (page: string) => string | undefined]>([
+    ['missing', () => undefined],
+    ['cut short', (page) => page.slice(0, 700)],
+    ['of another shape', () => '{"format":1,"value":7}'],
+    ['off the globe', (page) => page.replaceAll('[44.', '[944.')],
+  ])('a page that is %s loses none of the others', async (_, damage) => {
+    const phone = await killedHike();
+    const damaged = damage(phone.values.get(PAGE)!);
+    if (damaged) phone.values.set(PAGE, damaged);
+    else phone.values.delete(PAGE);
+
+    const hike = await (await phone.launch()).recorder.finish();
+    expect(hike).toMatchObject({ elapsedS: 1495, distanceM: expect.closeTo(1794, 0) });
+    expect(hike?.outline).toHaveLength(1);
+  });
+
+  test('a damaged point loses only itself', async () => {
+    const phone = await killedHike();
+    phone.values.set(PAGE, phone.values.get(PAGE)!.replace('[[44.', '[["x",44.'));
+    const { points } = await readTrack(phone.values);
+    expect(points).toHaveLength(299);
+  });
+
+  test('a stray key among the pages does not make new ones overwrite each other', async () => {
+    const phone = await killedHike();
+    phone.values.set('track/id-0/stray', '');
+    const { recorder } = await phone.launch();
+    await recorder.resume();
+    await recorder.addFixes(walk(600).slice(300));
+
+    expect(await (await phone.launch()).recorder.finish()).toMatchObject({
+      distanceM: expect.closeTo(3588, 0),
+    });
+  });
+
+  test('whatever is typed over a page, the others are kept, and the hike finishes and reopens', async () => {
+    const { values } = await killedHike();
+    const otherPoints = (await readTrack(values)).points.filter((_, index) => index < 100 || index >= 200);
+    const typed = fc.string({ unit: fc.constantFrom(...'0123456789-.,e[]"'), maxLength: 4 });
+    await fc.assert(
+      fc.asyncProperty(fc.nat(4000), fc.nat(4), typed, async (at, length, text) => {
+        const phone = createPhone();
+        for (const [key, value] of values) phone.values.set(key, value);
+        const page = values.get(PAGE)!;
+        phone.values.set(PAGE, page.slice(0, at) + text + page.slice(at + length));
+
+
+        const { points } = await readTrack(phone.values);
+        expect([...points.slice(0, 100), ...points.slice(-100)]).toEqual(otherPoints);
+        const hike = await (await phone.launch()).recorder.finish();
+        expect((await phone.launch()).store.getState().history).toEqual([hike]);
+      }),
+      { seed: 7, numRuns: 60 },
+    );
+  });
 });

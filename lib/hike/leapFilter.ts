@@ -1,4 +1,4 @@
-const READINGS_TO_BELIEVE = 4;
+export const READINGS_TO_BELIEVE = 4;
 
 /**
  * Drops readings that cannot follow the last good one. When several in a row agree with each other, the

@@ -1,6 +1,8 @@
 import { distanceM, toPosition, type Position } from '@/lib/geo/point';
 
-import { advanceClimb, closeClimb, NO_CLIMB, smoothedAt } from './climb';
+import { smoothedAt } from './climb';
+import { createElevation, type Elevation } from './elevation';
+import { secondsBetween } from './fixes';
 import { createLeapFilter } from './leapFilter';
 import type { Figures, TrackPoint } from './types';
 
@@ -8,18 +10,11 @@ const SHORTEST_STRIDE_M = 10;
 /** A path this much longer than the ground it gained was the receiver wandering at a rest. */
 const WANDER_RATIO = 2;
 const TOP_SPEED_M_PER_S = 15;
-const TOP_CLIMB_M_PER_S = 1;
-const ALTITUDE_NOISE_M = 30;
 
 export type ProfilePoint = [distanceM: number, altitudeM: number];
 
-type Height = { altM: number; t: number };
-
-const secondsBetween = (a: { t: number }, b: { t: number }) => (b.t - a.t) / 1000;
 const canReach = (a: TrackPoint, b: TrackPoint) =>
   distanceM(a, b) <= a.accuracyM + b.accuracyM + TOP_SPEED_M_PER_S * secondsBetween(a, b);
-const canClimb = (a: Height, b: Height) =>
-  Math.abs(b.altM - a.altM) <= ALTITUDE_NOISE_M + TOP_CLIMB_M_PER_S * secondsBetween(a, b);
 
 /** Every `stride`th item and the last, at a cost that depends only on how many come out. */
 function everyNth<T>(length: number, stride: number, itemAt: (index: number) => T): T[] {
@@ -33,10 +28,9 @@ const strideFor = (lengths: number[], limit: number) =>
 /** Measures points given in time order, each at a constant cost. */
 export function createMeter() {
   const lines: Position[][] = [];
-  const slopes: { distances: number[]; altitudes: number[] }[] = [];
+  const earlierElevations: Elevation[] = [];
+  let elevation = createElevation();
   let judgePosition = createLeapFilter(canReach);
-  let judgeHeight = createLeapFilter(canClimb);
-  let climb = NO_CLIMB;
   let stridesM = 0;
   /** Distance grows only on leaving this point's surroundings, so a receiver's wander at rest adds none. */
   let foothold: TrackPoint | undefined;
@@ -44,12 +38,6 @@ export function createMeter() {
   let latest: TrackPoint | undefined;
 
   const walkedM = () => stridesM + (foothold && latest ? distanceM(foothold, latest) : 0);
-  const closedClimb = () => closeClimb(climb, slopes.at(-1)?.altitudes ?? []);
-
-  function startSlope() {
-    climb = closedClimb();
-    slopes.push({ distances: [], altitudes: [] });
-  }
 
   function startLine(point: TrackPoint) {
     if (latest && latest !== foothold) lines.at(-1)?.push(toPosition(latest));
@@ -57,8 +45,8 @@ export function createMeter() {
     sinceFootholdM = 0;
     foothold = point;
     lines.push([toPosition(point)]);
-    judgeHeight = createLeapFilter(canClimb);
-    startSlope();
+    earlierElevations.push(elevation);
+    elevation = createElevation(elevation.climb());
   }
 
   function addStride(from: TrackPoint, point: TrackPoint) {
@@ -71,16 +59,6 @@ export function createMeter() {
     lines.at(-1)?.push(toPosition(point));
   }
 
-  function addHeight(height: Height) {
-    const verdict = judgeHeight(height);
-    if (verdict === 'restart') startSlope();
-    const slope = slopes.at(-1);
-    if (verdict === 'drop' || !slope) return;
-    slope.distances.push(Math.max(walkedM(), slope.distances.at(-1) ?? 0));
-    slope.altitudes.push(height.altM);
-    climb = advanceClimb(climb, slope.altitudes);
-  }
-
   return {
     add(point: TrackPoint): void {
       const isNewSegment = point.segment !== latest?.segment;
@@ -90,13 +68,14 @@ export function createMeter() {
       if (!foothold || isNewSegment || verdict === 'restart') startLine(point);
       else addStride(foothold, point);
       latest = point;
-      if (point.altM !== null) addHeight({ altM: point.altM, t: point.t });
+      if (point.altM !== null) elevation.add({ ...point, altM: point.altM }, walkedM());
     },
 
-    latest: () => latest,
+    /** Where the hiker is, at the last altitude that could be believed. */
+    latest: (): TrackPoint | undefined => latest && { ...latest, altM: elevation.currentM() },
 
     figures(): Figures {
-      const { gainM, highM, lowM } = closedClimb();
+      const { gainM, highM, lowM } = elevation.climb();
       const hasAltitude = Number.isFinite(highM);
       return {
         distanceM: walkedM(),
@@ -119,14 +98,16 @@ export function createMeter() {
 
     /** Smoothed altitude by distance, thinned to about `limit` points. */
     profile(limit: number): ProfilePoint[][] {
-      const measured = slopes.filter(({ altitudes }) => altitudes.length > 0);
+      const measured = [...earlierElevations, elevation]
+        .flatMap(({ slopes }) => slopes())
+        .filter(({ altitudes }) => altitudes.length > 0);
       const stride = strideFor(
         measured.map(({ altitudes }) => altitudes.length),
         limit,
       );
-      return measured.map(({ distances, altitudes }) =>
+      return measured.map(({ steps, altitudes }) =>
         everyNth<ProfilePoint>(altitudes.length, stride, (index) => [
-          distances[index] ?? 0,
+          steps[index]?.distanceM ?? 0,
           smoothedAt(altitudes, index),
         ]),
       );

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { METRES_PER_DEGREE, RADIANS } from '@/lib/geo/point';
 import { fixAt, HIKE_START, walk } from '@/testing/hikeFixes';
 
 import { drawProfile } from './drawing';
@@ -42,6 +43,25 @@ describe('distance', () => {
     const { distanceM } = figuresOf([fixAt(0, -5000), ...walk(101).slice(1)]);
     expect(distanceM).toBeGreaterThan(570);
     expect(distanceM).toBeLessThan(600);
+  });
+
+  test('a winding walk with a rest and a wandering receiver is measured to within 5%', () => {
+    const noise = fc.sample(fc.noBias(fc.integer({ min: -1000, max: 1000 })), { seed: 7, numRuns: 7200 });
+    const at = { north: 0, east: 0, northError: 0, eastError: 0 };
+    const fixes = Array.from({ length: 3600 }, (_, second): Fix => {
+      const heading = 1.2 * Math.sin(second / 15);
+      const speed = second < 1500 || second >= 2100 ? 1.2 : 0;
+      at.north += speed * Math.cos(heading);
+      at.east += speed * Math.sin(heading);
+      at.northError = 0.97 * at.northError + noise[second]! / 1500;
+      at.eastError = 0.97 * at.eastError + noise[3600 + second]! / 1500;
+      const fix = fixAt(second, at.north + at.northError);
+      return {
+        ...fix,
+        lon: fix.lon + (at.east + at.eastError) / METRES_PER_DEGREE / Math.cos(fix.lat * RADIANS),
+      };
+    });
+    expect(Math.abs(figuresOf(fixes).distanceM / 3600 - 1)).toBeLessThan(0.05);
   });
 
   test('fixes are sampled every 5 s or 10 m', () => {
@@ -99,6 +119,64 @@ describe('elevation', () => {
       null,
     ]);
     expect(usableAltitude(0, 4)).toBe(0);
+  });
+
+  const withAccuracy = (accuracyM: number, fixes: Fix[]) => fixes.map((fix) => ({ ...fix, accuracyM }));
+  /** Sinks by `depthM` over `steps` fixes from the 30th, then creeps back at 2 m a fix. */
+  const dip = (depthM: number, steps: number) => (index: number) =>
+    -Math.max(0, Math.min(((index - 30) / steps) * depthM, depthM - 2 * (index - 30 - steps)));
+
+  test.each([
+    ['sinks on a weak signal', 22, dip(90, 10)],
+    ['leaps down on a good signal', 5, dip(80, 1)],
+    ['leaps up on a good signal', 5, (index: number) => -dip(80, 1)(index)],
+    ['reads 0 for a minute', 5, (index: number) => (index >= 30 && index < 42 ? -500 : 0)],
+  ])('a flat walk stays flat when the receiver %s and comes back', (_, accuracyM, errorAt) => {
+    const fixes = withAccuracy(
+      accuracyM,
+      walk(150, (index) => 500 + errorAt(index)),
+    );
+    const { gainM, highM, lowM } = figuresOf(fixes);
+    // A receiver counts as back once it is within 10 m of where it was.
+    expect(gainM).toBeLessThanOrEqual(10);
+    expect(highM).toBeLessThanOrEqual(510);
+    expect(lowM).toBeGreaterThanOrEqual(490);
+  });
+
+  test.each([5, 25])('a steep real dip and climb count in full at an accuracy of %i m', (accuracyM) => {
+    const fixes = withAccuracy(
+      accuracyM,
+      walk(201, (index) => 500 + 2 * Math.max(0, Math.abs(index - 50) - 3)),
+    );
+    expect(Math.abs(figuresOf(fixes).gainM - 294)).toBeLessThanOrEqual(3);
+  });
+
+  test('a climb keeps its height through a fault on a weak signal', () => {
+    const fixes = withAccuracy(
+      22,
+      walk(301, (index) => 500 + index / 2 + dip(90, 5)(index)),
+    );
+    expect(Math.abs(figuresOf(fixes).gainM - 150)).toBeLessThanOrEqual(10);
+  });
+
+  test.each([5, 25])(
+    'heights are followed again after a lasting shift, at an accuracy of %i m',
+    (accuracyM) => {
+      const fixes = withAccuracy(
+        accuracyM,
+        walk(301, (index) => (index < 30 ? 1000 : 500 + Math.max(0, index - 200))),
+      );
+      expect(figuresOf(fixes)).toMatchObject({ gainM: expect.closeTo(100, 0), lowM: 500 });
+    },
+  );
+
+  test('a false first altitude is not the low point, nor a false last one the present elevation', () => {
+    expect(figuresOf(walk(20, (index) => (index < 2 ? 0 : 1500)))).toMatchObject({ gainM: 0, lowM: 1500 });
+    expect(
+      record(walk(20, (index) => (index < 19 ? 1500 : 0)))
+        .meter()
+        .latest()?.altM,
+    ).toBe(1500);
   });
 
   test('a height above the ellipsoid becomes a height above the sea', () => {
