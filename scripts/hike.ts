@@ -1,9 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { runTool } from './cli/tool';
 import { replayGpx } from './gpx/replayGpx';
 
 const USAGE = 'Usage: npm run -s hike -- FILE.gpx [--json]';
+const LARGEST_FILE_MB = 20;
 
 const toTenths = (value: number | null) => (value === null ? null : Math.round(value * 10) / 10);
 
@@ -14,7 +16,8 @@ function run(): string {
   });
   if (values.help) return USAGE;
   const [file] = positionals;
-  if (!file || positionals.length > 1) throw new Error('name one GPX file');
+  if (!file || positionals.length > 1) throw new Error(USAGE);
+  if (statSync(file).size > LARGEST_FILE_MB * 1e6) throw new Error(`The file is over ${LARGEST_FILE_MB} MB.`);
   const figures = Object.entries(replayGpx(readFileSync(file, 'utf8'))).map(
     ([name, value]) => [name, toTenths(value)] as const,
   );
@@ -22,11 +25,4 @@ function run(): string {
   return figures.map(([name, value]) => `${name.padEnd(10)} ${value ?? '—'}`).join('\n');
 }
 
-try {
-  console.log(run());
-} catch (error) {
-  console.error(
-    `Could not replay the hike: ${error instanceof Error ? error.message : String(error)}\n${USAGE}`,
-  );
-  process.exitCode = 1;
-}
+runTool(async () => console.log(run()));
