@@ -13,8 +13,7 @@ export function removeCardImage(imagePath: string): void {
 
 export async function shareCardImage(card: View, imagePath: string): Promise<void> {
   const capture = new File(await captureRef(card, { format: 'png', result: 'tmpfile' }));
-  removeCardImage(imagePath);
-  await capture.move(cardFile(imagePath));
+  await capture.move(cardFile(imagePath), { overwrite: true });
   await shareAsync(cardFile(imagePath).uri, {
     mimeType: 'image/png',
     UTI: 'public.png',

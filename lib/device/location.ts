@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LatLon } from '@/lib/geo/point';
 
@@ -18,8 +19,14 @@ export interface DeviceLocation {
 }
 
 const FIX_TIMEOUT_MS = 15_000;
-// Without `maximumAge`, which only browsers read, they answer with a cached position of any age.
-const FRESH_FIX = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+const FRESH_FIX = {
+  // Below High, Android relies on Wi-Fi and cell towers, of which a trailhead may have none.
+  accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+  // Otherwise Android gives no position at all to someone who declines Google's network location.
+  mayShowUserSettingsDialog: false,
+  // Only browsers read this. Without it they answer with a cached position of any age.
+  maximumAge: 0,
+};
 
 function toPermission({ granted, status }: Location.PermissionResponse): LocationPermission {
   if (granted) return 'granted';
@@ -42,11 +49,13 @@ const permission = async () => toPermission(await Location.getForegroundPermissi
 const requestPermission = async () => toPermission(await Location.requestForegroundPermissionsAsync());
 
 /** Asks for permission where needed, and tells what stands in the way of a position. */
-export async function locationObstacle(): Promise<'denied' | 'off' | null> {
+export async function locationObstacle({ mustBePrecise = false } = {}): Promise<'denied' | 'off' | null> {
   // iOS reports "denied" while location is off for the whole phone, so that is checked first.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  const isGranted = (await permission()) === 'granted' || (await requestPermission()) === 'granted';
-  return isGranted ? null : 'denied';
+  const isEnough = ({ granted, android, ios }: Location.LocationPermissionResponse) =>
+    granted && !(mustBePrecise && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced'));
+  if (isEnough(await Location.getForegroundPermissionsAsync())) return null;
+  return isEnough(await Location.requestForegroundPermissionsAsync()) ? null : 'denied';
 }
 
 async function currentFix(): Promise<FixResult> {

@@ -25,7 +25,8 @@ const OPTIONS: Location.LocationTaskOptions = {
 /** Started from the foreground, the task goes on in the background with the "while using" permission alone. */
 export const tracker: Tracker = {
   async start() {
-    const obstacle = await locationObstacle();
+    // An approximate position is kilometres wide, so every fix would be dropped and the hike would stay empty.
+    const obstacle = await locationObstacle({ mustBePrecise: true });
     if (obstacle) return obstacle;
     await Location.startLocationUpdatesAsync(HIKE_TASK, OPTIONS);
     return 'started';
