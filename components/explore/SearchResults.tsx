@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
@@ -27,8 +28,19 @@ export function SearchResults({
 }) {
   const styles = useStyles();
   const { placeSearch } = useApp().explore;
+  const list = useRef<ScrollView>(null);
+  const rowTops = useRef(new Map<string | null, number>());
+  useEffect(() => {
+    const y = rowTops.current.get(selectedId);
+    if (y !== undefined) list.current?.scrollTo({ y });
+  }, [selectedId]);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={list}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {search.status === 'searching' && <Placeholder label="Loading results" />}
       {search.status === 'failed' && (
         <FailureNotice kind={search.failure} onRetry={() => void placeSearch.retry()} />
@@ -39,7 +51,12 @@ export function SearchResults({
       {search.status === 'answered' && (
         <>
           {search.results.map((place) => (
-            <ResultRow key={place.id} place={place} isSelected={place.id === selectedId} />
+            <View
+              key={place.id}
+              onLayout={({ nativeEvent }) => rowTops.current.set(place.id, nativeEvent.layout.y)}
+            >
+              <ResultRow place={place} isSelected={place.id === selectedId} />
+            </View>
           ))}
           {search.results.length === 0 && (
             <Notice

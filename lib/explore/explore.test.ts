@@ -79,6 +79,16 @@ test('coming back with an old position keeps the list, unless the user has moved
   expect(state().centre?.lat).toBe(45.7);
 });
 
+test('around a chosen place, denied location is raised again only when the user asks for it', async () => {
+  const { explore, state } = setUp({ kind: 'denied' }, 'denied');
+  await explore.open();
+  await explore.lookAround(BOISE);
+  await explore.open();
+  expect(state().locationStatus).toBe('unasked');
+  await explore.locate();
+  expect([state().locationStatus, state().centre]).toEqual(['denied', BOISE]);
+});
+
 test('a late fix does not pull the user away from the place they chose', async () => {
   let deliver!: (fix: FixResult) => void;
   const { explore, state } = setUp(new Promise((resolve) => (deliver = resolve)));

@@ -110,6 +110,9 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
     },
     lookAround({ lat, lon, label }: Spot) {
       placeSearch.clear();
+      // Choosing a place is the way round a missing position, so that is not raised again until asked for.
+      const { you, locationStatus } = store.getState();
+      if (!you && locationStatus !== 'locating') store.setState({ locationStatus: 'unasked' });
       return centreOn({ lat, lon, label });
     },
     async setRange(rangeMiles: RangeMiles) {
