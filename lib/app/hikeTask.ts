@@ -11,8 +11,9 @@ defineTask<{ locations?: LocationObject[] } | null>(HIKE_TASK, async ({ data }) 
   // iOS also calls with an error and no data; the recorder's screen shows that as a weak signal.
   if (!data?.locations) return;
   await app.load();
-  // Loaded here, because unpacking the model of sea level would slow every launch.
-  const { toSeaLevel } = await import('@/lib/hike/seaLevel');
+  // Required here, because unpacking the model of sea level would slow every launch.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { toSeaLevel } = require('@/lib/hike/seaLevel') as typeof import('@/lib/hike/seaLevel');
   const fixes = data.locations.map(toFix).map(toSeaLevel);
   await app.hikes.recorder.addFixes(fixes, { isInBackground: AppState.currentState === 'background' });
 });
