@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { CATEGORY_ICONS, makeStyles, Pill, RangePicker, Type, useTheme } from '@/components/ui';
+import { CategoryPills, makeStyles, RangePicker, Type, useTheme } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
-import { CATEGORY_LABELS } from '@/lib/places/categories';
-import { CATEGORIES } from '@/lib/places/types';
 
 export function NearbyHeader({ count }: { count: number }) {
   const styles = useStyles();
@@ -20,7 +17,7 @@ export function NearbyHeader({ count }: { count: number }) {
       <View style={styles.row}>
         <View style={styles.title}>
           <Type variant="trayHead" role="heading">
-            {count > 0 ? `${count} nearby` : 'Nearby'}
+            {count > 0 ? `${count.toLocaleString('en-US')} nearby` : 'Nearby'}
           </Type>
           <Type variant="caption" color="inkSoft" numberOfLines={1}>
             Around {centre?.label ?? 'you'}
@@ -35,31 +32,18 @@ export function NearbyHeader({ count }: { count: number }) {
           style={styles.range}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.rail}
-        contentContainerStyle={[styles.row, styles.pills]}
-      >
-        {CATEGORIES.map((category) => (
-          <Pill
-            key={category}
-            label={CATEGORY_LABELS[category].many}
-            icon={CATEGORY_ICONS[category]}
-            count={counts[category] || undefined}
-            selected={categories.includes(category)}
-            onPress={() => explore.toggleCategory(category)}
-          />
-        ))}
-      </ScrollView>
+      <CategoryPills
+        rail
+        value={categories}
+        counts={counts}
+        onChange={(_, toggled) => explore.toggleCategory(toggled)}
+      />
     </>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  rail: { marginHorizontal: -space.tray },
-  pills: { paddingHorizontal: space.tray },
   title: { flex: 2 },
   range: { flex: 3, minWidth: 168 },
 }));

@@ -1,6 +1,6 @@
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { IconTile, makeStyles, Type, useTheme, type IconName } from '@/components/ui';
+import { IconTile, ListLine, useTheme, type IconName } from '@/components/ui';
 
 interface PickerRowProps {
   icon: IconName;
@@ -12,57 +12,12 @@ interface PickerRowProps {
   onPress: () => void;
 }
 
-export function PickerRow({
-  icon,
-  name,
-  detail,
-  distance,
-  isAccented,
-  busy = false,
-  onPress,
-}: PickerRowProps) {
-  const styles = useStyles();
+export function PickerRow({ icon, name, distance, isAccented, busy = false, ...line }: PickerRowProps) {
   const { colors } = useTheme();
+  const tile = <IconTile icon={icon} size={36} tone={isAccented ? 'clay' : 'plain'} />;
   return (
-    <Pressable
-      role="button"
-      aria-label={[name, detail, distance].filter(Boolean).join(', ')}
-      aria-busy={busy}
-      disabled={busy}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      <IconTile icon={icon} size={36} tone={isAccented ? 'clay' : 'plain'} />
-      <View style={styles.words}>
-        <Type variant="rowHead" numberOfLines={2}>
-          {name}
-        </Type>
-        {detail ? (
-          <Type variant="aside" color="inkSoft">
-            {detail}
-          </Type>
-        ) : null}
-      </View>
-      {distance ? (
-        <Type variant="asideBold" color="inkSoft">
-          {distance}
-        </Type>
-      ) : null}
+    <ListLine tile={tile} title={name} value={distance} aria-busy={busy} disabled={busy} {...line}>
       {busy && <ActivityIndicator color={colors.clayInk} aria-hidden />}
-    </Pressable>
+    </ListLine>
   );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  row: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.rule,
-  },
-  pressed: { backgroundColor: colors.cardPressed },
-  words: { flex: 1 },
-}));

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '@/lib/theme';
 import { DataCredit } from './DataCredit';
+import { BAR_TEXT_SCALE, BarText } from './textScale';
 import { makeStyles, useTheme } from './theme';
 import { Type } from './Type';
 
 /** What a list leaves under its last row, besides the bottom inset, so that the bar never covers it. */
 export const ACTION_BAR_CLEARANCE = 132;
+
+/** The clearance with the bottom inset, and with what large text adds to the bar. */
+export function useBarClearance(): number {
+  const { fontScale } = useWindowDimensions();
+  return useSafeAreaInsets().bottom + ACTION_BAR_CLEARANCE * Math.min(Math.max(fontScale, 1), BAR_TEXT_SCALE);
+}
 
 const MARGIN = 14;
 
@@ -28,20 +35,22 @@ export function ActionBar({ title, summary, ground = 'cardLifted', children }: A
   return (
     <View style={[styles.anchor, { paddingBottom: insets.bottom }]}>
       <View style={[styles.skirt, { backgroundColor: colors[ground] }]} />
-      <View style={styles.bar}>
-        {title !== undefined && (
-          <View style={styles.words}>
-            <Type variant="groupHead">{title}</Type>
-            {summary ? (
-              <Type variant="caption" color="inkSoft">
-                {summary}
-              </Type>
-            ) : null}
-          </View>
-        )}
-        {children}
-      </View>
-      <DataCredit />
+      <BarText>
+        <View style={styles.bar}>
+          {title !== undefined && (
+            <View style={styles.words}>
+              <Type variant="groupHead">{title}</Type>
+              {summary ? (
+                <Type variant="caption" color="inkSoft">
+                  {summary}
+                </Type>
+              ) : null}
+            </View>
+          )}
+          {children}
+        </View>
+        <DataCredit />
+      </BarText>
     </View>
   );
 }

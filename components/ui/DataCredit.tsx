@@ -1,4 +1,5 @@
 import { Type } from './Type';
+import { BAR_TEXT_SCALE } from './textScale';
 import { makeStyles } from './theme';
 import { useIsSample } from './useIsSample';
 
@@ -6,7 +7,7 @@ export function DataCredit() {
   const styles = useStyles();
   const isSample = useIsSample();
   return (
-    <Type variant="caption" color="inkSoft" style={styles.credit}>
+    <Type variant="caption" color="inkSoft" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.credit}>
       {isSample ? 'Sample data' : '© OpenStreetMap contributors'}
     </Type>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ActionButton } from './ActionButton';
+import { IsInBar } from './textScale';
 import { makeStyles } from './theme';
 import { Type } from './Type';
 
@@ -47,27 +48,30 @@ export function Dialog({
       onRequestClose={onClose}
       aria-label={title}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View style={styles.card} onAccessibilityEscape={onClose}>
-            <Type variant="trayHead" role="heading">
-              {title}
-            </Type>
-            {message ? <Type color="inkSoft">{message}</Type> : null}
-            {children}
-            <View style={styles.buttons}>
-              {action && <ActionButton {...action} kind={action.destructive ? 'alarm' : 'solid'} />}
-              {secondaryAction && (
-                <ActionButton
-                  {...secondaryAction}
-                  kind={secondaryAction.destructive ? 'alarm' : 'outlined'}
-                />
-              )}
-              <ActionButton label={cancelLabel} kind="plain" onPress={onClose} />
+      {/* A dialog scrolls, even when a bar opens it. */}
+      <IsInBar value={false}>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+            <View style={styles.card} onAccessibilityEscape={onClose}>
+              <Type variant="trayHead" role="heading">
+                {title}
+              </Type>
+              {message ? <Type color="inkSoft">{message}</Type> : null}
+              {children}
+              <View style={styles.buttons}>
+                {action && <ActionButton {...action} kind={action.destructive ? 'alarm' : 'solid'} />}
+                {secondaryAction && (
+                  <ActionButton
+                    {...secondaryAction}
+                    kind={secondaryAction.destructive ? 'alarm' : 'outlined'}
+                  />
+                )}
+                <ActionButton label={cancelLabel} kind="plain" onPress={onClose} />
+              </View>
             </View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </IsInBar>
     </Modal>
   );
 }
@@ -78,7 +82,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.xxxl,
   },
   card: {

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { ActionButton } from './ActionButton';
 import type { IconName } from './Icon';
 import { IconTile, type Tone } from './IconTile';
+import { useIsCramped } from './textScale';
 import { makeStyles } from './theme';
 import { Type } from './Type';
+import { useAnnouncement } from './useAnnouncement';
 
 const LOOKS = {
   empty: { icon: 'map-outline', tone: 'clay' },
@@ -40,12 +42,14 @@ export function Notice({
   compact = false,
 }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(title);
   const look = LOOKS[kind];
   const size = compact ? 'small' : 'regular';
+  const hasIcon = !useIsCramped() || !compact;
   const alignment = !compact && styles.centred;
   return (
     <View role="alert" aria-live="polite" style={compact ? styles.row : styles.block}>
-      <IconTile icon={icon ?? look.icon} tone={look.tone} size={compact ? 44 : 56} round />
+      {hasIcon && <IconTile icon={icon ?? look.icon} tone={look.tone} size={compact ? 44 : 56} round />}
       <View style={compact ? styles.rowWords : styles.blockWords}>
         <Type variant={compact ? 'asideBold' : 'groupHead'} style={alignment}>
           {title}
@@ -56,7 +60,14 @@ export function Notice({
           </Type>
         ) : null}
       </View>
-      {action && <ActionButton {...action} kind={compact ? 'outlined' : 'solid'} size={size} />}
+      {action && (
+        <ActionButton
+          {...action}
+          kind={compact ? 'outlined' : 'solid'}
+          size={size}
+          style={!compact && styles.main}
+        />
+      )}
       {secondaryAction && <ActionButton {...secondaryAction} kind="plain" size={size} />}
     </View>
   );
@@ -65,10 +76,12 @@ export function Notice({
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   block: { alignItems: 'center', gap: space.md, padding: space.xl },
   blockWords: { maxWidth: 360, gap: space.xs },
+  main: { minWidth: 160, marginTop: space.xs },
   centred: { textAlign: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,

@@ -46,7 +46,7 @@ export function Pill({
       </Type>
       {count !== undefined && (
         <Type variant="aside" color={ink}>
-          {count}
+          {count.toLocaleString('en-US')}
         </Type>
       )}
       {kind === 'menu' && <Icon name="chevron-down" size={16} color={ink} />}
@@ -54,7 +54,7 @@ export function Pill({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, space, size }) => ({
   pill: {
     minHeight: size.target,
     maxWidth: '100%',
@@ -62,7 +62,8 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.md,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: size.target / 2,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.card,

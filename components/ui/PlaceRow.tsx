@@ -5,8 +5,9 @@ import type { Category } from '@/lib/places/types';
 import { CategoryTile } from './CategoryTile';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { RowWords } from './RowWords';
+import { useIsCramped } from './textScale';
 import { makeStyles } from './theme';
-import { Type } from './Type';
 
 interface PlaceRowProps {
   name: string;
@@ -31,6 +32,7 @@ export function PlaceRow({
 }: PlaceRowProps) {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const tileSize = useIsCramped() ? 32 : 44;
   const sentence = [name, category && CATEGORY_LABELS[category].one, distance, detail]
     .filter(Boolean)
     .join(', ');
@@ -42,28 +44,14 @@ export function PlaceRow({
         onPress={onPress}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
-        style={styles.main}
+        style={[styles.main, action ? styles.beforeAction : null]}
       >
         {category ? (
-          <CategoryTile category={category} />
+          <CategoryTile category={category} size={tileSize} />
         ) : (
-          <IconTile icon="location-outline" tone="plain" size={44} />
+          <IconTile icon="location-outline" tone="plain" size={tileSize} />
         )}
-        <View style={styles.words}>
-          <Type variant="rowHead" numberOfLines={2}>
-            {name}
-          </Type>
-          {distance ? (
-            <Type variant="asideBold" color="inkSoft">
-              {distance}
-            </Type>
-          ) : null}
-          {detail ? (
-            <Type variant="caption" color="inkSoft">
-              {detail}
-            </Type>
-          ) : null}
-        </View>
+        <RowWords title={name} figure={distance} detail={detail} detailVariant="caption" />
         {!action && <Icon name="chevron-forward" size={18} />}
       </Pressable>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -90,6 +78,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     gap: space.md,
     padding: space.md,
   },
-  words: { flex: 1 },
+  beforeAction: { paddingRight: space.sm },
   action: { paddingRight: space.md },
 }));

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
+import { BarText } from './textScale';
 import { makeStyles } from './theme';
 import { Type } from './Type';
 
@@ -38,10 +39,12 @@ export function Screen({ title, back, onBack, actions, footer, scroll = true, ch
             {hasBack && (
               <IconButton icon="chevron-back" label="Back" kind="plain" onPress={onBack ?? goBack} />
             )}
-            <Type variant="screenHead" role="heading" numberOfLines={2} style={styles.fill}>
-              {title}
-            </Type>
-            {actions}
+            <BarText>
+              <Type variant="screenHead" role="heading" numberOfLines={2} style={styles.fill}>
+                {title}
+              </Type>
+              {actions}
+            </BarText>
           </View>
         )}
         {scroll ? (
@@ -51,7 +54,11 @@ export function Screen({ title, back, onBack, actions, footer, scroll = true, ch
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <BarText>{footer}</BarText>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

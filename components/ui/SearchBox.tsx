@@ -3,6 +3,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { BAR_TEXT_SCALE } from './textScale';
 import { useTheme } from './theme';
 import { Type } from './Type';
 
@@ -59,6 +60,7 @@ export function SearchBox({
           placeholder={placeholder}
           placeholderTextColor={colors.inkFaint}
           selectionColor={colors.clayInk}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus={autoFocus}
           autoCorrect={false}

@@ -1,5 +1,5 @@
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { haptics } from '@/lib/device/haptics';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Choice } from './Choice';
 import { makeStyles } from './theme';
 import { Type } from './Type';
 
@@ -14,35 +14,30 @@ interface SegmentPickerProps<T> {
 
 export function SegmentPicker<T>({ label, options, value, onChange, style }: SegmentPickerProps<T>) {
   const styles = useStyles();
-  const choose = (next: T) => {
-    if (next === value) return;
-    haptics.tick();
-    onChange(next);
-  };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Pressable
-            key={option.label}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={option.label}
-            onPress={() => choose(option.value)}
-            style={({ pressed }) => [styles.segment, pressed && styles.pressed, isChosen && styles.chosen]}
+      {options.map((option) => (
+        <Choice
+          key={option.label}
+          label={option.label}
+          isChosen={option.value === value}
+          onPress={() => option.value !== value && onChange(option.value)}
+          style={styles.segment}
+        >
+          <Type
+            variant="asideBold"
+            color={option.value === value ? 'clayInk' : 'inkSoft'}
+            style={styles.label}
           >
-            <Type variant="asideBold" color={isChosen ? 'clayInk' : 'inkSoft'} style={styles.label}>
-              {option.label}
-            </Type>
-          </Pressable>
-        );
-      })}
+            {option.label}
+          </Type>
+        </Choice>
+      ))}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, space, radius }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.button,
@@ -52,15 +47,9 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   },
   segment: {
     flex: 1,
-    minHeight: size.target,
-    minWidth: size.target,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.button - 1,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
-  chosen: { backgroundColor: colors.clayWash, borderColor: colors.clayInk },
-  pressed: { backgroundColor: colors.cardPressed },
   label: { textAlign: 'center' },
 }));

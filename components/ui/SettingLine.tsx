@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type Tone } from './IconTile';
-import { makeStyles } from './theme';
-import { Type } from './Type';
+import { ListLine } from './ListLine';
 
 interface SettingLineProps {
   icon: IconName;
@@ -16,61 +14,15 @@ interface SettingLineProps {
   children?: ReactNode;
 }
 
-export function SettingLine({
-  icon,
-  title,
-  detail,
-  tone = 'plain',
-  value,
-  onPress,
-  children,
-}: SettingLineProps) {
-  const styles = useStyles();
-  const content = (
-    <>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.words}>
-        <Type variant="rowHead" color={tone === 'alarm' ? 'alarmInk' : 'ink'}>
-          {title}
-        </Type>
-        {detail ? (
-          <Type variant="aside" color="inkSoft">
-            {detail}
-          </Type>
-        ) : null}
-      </View>
-      {value ? (
-        <Type variant="asideBold" color="inkSoft">
-          {value}
-        </Type>
-      ) : null}
-      {children}
-    </>
-  );
-  if (!onPress) return <View style={styles.line}>{content}</View>;
+export function SettingLine({ icon, tone = 'plain', children, ...line }: SettingLineProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={[title, detail, value].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+    <ListLine
+      tile={<IconTile icon={icon} tone={tone} />}
+      titleColor={tone === 'alarm' ? 'alarmInk' : 'ink'}
+      {...line}
     >
-      {content}
-      <Icon name="chevron-forward" size={18} />
-    </Pressable>
+      {children}
+      {line.onPress && <Icon name="chevron-forward" size={18} />}
+    </ListLine>
   );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  line: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.rule,
-  },
-  pressed: { backgroundColor: colors.cardPressed },
-  words: { flex: 1 },
-}));

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ClickShield } from './ClickShield';
 import { Icon } from './Icon';
 import { makeStyles } from './theme';
 import { Type } from './Type';
@@ -44,8 +45,7 @@ export function SwipeRow({ actionLabel, itemName, onAction, children }: SwipeRow
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      {/* A browser ends a mouse swipe with a click, which must not press the row. */}
-      <View style={isSwiped && styles.inert}>{children}</View>
+      <ClickShield isOn={isSwiped}>{children}</ClickShield>
     </Swipeable>
   );
 }
@@ -53,6 +53,7 @@ export function SwipeRow({ actionLabel, itemName, onAction, children }: SwipeRow
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   action: {
     minWidth: 88,
+    paddingHorizontal: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xxs,
@@ -61,5 +62,4 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     backgroundColor: colors.alarmWash,
   },
   pressed: { opacity: 0.7 },
-  inert: { pointerEvents: 'none' },
 }));

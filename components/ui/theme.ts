@@ -1,9 +1,16 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { THEMES, type Theme } from '@/lib/theme';
+import { Appearance, Platform, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { themeFor, type Theme } from '@/lib/theme';
 
-export function useTheme(): Theme {
-  return THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-}
+const THEMES = { light: themeFor('light', Platform.OS), dark: themeFor('dark', Platform.OS) };
+const themeOf = (scheme: unknown) => THEMES[scheme === 'dark' ? 'dark' : 'light'];
+
+// Not `useColorScheme`: on the web it reads the media query at each render, after which Chromium drops a pending change.
+const useCurrent = create(() => ({ theme: themeOf(Appearance.getColorScheme()) }));
+Appearance.addChangeListener(({ colorScheme }) => useCurrent.setState({ theme: themeOf(colorScheme) }));
+const selectTheme = ({ theme }: { theme: Theme }) => theme;
+
+export const useTheme = (): Theme => useCurrent(selectTheme);
 
 /** Builds a style sheet once for each scheme, and returns the hook that picks the current one. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {

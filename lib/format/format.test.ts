@@ -1,4 +1,4 @@
-import { countOf, foldText } from './text';
+import { countOf, foldText, joinFacts } from './text';
 import { formatDate, formatDriveTime } from './time';
 import { formatDistance, formatHeight, formatRange, formatWholeDistance } from './units';
 
@@ -35,4 +35,8 @@ test('counts take a plural', () => {
     '3 stops',
     '2 beaches',
   ]);
+});
+
+test('missing facts are left out, and a dot stays with the fact before it', () => {
+  expect(joinFacts('mile 5', null, '', false, 'Oregon')).toBe('mile 5\u00a0· Oregon');
 });

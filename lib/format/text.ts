@@ -8,6 +8,17 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** "231 mi · 3:52", without the facts that are missing. A line never begins with the dot. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join('\u00a0· ');
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps a right-to-left name from turning the words around it, such as the two sides of an arrow. */
+export const isolate = (name: string) => (RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name);
+
+export const describeTrip = (from: string, to: string) => `${isolate(from)} → ${isolate(to)}`;
+
 /** "1 stop", "3 stops" */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;

@@ -1,4 +1,4 @@
-import { CATEGORY_COLORS, THEMES, type ColorName } from '.';
+import { CATEGORY_COLORS, themeFor, type ColorName } from '.';
 
 const WCAG_AA = 4.5;
 
@@ -31,7 +31,11 @@ test('the measure agrees with known WCAG ratios', () => {
   expect(contrast('#767676', '#FFFFFF')).toBeCloseTo(4.54);
 });
 
-describe.each(Object.values(THEMES))('the $scheme theme', ({ colors }) => {
+test('the smallest target is 44 points, and 48 on Android', () => {
+  expect(['ios', 'android', 'web'].map((os) => themeFor('light', os).size.target)).toEqual([44, 48, 44]);
+});
+
+describe.each([themeFor('light', 'ios'), themeFor('dark', 'ios')])('the $scheme theme', ({ colors }) => {
   test.each(USES)('%s is readable wherever it is used', (ink, grounds) => {
     expect(grounds.filter((ground) => contrast(colors[ink], colors[ground]) < WCAG_AA)).toEqual([]);
   });

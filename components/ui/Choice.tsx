@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { haptics } from '@/lib/device/haptics';
+import { makeStyles } from './theme';
+
+interface ChoiceProps {
+  /** Read aloud in place of the children. */
+  label: string;
+  isChosen: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** One option of a radio group, tinted and edged while it is chosen. */
+export function Choice({ label, isChosen, onPress, style, children }: ChoiceProps) {
+  const styles = useStyles();
+  const press = () => {
+    if (!isChosen) haptics.tick();
+    onPress();
+  };
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={label}
+      onPress={press}
+      style={({ pressed }) => [styles.choice, style, isChosen && styles.chosen, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+  choice: { minHeight: size.target, minWidth: size.target, borderWidth: 1, borderColor: 'transparent' },
+  chosen: { backgroundColor: colors.clayWash, borderColor: colors.clayInk },
+  pressed: { backgroundColor: colors.cardPressed },
+}));

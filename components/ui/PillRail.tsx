@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native-gesture-handler';
+import { makeStyles } from './theme';
+
+/** A line of pills that scrolls sideways, out to the edges of a tray. */
+export function PillRail({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.pills}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  rail: { marginHorizontal: -space.tray },
+  pills: { gap: space.sm, paddingHorizontal: space.tray },
+}));
