@@ -52,9 +52,38 @@ test('typed places still work when location is denied', async ({ page, context }
 test.describe('with location allowed', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 45.52, longitude: -122.68 } });
 
-  test('the drive can start from the current location', async ({ page }) => {
+  test('the drive starts where the phone is when Find routes is pressed', async ({ page, context }) => {
+    await button(page, /^Portland.*Boise$/).click();
     await button(page, /^Start:/).click();
     await button(page, /^Current location/).click();
     await expect(button(page, 'Start: Current location')).toBeVisible();
+    await context.setGeolocation({ latitude: 43.615, longitude: -116.2023 });
+    await button(page, 'Find routes').click();
+    await expect(text(page, 'The start and the destination are the same place.')).toBeVisible();
+
+    await context.setGeolocation({ latitude: 45.52, longitude: -122.68 });
+    await button(page, /^Start:/).click();
+    await button(page, /^Current location/).click();
+    await button(page, 'Find routes').click();
+    await expect(button(page, 'Start Quest')).toBeVisible();
   });
+});
+
+test('Cancel leaves the picker and changes nothing', async ({ page }) => {
+  await button(page, /^Start:/).click();
+  await searchBox(page).fill('boise');
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Start: Where from?')).toBeVisible();
+});
+
+test('the theme follows the system, also while the window is resized', async ({ page }) => {
+  const title = page.getByRole('heading', { name: 'Plan a Quest' });
+  for (const [colorScheme, width, ink] of [
+    ['dark', 820, 'rgb(247, 248, 246)'],
+    ['light', 320, 'rgb(17, 20, 18)'],
+  ] as const) {
+    await expect(title).toBeVisible();
+    await Promise.all([page.setViewportSize({ width, height: 700 }), page.emulateMedia({ colorScheme })]);
+    await expect(title).toHaveCSS('color', ink);
+  }
 });

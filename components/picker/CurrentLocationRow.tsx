@@ -2,22 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
 import { Notice } from '@/components/ui';
+import { CURRENT_LOCATION, locateHere, OBSTACLES, type Obstacle } from '@/lib/picker/currentLocation';
 import type { Spot } from '@/lib/places/types';
 
 import { PickerRow } from './PickerRow';
 
-const LABEL = 'Current location';
-const MAX_FIX_AGE_MS = 2 * 60_000;
-
-const OBSTACLES = {
-  denied: 'Location is not allowed',
-  off: 'Location is turned off',
-  timeout: 'Your position could not be found',
-};
-
 export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => void }) {
   const { location } = useApp();
-  const [status, setStatus] = useState<'idle' | 'locating' | keyof typeof OBSTACLES>('idle');
+  const [status, setStatus] = useState<'idle' | 'locating' | Obstacle>('idle');
   const isShown = useRef(false);
   useEffect(() => {
     isShown.current = true;
@@ -28,12 +20,11 @@ export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => voi
 
   async function locate() {
     setStatus('locating');
-    const fix = await location.currentFix().catch(() => ({ kind: 'timeout' as const }));
+    const found = await locateHere(location);
     // The user typed or left while waiting, and a late fix must not replace that choice.
     if (!isShown.current) return;
-    if (fix.kind !== 'fix') setStatus(fix.kind);
-    else if (fix.ageMs > MAX_FIX_AGE_MS) setStatus('timeout');
-    else onChoose({ ...fix.point, label: LABEL });
+    if (typeof found === 'string') setStatus(found);
+    else onChoose(found);
   }
 
   const openSettings = { label: 'Open settings', onPress: () => void location.openSettings() };
@@ -41,7 +32,7 @@ export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => voi
     <>
       <PickerRow
         icon="navigate-outline"
-        name={LABEL}
+        name={CURRENT_LOCATION}
         detail="Plan the drive from where you are"
         isAccented
         busy={status === 'locating'}

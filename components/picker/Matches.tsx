@@ -9,6 +9,7 @@ import {
   useUnits,
   type IconName,
 } from '@/components/ui';
+import { joinFacts } from '@/lib/format/text';
 import { formatWholeDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import { MIN_SEARCH_LENGTH, type Picker } from '@/lib/picker/picker';
@@ -41,7 +42,7 @@ export function Matches({ picker, near, onChoose }: MatchesProps) {
           key={id}
           icon={icon}
           name={name}
-          detail={state ? `${kind} · ${state}` : kind}
+          detail={joinFacts(kind, state)}
           distance={distanceTo(place)}
           onPress={choose}
         />

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { goBack, makeStyles, Screen, SearchBox } from '@/components/ui';
+import { ActionButton, goBack, makeStyles, Screen, SearchBox } from '@/components/ui';
 import { createPicker } from '@/lib/picker/picker';
 import { loadTowns } from '@/lib/places/towns';
 import type { Spot } from '@/lib/places/types';
@@ -27,18 +27,24 @@ export function PlacePickerScreen() {
   const hasChosen = useRef(false);
   useEffect(() => void picker.load(), [picker]);
 
-  function choose(spot: Spot) {
+  function finish(take: (spot: Spot) => unknown, spot: Spot) {
     // A second tap while the page slides away would go back twice.
     if (hasChosen.current) return;
     hasChosen.current = true;
-    if (field === 'start') planner.setStart(spot);
-    else if (field === 'destination') planner.setDestination(spot);
-    else void planner.goVia(spot);
+    take(spot);
     goBack();
   }
+  const setField = { start: planner.setStart, destination: planner.setDestination, via: planner.goVia }[
+    field
+  ];
 
   return (
-    <Screen title={TITLES[field]} back scroll={false}>
+    <Screen
+      title={TITLES[field]}
+      back
+      scroll={false}
+      actions={<ActionButton kind="plain" size="small" label="Cancel" onPress={goBack} />}
+    >
       <View style={styles.search}>
         <SearchBox
           label="Search places"
@@ -52,8 +58,10 @@ export function PlacePickerScreen() {
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-        {field === 'start' && text === '' && <CurrentLocationRow onChoose={choose} />}
-        <Matches picker={picker} near={near} onChoose={choose} />
+        {field === 'start' && text === '' && (
+          <CurrentLocationRow onChoose={(spot) => finish(planner.startFromHere, spot)} />
+        )}
+        <Matches picker={picker} near={near} onChoose={(spot) => finish(setField, spot)} />
       </ScrollView>
     </Screen>
   );

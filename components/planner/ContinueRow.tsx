@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { Icon, makeStyles, Type, useUnits } from '@/components/ui';
-import { countOf } from '@/lib/format/text';
+import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import { selectActive } from '@/lib/quest/quests';
@@ -16,11 +16,11 @@ export function ContinueRow() {
   if (!quest) return null;
 
   const hasStops = quest.stops.length > 0;
-  const facts = [
+  const facts = joinFacts(
     formatWholeDistance(quest.routeDistanceM, units),
     formatDriveTime(quest.routeDurationS),
     hasStops ? countOf(quest.stops.length, 'stop') : 'No stops yet',
-  ].join(' · ');
+  );
   return (
     <Pressable
       role="button"

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import {
-  ActionButton,
   CategoryPills,
   IconButton,
   makeStyles,
@@ -14,9 +13,9 @@ import {
   useIsSample,
 } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
-import { whatIsMissing } from '@/lib/quest/planner';
 
 import { ContinueRow } from './ContinueRow';
+import { FindRoutes } from './FindRoutes';
 import { SampleTrips } from './SampleTrips';
 import { TripFields } from './TripFields';
 
@@ -26,12 +25,6 @@ export function PlannerScreen() {
   const isSample = useIsSample();
   const categories = useStore(planner.store, (plan) => plan.categories);
   const rangeMiles = useStore(planner.store, (plan) => plan.rangeMiles);
-  const missing = useStore(planner.store, whatIsMissing);
-
-  function findRoutes() {
-    void planner.findRoutes();
-    router.navigate('/routes');
-  }
 
   return (
     <Screen
@@ -46,22 +39,7 @@ export function PlannerScreen() {
           <IconButton icon="time-outline" label="Quest History" onPress={() => router.navigate('/history')} />
         </>
       }
-      footer={
-        <>
-          {missing && (
-            <Type variant="caption" color="inkSoft" aria-live="polite" style={styles.missing}>
-              {missing}
-            </Type>
-          )}
-          <ActionButton
-            label="Find routes"
-            icon="git-branch-outline"
-            size="large"
-            disabled={missing !== null}
-            onPress={findRoutes}
-          />
-        </>
-      }
+      footer={<FindRoutes />}
     >
       <FreeBadge />
       <ContinueRow />
@@ -85,5 +63,4 @@ export function PlannerScreen() {
 
 const useStyles = makeStyles(({ space }) => ({
   section: { gap: space.sm, marginTop: space.xs },
-  missing: { textAlign: 'center' },
 }));

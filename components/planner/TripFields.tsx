@@ -20,32 +20,34 @@ export function TripFields() {
   const needsVia = start !== null && destination !== null && isRoundTrip(start, destination);
   return (
     <View style={styles.card}>
-      <View style={styles.fields}>
-        <TripField field="start" spot={start} />
-        <View style={styles.rule} />
-        <TripField field="destination" spot={destination} />
-        {(needsVia || via) && (
-          <>
-            <View style={styles.rule} />
-            <TripField field="via" spot={via} />
-          </>
-        )}
-      </View>
-      <View style={styles.buttons}>
+      <View style={styles.row}>
+        <View style={styles.fields}>
+          <TripField field="start" spot={start} />
+          <View style={styles.rule} />
+          <TripField field="destination" spot={destination} />
+        </View>
         <IconButton
           icon="swap-vertical"
           label="Swap start and destination"
           disabled={!start && !destination}
           onPress={planner.swap}
         />
-        {via && (
-          <IconButton
-            icon="close"
-            label={`Do not go via ${via.label}`}
-            onPress={() => void planner.goVia(null)}
-          />
-        )}
       </View>
+      {(needsVia || via) && (
+        <View style={styles.row}>
+          <View style={styles.fields}>
+            <View style={styles.rule} />
+            <TripField field="via" spot={via} />
+          </View>
+          {via && (
+            <IconButton
+              icon="close"
+              label={`Do not go via ${via.label}`}
+              onPress={() => void planner.goVia(null)}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -75,12 +77,12 @@ function TripField({ field, spot }: { field: keyof typeof FIELDS; spot: Spot | n
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   card: {
-    flexDirection: 'row',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.ruleBold,
     backgroundColor: colors.card,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingRight: space.md },
   fields: { flex: 1 },
   field: {
     minHeight: 62,
@@ -93,11 +95,4 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   },
   pressed: { backgroundColor: colors.cardPressed },
   rule: { height: 1, marginLeft: space.xxxl, backgroundColor: colors.rule },
-  buttons: {
-    justifyContent: 'space-between',
-    gap: space.xxl,
-    paddingHorizontal: space.md,
-    paddingTop: 40,
-    paddingBottom: space.sm,
-  },
 }));

@@ -1,3 +1,4 @@
+import { describeTrip } from '@/lib/format/text';
 import { encodePath } from '@/lib/geo/polyline';
 import { toPosition } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
@@ -20,10 +21,19 @@ export function routeFacts(route: Route, routeIndex: number, line: RouteLine) {
   };
 }
 
-function defaultName(start: Spot, destination: Spot): string {
-  const name = `${start.label} → ${destination.label}`;
-  if (name.length <= MAX_QUEST_NAME) return name;
-  return `${name.slice(0, MAX_QUEST_NAME - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+const shorten = (label: string, length: number) =>
+  label.length <= length
+    ? label
+    : `${label
+        .slice(0, length - 1)
+        .replace(/[\ud800-\udbff]$/, '')
+        .trimEnd()}…`;
+
+/** Long ends share the room, so that the name always tells both. */
+export function defaultName({ label: from }: Spot, { label: to }: Spot): string {
+  const room = MAX_QUEST_NAME - (describeTrip(from, to).length - from.length - to.length);
+  const first = shorten(from, Math.max(Math.floor(room / 2), room - to.length));
+  return describeTrip(first, shorten(to, room - first.length));
 }
 
 export function draftQuest(

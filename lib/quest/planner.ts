@@ -4,11 +4,12 @@ import type { Ground } from '@/lib/discovery/ground';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import type { RangeMiles } from '@/lib/discovery/types';
 import { distanceM } from '@/lib/geo/point';
+import type { Obstacle } from '@/lib/picker/currentLocation';
 import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import { CATEGORIES, type Category, type PlaceService, type Route, type Spot } from '@/lib/places/types';
 
 const SAME_PLACE_M = 100;
-const MAX_ROUTES = 3;
+export const MAX_ROUTES = 3;
 
 export interface PlannerState {
   start: Spot | null;
@@ -50,6 +51,8 @@ const BLANK: PlannerState = {
 export function createPlanner({ places, ground }: { places: PlaceService; ground: Ground }) {
   const store = createStore<PlannerState>(() => BLANK);
   let directRoutes: Route[] | null = null;
+  /** The end that stands for the phone's position, known by identity so that it survives a swap. */
+  let here: Spot | null = null;
   let request = new AbortController();
 
   function nextRequest() {
@@ -64,7 +67,7 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     store.setState({ ...NO_ROUTES, via: null, ...ends });
   }
 
-  async function findRoutes() {
+  async function route(knownRoutes: Route[] | null) {
     const state = store.getState();
     const { start, destination, via } = state;
     if (!start || !destination || whatIsMissing(state)) return;
@@ -79,7 +82,7 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     store.setState({ isRouting: true, failure: null });
     try {
       const direct =
-        directRoutes ?? (isRoundTrip(start, destination) ? [] : await places.routes(start, destination));
+        knownRoutes ?? (isRoundTrip(start, destination) ? [] : await places.routes(start, destination));
       if (signal.aborted) return;
       directRoutes = direct;
       const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
@@ -96,8 +99,25 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
 
   return {
     store,
-    findRoutes,
+    findRoutes: () => route(null),
     setStart: (start: Spot) => setEnds({ start }),
+    startFromHere(position: Spot) {
+      here = position;
+      setEnds({ start: position });
+    },
+    /** Moves an end that is the phone's position to where the phone now is. Answers with what prevented it. */
+    async followPosition(locate: () => Promise<Spot | Obstacle>): Promise<Obstacle | null> {
+      const endAtHere = () =>
+        (['start', 'destination'] as const).find((end) => here && store.getState()[end] === here);
+      if (!endAtHere()) return null;
+      const found = await locate();
+      const end = endAtHere();
+      if (!end) return null;
+      if (typeof found === 'string') return found;
+      here = found;
+      setEnds({ [end]: found, via: store.getState().via });
+      return null;
+    },
     setDestination: (destination: Spot) => setEnds({ destination }),
     swap: () => setEnds({ start: store.getState().destination, destination: store.getState().start }),
     reset: () => setEnds(BLANK),
@@ -109,7 +129,7 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     /** Adds a route through the place (null takes it away) and finds the routes again. */
     goVia(via: Spot | null) {
       store.setState({ via });
-      return findRoutes();
+      return route(directRoutes);
     },
   };
 }

@@ -1,0 +1,57 @@
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, Type } from '@/components/ui';
+import { locateHere, OBSTACLES, type Obstacle } from '@/lib/picker/currentLocation';
+import { whatIsMissing } from '@/lib/quest/planner';
+
+/** The planner's main button, under one line on what stands in its way. */
+export function FindRoutes() {
+  const { planner, location } = useApp();
+  const navigation = useNavigation();
+  const missing = useStore(planner.store, whatIsMissing);
+  const [isLocating, setIsLocating] = useState(false);
+  const [obstacle, setObstacle] = useState<Obstacle | null>(null);
+  useEffect(() => planner.store.subscribe(() => setObstacle(null)), [planner]);
+
+  async function find() {
+    const met = await planner.followPosition(() => {
+      setIsLocating(true);
+      return locateHere(location);
+    });
+    setIsLocating(false);
+    setObstacle(met);
+    if (met || !navigation.isFocused() || whatIsMissing(planner.store.getState())) return;
+    void planner.findRoutes();
+    router.navigate('/routes');
+  }
+
+  const note = obstacle ? `${OBSTACLES[obstacle]}. Try again, or type a place instead.` : missing;
+  return (
+    <>
+      {note && (
+        <Type
+          variant="caption"
+          color={obstacle ? 'cautionInk' : 'inkSoft'}
+          aria-live="polite"
+          style={styles.note}
+        >
+          {note}
+        </Type>
+      )}
+      <ActionButton
+        label="Find routes"
+        icon="git-branch-outline"
+        size="large"
+        busy={isLocating}
+        disabled={missing !== null}
+        onPress={() => void find()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { textAlign: 'center' } });
