@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { osmNode } from '@/testing/standIn';
+
 import { button, expect, launch, test, text } from './support/app';
-import { openQuest, planSampleDrive, startQuest } from './support/quest';
+import { expectAccessibleDialog } from './support/axe';
+import { openQuest, planDrive, planSampleDrive, startPlainsStandIn, startQuest } from './support/quest';
 
 /** A drag is picked up and settled by animations, which leave nothing in the page to wait for. */
 const HOLD_MS = 600;
@@ -32,7 +35,7 @@ async function drag(page: Page, handle: ReturnType<Page['locator']>, right: numb
   await page.mouse.up();
 }
 
-test('a dragged order survives a restart, and a removal can be undone', async ({ page }) => {
+test('a dragged order survives a restart, and a removal can be undone', async ({ page, openedLinks }) => {
   await openQuestWithTwoStops(page);
   const name = await stopName(page, 1);
   await drag(page, page.getByTestId(`Drag ${name}`), 0, 170);
@@ -42,11 +45,14 @@ test('a dragged order survives a restart, and a removal can be undone', async ({
   await button(page, 'Sort by route').click();
   await expect.poll(() => stopName(page, 1)).toBe(name);
 
+  // A mouse swipe ends with a click on whatever it began on, which must press nothing.
+  await drag(page, button(page, `Navigate to ${await stopName(page, 2)}`), -60, 0);
   await drag(page, button(page, /^Stop 1,/), -140, 0);
   await button(page, `Remove ${name}`).click();
   await expect(button(page, /^Stop 2,/)).toBeHidden();
   await button(page, 'Undo').click();
   await expect.poll(() => stopName(page, 1)).toBe(name);
+  expect(openedLinks).toEqual([]);
 });
 
 test('Navigate all leaves out a visited stop, and the Quest is saved and completed', async ({
@@ -65,10 +71,87 @@ test('Navigate all leaves out a visited stop, and the Quest is saved and complet
   await field.fill(' ');
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a name.')).toBeVisible();
+  await expectAccessibleDialog(page, 'Name this Quest');
   await field.fill('Gorge weekend');
   await button(page, 'Save').click();
   await button(page, 'Complete').click();
   await button(page, 'Complete Quest').click();
   await expect(page).toHaveURL(/history/);
   await expect(text(page, 'Gorge weekend')).toBeVisible();
+});
+
+test('"Save it first" keeps the active Quest and its stops when another starts', async ({ page }) => {
+  await openQuestWithTwoStops(page, true);
+  await page.goto('/');
+  await button(page, /^Portland.*Cannon Beach$/).click();
+  await button(page, 'Find routes').click();
+  await button(page, 'Start Quest').click();
+  await expectAccessibleDialog(page, 'Replace your active Quest?');
+  await button(page, 'Save it first').click();
+  await expect(button(page, 'Open the Quest, 0 stops')).toBeEnabled();
+  await page.goto('/saved');
+  await expect(button(page, /^Portland → Boise.*2 stops/)).toBeVisible();
+});
+
+test('odd names stay text up to the maps app, which takes a long Quest in legs or says that it did not open', async ({
+  page,
+  openedLinks,
+}) => {
+  const names = [
+    `Devil's "Punch" & Bowl`,
+    '<img src=x onerror=alert(1)>',
+    '🌊 Falls &destination=0,0',
+    'شلال النور',
+  ];
+  const [from, to] = ['<b>Westerby</b> 🏔️', 'תל אביב'];
+  const standIn = await startPlainsStandIn({
+    searchResults: [
+      { name: `Old ${from}`, lat: 44, lon: -121 },
+      { name: to, lat: 44, lon: -119 },
+    ],
+    elements: names.map((name, index) =>
+      osmNode(index + 1, 44.01, -120.5 + index / 4, { waterway: 'waterfall', name }),
+    ),
+  });
+  await page.setViewportSize({ width: 390, height: 1300 });
+  await launch(page, '/', { ownServers: standIn.servers });
+  await planDrive(page, 'Old', to);
+  await startQuest(page);
+  for (const name of names) await button(page, `Add ${name}`).click();
+  await openQuest(page);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`Old ${from} → \u2068${to}\u2069`);
+  await expect(button(page, /^Stop \d/)).toContainText(names);
+  await expect(page.locator('b, img[src=x]')).toHaveCount(0);
+
+  await button(page, 'Navigate all').click();
+  await expectAccessibleDialog(page, 'Navigate in legs');
+  await expect(button(page, /^Leg \d/)).toContainText([names[3]!, to]);
+  await button(page, /^Leg 1/).click();
+  const waypoints = ['-120.500000', '-120.250000', '-120.000000']
+    .map((lon) => `44.010000,${lon}`)
+    .join('%7C');
+  await expect
+    .poll(() => openedLinks)
+    .toEqual([
+      `https://www.google.com/maps/dir/?api=1&destination=44.010000,-119.750000&waypoints=${waypoints}&travelmode=driving`,
+    ]);
+
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('Nothing opens this link');
+    };
+  });
+  await button(page, `Navigate to ${to}`).click();
+  await expectAccessibleDialog(page, 'No maps app opened');
+  await button(page, 'Close').click();
+
+  await button(page, 'Search for a stop').click();
+  await page.getByRole('textbox', { name: 'Place name' }).fill('Old');
+  await button(page, 'Search').click();
+  const match = page.getByRole('dialog').getByRole('button', { name: from });
+  await expect(match).toBeVisible();
+  await expectAccessibleDialog(page, 'Search for a stop');
+  await match.click();
+  await expect(button(page, /^Stop 1,/)).toContainText(from);
+  await standIn.close();
 });

@@ -21,7 +21,6 @@ import { TILE_SIZE } from './tileSettings';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
-const FINGER_RADIUS = 22;
 const FILL_PARENT = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
 const pointOf = ({ lat, lng }: LngLat) => ({ lat, lon: lng });
@@ -52,42 +51,23 @@ function PinMarker({ map, pin }: { map: GlMap; pin: Pin }) {
   // The renderer moves the inner element into the map; React removes only the outer one.
   return (
     <div hidden>
-      <div ref={element} aria-hidden style={{ pointerEvents: 'none' }}>
+      <div ref={element} aria-hidden style={{ pointerEvents: 'none', zIndex: pin.zIndex }}>
         {pin.view}
       </div>
     </div>
   );
 }
 
-export function BrowserMap({
-  scheme,
-  tileUrl,
-  sources,
-  pins,
-  view,
-  moveMs,
-  onPress,
-  onLongPress,
-  onSettle,
-}: MapCanvasProps) {
+export function BrowserMap({ scheme, tileUrl, sources, pins, view, moveMs, ...on }: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<GlMap | null>(null);
 
   const currentView = useEffectEvent(() => view);
-  const longPress = useEffectEvent(({ lngLat }: MapMouseEvent) => onLongPress(pointOf(lngLat)));
+  const press = useEffectEvent(({ lngLat }: MapMouseEvent) => on.onPress(pointOf(lngLat)));
+  const longPress = useEffectEvent(({ lngLat }: MapMouseEvent) => on.onLongPress(pointOf(lngLat)));
   const settle = useEffectEvent((moved: GlMap, isByUser: boolean) =>
-    onSettle({ center: moved.getCenter().toArray(), zoom: moved.getZoom() }, isByUser),
+    on.onSettle({ center: moved.getCenter().toArray(), zoom: moved.getZoom() }, isByUser),
   );
-  const press = useEffectEvent(({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
-    const hits = target.queryRenderedFeatures([
-      [x - FINGER_RADIUS, y - FINGER_RADIUS],
-      [x + FINGER_RADIUS, y + FINGER_RADIUS],
-    ]);
-    onPress(
-      hits.filter(({ source }) => source === 'places' || source === 'routes'),
-      pointOf(lngLat),
-    );
-  });
 
   useEffect(() => {
     // Without WebGL the map stays blank and the rest of the screen works.

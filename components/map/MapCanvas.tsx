@@ -7,11 +7,10 @@ import {
   RasterSource,
   TransformRequestManager,
   type CameraRef,
-  type GeoJSONSourceProps,
 } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection } from 'geojson';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 import { toLatLon } from '@/lib/geo/point';
 import type { Scheme } from '@/lib/theme';
@@ -28,19 +27,16 @@ if (TILE_KEY) {
     TransformRequestManager.addHeader({ id: name, match, name, value });
 }
 
-type SourcePress = NonNullable<GeoJSONSourceProps['onPress']>;
-
 interface SourceProps {
   id: SourceId;
   data: FeatureCollection;
   scheme: Scheme;
-  onPress?: SourcePress;
 }
 
 // Memoised because the library turns `data` into a string at every render.
-const Source = memo(function Source({ id, data, scheme, onPress }: SourceProps) {
+const Source = memo(function Source({ id, data, scheme }: SourceProps) {
   return (
-    <GeoJSONSource id={id} data={data} onPress={onPress}>
+    <GeoJSONSource id={id} data={data}>
       {LAYERS[scheme]
         .filter(({ source }) => source === id)
         .map((layer) => (
@@ -50,28 +46,10 @@ const Source = memo(function Source({ id, data, scheme, onPress }: SourceProps) 
   );
 });
 
-export function MapCanvas({
-  scheme,
-  tileUrl,
-  sources,
-  pins,
-  view,
-  moveMs,
-  onPress,
-  onLongPress,
-  onSettle,
-}: MapCanvasProps) {
+export function MapCanvas({ scheme, tileUrl, sources, pins, view, moveMs, ...on }: MapCanvasProps) {
   const camera = useRef<CameraRef>(null);
   const [firstView] = useState(view);
   const [isReady, setIsReady] = useState(false);
-  const latestOnPress = useRef(onPress);
-  useEffect(() => {
-    latestOnPress.current = onPress;
-  });
-  const pressSource = useCallback<SourcePress>(
-    ({ nativeEvent }) => latestOnPress.current(nativeEvent.features, toLatLon(nativeEvent.lngLat)),
-    [],
-  );
 
   useEffect(() => {
     if (isReady) camera.current?.easeTo({ ...view, duration: moveMs });
@@ -88,9 +66,12 @@ export function MapCanvas({
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setIsReady(true)}
-      onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
-      onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) =>
-        onSettle({ center, zoom }, userInteraction)
+      // A marker takes the taps that land on it, and its event bubbles up to this one.
+      onPress={({ nativeEvent }) => on.onPress(toLatLon(nativeEvent.lngLat))}
+      onLongPress={({ nativeEvent }) => on.onLongPress(toLatLon(nativeEvent.lngLat))}
+      onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction, animated } }) =>
+        // Android also counts an animation that the app starts as the user's doing.
+        on.onSettle({ center, zoom }, userInteraction && !(Platform.OS === 'android' && animated))
       }
     >
       <Camera ref={camera} initialViewState={firstView} />
@@ -100,17 +81,13 @@ export function MapCanvas({
         </RasterSource>
       )}
       {SOURCE_IDS.map((id) => (
-        <Source
-          key={id}
-          id={id}
-          data={sources[id]}
-          scheme={scheme}
-          onPress={id === 'places' || id === 'routes' ? pressSource : undefined}
-        />
+        <Source key={id} id={id} data={sources[id]} scheme={scheme} />
       ))}
-      {pins.map(({ id, position, view: pinView }) => (
-        <Marker key={id} id={id} lngLat={position}>
-          <View collapsable={false}>{pinView}</View>
+      {pins.map(({ id, position, zIndex, view: pinView }) => (
+        <Marker key={id} id={id} lngLat={position} style={{ zIndex }}>
+          <View collapsable={false} aria-hidden>
+            {pinView}
+          </View>
         </Marker>
       ))}
     </MapView>

@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -11,14 +12,17 @@ import {
   type Ref,
 } from 'react';
 import { Platform, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { makeStyles } from '@/components/ui';
+import { BarText, makeStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
 import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
 
+const FIRST_INDEX = TRAY_RESTS.indexOf('mid');
+const AT_ONCE = { duration: 1 };
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 // A browser scrolls a `hidden` box to reveal what has focus, which would shift the whole tray.
@@ -33,7 +37,8 @@ interface MapTrayProps {
   header: ReactNode;
   /** A plain ScrollView or FlashList. It is given the visible height, so it scrolls at every rest. */
   children: ReactNode;
-  initialRest?: TrayRest;
+  /** The height to open at, where a share of the screen would not suit the content. */
+  midHeight?: number;
   /** The height that the tray rests at: the map's `bottomInset`. */
   onHeightChange?: (height: number) => void;
   ref?: Ref<MapTrayHandle>;
@@ -46,15 +51,15 @@ function Handle() {
 }
 
 /** Rises over the bottom of its parent. */
-export function MapTray({ header, children, initialRest = 'mid', onHeightChange, ref }: MapTrayProps) {
+export function MapTray({ header, children, midHeight, onHeightChange, ref }: MapTrayProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
   const [parentHeight, setParentHeight] = useState(window.height);
   const [handleHeight, setHandleHeight] = useState(0);
-  const [restIndex, setRestIndex] = useState(TRAY_RESTS.indexOf(initialRest));
-  const heights = useMemo(() => trayHeights(parentHeight, top), [parentHeight, top]);
+  const [restIndex, setRestIndex] = useState(FIRST_INDEX);
+  const heights = useMemo(() => trayHeights(parentHeight, top, midHeight), [parentHeight, top, midHeight]);
   const height = heights[restIndex] ?? 0;
   const sheetTop = useSharedValue(parentHeight - height);
   const bodyStyle = useAnimatedStyle(() => ({
@@ -68,8 +73,18 @@ export function MapTray({ header, children, initialRest = 'mid', onHeightChange,
     moveTo: (rest) => sheet.current?.snapToIndex(TRAY_RESTS.indexOf(rest)),
   }));
 
-  function settleAt(index: number) {
-    if (index < 0 || index === restIndex) return;
+  // On the web a covered screen has no height. Every rest is then at the top, and the sheet forgets its own.
+  const returnToRest = useCallback(() => sheet.current?.snapToIndex(restIndex, AT_ONCE), [restIndex]);
+  useAnimatedReaction(
+    () => sheetTop.get() > 0,
+    (hasRoom, hadRoom) => {
+      if (hasRoom && hadRoom === false) scheduleOnRN(returnToRest);
+    },
+    [returnToRest],
+  );
+
+  function settleAt(index: number, position: number) {
+    if (index < 0 || position === 0 || index === restIndex) return;
     haptics.tick();
     setRestIndex(index);
   }
@@ -85,7 +100,9 @@ export function MapTray({ header, children, initialRest = 'mid', onHeightChange,
       >
         {({ pressed }) => <View style={[styles.grip, pressed && styles.gripPressed]} />}
       </Pressable>
-      <View style={[styles.column, styles.header]}>{header}</View>
+      <View style={[styles.column, styles.header]}>
+        <BarText>{header}</BarText>
+      </View>
     </View>
   );
 
@@ -97,7 +114,7 @@ export function MapTray({ header, children, initialRest = 'mid', onHeightChange,
       <HandleContent value={handle}>
         <BottomSheet
           ref={sheet}
-          index={TRAY_RESTS.indexOf(initialRest)}
+          index={FIRST_INDEX}
           snapPoints={heights}
           animatedPosition={sheetTop}
           animationConfigs={SPRING}
@@ -137,7 +154,8 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
     backgroundColor: colors.cardLifted,
     borderTopLeftRadius: radius.tray,
     borderTopRightRadius: radius.tray,
-    boxShadow: shadow.tabs,
+    // The hairline parts the tray from a dark map, where no shadow shows.
+    boxShadow: `0 -1px 0 ${colors.rule}, ${shadow.tabs}`,
   },
   // Reaches above the tray's edge, to be a full target without taking room from the list.
   gripTarget: {

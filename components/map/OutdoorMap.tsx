@@ -4,45 +4,81 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/components/ui';
-import { toLatLon, wrapLon, type LatLon } from '@/lib/geo/point';
+import { toLatLon, toPosition, wrapLon, type Bounds, type LatLon } from '@/lib/geo/point';
 
 import { BaseMapCredit } from './BaseMapCredit';
-import { fitCamera, type CameraView } from './camera';
+import { metresPerPoint, visibleBounds, type CameraView } from './camera';
 import { BASE_COLORS } from './layers';
 import { MapCanvas } from './MapCanvas';
+import { LAST_MERGING_ZOOM, MARK_SPACING, mergePlaces, nearestWithin, type Mark } from './marks';
 import { pinsOf } from './pins';
-import { reportPress } from './press';
 import type { OutdoorMapProps } from './types';
 import { useBaseMap } from './useBaseMap';
+import { useCamera } from './useCamera';
 import { useSources } from './useSources';
 
 const MOVE_MS = 520;
-/** A tray that covers more than this leaves no map worth fitting to. */
-const MAX_COVERED_SHARE = 0.65;
+const UNMERGED_ZOOM = LAST_MERGING_ZOOM + 1;
 
 // A map that has been dragged around the world reports longitudes past 180.
 const wrapped = ({ lat, lon }: LatLon) => ({ lat, lon: wrapLon(lon) });
 
+function discsWithin(marks: readonly Mark[], [west, south, east, north]: Bounds): Mark[] {
+  const spans = (lon: number) => (west < east ? lon > west && lon < east : lon > west || lon < east);
+  return marks.filter(
+    ({ lat, lon, places }) => places.length > 1 && lat > south && lat < north && spans(lon),
+  );
+}
+
 /** Fills its parent. */
 export function OutdoorMap(props: OutdoorMapProps) {
-  const { label, fitTo, bottomInset = 0, onLongPress, onUserPan } = props;
-  const { scheme } = useTheme();
+  const { label, places, selectedPlaceId, start, destination, fitTo, bottomInset = 0 } = props;
+  const { onPressPlace, onPressGround, onLongPress, onUserPan } = props;
+  const { scheme, size } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const covered = Math.min(bottomInset, height * MAX_COVERED_SHARE);
-  const view = useMemo(
-    () => (width > 0 ? fitCamera(fitTo, { width, height, topInset, bottomInset: covered }) : null),
-    [fitTo, width, height, topInset, covered],
+  const camera = useCamera(fitTo, { width, height, topInset, bottomInset });
+  const { view, current } = camera;
+  // In half steps, so that a pan or a slight zoom merges nothing anew.
+  const mergingZoom =
+    current && onPressPlace ? Math.min(Math.floor(current.zoom * 2) / 2, UNMERGED_ZOOM) : null;
+  const marks = useMemo(
+    () =>
+      places && mergingZoom !== null
+        ? mergePlaces(
+            places,
+            mergingZoom,
+            [start, destination].filter((end) => end !== undefined),
+          )
+        : undefined,
+    [places, mergingZoom, start, destination],
   );
+  const discs = useMemo(
+    () =>
+      marks && current
+        ? discsWithin(marks, visibleBounds(current, width + MARK_SPACING, height + MARK_SPACING))
+        : [],
+    [marks, current, width, height],
+  );
+  const selected = selectedPlaceId ? places?.find(({ id }) => id === selectedPlaceId) : undefined;
+  const baseMap = useBaseMap(current, width, height);
+  const sources = useSources(props, marks, baseMap !== null);
 
-  const [settledView, setSettledView] = useState<CameraView>();
-  const baseMap = useBaseMap(settledView ?? view, width, height);
-  const sources = useSources(props, baseMap !== null);
+  function press(at: LatLon) {
+    if (!current) return;
+    const reachM = (size.target / 2) * metresPerPoint(at.lat, current.zoom);
+    // The selected pin lies over the marks, and may stand for a place inside a disc.
+    const targets = [...(selected ? [{ ...selected, places: [selected] }] : []), ...(marks ?? [])];
+    const mark = nearestWithin(targets, at, reachM);
+    if (!mark) onPressGround?.(at, reachM);
+    else if (mark.places.length === 1) onPressPlace?.(mark.places[0]!.id);
+    else camera.zoomTo(mark.places.map(toPosition), [current.zoom + 1, UNMERGED_ZOOM]);
+  }
 
   function settle(settled: CameraView, isByUser: boolean) {
-    setSettledView(settled);
+    camera.settle(settled, isByUser);
     if (isByUser) onUserPan?.(wrapped(toLatLon(settled.center)));
   }
 
@@ -60,13 +96,15 @@ export function OutdoorMap(props: OutdoorMapProps) {
     >
       {view && (
         <MapCanvas
+          // After a change of style, Android's renderer puts the layers back in no fixed order.
+          key={scheme}
           scheme={scheme}
           tileUrl={baseMap?.tileUrl}
           sources={sources}
-          pins={pinsOf(props)}
+          pins={pinsOf(props, selected, discs)}
           view={view}
           moveMs={isMotionReduced ? 0 : MOVE_MS}
-          onPress={(hits, at) => reportPress(hits, at, props)}
+          onPress={(at) => press(wrapped(at))}
           onLongPress={(at) => onLongPress?.(wrapped(at))}
           onSettle={settle}
         />

@@ -1,4 +1,4 @@
-import { RADIANS, wrapLon, type Bounds, type Position } from '@/lib/geo/point';
+import { METRES_PER_DEGREE, RADIANS, wrapLon, type Bounds, type Position } from '@/lib/geo/point';
 
 export interface CameraView {
   center: Position;
@@ -13,6 +13,8 @@ export interface Frame {
   bottomInset: number;
 }
 
+export type ZoomRange = readonly [least: number, most: number];
+
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MERCATOR_LIMIT = 85;
 const CLOSEST_ZOOM = 14;
@@ -23,14 +25,25 @@ const UNITED_STATES: Position[] = [
 ];
 
 const clampLat = (lat: number) => Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat));
-const worldY = (lat: number) => Math.asinh(Math.tan(clampLat(lat) * RADIANS)) / (2 * Math.PI);
-const latAt = (y: number) => Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS;
+/** In widths of the world, north of the equator. */
+export const worldY = (lat: number) => Math.asinh(Math.tan(clampLat(lat) * RADIANS)) / (2 * Math.PI);
+export const latAt = (y: number) => Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS;
+
+export const worldSizeAt = (zoom: number) => WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+
+/** The ground that one point of the screen covers. */
+export const metresPerPoint = (lat: number, zoom: number) =>
+  (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS)) / worldSizeAt(zoom);
 
 /**
  * The view that shows every position in the uncovered part of the frame. The renderers' own fitting is not
  * used: it gives up when the padding outgrows a small map, and keeps that padding for later moves on phones.
  */
-export function fitCamera(positions: readonly Position[], frame: Frame): CameraView {
+export function fitCamera(
+  positions: readonly Position[],
+  frame: Frame,
+  [leastZoom, mostZoom]: ZoomRange = [-Infinity, CLOSEST_ZOOM],
+): CameraView {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [lon, lat] of positions.length > 0 ? positions : UNITED_STATES) {
     west = Math.min(west, lon);
@@ -43,11 +56,8 @@ export function fitCamera(positions: readonly Position[], frame: Frame): CameraV
   // A pin's name hangs beneath it, so the bottom margin is the last to shrink.
   const height = uncovered - MARGIN.top * marginShare - Math.min(MARGIN.bottom, uncovered / 3);
   const width = Math.max(frame.width - 2 * MARGIN.side, frame.width / 2);
-  const worldSize = Math.min(
-    (width * 360) / (east - west),
-    height / (worldY(north) - worldY(south)),
-    WORLD_SIZE_AT_ZOOM_0 * 2 ** CLOSEST_ZOOM,
-  );
+  const fittingSize = Math.min((width * 360) / (east - west), height / (worldY(north) - worldY(south)));
+  const worldSize = Math.max(worldSizeAt(leastZoom), Math.min(fittingSize, worldSizeAt(mostZoom)));
   const aboveCentre = frame.height / 2 - (frame.topInset + MARGIN.top * marginShare + height / 2);
   return {
     center: [(west + east) / 2, latAt((worldY(north) + worldY(south)) / 2 - aboveCentre / worldSize)],
@@ -60,7 +70,7 @@ export function visibleBounds(
   width: number,
   height: number,
 ): Bounds {
-  const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  const worldSize = worldSizeAt(zoom);
   const halfLon = Math.min(179.9, (180 * width) / worldSize);
   const halfY = height / 2 / worldSize;
   return [

@@ -3,11 +3,11 @@ import type { Scheme } from '@/lib/theme';
 
 import type { CameraView } from './camera';
 import type { Pin } from './pins';
-import type { Hit } from './press';
 import type { Sources } from './useSources';
 
 /** What the phone's renderer and the web's both take. */
 export interface MapCanvasProps {
+  /** Fixed for the life of a canvas. */
   scheme: Scheme;
   tileUrl: string | undefined;
   sources: Sources;
@@ -15,7 +15,7 @@ export interface MapCanvasProps {
   /** The camera moves whenever this object's identity changes. */
   view: CameraView;
   moveMs: number;
-  onPress: (hits: readonly Hit[], at: LatLon) => void;
+  onPress: (at: LatLon) => void;
   onLongPress: (at: LatLon) => void;
   onSettle: (view: CameraView, isByUser: boolean) => void;
 }

@@ -19,7 +19,13 @@ export const BASE_COLORS = {
   light: { blank: '#DDE5E6', land: '#EEF0E8', border: '#B4BDB3', outline: '#984F2F' },
   dark: { blank: '#0A1012', land: '#252B26', border: '#4B534D', outline: '#E4A17F' },
 };
-export const MARK_COLORS = { line: '#D97745', dark: '#111412', ring: '#FFFFFF', you: '#2563EB' };
+export const MARK_COLORS = {
+  line: '#D97745',
+  dark: '#111412',
+  disc: '#4F5752',
+  ring: '#FFFFFF',
+  you: '#2563EB',
+};
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
@@ -76,10 +82,9 @@ function layersFor(scheme: Scheme): MapLayer[] {
       type: 'circle',
       paint: {
         'circle-color': ['to-color', ['get', 'color']],
-        // Small from afar, so that hundreds of dots leave the route readable.
-        'circle-radius': ['interpolate', ['linear'], ['zoom'], 4, 3, 9, 6.5],
+        'circle-radius': ['to-number', ['get', 'radius']],
         'circle-stroke-color': MARK_COLORS.ring,
-        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 4, 1, 9, 2],
+        'circle-stroke-width': ['to-number', ['get', 'ring']],
       },
     },
     {

@@ -1,15 +1,19 @@
 export const TRAY_RESTS = ['low', 'mid', 'tall'] as const;
 export type TrayRest = (typeof TRAY_RESTS)[number];
 
-const GAP_BELOW_STATUS_BAR = 8;
+/** Back, or a search box, stays in reach above the tallest tray. */
+const ROOM_FOR_MAP_CONTROLS = 72;
+/** A tray that covers more than this leaves no map worth fitting to. */
+export const MAX_MID_SHARE = 0.66;
 
 /** The tray's heights inside a parent of this height, in the order of `TRAY_RESTS`. */
-export function trayHeights(parentHeight: number, statusBarHeight: number): [number, number, number] {
-  const tall = Math.min(
-    Math.max(parentHeight * 0.92, 500),
-    parentHeight - statusBarHeight - GAP_BELOW_STATUS_BAR,
-  );
-  const mid = Math.min(Math.max(parentHeight * 0.58, 360), tall * 0.8);
+export function trayHeights(
+  parentHeight: number,
+  statusBarHeight: number,
+  wantedMid = parentHeight * 0.58,
+): [number, number, number] {
+  const tall = parentHeight - statusBarHeight - ROOM_FOR_MAP_CONTROLS;
+  const mid = Math.min(Math.max(Math.min(wantedMid, parentHeight * MAX_MID_SHARE), 360), tall * 0.85);
   const low = Math.min(Math.max(parentHeight * 0.31, 220), mid * 0.8);
   return [Math.round(low), Math.round(mid), Math.round(tall)];
 }

@@ -25,7 +25,9 @@ export interface OutdoorMapProps {
   fitTo: readonly Position[];
   /** The height hidden under a tray, which the camera and the credit keep clear of. */
   bottomInset?: number;
-  onPressRoute?: (index: number) => void;
+  /** A tap that met no place, with the ground that the finger covered around it. */
+  onPressGround?: (point: LatLon, reachM: number) => void;
+  /** Places that can be pressed merge into counted discs where they crowd. Others are small dots. */
   onPressPlace?: (id: string) => void;
   onLongPress?: (point: LatLon) => void;
   onUserPan?: (centre: LatLon) => void;

@@ -5,8 +5,9 @@ import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import { loadStateAtlas, type StateOutlines } from '@/lib/geo/states';
 import { CATEGORY_COLORS } from '@/lib/theme';
 
-import type { SourceId } from './layers';
-import type { OutdoorMapProps } from './types';
+import { MARK_COLORS, type SourceId } from './layers';
+import type { Mark } from './marks';
+import type { MapPlace, OutdoorMapProps } from './types';
 
 export type Sources = Record<SourceId, FeatureCollection>;
 
@@ -18,6 +19,19 @@ const dot = (point: LatLon, properties: Feature['properties']): Feature => ({
   geometry: { type: 'Point', coordinates: toPosition(point) },
   properties,
 });
+
+const placeDot = (place: MapPlace, radius: number, ring: number) =>
+  dot(place, { color: CATEGORY_COLORS[place.category], radius, ring });
+
+function markDot(mark: Mark): Feature {
+  const count = mark.places.length;
+  if (count === 1) return placeDot(mark.places[0]!, 6.5, 2);
+  return dot(mark, {
+    color: MARK_COLORS.disc,
+    radius: count < 10 ? 10 : count < 100 ? 12 : count < 1000 ? 15 : 18,
+    ring: 2,
+  });
+}
 
 function lines(paths: readonly (readonly Position[])[] = [], chosen?: number): FeatureCollection {
   return collect(
@@ -33,6 +47,7 @@ function lines(paths: readonly (readonly Position[])[] = [], chosen?: number): F
 /** Each source keeps its identity until its own data changes, since a new one is sent whole to the renderer. */
 export function useSources(
   { routes, chosenRoute = 0, track, places, you, outlinedState }: OutdoorMapProps,
+  marks: readonly Mark[] | undefined,
   hasTiles: boolean,
 ): Sources {
   const [states, setStates] = useState<StateOutlines>();
@@ -49,11 +64,8 @@ export function useSources(
     routes: useMemo(() => lines(routes, chosenRoute), [routes, chosenRoute]),
     track: useMemo(() => lines(track), [track]),
     places: useMemo(
-      () =>
-        collect(
-          places?.map((place) => dot(place, { placeId: place.id, color: CATEGORY_COLORS[place.category] })),
-        ),
-      [places],
+      () => collect(marks?.map(markDot) ?? places?.map((place) => placeDot(place, 3.5, 1.25))),
+      [marks, places],
     ),
     you: useMemo(() => (you ? collect([dot(you, {})]) : NOTHING), [you]),
   };

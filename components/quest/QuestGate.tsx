@@ -30,7 +30,7 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
     return (
       <Screen back>
         <Notice
-          icon="lock-closed-outline"
+          kind="locked"
           title="This Quest needs the full version"
           message="It is kept on this phone, and opens once you unlock."
           action={{ label: 'Upgrade', onPress: () => router.push('/upgrade') }}

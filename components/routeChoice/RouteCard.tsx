@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CategoryTile, Icon, makeStyles, Type, useUnits } from '@/components/ui';
+import { CategoryTile, Choice, Icon, makeStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf } from '@/lib/format/text';
@@ -47,12 +47,11 @@ export function RouteCard({
   const spoken = [time, distance, pace, hasMostToSee && MOST_TO_SEE, way, ...spokenCounts, highlightNames];
 
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isChosen}
-      aria-label={spoken.filter(Boolean).join(', ')}
+    <Choice
+      label={spoken.filter(Boolean).join(', ')}
+      isChosen={isChosen}
       onPress={onPress}
-      style={({ pressed }) => [styles.card, isChosen && styles.chosen, pressed && styles.pressed]}
+      style={styles.card}
     >
       <Icon
         name={isChosen ? 'radio-button-on' : 'radio-button-off'}
@@ -65,11 +64,6 @@ export function RouteCard({
           <Type variant="rowHead" style={styles.grow}>
             {distance}
           </Type>
-          {hasMostToSee && (
-            <Type variant="tag" color="onClay" style={styles.badge}>
-              {MOST_TO_SEE}
-            </Type>
-          )}
           {pace !== null && (
             <Type variant="asideBold" color={isChosen ? 'clayInk' : 'inkSoft'}>
               {pace}
@@ -90,6 +84,11 @@ export function RouteCard({
                   <Type variant="asideBold">{count}</Type>
                 </View>
               ))}
+              {hasMostToSee && (
+                <Type variant="tag" color="onClay" style={styles.badge}>
+                  {MOST_TO_SEE}
+                </Type>
+              )}
             </View>
             <Type variant="caption" numberOfLines={isChosen ? 2 : 1}>
               {highlightNames}
@@ -97,7 +96,7 @@ export function RouteCard({
           </>
         )}
       </View>
-    </Pressable>
+    </Choice>
   );
 }
 
@@ -105,15 +104,13 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   card: {
     flexDirection: 'row',
     gap: space.sm,
-    padding: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
     borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.card,
   },
-  chosen: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
-  pressed: { backgroundColor: colors.cardPressed },
-  facts: { flex: 1, gap: space.xs },
+  facts: { flex: 1, gap: 3 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

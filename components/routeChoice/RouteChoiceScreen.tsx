@@ -1,20 +1,27 @@
 import { Redirect, router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapControls } from '@/components/map/MapControls';
 import { MapTray } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { makeStyles, Pill, Type } from '@/components/ui';
+import { makeStyles, Pill, Type, useBarClearance, useIsCramped } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
+import { describeTrip, isolate } from '@/lib/format/text';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Spot } from '@/lib/places/types';
+import { MAX_ROUTES } from '@/lib/quest/planner';
 
+import { pressedRoute } from './pressedRoute';
 import { RouteList } from './RouteList';
 import { StartQuestBar } from './StartQuestBar';
+
+// Estimates, since a tray that followed its measured cards would jump as their highlights arrive.
+const TRAY_HEADER = 70;
+const CARD_HEIGHT = 122;
 
 export function RouteChoiceScreen() {
   const { planner } = useApp();
@@ -26,6 +33,7 @@ export function RouteChoiceScreen() {
 
 function RouteChoice({ start, destination }: { start: Spot; destination: Spot }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const { planner } = useApp();
   const { routes, chosenRoute, previews, via: askedVia, failure } = useStore(planner.store);
   const via = failure ? null : askedVia;
@@ -36,9 +44,12 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
     () => ({ fitRequest, positions: [toPosition(start), toPosition(destination), ...paths.flat()] }),
     [start, destination, paths, fitRequest],
   );
+  const cards = Math.max(routes.length || MAX_ROUTES, 2);
+  const midHeight = TRAY_HEADER + cards * CARD_HEIGHT * useWindowDimensions().fontScale + useBarClearance();
   const chosen = routes[chosenRoute];
 
-  function choose(index: number) {
+  function chooseAt(point: LatLon, reachM: number) {
+    const index = pressedRoute(routes.map(lineOf), chosenRoute, point, reachM);
     if (index === chosenRoute) return;
     haptics.tick();
     planner.chooseRoute(index);
@@ -55,13 +66,13 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
         <Type variant="trayHead" role="heading">
           Choose a route
         </Type>
-        <Type variant="aside" color="inkSoft" numberOfLines={2}>
-          {`${start.label} → ${destination.label}${via ? `, via ${via.label}` : ''}`}
+        <Type variant="aside" color="inkSoft" numberOfLines={isCramped ? 1 : 2}>
+          {`${describeTrip(start.label, destination.label)}${via ? `, via ${isolate(via.label)}` : ''}`}
         </Type>
       </View>
       <Pill
         kind="action"
-        icon="git-branch-outline"
+        icon={isCramped ? undefined : 'git-branch-outline'}
         label="Go via…"
         onPress={() => router.push('/pick?field=via')}
       />
@@ -80,12 +91,12 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
         destination={destination}
         fitTo={fit.positions}
         bottomInset={trayHeight}
-        onPressRoute={choose}
+        onPressGround={chooseAt}
         onLongPress={goViaPoint}
       />
       <MapControls onFit={() => setFitRequest({})} />
-      <MapTray header={header} onHeightChange={setTrayHeight}>
-        <RouteList onChoose={choose} />
+      <MapTray header={header} midHeight={midHeight} onHeightChange={setTrayHeight}>
+        <RouteList />
       </MapTray>
       {chosen && <StartQuestBar route={chosen} />}
     </View>

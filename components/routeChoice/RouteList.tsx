@@ -1,17 +1,16 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import {
-  ACTION_BAR_CLEARANCE,
   ActionButton,
   FailureNotice,
   makeStyles,
   Notice,
   Placeholder,
   Type,
+  useBarClearance,
   useUnits,
 } from '@/components/ui';
 import { isRoundTrip } from '@/lib/quest/planner';
@@ -20,10 +19,10 @@ import { describeGaps } from '@/lib/format/route';
 import { RouteCard } from './RouteCard';
 import { describePace, nameHighlights, routeWithMostToSee } from './routeWording';
 
-export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
+export function RouteList() {
   const styles = useStyles();
   const units = useUnits();
-  const insets = useSafeAreaInsets();
+  const clearance = useBarClearance();
   const { planner } = useApp();
   const { start, destination, via, routes, chosenRoute, previews, isRouting, failure } = useStore(
     planner.store,
@@ -42,10 +41,7 @@ export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
   }, [chosenRoute, hasNews]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      contentContainerStyle={[styles.content, { paddingBottom: ACTION_BAR_CLEARANCE + insets.bottom }]}
-    >
+    <ScrollView ref={scroller} contentContainerStyle={[styles.content, { paddingBottom: clearance }]}>
       {failure && (
         <FailureNotice
           kind={failure}
@@ -54,9 +50,9 @@ export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
           onRetry={planner.findRoutes}
         />
       )}
-      {isRouting && <Placeholder label="Finding routes" rows={routes.length > 0 ? 1 : 3} />}
+      {isRouting && <Placeholder label="Finding routes" rows={routes.length > 0 ? 1 : 3} height={112} />}
       {gaps.map((gap) => (
-        <Notice key={gap} compact kind="permission" icon="warning-outline" title={gap} />
+        <Notice key={gap} compact kind="caution" title={gap} />
       ))}
       {routes.length > 0 && (
         <View role="radiogroup" aria-label="Routes" style={styles.cards}>
@@ -74,7 +70,7 @@ export function RouteList({ onChoose }: { onChoose: (index: number) => void }) {
                 highlightNames={nameHighlights(index, previews)}
                 hasMostToSee={index === mostToSee}
                 isChosen={index === chosenRoute}
-                onPress={() => onChoose(index)}
+                onPress={() => planner.chooseRoute(index)}
               />
             </View>
           ))}

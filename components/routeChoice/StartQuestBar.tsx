@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionBar, ActionButton, Dialog, useUnits } from '@/components/ui';
+import { ActionBar, ActionButton, Dialog, useIsCramped, useUnits } from '@/components/ui';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
-import { countOf } from '@/lib/format/text';
+import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import type { Route } from '@/lib/places/types';
@@ -19,6 +19,7 @@ import { describeCost } from './routeWording';
 export function StartQuestBar({ route }: { route: Route }) {
   const { planner, quests, unlock } = useApp();
   const units = useUnits();
+  const isCramped = useIsCramped();
   const isUnlocked = useIsUnlocked();
   const freeStartsLeft = useFreeStartsLeft();
   const active = useStore(quests.store, selectActive);
@@ -43,7 +44,10 @@ export function StartQuestBar({ route }: { route: Route }) {
   return (
     <>
       <ActionBar
-        title={`${formatWholeDistance(route.distanceM, units)} · ${formatDriveTime(route.durationS)}`}
+        title={joinFacts(
+          formatWholeDistance(route.distanceM, units),
+          !isCramped && formatDriveTime(route.durationS),
+        )}
         summary={isUnlocked ? undefined : describeCost(freeStartsLeft)}
       >
         <ActionButton

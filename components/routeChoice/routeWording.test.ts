@@ -47,7 +47,7 @@ test('a road that ends far from the destination says so', () => {
 });
 
 test('missing facts are left out of the way', () => {
-  expect(describeWay(route({ hasFerry: true }), ['Washington'])).toBe('Washington · Includes a ferry');
+  expect(describeWay(route({ hasFerry: true }), ['Washington'])).toBe('Washington\u00a0· Includes a ferry');
 });
 
 test('most to see needs a clear winner among routes that are all known', () => {

@@ -1,4 +1,5 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
+import { isolate, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import type { Route } from '@/lib/places/types';
 import { describeFreeStarts } from '@/lib/unlock/freeStarts';
@@ -16,9 +17,7 @@ export function describePace(route: Route, routes: readonly Route[]): string | n
 }
 
 export function describeWay(route: Route, states: readonly string[]): string {
-  return [route.roads.join(', '), states.join(', '), route.hasFerry && 'Includes a ferry']
-    .filter(Boolean)
-    .join(' · ');
+  return joinFacts(route.roads.join(', '), states.join(', '), route.hasFerry && 'Includes a ferry');
 }
 
 /** The route with more highlights than any other; null on a tie or before all are known. */
@@ -41,7 +40,7 @@ export function nameHighlights(index: number, previews: readonly RoutePreview[])
     ...own.filter(({ id }) => !elsewhere.has(id)),
     ...own.filter(({ id }) => elsewhere.has(id)),
   ];
-  return [...new Set(ordered.map(({ name }) => name))].slice(0, NAMED_HIGHLIGHTS).join(', ');
+  return [...new Set(ordered.map(({ name }) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate).join(', ');
 }
 
 export function describeCost(freeStartsLeft: number): string {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ActionButton, Icon, makeStyles, Type } from '@/components/ui';
+import { ActionButton, IconButton, makeStyles, Type, useIsCramped } from '@/components/ui';
 
 interface EndLineProps {
   end: 'Start' | 'Destination';
@@ -9,10 +9,13 @@ interface EndLineProps {
 
 export function EndLine({ end, name, onNavigate }: EndLineProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.line}>
       <View style={styles.disc}>
-        <Icon name={end === 'Start' ? 'car' : 'flag'} size={14} color="page" />
+        <Type variant="kicker" color="page" allowFontScaling={false} aria-hidden>
+          {end === 'Start' ? 'A' : 'B'}
+        </Type>
       </View>
       <View style={styles.words}>
         <Type variant="caption" color="inkSoft">
@@ -20,7 +23,10 @@ export function EndLine({ end, name, onNavigate }: EndLineProps) {
         </Type>
         <Type variant="rowHead">{name}</Type>
       </View>
-      {onNavigate && (
+      {onNavigate && isCramped && (
+        <IconButton icon="navigate-outline" label={`Navigate to ${name}`} onPress={onNavigate} />
+      )}
+      {onNavigate && !isCramped && (
         <ActionButton
           kind="outlined"
           size="small"

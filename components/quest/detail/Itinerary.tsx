@@ -25,7 +25,7 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
   const next = quest.status === 'completed' ? undefined : stops.find(({ visited }) => !visited);
 
   const move = (stop: Stop, from: number, to: number) => {
-    if (to >= 0 && to < stops.length)
+    if (to !== from && to >= 0 && to < stops.length)
       void quests.setStops(id, stops.toSpliced(from, 1).toSpliced(to, 0, stop));
   };
   const navigate = ({ access, place }: Stop) =>

@@ -11,9 +11,10 @@ import { ActionButton, Dialog, makeStyles, Pill, Type, useUnits } from '@/compon
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { haptics } from '@/lib/device/haptics';
-import { countOf } from '@/lib/format/text';
+import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
+import { toPosition } from '@/lib/geo/point';
 import { approximateTotal, sortByRoute } from '@/lib/quest/stops';
 import type { Quest, Stop } from '@/lib/quest/types';
 import { QuestGate, type QuestProps } from '../QuestGate';
@@ -32,9 +33,9 @@ function statusOf({ status, completedAt }: Quest): string {
 
 function summaryOf(quest: Quest, units: UnitSystem): string {
   const { distanceM, durationS } = approximateTotal(quest);
-  const drive = `${formatWholeDistance(distanceM, units)} · ${formatDriveTime(durationS)}`;
-  if (quest.stops.length === 0) return `${drive} · No stops yet`;
-  return `About ${drive} with detours · ${countOf(quest.stops.length, 'stop')}`;
+  const drive = joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS));
+  if (quest.stops.length === 0) return joinFacts(drive, 'No stops yet');
+  return joinFacts(`About ${drive} with detours`, countOf(quest.stops.length, 'stop'));
 }
 
 function QuestDetail({ quest, open }: QuestProps) {
@@ -49,6 +50,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   const { id, stops, status } = quest;
   const routes = useMemo(() => [open.line.path], [open.line]);
   const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
+  const fitTo = useMemo(() => open.line.path.concat(pins.map(toPosition)), [open.line, pins]);
   const isInRouteOrder = sortByRoute(stops).every((stop, index) => stop === stops[index]);
   const upgradeThenSave = useUpgradeThen(() => setDialog('save'));
   const closeDialog = () => setDialog(null);
@@ -91,7 +93,7 @@ function QuestDetail({ quest, open }: QuestProps) {
           stops={pins}
           start={quest.start}
           destination={quest.destination}
-          fitTo={open.line.path}
+          fitTo={fitTo}
         />
       }
       buttons={
@@ -162,5 +164,5 @@ function QuestDetail({ quest, open }: QuestProps) {
 
 const useStyles = makeStyles(({ space }) => ({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
 }));

@@ -1,11 +1,9 @@
-import { useRef } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { ActionButton, Icon, makeStyles, SwipeRow, Type, useUnits } from '@/components/ui';
 import { formatDetour, formatMarker, formatOffRoute } from '@/lib/format/route';
+import { joinFacts } from '@/lib/format/text';
 import type { Stop } from '@/lib/quest/types';
-
-const SWIPE_DISTANCE = 20;
 
 const SPOKEN_ACTIONS = [
   { name: 'earlier', label: 'Move earlier' },
@@ -28,9 +26,11 @@ interface StopLineProps {
 export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLineProps) {
   const styles = useStyles();
   const units = useUnits();
-  const pressedAtX = useRef(NaN);
   const { place, visited, detour } = stop;
-  const position = `${formatMarker(place.alongRouteM, routeDistanceM, units)} · ${formatOffRoute(place.offRouteM, units)}`;
+  const position = joinFacts(
+    formatMarker(place.alongRouteM, routeDistanceM, units),
+    formatOffRoute(place.offRouteM, units),
+  );
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
     actionName === 'remove' ? on.onRemove() : on.onMove(actionName === 'earlier' ? -1 : 1);
 
@@ -43,17 +43,11 @@ export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLi
             aria-label={`Stop ${number}, ${place.name}, ${position}${isNext ? ', next stop' : ''}`}
             accessibilityActions={SPOKEN_ACTIONS}
             onAccessibilityAction={act}
-            onPressIn={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
-            onPress={({ nativeEvent }) => {
-              // A browser ends a mouse swipe with a click on the element where it began.
-              const wasSwiped = Math.abs(nativeEvent.pageX - pressedAtX.current) > SWIPE_DISTANCE;
-              pressedAtX.current = NaN;
-              if (!wasSwiped) on.onOpen();
-            }}
+            onPress={on.onOpen}
             style={({ pressed }) => [styles.main, pressed && styles.pressed]}
           >
             <View style={[styles.tile, visited && styles.visitedTile]}>
-              <Type variant="asideBold" color={visited ? 'inkSoft' : 'onClay'}>
+              <Type variant="asideBold" color={visited ? 'inkSoft' : 'onClay'} maxFontSizeMultiplier={1.2}>
                 {number}
               </Type>
             </View>
@@ -134,9 +128,10 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   grip: { width: size.button, height: size.mainButton, alignItems: 'center', justifyContent: 'center' },
   buttons: {
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingBottom: space.md,
   },
-  visited: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  visited: { flexGrow: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
 }));

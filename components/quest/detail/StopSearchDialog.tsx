@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import { useApp } from '@/components/AppContext';
-import { Dialog, FailureNotice, PlaceRow, TextField, Type, useUnits } from '@/components/ui';
+import { Dialog, FailureNotice, PlaceRow, SearchBox, Type, useUnits } from '@/components/ui';
 import { segmentAt } from '@/lib/discovery/filter';
 import type { Discovery } from '@/lib/discovery/types';
 import { formatOffRoute } from '@/lib/format/route';
+import { joinFacts } from '@/lib/format/text';
 import { kindOf } from '@/lib/places/categories';
 import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
@@ -62,14 +63,12 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
       }}
       onClose={onClose}
     >
-      <TextField
+      <SearchBox
         label="Place name"
         value={text}
         autoFocus
-        autoCorrect={false}
-        returnKeyType="search"
         onChangeText={setText}
-        onSubmitEditing={() => void submit()}
+        onSubmit={() => void submit()}
       />
       {search.kind === 'failed' && (
         <FailureNotice compact kind={search.failure} onRetry={() => void submit()} />
@@ -86,7 +85,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
             name={result.name}
             category={kindOf(result.tags)?.category ?? null}
             distance={formatOffRoute(line.locate(result).offM, units)}
-            detail={[result.kind, result.state].filter(Boolean).join(' · ')}
+            detail={joinFacts(result.kind, result.state)}
             onPress={() => add(result)}
           />
         ))}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ActionButton, IconButton, makeStyles, Type } from '@/components/ui';
+import { ActionButton, BarText, IconButton, makeStyles, Type, useAnnouncement } from '@/components/ui';
 
 interface UndoToastProps {
   message: string;
@@ -10,13 +10,17 @@ interface UndoToastProps {
 /** Stays until it is answered, since someone on the road may not look back for a while. */
 export function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={styles.toast}>
-      <Type variant="aside" numberOfLines={2} style={styles.message}>
-        {message}
-      </Type>
-      <ActionButton kind="plain" size="small" label="Undo" onPress={onUndo} />
-      <IconButton kind="plain" icon="close" label="Dismiss" onPress={onDismiss} />
+      <BarText>
+        {' '}
+        <Type variant="aside" numberOfLines={2} style={styles.message}>
+          {message}
+        </Type>
+        <ActionButton kind="plain" size="small" label="Undo" onPress={onUndo} />
+        <IconButton kind="plain" icon="close" label="Dismiss" onPress={onDismiss} />
+      </BarText>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { MapControls } from '@/components/map/MapControls';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, makeStyles } from '@/components/ui';
+import { ActionBar, ActionButton, BarText, makeStyles } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
@@ -22,6 +22,8 @@ import { useListing } from './useListing';
 
 /** Under this height, fixed filters would leave no room for rows, so they scroll with the list. */
 const SHORT_SCREEN = 740;
+
+const MID_SHARE = 0.62;
 
 export function DiscoveriesScreen() {
   const { quests } = useApp();
@@ -73,7 +75,11 @@ function Discoveries({ quest, open }: QuestProps) {
     setSelected({ id: nearest.id });
   }
 
-  const filters = <Filters quest={quest} open={open} listing={listing} />;
+  const filters = (
+    <BarText>
+      <Filters quest={quest} open={open} listing={listing} />
+    </BarText>
+  );
   const isShort = height / fontScale < SHORT_SCREEN;
 
   return (
@@ -95,15 +101,18 @@ function Discoveries({ quest, open }: QuestProps) {
       <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
       <View style={[styles.status, { top }]}>
         <View>
-          {progress.isRunning ? (
-            <SearchStatus progress={progress} onCancel={quests.cancelSearch} />
-          ) : (
-            <FreeBadge />
-          )}
+          <BarText>
+            {progress.isRunning ? (
+              <SearchStatus progress={progress} onCancel={quests.cancelSearch} />
+            ) : (
+              <FreeBadge />
+            )}
+          </BarText>
         </View>
       </View>
       <MapTray
         ref={tray}
+        midHeight={MID_SHARE * height * fontScale}
         onHeightChange={setTrayHeight}
         header={
           <>

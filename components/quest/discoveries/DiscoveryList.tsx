@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ACTION_BAR_CLEARANCE, makeStyles, Pill } from '@/components/ui';
+import { makeStyles, Pill, useBarClearance } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import type { QuestProps } from '../QuestGate';
@@ -21,7 +20,7 @@ interface DiscoveryListProps extends QuestProps {
 
 export function DiscoveryList({ quest, open, listing, selected, header }: DiscoveryListProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const clearance = useBarClearance();
   const list = useRef<FlashListRef<Discovery>>(null);
   const { rows, newCount, revision, hold } = listing;
   const { progress } = open;
@@ -47,7 +46,7 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
           data={rows}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ ...styles.content, paddingBottom: bottom + ACTION_BAR_CLEARANCE }}
+          contentContainerStyle={{ ...styles.content, paddingBottom: clearance }}
           onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && hold()}
           renderItem={({ item: place }) => (
             <DiscoveryRow
@@ -72,7 +71,7 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
         />
       </View>
       {newCount > 0 && (
-        <View style={[styles.news, { bottom: bottom + ACTION_BAR_CLEARANCE - 20 }]}>
+        <View style={[styles.news, { bottom: clearance - 20 }]}>
           <Pill
             kind="action"
             selected

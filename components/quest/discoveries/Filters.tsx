@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-import { CategoryPills, Dialog, makeStyles, Pill, useUnits } from '@/components/ui';
+import { CategoryPills, Dialog, makeStyles, Pill, PillRail, useIsCramped, useUnits } from '@/components/ui';
 import { NO_FILTER } from '@/lib/discovery/filter';
 import { RANGES } from '@/lib/discovery/types';
-import { countOf } from '@/lib/format/text';
+import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatRange, formatWholeDistance } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
@@ -20,20 +19,20 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
   const { filter, setFilter, thirds, states } = listing;
   const hasAllCategories = quest.categories.length === CATEGORIES.length;
 
+  const isCramped = useIsCramped();
+  const thirdPicker = (
+    <ThirdPicker
+      thirds={thirds}
+      routeDistanceM={quest.routeDistanceM}
+      value={filter.segment}
+      onChange={(segment) => setFilter({ ...filter, segment })}
+    />
+  );
+
   return (
     <View style={styles.stack}>
-      <ThirdPicker
-        thirds={thirds}
-        routeDistanceM={quest.routeDistanceM}
-        value={filter.segment}
-        onChange={(segment) => setFilter({ ...filter, segment })}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.rail}
-        contentContainerStyle={styles.pills}
-      >
+      {!isCramped && thirdPicker}
+      <PillRail>
         {(filter.segment ?? filter.state) !== null && (
           <Pill
             kind="action"
@@ -43,6 +42,7 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
             onPress={() => setFilter(NO_FILTER)}
           />
         )}
+        {isCramped && thirdPicker}
         <MenuPill
           title="State"
           label={filter.state ?? 'All states'}
@@ -82,11 +82,11 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
             options={open.routes.map(({ distanceM, durationS }, index) => ({
               value: index,
               label: `Route ${index + 1}`,
-              detail: `${formatWholeDistance(distanceM, units)} · ${formatDriveTime(durationS)}`,
+              detail: joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS)),
             }))}
           />
         )}
-      </ScrollView>
+      </PillRail>
       <Dialog
         visible={isChoosingCategories}
         title="What to look for"
@@ -101,6 +101,4 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
 
 const useStyles = makeStyles(({ space }) => ({
   stack: { gap: space.sm },
-  rail: { marginHorizontal: -space.tray },
-  pills: { gap: space.sm, paddingHorizontal: space.tray },
 }));

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { Dialog, Icon, makeStyles, Pill, Type } from '@/components/ui';
-import { haptics } from '@/lib/device/haptics';
+import { View } from 'react-native';
+import { Choice, Dialog, Icon, makeStyles, Pill, Type } from '@/components/ui';
 
 interface MenuPillProps<T> {
   title: string;
@@ -17,7 +16,6 @@ export function MenuPill<T>({ title, label, isNarrowing, options, value, onChang
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const choose = (next: T) => {
-    haptics.tick();
     setIsOpen(false);
     if (next !== value) onChange(next);
   };
@@ -35,25 +33,28 @@ export function MenuPill<T>({ title, label, isNarrowing, options, value, onChang
           {options.map((option) => {
             const isChosen = option.value === value;
             return (
-              <Pressable
+              <Choice
                 key={option.label}
-                role="radio"
-                aria-checked={isChosen}
-                aria-label={[option.label, option.detail].filter(Boolean).join(', ')}
+                label={[option.label, option.detail].filter(Boolean).join(', ')}
+                isChosen={isChosen}
                 onPress={() => choose(option.value)}
-                style={({ pressed }) => [styles.option, isChosen && styles.chosen, pressed && styles.pressed]}
+                style={styles.option}
               >
                 <Icon
                   name={isChosen ? 'radio-button-on' : 'radio-button-off'}
                   color={isChosen ? 'clayInk' : 'inkSoft'}
                 />
-                <Type variant="proseBold" color={isChosen ? 'clayInk' : 'ink'} style={styles.label}>
-                  {option.label}
-                </Type>
-                <Type variant="aside" color="inkSoft">
-                  {option.detail}
-                </Type>
-              </Pressable>
+                <View style={styles.words}>
+                  <Type variant="proseBold" color={isChosen ? 'clayInk' : 'ink'}>
+                    {option.label}
+                  </Type>
+                  {option.detail ? (
+                    <Type variant="aside" color="inkSoft">
+                      {option.detail}
+                    </Type>
+                  ) : null}
+                </View>
+              </Choice>
             );
           })}
         </View>
@@ -62,16 +63,22 @@ export function MenuPill<T>({ title, label, isNarrowing, options, value, onChang
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ space, radius, size }) => ({
   option: {
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.button,
   },
-  chosen: { backgroundColor: colors.clayWash },
-  pressed: { backgroundColor: colors.cardPressed },
-  label: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
 }));

@@ -1,17 +1,30 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { makeStyles, Type } from '@/components/ui';
+import { makeStyles, Type, useUnits } from '@/components/ui';
 import { stateRuns, type StateRun } from '@/lib/discovery/preview';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
+import { formatMarker } from '@/lib/format/route';
 import type { RouteLine } from '@/lib/geo/routeLine';
+import { STATE_NAMES } from '@/lib/geo/stateNames';
 import { loadStateAtlas } from '@/lib/geo/states';
 import type { Stop } from '@/lib/quest/types';
 
 const BARS = 36;
 const BAR_HEIGHT = 24;
+const STEPS = 10;
+const SPOKEN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const DIRECTIONS: Record<string, number> = {
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
 const DOT = 10;
-/** About what one letter of a state's name takes. */
-const LETTER_WIDTH = 7;
+/** The most that one letter of a state's name takes. */
+const LETTER_WIDTH = 10;
+const STATE_CODES = new Map(Object.entries(STATE_NAMES).map(([code, name]) => [name, code]));
 
 function countByBar(places: readonly Discovery[], lengthM: number): number[] {
   const counts = new Array<number>(BARS).fill(0);
@@ -34,6 +47,8 @@ interface RouteStripProps {
 export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStripProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const units = useUnits();
+  const [atM, setAtM] = useState<number | null>(null);
   const [runs, setRuns] = useState<StateRun[]>([]);
   useEffect(() => {
     void loadStateAtlas().then((atlas) => setRuns(stateRuns(line, atlas)));
@@ -44,15 +59,40 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
   const counts = countByBar(places, lengthM);
   const most = Math.max(1, ...counts);
 
+  const states = runs.map(({ state }) => state).join(', ') || 'start to destination';
+  const atState = runs.findLast(({ fromM }) => fromM <= (atM ?? 0))?.state;
+
+  function jump(alongM: number) {
+    const onRouteM = Math.max(0, Math.min(lengthM, alongM));
+    setAtM(onRouteM);
+    onJump(onRouteM);
+  }
+
+  function step(command: string) {
+    const direction = DIRECTIONS[command];
+    if (direction) jump((atM ?? 0) + (direction * lengthM) / STEPS);
+  }
+
+  // React Native's types leave out the keys that a browser sends.
+  const keys = { onKeyDown: ({ key }: { key: string }) => step(key) };
+
   return (
     <View
       accessible
-      role="img"
-      aria-label={`Places along the drive: ${runs.map(({ state }) => state).join(', ') || 'start to destination'}`}
+      accessibilityRole="adjustable"
+      tabIndex={0}
+      aria-label={`Places along the drive: ${states}`}
+      aria-valuemin={0}
+      aria-valuemax={STEPS}
+      aria-valuenow={Math.round(((atM ?? 0) / lengthM) * STEPS)}
+      aria-valuetext={[formatMarker(atM ?? 0, lengthM, units), atState].filter(Boolean).join(', ')}
+      accessibilityActions={SPOKEN_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      {...keys}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       // A press event has no position on the web, while the responder's has one everywhere.
       onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }) => onJump((nativeEvent.locationX / width) * lengthM)}
+      onResponderRelease={({ nativeEvent }) => jump((nativeEvent.locationX / width) * lengthM)}
       style={styles.strip}
     >
       <View style={styles.drawing}>
@@ -66,14 +106,17 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
         </View>
         {runs.map(({ state, fromM }, index) => {
           const room = xOf(runs[index + 1]?.fromM ?? lengthM) - xOf(fromM);
+          const name = [state, STATE_CODES.get(state)].find(
+            (words) => words && room > words.length * LETTER_WIDTH,
+          );
           return (
             <View
               key={index}
               style={[styles.state, index > 0 && styles.border, { left: xOf(fromM), width: room }]}
             >
-              {room > state.length * LETTER_WIDTH && (
-                <Type variant="tag" color="inkSoft" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                  {state}
+              {name && (
+                <Type variant="tag" color="inkSoft" numberOfLines={1} allowFontScaling={false}>
+                  {name}
                 </Type>
               )}
             </View>
@@ -114,7 +157,7 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
     backgroundColor: colors.cautionWash,
   },
   state: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center', justifyContent: 'flex-end' },
-  border: { borderLeftWidth: 1, borderColor: colors.inkSoft },
+  border: { borderLeftWidth: 1, borderColor: colors.ruleBold },
   stop: {
     position: 'absolute',
     top: BAR_HEIGHT + 3 - DOT / 2,

@@ -12,7 +12,9 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
   const [sort, setSort] = useState<Sort>('closest');
   const [held, setHeld] = useState<Findings | null>(null);
   const [revision, setRevision] = useState(0);
-  const listing = useMemo(() => listingOf(findings, held, filter, sort), [findings, held, filter, sort]);
+  // Holding the latest findings changes nothing, so a touch does not make the rows and pins anew.
+  const behind = held === findings ? null : held;
+  const listing = useMemo(() => listingOf(findings, behind, filter, sort), [findings, behind, filter, sort]);
 
   function refresh() {
     setHeld(null);
