@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -14,7 +14,7 @@ const PLACES: MapPlace[] = [-121, -120.999, -119].map((lon) => ({
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function drawMap(handlers: Partial<OutdoorMapProps>) {
-  render(
+  await renderAsync(
     <SafeAreaInsetsContext value={NO_INSETS}>
       <OutdoorMap
         label="Map"
@@ -27,7 +27,7 @@ async function drawMap(handlers: Partial<OutdoorMapProps>) {
       />
     </SafeAreaInsetsContext>,
   );
-  await fireEventAsync(screen.getByLabelText('Map'), 'layout', {
+  fireEvent(screen.getByLabelText('Map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 400 } },
   });
   return screen.UNSAFE_getByProps({ androidView: 'texture' });
