@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui';
 const OBSTACLES = {
   denied: {
     title: 'Allow location to record a hike',
-    message: 'Your route and distance come from your position.',
+    message: 'Your route and distance come from your precise location.',
   },
   off: { title: 'Location is turned off', message: 'Turn it on to record your route and distance.' },
   failed: { title: 'Recording did not start', message: 'Check that location is on, then try again.' },
