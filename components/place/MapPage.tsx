@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
-import { ACTION_BAR_CLEARANCE, ActionBar, goBack, makeStyles } from '@/components/ui';
+import { ActionBar, goBack, makeStyles, useBarClearance } from '@/components/ui';
 
 interface MapPageProps {
   map: ReactNode;
@@ -21,7 +21,7 @@ export function MapPage({ map, corner, buttons, toast, scrollRef, children }: Ma
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const clearance = insets.bottom + ACTION_BAR_CLEARANCE;
+  const clearance = useBarClearance();
   return (
     <View style={styles.page}>
       <View style={[styles.map, { height: insets.top + height * 0.26 }]}>

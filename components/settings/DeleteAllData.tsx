@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
-import { Dialog, SettingLine, Type } from '@/components/ui';
+import { Dialog, SettingLine } from '@/components/ui';
+import { Outcome } from '@/components/unlock/Outcome';
 
 type Step = 'idle' | 'asking' | 'deleting' | 'deleted' | 'failed';
 
@@ -26,16 +27,8 @@ export function DeleteAllData() {
         detail="Quests, hikes and Hike Cards"
         onPress={() => setStep('asking')}
       />
-      {step === 'deleted' && (
-        <Type variant="asideBold" role="alert">
-          Your data is deleted.
-        </Type>
-      )}
-      {step === 'failed' && (
-        <Type variant="asideBold" color="alarmInk" role="alert">
-          Some data could not be deleted. Try again.
-        </Type>
-      )}
+      {step === 'deleted' && <Outcome message="Your data is deleted." />}
+      {step === 'failed' && <Outcome isFailure message="Some data could not be deleted. Try again." />}
       <Dialog
         visible={step === 'asking' || step === 'deleting'}
         title="Delete all data?"

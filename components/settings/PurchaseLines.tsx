@@ -1,5 +1,6 @@
-import { SettingLine, Type } from '@/components/ui';
+import { SettingLine } from '@/components/ui';
 import { openUpgrade } from '@/components/unlock/lockedFeatures';
+import { Outcome } from '@/components/unlock/Outcome';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { usePurchase } from '@/components/unlock/usePurchase';
@@ -33,11 +34,7 @@ export function PurchaseLines() {
         detail={running ? 'Asking the store…' : undefined}
         onPress={restore}
       />
-      {message && (
-        <Type variant="asideBold" role="alert">
-          {message}
-        </Type>
-      )}
+      {message && <Outcome message={message} />}
     </>
   );
 }

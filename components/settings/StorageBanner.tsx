@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { makeStyles, Notice } from '@/components/ui';
+import { BarText, makeStyles, Notice } from '@/components/ui';
 
 /** Sits under every screen while something could not be saved or opened, and covers none of it. */
 export function StorageBanner() {
@@ -17,23 +17,25 @@ export function StorageBanner() {
   if (!hasUnsaved && !hasUnreadable) return null;
   return (
     <View style={[styles.banner, { paddingBottom: Math.max(bottom, styles.banner.padding) }]}>
-      {hasUnsaved ? (
-        <Notice
-          compact
-          kind="error"
-          title="Your latest changes are not saved"
-          message="Keep the app open, free up some space and retry."
-          action={{ label: 'Retry', onPress: () => void records.retryUnsaved() }}
-        />
-      ) : (
-        <Notice
-          compact
-          kind="caution"
-          title="Some saved data could not be opened"
-          message="It is kept on this device. Everything else works."
-          action={{ label: 'OK', onPress: () => void records.dismissUnreadable() }}
-        />
-      )}
+      <BarText>
+        {hasUnsaved ? (
+          <Notice
+            compact
+            kind="error"
+            title="Your latest changes are not saved"
+            message="Keep the app open, free up some space and retry."
+            action={{ label: 'Retry', onPress: () => void records.retryUnsaved() }}
+          />
+        ) : (
+          <Notice
+            compact
+            kind="caution"
+            title="Some saved data could not be opened"
+            message="It is kept on this device. Everything else works."
+            action={{ label: 'OK', onPress: () => void records.dismissUnreadable() }}
+          />
+        )}
+      </BarText>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApp } from '@/components/AppContext';
 import { ActionButton, makeStyles, Type } from '@/components/ui';
 
+import { Outcome } from './Outcome';
 import { usePurchase } from './usePurchase';
 
 export function PurchaseControls() {
@@ -24,14 +25,13 @@ export function PurchaseControls() {
         disabled={running === 'restore'}
         onPress={buy}
       />
-      <Type
-        variant={message ? 'asideBold' : 'aside'}
-        color={message ? 'ink' : 'inkSoft'}
-        aria-live="polite"
-        style={styles.status}
-      >
-        {message ?? terms}
-      </Type>
+      {message ? (
+        <Outcome message={message} style={styles.status} />
+      ) : (
+        <Type variant="aside" color="inkSoft" style={styles.status}>
+          {terms}
+        </Type>
+      )}
       <ActionButton
         label="Restore purchase"
         kind="plain"

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/safety/Landscape';
-import { ActionButton, goBack, IconButton, IconTile, makeStyles, Type } from '@/components/ui';
+import { ActionButton, BarText, goBack, IconButton, IconTile, makeStyles, Type } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { describeFreeStarts, FREE_STARTS } from '@/lib/unlock/freeStarts';
 
@@ -55,7 +55,9 @@ export function UpgradeScreen() {
           <Benefits />
         </ScrollView>
         <View style={styles.footer}>
-          {isUnlocked ? <ActionButton label="Done" size="large" onPress={goBack} /> : <PurchaseControls />}
+          <BarText>
+            {isUnlocked ? <ActionButton label="Done" size="large" onPress={goBack} /> : <PurchaseControls />}
+          </BarText>
         </View>
       </View>
     </View>
