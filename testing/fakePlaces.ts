@@ -48,7 +48,7 @@ export function createFastClock(now = 1_800_000_000_000): Clock {
   };
 }
 
-export interface PlacesRequest extends Chunk {
+interface PlacesRequest extends Chunk {
   layers: readonly Layer[];
 }
 

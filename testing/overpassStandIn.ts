@@ -135,7 +135,7 @@ function answerPlaces(query: string, elements: readonly OsmElement[]): Printed[]
     .split('\n')
     .filter((line) => /^\w+\[/.test(line))
     .map(selector);
-  const memberAreas = (query.match(/way\(r\.groups\)[^;]+/g) ?? []).map(areaIn);
+  const memberAreas = (query.match(/nw\(r\.groups\)[^;]+/g) ?? []).map(areaIn);
   const [longM = 0] = numbersAt(query, /length\(\)>(\d+)/);
   const clip = numbersAt(query, /geom\(([^)]+)\)/);
   let memberId = FIRST_MEMBER_ID;

@@ -11,7 +11,7 @@ export const CATEGORY_LABELS: Record<Category, { one: string; many: string }> = 
 };
 
 export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
-export type ElementType = (typeof ELEMENT_TYPES)[number];
+type ElementType = (typeof ELEMENT_TYPES)[number];
 
 export interface Kind {
   key: string;

@@ -15,7 +15,7 @@ export interface Reply {
   body: string;
 }
 
-export interface Request {
+interface Request {
   path: string;
   params?: Record<string, string | number | undefined>;
   /** A form-encoded body, which makes the request a POST. */

@@ -89,7 +89,7 @@ export function placesQuery(cells: readonly number[], layers: readonly Layer[]):
     `.long out tags geom${clip} qt;`,
     'relation.found->.groups;',
     `.groups convert relation ::id=id(),::=::,"${MEMBERS_TAG}"=per_member(mtype()+"/"+ref());out;`,
-    `((${areas.map((area) => `node(r.groups)${area};way(r.groups)${area};`).join('')});-way.long;);`,
+    `((${areas.map((area) => `nw(r.groups)${area};`).join('')});-way.long;);`,
     `out ids geom${clip} qt;`,
   ].join('\n');
 }

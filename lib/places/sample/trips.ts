@@ -1,7 +1,7 @@
 import type { Spot } from '../types';
 import type roads from './roads.json';
 
-export interface SampleRoute {
+interface SampleRoute {
   /** Joined end to end. */
   stretches: (keyof typeof roads)[];
   roads: string[];
