@@ -18,6 +18,7 @@ const BAD_LINKS = {
   '/hikes/nope': ['Hike History', 'Back'],
   '/hikes/nope/card': ['Back'],
   '/routes': [],
+  '/pick?field=nope': ['Back'],
   '/upgrade?for=constructor': ['Close'],
   '/no/such/screen': ['Plan a Quest'],
 };
