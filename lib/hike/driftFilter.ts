@@ -52,7 +52,8 @@ export function createDriftFilter(forgetAfter: (sound: Height) => void) {
     if (fault) followFault(height, isWeak);
     else if (isWeak) lookForFault(height);
     if (fault) return false;
-    believed = [...believed.filter((earlier) => secondsBetween(earlier, height) < MEMORY_S), height];
+    believed.push(height);
+    while (secondsBetween(believed[0]!, height) >= MEMORY_S) believed.shift();
     return true;
   };
 }

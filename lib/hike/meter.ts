@@ -68,7 +68,8 @@ export function createMeter() {
       if (!foothold || isNewSegment || verdict === 'restart') startLine(point);
       else addStride(foothold, point);
       latest = point;
-      if (point.altM !== null) elevation.add({ ...point, altM: point.altM }, walkedM());
+      const { altM, accuracyM, t } = point;
+      if (altM !== null) elevation.add({ altM, accuracyM, t }, walkedM());
     },
 
     /** Where the hiker is, at the last altitude that could be believed. */
