@@ -235,7 +235,6 @@ describe('damaged storage', () => {
         const page = values.get(PAGE)!;
         phone.values.set(PAGE, page.slice(0, at) + text + page.slice(at + length));
 
-
         const { points } = await readTrack(phone.values);
         expect([...points.slice(0, 100), ...points.slice(-100)]).toEqual(otherPoints);
         const hike = await (await phone.launch()).recorder.finish();
