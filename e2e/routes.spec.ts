@@ -21,6 +21,8 @@ test('one route is preselected and says so, a far road end is told, and a via ad
   await searchFor(page, '44.01, -120.95');
   await button(page, /^44\.01/).click();
   await expect(page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio')).toHaveCount(2);
+  // The tray is back at its rest, with room for the new card.
+  await expect(page.getByRole('radio', { checked: true, name: / mi, / })).toBeInViewport({ ratio: 1 });
   await standIn.close();
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -27,7 +27,7 @@ async function drawMap(handlers: Partial<OutdoorMapProps>) {
       />
     </SafeAreaInsetsContext>,
   );
-  fireEvent(screen.getByLabelText('Map'), 'layout', {
+  await fireEventAsync(screen.getByLabelText('Map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 400 } },
   });
   return screen.UNSAFE_getByProps({ androidView: 'texture' });

@@ -2,7 +2,6 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
-  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -12,17 +11,16 @@ import {
   type Ref,
 } from 'react';
 import { Platform, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { BarText, makeStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
 import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
+import { useKeptRest } from './useKeptRest';
 
 const FIRST_INDEX = TRAY_RESTS.indexOf('mid');
-const AT_ONCE = { duration: 1 };
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 // A browser scrolls a `hidden` box to reveal what has focus, which would shift the whole tray.
@@ -62,6 +60,7 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   const heights = useMemo(() => trayHeights(parentHeight, top, midHeight), [parentHeight, top, midHeight]);
   const height = heights[restIndex] ?? 0;
   const sheetTop = useSharedValue(parentHeight - height);
+  const keepRest = useKeptRest(sheet, sheetTop, restIndex);
   const bodyStyle = useAnimatedStyle(() => ({
     height: Math.max(parentHeight - sheetTop.get(), heights[0]) - handleHeight,
   }));
@@ -72,16 +71,6 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   useImperativeHandle(ref, () => ({
     moveTo: (rest) => sheet.current?.snapToIndex(TRAY_RESTS.indexOf(rest)),
   }));
-
-  // On the web a covered screen has no height. Every rest is then at the top, and the sheet forgets its own.
-  const returnToRest = useCallback(() => sheet.current?.snapToIndex(restIndex, AT_ONCE), [restIndex]);
-  useAnimatedReaction(
-    () => sheetTop.get() > 0,
-    (hasRoom, hadRoom) => {
-      if (hasRoom && hadRoom === false) scheduleOnRN(returnToRest);
-    },
-    [returnToRest],
-  );
 
   function settleAt(index: number, position: number) {
     if (index < 0 || position === 0 || index === restIndex) return;
@@ -131,6 +120,7 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
           handleComponent={Handle}
           backgroundComponent={null}
           style={styles.sheet}
+          onAnimate={keepRest}
           onChange={settleAt}
         >
           <Animated.View style={[styles.column, bodyStyle]}>{children}</Animated.View>
