@@ -3,12 +3,13 @@ import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { CategoryPills, makeStyles, RangePicker, Type, useTheme } from '@/components/ui';
+import { CategoryPills, makeStyles, RangePicker, Type, useIsCramped, useTheme } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 
 export function NearbyHeader({ count }: { count: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const { explore } = useApp();
   const { centre, rangeMiles, categories, places, progress, locationStatus } = useStore(explore.store);
   const counts = useMemo(() => countByCategory(places), [places]);
@@ -27,17 +28,13 @@ export function NearbyHeader({ count }: { count: number }) {
           <ActivityIndicator aria-label="Finding places" color={colors.clayInk} />
         )}
         <RangePicker
+          asMenu={isCramped}
           value={rangeMiles}
           onChange={(range) => void explore.setRange(range)}
           style={styles.range}
         />
       </View>
-      <CategoryPills
-        rail
-        value={categories}
-        counts={counts}
-        onChange={(_, toggled) => explore.toggleCategory(toggled)}
-      />
+      <CategoryPills rail value={categories} counts={counts} onChange={explore.setCategories} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Type } from './Type';
 
 interface CategoryPillsProps {
   value: readonly Category[];
-  onChange: (categories: Category[], toggled: Category) => void;
+  onChange: (categories: Category[]) => void;
   /** One sideways line across a tray, in place of wrapping. */
   rail?: boolean;
   counts?: Record<Category, number>;
@@ -22,7 +22,7 @@ export function CategoryPills({ value, onChange, rail = false, counts }: Categor
   const toggle = (toggled: Category) => {
     const next = CATEGORIES.filter((category) => value.includes(category) !== (category === toggled));
     setWasRefused(next.length === 0);
-    if (next.length > 0) onChange(next, toggled);
+    if (next.length > 0) onChange(next);
   };
   const pills = CATEGORIES.map((category) => (
     <Pill

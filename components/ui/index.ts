@@ -12,6 +12,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListLine } from './ListLine';
+export { MenuPill } from './MenuPill';
 export { Notice } from './Notice';
 export { Pill } from './Pill';
 export { PillRail } from './PillRail';

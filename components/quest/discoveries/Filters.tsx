@@ -1,14 +1,22 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CategoryPills, Dialog, makeStyles, Pill, PillRail, useIsCramped, useUnits } from '@/components/ui';
+import {
+  CategoryPills,
+  Dialog,
+  makeStyles,
+  MenuPill,
+  Pill,
+  PillRail,
+  RangePicker,
+  useIsCramped,
+  useUnits,
+} from '@/components/ui';
 import { NO_FILTER } from '@/lib/discovery/filter';
-import { RANGES } from '@/lib/discovery/types';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
-import { formatRange, formatWholeDistance } from '@/lib/format/units';
+import { formatWholeDistance } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
 import type { QuestProps } from '../QuestGate';
-import { MenuPill } from './MenuPill';
 import { ThirdPicker } from './ThirdPicker';
 import type { ListingControls } from './useListing';
 
@@ -58,12 +66,11 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
             })),
           ]}
         />
-        <MenuPill
-          title="Distance from the route"
-          label={formatRange(quest.rangeMiles, units)}
+        <RangePicker
+          asMenu
+          label="Distance from the route"
           value={quest.rangeMiles}
           onChange={(rangeMiles) => listing.setScope({ rangeMiles })}
-          options={RANGES.map((value) => ({ value, label: formatRange(value, units) }))}
         />
         <Pill
           kind="menu"

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { makeStyles, Type } from '@/components/ui';
+import { makeStyles, MenuPill, Type } from '@/components/ui';
 import type { Sort } from '@/lib/discovery/filter';
 import { countOf } from '@/lib/format/text';
-import { MenuPill } from './MenuPill';
 import type { ListingControls } from './useListing';
 
 const SORTS: { value: Sort; label: string }[] = [

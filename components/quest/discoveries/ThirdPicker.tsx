@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import { Choice, makeStyles, Type, useIsCramped, useUnits } from '@/components/ui';
+import { Choice, makeStyles, MenuPill, Type, useIsCramped, useUnits } from '@/components/ui';
 import { stretchOf } from '@/lib/discovery/filter';
 import type { Segment } from '@/lib/discovery/types';
 import { formatSpan } from '@/lib/format/route';
 import { countOf } from '@/lib/format/text';
 import { formatWholeDistance } from '@/lib/format/units';
 import type { Listing } from './listing';
-import { MenuPill } from './MenuPill';
 
 const TITLE = 'Part of the route';
 const NAMES: Record<Segment, string> = { first: 'First', middle: 'Middle', last: 'Last' };

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Choice, Dialog, Icon, makeStyles, Pill, Type } from '@/components/ui';
+import { Choice } from './Choice';
+import { Dialog } from './Dialog';
+import { Icon } from './Icon';
+import { Pill } from './Pill';
+import { makeStyles } from './theme';
+import { Type } from './Type';
 
 interface MenuPillProps<T> {
   title: string;
