@@ -8,7 +8,7 @@ import { makeStyles, useTheme } from './theme';
 import { Type } from './Type';
 
 /** What a list leaves under its last row, besides the bottom inset, so that the bar never covers it. */
-export const ACTION_BAR_CLEARANCE = 132;
+const ACTION_BAR_CLEARANCE = 132;
 
 /** The clearance with the bottom inset, and with what large text adds to the bar. */
 export function useBarClearance(): number {

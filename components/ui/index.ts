@@ -1,4 +1,4 @@
-export { ACTION_BAR_CLEARANCE, ActionBar, useBarClearance } from './ActionBar';
+export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
 export { CategoryPills } from './CategoryPills';
 export { CATEGORY_ICONS, CategoryTile } from './CategoryTile';
