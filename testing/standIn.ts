@@ -8,9 +8,9 @@ import type { Servers, Tags } from '@/lib/places/types';
 
 import { answerOverpass, lengthOf, type OsmElement } from './overpassStandIn';
 
-export { osmNode, osmWay, type OsmElement } from './overpassStandIn';
+export { osmNode, osmWay } from './overpassStandIn';
 
-export interface StandInRequest {
+interface StandInRequest {
   service: 'osrm' | 'overpass' | 'nominatim';
   url: string;
   /** The Overpass query or the search text. */
@@ -36,7 +36,7 @@ export const FAULTS = {
   },
 } satisfies Record<string, Fault>;
 
-export interface StandInHit extends LatLon {
+interface StandInHit extends LatLon {
   name: string;
   /** As Nominatim words it; `city` unless given. */
   kind?: string;

@@ -25,7 +25,8 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
   const keychain = { count: null as number | null, failing: [] as readonly ('read' | 'write')[] };
   let [launches, calls, ids] = [0, 0, 0];
 
-  async function launch(): Promise<App> {
+  /** The app as it starts, with nothing loaded. */
+  function boot(): App {
     const life = ++launches;
 
     /** Takes a turn of the event loop, as a native call does, and never returns to a killed app. */
@@ -57,7 +58,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
         return call();
       });
 
-    const app = createApp({
+    return createApp({
       storage: onDisk(stored),
       cacheFiles: onDisk(cached),
       secureCount: {
@@ -81,6 +82,10 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       removeCardImage: () => undefined,
       ...overrides,
     });
+  }
+
+  async function launch(): Promise<App> {
+    const app = boot();
     await app.load();
     return app;
   }
@@ -101,7 +106,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
     }
   }
 
-  return { stored, cached, disk, keychain, clock, launch, settle };
+  return { stored, cached, disk, keychain, clock, boot, launch, settle };
 }
 
 export type TestPhone = ReturnType<typeof createTestPhone>;

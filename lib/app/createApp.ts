@@ -74,7 +74,12 @@ export function createApp(ports: Ports) {
     hikes,
     explore,
     directions,
-    load: () => (loading ??= load()),
+    /** Loads once. After a failure, the next call tries again. */
+    load: () =>
+      (loading ??= load().catch((error: unknown) => {
+        loading = undefined;
+        throw error;
+      })),
 
     /** Keeps only the settings, which hold the unlock and the free-start count. */
     async deleteAllData() {

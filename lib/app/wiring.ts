@@ -25,6 +25,7 @@ export const app = createApp({
   removeCardImage,
   clock: systemClock,
   platform: Platform.OS,
+  osVersion: Platform.Version,
   // The bundler fills these in only where each is spelled out.
   builtInServers: readServers({
     EXPO_PUBLIC_OSRM_URL: process.env.EXPO_PUBLIC_OSRM_URL,
