@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { app } from '@/lib/app/wiring';
 import { createGoogleTiles, type BaseMap } from '@/lib/tiles/googleTiles';
-import { systemClock } from '@/lib/time/clock';
 
 import { visibleBounds, type CameraView } from './camera';
 import { TILE_HEADERS, TILE_KEY } from './tileSettings';
@@ -9,7 +9,7 @@ import { TILE_HEADERS, TILE_KEY } from './tileSettings';
 const SETTLE_MS = 250;
 
 const tiles = TILE_KEY
-  ? createGoogleTiles({ key: TILE_KEY, headers: TILE_HEADERS, clock: systemClock })
+  ? createGoogleTiles({ key: TILE_KEY, headers: TILE_HEADERS, clock: app.clock, records: app.records })
   : null;
 
 /** Google's tiles and their credit for what is in view; null with no key or no answer. */
