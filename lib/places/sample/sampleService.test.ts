@@ -68,5 +68,7 @@ test('gives only the cells and layers asked for', async () => {
 test('searches towns and places, with kind and state', async () => {
   expect((await service.search('boise'))[0]).toMatchObject({ name: 'Boise', kind: 'City', state: 'Idaho' });
   expect(await service.search('multnomah FALLS')).toMatchObject([{ kind: 'Waterfall', state: 'Oregon' }]);
+  const [nearest] = await service.search('falls', { lat: 45.576, lon: -122.116 });
+  expect(nearest.name).toBe('Multnomah Falls');
   expect(await service.search(' ? ')).toEqual([]);
 });

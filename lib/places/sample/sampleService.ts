@@ -3,7 +3,7 @@ import { distanceM } from '@/lib/geo/point';
 import { loadStateAtlas } from '@/lib/geo/states';
 
 import { loadTowns } from '../towns';
-import type { PlaceService } from '../types';
+import type { PlaceService, SearchResult } from '../types';
 import { readSampleFeatures, type SampleFeature } from './features';
 import { sampleRoutes } from './routes';
 
@@ -29,8 +29,10 @@ export function createSampleService(): PlaceService {
       }).map(({ feature: { id, name, lat, lon, tags }, kindLabel }) => {
         return { id, name, lat, lon, tags, kind: kindLabel, state: atlas.stateAt({ lat, lon }) };
       });
-      if (near) places.sort((a, b) => distanceM(near, a) - distanceM(near, b));
-      return [...towns.suggest(text, near), ...places.slice(0, MAX_PLACE_RESULTS)];
+      const nearestFirst = (results: SearchResult[]) =>
+        near ? results.sort((a, b) => distanceM(near, a) - distanceM(near, b)) : results;
+      const found = [...towns.suggest(text, near), ...nearestFirst(places).slice(0, MAX_PLACE_RESULTS)];
+      return places.length > 0 ? nearestFirst(found) : found;
     },
 
     async placesAlong(chunk, layers) {
