@@ -1,3 +1,5 @@
+import { isInScope } from '@/lib/discovery/filter';
+import { QUEST_CAP } from '@/lib/discovery/search';
 import { describeTrip } from '@/lib/format/text';
 import { encodePath } from '@/lib/geo/polyline';
 import { toPosition } from '@/lib/geo/point';
@@ -5,7 +7,7 @@ import type { RouteLine } from '@/lib/geo/routeLine';
 import type { Route, Spot } from '@/lib/places/types';
 
 import type { PlannerState } from './planner';
-import { MAX_QUEST_NAME, type Quest } from './types';
+import { MAX_QUEST_NAME, type Quest, type StoredFindings } from './types';
 
 const OUTLINE_STEPS = 40;
 
@@ -57,5 +59,19 @@ export function draftQuest(
     stateAnswers: {},
     freeStart: null,
     completedAt: null,
+  };
+}
+
+/** The highlights that Route Choice has measured, so that a new Quest opens with rows. */
+export function previewedFindings(plan: PlannerState, line: RouteLine): StoredFindings | undefined {
+  const highlights = plan.previews[plan.chosenRoute]?.highlights?.filter((place) => isInScope(place, plan));
+  if (!highlights?.length) return undefined;
+  return {
+    rangeMiles: plan.rangeMiles,
+    categories: [...plan.categories],
+    routeIndex: plan.chosenRoute,
+    discoveries: highlights.slice(0, QUEST_CAP),
+    found: highlights.length,
+    unsearched: [[0, line.lengthM]],
   };
 }

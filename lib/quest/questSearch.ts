@@ -53,7 +53,8 @@ export function followQuest({
     const discoveries = stored.discoveries.filter((place) => isInScope(place, quest));
     const found = isWithin(stored, quest) ? stored.found : discoveries.length;
     if (isAnswered(quest)) return { discoveries, found, unsearched: [] };
-    return findings.found >= found ? findings : { discoveries, found, unsearched: findings.unsearched };
+    const { unsearched } = findings === NO_FINDINGS ? stored : findings;
+    return findings.found >= found ? findings : { discoveries, found, unsearched };
   }
 
   function publish() {

@@ -293,3 +293,26 @@ test('a via with no route leaves the other routes, their highlights and the choi
   const { routes, chosenRoute, failure, previews } = planner.store.getState();
   expect([routes.length, chosenRoute, failure, previews[1].highlights.length]).toEqual([2, 1, 'noRoute', 4]);
 });
+
+test('a Quest opens with the highlights of Route Choice, and is charged once', async () => {
+  const { planner, quests, open, active, used } = await launch();
+  planner.setStart(WEST);
+  planner.setDestination(EAST);
+  await planner.findRoutes();
+  while (!planner.store.getState().previews[0]?.highlights) await settle(quests);
+
+  quests.start(planner.store.getState());
+  const names = () =>
+    open()
+      .findings.discoveries.map(({ name }) => name)
+      .sort();
+  expect(names()).toEqual(['Mile 10', 'Mile 25', 'Mile 30', 'Mile 40']);
+  expect([open().findings.unsearched, open().progress.isRunning]).toEqual([[[0, open().line.lengthM]], true]);
+  await settle(quests);
+  expect([names()[0], open().findings.unsearched, active().freeStart, used()]).toEqual([
+    'Far Lake',
+    [],
+    1,
+    1,
+  ]);
+});

@@ -13,7 +13,7 @@ import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { createArchive } from './archive';
 import { askDetour } from './detour';
-import { draftQuest, routeFacts } from './draft';
+import { draftQuest, previewedFindings, routeFacts } from './draft';
 import type { PlannerState } from './planner';
 import { followQuest, type QuestSearch } from './questSearch';
 import { aimStop, insertByRoute, isOutdoors, measureAgain, sortByRoute, type Target } from './stops';
@@ -93,6 +93,13 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     if (isStored) await dropReplaced();
   }
 
+  function keepFindings(id: string, routes: Route[], findings: StoredFindings) {
+    activation = activation.then(async () => {
+      await activate(id, routes);
+      if ((find(id)?.status ?? 'draft') !== 'draft') await succeeds(archive.writeFindings(id, findings));
+    });
+  }
+
   function show(id: string, routes: Route[], stored?: StoredFindings) {
     const quest = find(id);
     const route = quest && routes[quest.routeIndex];
@@ -108,12 +115,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       getQuest: () => find(id) ?? quest,
       onChange: (findings, progress) =>
         store.setState(({ open }) => ({ open: open && { ...open, findings, progress } })),
-      onFindings(findings) {
-        activation = activation.then(async () => {
-          await activate(id, routes);
-          if ((find(id)?.status ?? 'draft') !== 'draft') await succeeds(archive.writeFindings(id, findings));
-        });
-      },
+      onFindings: (findings) => keepFindings(id, routes, findings),
       onStateAnswer: (placeId, state) =>
         void change(id, ({ stateAnswers }) => ({ stateAnswers: { ...stateAnswers, [placeId]: state } })),
     });
@@ -184,7 +186,9 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       const quest = draftQuest({ ...plan, start, destination }, facts, newId(), clock.now());
       wantedId = quest.id;
       store.setState(({ all }) => ({ all: [quest, ...all] }));
-      show(quest.id, routes);
+      const previewed = previewedFindings(plan, lineOf(route));
+      show(quest.id, routes, previewed);
+      if (previewed) keepFindings(quest.id, routes, previewed);
       return quest.id;
     },
 
