@@ -12,7 +12,19 @@ const phone = (os) => ({
   ...shared,
   displayName: os,
   preset: `jest-expo/${os}`,
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // Metro takes the source, which gets its worklets compiled; the CommonJS build does not.
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+  },
   testMatch: ['**/*.test.tsx'],
+  // The preset's own caller, with the React Compiler that the app is built with.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform: os, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/jest.setup.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

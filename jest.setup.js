@@ -33,3 +33,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: ofHeight(100),
   };
 });
+
+// React Native's stand-in for a scroll view has no native tag, without which the stop list cannot follow it.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;

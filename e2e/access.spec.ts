@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/app';
+import { seriousFindings } from './support/axe';
 import { tour, tourHike, tourLocked } from './support/tour';
 
 const SMALLEST_TARGET = 44;
@@ -9,16 +9,6 @@ const TARGETS = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
   .map((role) => `[role=${role}]`)
   .concat('button', 'input', 'textarea')
   .join();
-
-async function seriousFindings(page: Page, options: { runOnly?: string[] } = {}) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ ...options, resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-}
 
 const smallTargets = (page: Page) =>
   page

@@ -59,6 +59,15 @@ test.describe('around a position', () => {
     await expect(button(page, 'Directions to Park 5050')).toBeHidden();
     expect(await rows.count()).toBeLessThan(60);
 
+    // A list under another screen draws no more rows, and is found as it was left.
+    const row = button(page, /^Park \d+, /).first();
+    const opened = await row.getAttribute('aria-label');
+    await row.click();
+    await expect(text(page, 'Before you go')).toBeVisible();
+    expect(await page.locator('[aria-label^="Directions to Park"]').count()).toBeLessThan(60);
+    await page.goBack();
+    await expect(button(page, opened)).toBeInViewport();
+
     await page.mouse.move(100, 200);
     await page.mouse.down();
     await page.mouse.move(260, 260, { steps: 8 });

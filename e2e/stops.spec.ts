@@ -106,7 +106,7 @@ test('odd names stay text up to the maps app, which takes a long Quest in legs o
   const [from, to] = ['<b>Westerby</b> 🏔️', 'תל אביב'];
   const standIn = await startPlainsStandIn({
     searchResults: [
-      { name: `Old ${from}`, lat: 44, lon: -121 },
+      { name: `Olde Way ${from}`, lat: 44, lon: -121 },
       { name: to, lat: 44, lon: -119 },
     ],
     elements: names.map((name, index) =>
@@ -115,11 +115,11 @@ test('odd names stay text up to the maps app, which takes a long Quest in legs o
   });
   await page.setViewportSize({ width: 390, height: 1300 });
   await launch(page, '/', { ownServers: standIn.servers });
-  await planDrive(page, 'Old', to);
+  await planDrive(page, 'Olde Way', to);
   await startQuest(page);
   for (const name of names) await button(page, `Add ${name}`).click();
   await openQuest(page);
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`Old ${from} → \u2068${to}\u2069`);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(`Olde Way ${from} → \u2068${to}\u2069`);
   await expect(button(page, /^Stop \d/)).toContainText(names);
   await expect(page.locator('b, img[src=x]')).toHaveCount(0);
 

@@ -37,7 +37,7 @@ test('the last start warns of Explore, asks before it replaces stops, and locks 
   await button(page, 'Complete Quest').click();
   await expect(button(page, 'Find routes')).toBeVisible();
   await page.goto(link);
-  await expect(text(page, 'This Quest needs the full version')).toBeVisible();
+  await expect(text(page, 'Quest History needs the full version')).toBeVisible();
 });
 
 test('after buying, saving a Quest carries on', async ({ page }) => {

@@ -6,7 +6,7 @@ import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
 import type { Findings, Scope } from '@/lib/discovery/types';
 import { describeGaps } from '@/lib/format/route';
-import { countOf } from '@/lib/format/text';
+import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
 import { METRES_PER_MILE } from '@/lib/geo/point';
@@ -139,7 +139,7 @@ runTool(async () => {
   }
   console.log(
     found > discoveries.length
-      ? `The best ${discoveries.length} of ${found.toLocaleString('en-US')}`
+      ? `The best ${discoveries.length} of ${withCommas(found)}`
       : countOf(found, 'place'),
   );
   printTable([

@@ -5,11 +5,12 @@ import { Notice, Placeholder } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui/Notice';
 import type { LocationStatus } from '@/lib/explore/explore';
 
-import { describeAge } from './describeAge';
+import { useAges } from './useAges';
 
 /** What stands between the user and a good position, and the way on. */
 export function LocationNotice() {
-  const { explore, location, clock } = useApp();
+  const { explore, location } = useApp();
+  const describeAge = useAges();
   const { locationStatus, centre, you } = useStore(explore.store);
   const tryAgain = { label: 'Try again', onPress: () => void explore.locate() };
   const openSettings = { label: 'Open settings', onPress: () => void location.openSettings() };
@@ -39,7 +40,7 @@ export function LocationNotice() {
       action: tryAgain,
     },
     stale: {
-      title: `Your position is from ${you ? describeAge(you.takenAt, clock.now()) : 'earlier'}`,
+      title: `Your position is from ${you ? describeAge(you.takenAt) : 'earlier'}`,
       message: 'Distances are measured from there.',
       action: { ...tryAgain, label: 'Update' },
     },

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { CategoryPills, makeStyles, RangePicker, Type, useIsCramped, useTheme } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
+import { withCommas } from '@/lib/format/text';
 
 export function NearbyHeader({ count }: { count: number }) {
   const styles = useStyles();
@@ -18,9 +19,9 @@ export function NearbyHeader({ count }: { count: number }) {
       <View style={styles.row}>
         <View style={styles.title}>
           <Type variant="trayHead" role="heading">
-            {count > 0 ? `${count.toLocaleString('en-US')} nearby` : 'Nearby'}
+            {count > 0 ? `${withCommas(count)} nearby` : 'Nearby'}
           </Type>
-          <Type variant="caption" color="inkSoft" numberOfLines={1}>
+          <Type variant="caption" color="inkSoft" numberOfLines={isCramped ? 2 : 1}>
             Around {centre?.label ?? 'you'}
           </Type>
         </View>
@@ -31,7 +32,7 @@ export function NearbyHeader({ count }: { count: number }) {
           asMenu={isCramped}
           value={rangeMiles}
           onChange={(range) => void explore.setRange(range)}
-          style={styles.range}
+          style={!isCramped && styles.range}
         />
       </View>
       <CategoryPills rail value={categories} counts={counts} onChange={explore.setCategories} />

@@ -7,13 +7,14 @@ import { formatRange } from '@/lib/format/units';
 import { SAMPLE_TRIPS } from '@/lib/places/sample/trips';
 import { CATEGORIES } from '@/lib/places/types';
 
-import { describeAge } from './describeAge';
+import { useAges } from './useAges';
 
 /** Why the list is empty or incomplete, and the way on. */
 export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
   const units = useUnits();
   const isSample = useIsSample();
-  const { explore, clock } = useApp();
+  const { explore } = useApp();
+  const describeAge = useAges();
   const { progress, places, rangeMiles } = useStore(explore.store);
   const { failure, isRunning, oldestAnswerAt } = progress;
 
@@ -21,7 +22,7 @@ export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
     const held =
       isEmpty || oldestAnswerAt === null
         ? undefined
-        : `These places were found ${describeAge(oldestAnswerAt, clock.now())}. There may be more.`;
+        : `These places were found ${describeAge(oldestAnswerAt)}. There may be more.`;
     return (
       <FailureNotice kind={failure} compact={!isEmpty} message={held} onRetry={() => void explore.retry()} />
     );

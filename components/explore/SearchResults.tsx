@@ -14,6 +14,7 @@ import {
   useUnits,
 } from '@/components/ui';
 import type { PlaceSearchState } from '@/lib/explore/placeSearch';
+import { joinFacts } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM } from '@/lib/geo/point';
 import { kindOf } from '@/lib/places/categories';
@@ -81,7 +82,7 @@ function ResultRow({ place, isSelected }: { place: SearchResult; isSelected: boo
       name={place.name}
       category={kindOf(place.tags)?.category ?? null}
       distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
-      detail={[place.kind, place.state].filter(Boolean).join(' · ')}
+      detail={joinFacts(place.kind, place.state)}
       selected={isSelected}
       onPress={() => openPlaceDetail({ place, distanceM: awayM })}
       action={

@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useApp } from '@/components/AppContext';
-import { makeStyles, Type } from '@/components/ui';
+import { makeStyles, Type, useNow } from '@/components/ui';
 import type { Recording } from '@/lib/hike/recorder';
 import { elapsedSeconds } from '@/lib/hike/spans';
 import { formatElapsed } from '@/lib/hike/wording';
@@ -23,15 +21,7 @@ function statusOf(recording: Recording | null, now: number): { text: string; isW
 /** The only part that ticks, so that the map is not redrawn every second. */
 export function HikeTimer({ recording }: { recording: Recording | null }) {
   const styles = useStyles();
-  const { clock } = useApp();
-  const [now, setNow] = useState(() => clock.now());
-  const isRunning = recording?.hike.status === 'recording';
-
-  useEffect(() => {
-    if (!isRunning) return;
-    const ticker = setInterval(() => setNow(clock.now()), 500);
-    return () => clearInterval(ticker);
-  }, [clock, isRunning]);
+  const now = useNow(recording?.hike.status === 'recording' ? 500 : null);
 
   const elapsed = formatElapsed(elapsedSeconds(recording?.hike.spans ?? [], now));
   const status = statusOf(recording, now);

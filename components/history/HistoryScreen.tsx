@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
-import { Dialog, HistoryRow, makeStyles, Screen } from '@/components/ui';
+import { Dialog, HistoryRow, LongList, makeStyles, Screen } from '@/components/ui';
 import type { LockedFeature } from '@/components/unlock/lockedFeatures';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { joinFacts } from '@/lib/format/text';
 import { decodePath } from '@/lib/geo/polyline';
 
 interface HistoryScreenProps<Item> {
@@ -21,7 +21,7 @@ interface HistoryScreenProps<Item> {
 }
 
 /** A narrow row breaks between facts, never inside one. */
-const joinFacts = (facts: string[]) => facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+const unbroken = (fact: string) => fact.replaceAll(' ', '\u00a0');
 
 /** The list of Saved Quests, Quest History and Hike History. */
 export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenProps<Item>) {
@@ -41,7 +41,7 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
         // The key stops a recycled row from keeping another row's swipe.
         key={item.id}
         name={name}
-        facts={joinFacts(facts)}
+        facts={joinFacts(...facts.map(unbroken))}
         lines={outline.map(decodePath)}
         onPress={() => onOpen(item)}
         onDelete={() => setDoomed({ item })}
@@ -52,9 +52,8 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
   return (
     <Screen title={title} back scroll={!isUnlocked}>
       {isUnlocked ? (
-        <FlashList
+        <LongList
           data={items}
-          keyExtractor={({ id }) => id}
           renderItem={renderRow}
           contentContainerStyle={styles.list}
           ListEmptyComponent={empty}

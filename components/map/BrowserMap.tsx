@@ -113,8 +113,11 @@ export function BrowserMap({ scheme, tileUrl, sources, pins, view, moveMs, ...on
   );
 }
 
+let isWebGlThere: boolean | undefined;
+
 function hasWebGl(): boolean {
+  if (isWebGlThere !== undefined) return isWebGlThere;
   const context = document.createElement('canvas').getContext('webgl2');
   context?.getExtension('WEBGL_lose_context')?.loseContext();
-  return context !== null;
+  return (isWebGlThere = context !== null);
 }

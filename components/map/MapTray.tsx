@@ -18,7 +18,6 @@ import { BarText, makeStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
 import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
-import { useKeptRest } from './useKeptRest';
 
 const FIRST_INDEX = TRAY_RESTS.indexOf('mid');
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
@@ -60,7 +59,6 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   const heights = useMemo(() => trayHeights(parentHeight, top, midHeight), [parentHeight, top, midHeight]);
   const height = heights[restIndex] ?? 0;
   const sheetTop = useSharedValue(parentHeight - height);
-  const keepRest = useKeptRest(sheet, sheetTop, restIndex);
   const bodyStyle = useAnimatedStyle(() => ({
     height: Math.max(parentHeight - sheetTop.get(), heights[0]) - handleHeight,
   }));
@@ -72,8 +70,8 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
     moveTo: (rest) => sheet.current?.snapToIndex(TRAY_RESTS.indexOf(rest)),
   }));
 
-  function settleAt(index: number, position: number) {
-    if (index < 0 || position === 0 || index === restIndex) return;
+  function settleAt(index: number) {
+    if (index < 0 || index === restIndex) return;
     haptics.tick();
     setRestIndex(index);
   }
@@ -96,10 +94,7 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   );
 
   return (
-    <View
-      style={styles.parent}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setParentHeight(layout.height)}
-    >
+    <View style={styles.parent} onLayout={({ nativeEvent: { layout } }) => setParentHeight(layout.height)}>
       <HandleContent value={handle}>
         <BottomSheet
           ref={sheet}
@@ -120,7 +115,6 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
           handleComponent={Handle}
           backgroundComponent={null}
           style={styles.sheet}
-          onAnimate={keepRest}
           onChange={settleAt}
         >
           <Animated.View style={[styles.column, bodyStyle]}>{children}</Animated.View>

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -82,16 +82,11 @@ export function OutdoorMap(props: OutdoorMapProps) {
     if (isByUser) onUserPan?.(wrapped(toLatLon(settled.center)));
   }
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A screen that another one covers measures nothing on the web.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
-  }
-
   return (
     <View
       role="group"
       aria-label={label}
-      onLayout={measure}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.map, { backgroundColor: BASE_COLORS[scheme].blank }]}
     >
       {view && (

@@ -1,3 +1,4 @@
+import { boundsOf } from '@/lib/geo/bounds';
 import { METRES_PER_DEGREE, RADIANS, wrapLon, type Bounds, type Position } from '@/lib/geo/point';
 
 export interface CameraView {
@@ -44,13 +45,7 @@ export function fitCamera(
   frame: Frame,
   [leastZoom, mostZoom]: ZoomRange = [-Infinity, CLOSEST_ZOOM],
 ): CameraView {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of positions.length > 0 ? positions : UNITED_STATES) {
-    west = Math.min(west, lon);
-    east = Math.max(east, lon);
-    south = Math.min(south, lat);
-    north = Math.max(north, lat);
-  }
+  const [west, south, east, north] = boundsOf(positions.length > 0 ? positions : UNITED_STATES);
   const uncovered = Math.max(frame.height - frame.topInset - frame.bottomInset, frame.height / 4);
   const marginShare = Math.min(1, uncovered / 2 / (MARGIN.top + MARGIN.bottom));
   // A pin's name hangs beneath it, so the bottom margin is the last to shrink.

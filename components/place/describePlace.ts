@@ -1,4 +1,5 @@
 import { formatMarker } from '@/lib/format/route';
+import { joinFacts } from '@/lib/format/text';
 import { formatDistance, type UnitSystem } from '@/lib/format/units';
 import { CATEGORY_LABELS, kindOf } from '@/lib/places/categories';
 import type { Quest } from '@/lib/quest/types';
@@ -10,7 +11,7 @@ export function kickerOf({ place }: ShownPlace): string {
   const kind = kindOf(place.tags);
   if (!kind) return 'kind' in place ? place.kind : 'Place';
   const category = 'category' in place ? place.category : kind.category;
-  return [...new Set([CATEGORY_LABELS[category].one, kind.label])].join(' · ');
+  return joinFacts(...new Set([CATEGORY_LABELS[category].one, kind.label]));
 }
 
 export function distancesOf(

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { Notice, Placeholder, Screen } from '@/components/ui';
+import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { selectQuest } from '@/lib/quest/quests';
 import type { OpenQuest, Quest } from '@/lib/quest/types';
@@ -19,22 +20,18 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
   const quest = useStore(quests.store, selectQuest(id));
   const open = useStore(quests.store, (state) => (state.open?.id === id ? state.open : null));
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const isLocked = !useIsUnlocked() && (quest?.status === 'saved' || quest?.status === 'completed');
+  const isUnlocked = useIsUnlocked();
+  const status = quest?.status;
   useFocusEffect(
     useCallback(() => {
       void quests.open(id).then((isOpen) => setIsUnreadable(!isOpen));
     }, [quests, id]),
   );
 
-  if (isLocked) {
+  if (!isUnlocked && (status === 'saved' || status === 'completed')) {
     return (
       <Screen back>
-        <Notice
-          kind="locked"
-          title="This Quest needs the full version"
-          message="It is kept on this phone, and opens once you unlock."
-          action={{ label: 'Upgrade', onPress: () => router.push('/upgrade') }}
-        />
+        <LockedNotice feature={status} />
       </Screen>
     );
   }

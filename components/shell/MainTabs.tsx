@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
 import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
 
+import { Arriving } from './Arriving';
+
 const BAR_HEIGHT = 64;
 const LABEL_HEIGHT = 16;
 const MAX_LABEL_SCALE = 1.3;
@@ -25,6 +27,9 @@ export function MainTabs() {
   useInterruptedHike();
   return (
     <Tabs
+      screenLayout={({ route, children }) =>
+        route.name === 'index' ? children : <Arriving>{children}</Arriving>
+      }
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

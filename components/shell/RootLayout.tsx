@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -16,7 +16,9 @@ import { StorageBanner } from '@/components/settings/StorageBanner';
 import { makeStyles, useTheme } from '@/components/ui';
 import { FONTS } from '@/lib/theme';
 
+import { Arriving } from './Arriving';
 import { ScreenCrash } from './CrashScreen';
+import { PRESENTATION, StackLayer } from './StackLayer';
 
 const FONT_FILES = {
   [FONTS.title]: BarlowCondensed_700Bold,
@@ -37,6 +39,10 @@ export function RootLayout() {
     </GestureHandlerRootView>
   );
 }
+
+const layOutScreen = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <StackLayer>{route.name === '(tabs)' ? children : <Arriving>{children}</Arriving>}</StackLayer>
+);
 
 function Screens() {
   const { scheme, colors } = useTheme();
@@ -62,7 +68,12 @@ function Screens() {
     <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors: navigationColors }}>
       <Stack
         unstable_screenErrorBoundary={ScreenCrash}
-        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+        screenLayout={layOutScreen}
+        screenOptions={{
+          presentation: PRESENTATION,
+          headerShown: false,
+          animation: isStill ? 'none' : 'default',
+        }}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="safety" options={{ animation: 'fade' }} />

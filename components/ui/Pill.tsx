@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
+import { withCommas } from '@/lib/format/text';
 import { Icon, type IconName } from './Icon';
 import { makeStyles } from './theme';
 import { Type } from './Type';
@@ -46,7 +47,7 @@ export function Pill({
       </Type>
       {count !== undefined && (
         <Type variant="aside" color={ink}>
-          {count.toLocaleString('en-US')}
+          {withCommas(count)}
         </Type>
       )}
       {kind === 'menu' && <Icon name="chevron-down" size={16} color={ink} />}

@@ -3,13 +3,22 @@ import type { Page } from '@playwright/test';
 
 import { expect } from './app';
 
-/** Waits out the fade, during which no text has its final contrast. */
-export async function expectAccessibleDialog(page: Page, title: string) {
-  await expect(page.getByRole('dialog', { name: title })).toBeVisible();
+export async function seriousFindings(
+  page: Page,
+  { within = 'html', ...options }: { within?: string; runOnly?: string[] } = {},
+) {
   const { violations } = await new AxeBuilder({ page })
-    .include('[role=dialog]')
-    .options({ resultTypes: ['violations'] })
+    .include(within)
+    .options({ ...options, resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+export async function expectAccessibleDialog(page: Page, title: string) {
+  // The role appears only after the fade, during which no text has its final contrast.
+  await expect(page.getByRole('dialog', { name: title })).toBeVisible();
+  expect(await seriousFindings(page, { within: '[role=dialog]' })).toEqual([]);
 }

@@ -1,5 +1,6 @@
-import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
-import { loadStateAtlas, type StateAtlas } from '@/lib/geo/states';
+import { lineOf } from '@/lib/geo/routeLine';
+import { stateRuns } from '@/lib/geo/stateRuns';
+import { loadStateAtlas } from '@/lib/geo/states';
 import { kindOf } from '@/lib/places/categories';
 import type { Route } from '@/lib/places/types';
 import { unlessUnavailable } from '@/lib/places/unavailable';
@@ -11,33 +12,11 @@ import { highlightCells } from './plan';
 import { createPool } from './pool';
 import type { Discovery, Scope } from './types';
 
-const STATE_STEP_M = 2000;
-
-export interface StateRun {
-  state: string;
-  fromM: number;
-}
-
 export interface RoutePreview {
   /** The states crossed, in driving order. */
   states: string[];
   /** Best first. */
   highlights: Discovery[] | null;
-}
-
-/** Where the route enters each state. */
-export function stateRuns(line: RouteLine, atlas: StateAtlas): StateRun[] {
-  const runs: StateRun[] = [];
-  for (let fromM = 0; fromM < line.lengthM + STATE_STEP_M; fromM += STATE_STEP_M) {
-    const point = line.pointAt(fromM);
-    // A road beside a border river wanders over the drawn line without leaving its state.
-    const state =
-      runs.length > 0 && atlas.borderDistanceM(point) < 1000 && fromM < line.lengthM
-        ? null
-        : atlas.stateAt(point);
-    if (state && state !== runs.at(-1)?.state) runs.push({ state, fromM: Math.min(fromM, line.lengthM) });
-  }
-  return runs;
 }
 
 interface Options {
@@ -56,7 +35,7 @@ export async function previewRoutes({ ground, routes, scope, signal, onChange }:
   for (const route of routes) {
     for (const cell of await highlightCells(lineOf(route), scope.rangeMiles)) cells.add(cell);
     previews.push({
-      states: [...new Set(stateRuns(lineOf(route), atlas).map(({ state }) => state))],
+      states: [...new Set((await stateRuns(lineOf(route))).map(({ state }) => state))],
       highlights: null,
     });
   }

@@ -120,12 +120,6 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
       await nearby?.setScope(scope());
     },
     setCategories: (categories: readonly Category[]) => store.setState({ categories }),
-    /** The last category stays on. */
-    toggleCategory(toggled: Category) {
-      const { categories } = store.getState();
-      const next = CATEGORIES.filter((category) => categories.includes(category) !== (category === toggled));
-      if (next.length > 0) store.setState({ categories: next });
-    },
     async retry() {
       await nearby?.retry();
     },

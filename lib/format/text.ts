@@ -19,7 +19,10 @@ export const isolate = (name: string) => (RIGHT_TO_LEFT.test(name) ? `\u2068${na
 
 export const describeTrip = (from: string, to: string) => `${isolate(from)} → ${isolate(to)}`;
 
+/** Not `toLocaleString`, whose first call loads the locale data during a tap. */
+export const withCommas = (figure: number | string) => String(figure).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+
 /** "1 stop", "3 stops" */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+  return `${withCommas(count)} ${count === 1 ? one : many}`;
 }

@@ -1,14 +1,14 @@
 import { METRES_PER_MILE } from '@/lib/geo/point';
 
+import { withCommas } from './text';
+
 export type UnitSystem = 'imperial' | 'metric';
 
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 const DISTANCE_UNITS = {
   imperial: { metres: METRES_PER_MILE, symbol: 'mi' },
   metric: { metres: 1000, symbol: 'km' },
 };
-
-const withCommas = (figure: string) => figure.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
 /** "1.2 mi" */
 export function formatDistance(metres: number, units: UnitSystem): string {
@@ -27,7 +27,7 @@ export function formatWholeDistance(metres: number, units: UnitSystem): string {
 export function formatHeight(metres: number | null | undefined, units: UnitSystem): string {
   if (metres === null || metres === undefined) return '—';
   const [height, symbol] = units === 'imperial' ? [metres / METRES_PER_FOOT, 'ft'] : [metres, 'm'];
-  return `${withCommas(String(Math.round(height)))} ${symbol}`;
+  return `${withCommas(Math.round(height))} ${symbol}`;
 }
 
 /** "15 mi" or "24 km" */

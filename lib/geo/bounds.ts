@@ -1,14 +1,17 @@
 import { METRES_PER_DEGREE, RADIANS, wrapLon, type Bounds, type LatLon, type Position } from './point';
 
 export function boundsOf(positions: readonly Position[]): Bounds {
-  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of positions) {
-    bounds[0] = Math.min(bounds[0], lon);
-    bounds[1] = Math.min(bounds[1], lat);
-    bounds[2] = Math.max(bounds[2], lon);
-    bounds[3] = Math.max(bounds[3], lat);
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  // No destructuring or calls in the loop: it runs over whole routes, with no JIT.
+  for (let index = 0; index < positions.length; index++) {
+    const lon = positions[index]![0];
+    const lat = positions[index]![1];
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
   }
-  return bounds;
+  return [west, south, east, north];
 }
 
 /** Longitudes can run past ±180. */

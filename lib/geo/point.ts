@@ -25,4 +25,4 @@ export function wrapLon(lon: number): number {
 }
 
 export const toPosition = ({ lat, lon }: LatLon): Position => [lon, lat];
-export const toLatLon = ([lon, lat]: Position): LatLon => ({ lat, lon });
+export const toLatLon = (position: Position): LatLon => ({ lat: position[1], lon: position[0] });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatDistance, formatHeight, type UnitSystem } from '@/lib/format/units';
+import { formatDistance, formatHeight, METRES_PER_FOOT, type UnitSystem } from '@/lib/format/units';
 
 import type { Tags } from './types';
 import { wellFormed } from './wellFormed';
@@ -15,7 +15,6 @@ export interface Fact {
 type Reading = Omit<Fact, 'label'> | null;
 type Reader = (written: string, units: UnitSystem) => Reading;
 
-const METRES_PER_FOOT = 0.3048;
 const METRES_PER_UNIT = new Map([
   ['m', 1],
   ['km', 1000],

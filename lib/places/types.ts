@@ -65,7 +65,9 @@ export interface PlaceService {
   /** Parks that enclose the point, each positioned at it. */
   parksAround(point: LatLon): Promise<Feature[]>;
   /** The best place to leave the car, or null when none is mapped. */
-  accessTo(place: Pick<Feature, 'id' | 'name' | 'category' | 'lat' | 'lon' | 'bounds'>): Promise<AccessPoint | null>;
+  accessTo(
+    place: Pick<Feature, 'id' | 'name' | 'category' | 'lat' | 'lon' | 'bounds'>,
+  ): Promise<AccessPoint | null>;
   reverseState(lat: number, lon: number): Promise<string | null>;
 }
 

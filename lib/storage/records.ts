@@ -17,6 +17,8 @@ export interface StorageProblems {
   unreadableKeys: string[];
 }
 
+const envelopeSchema = z.object({ format: z.literal(FORMAT), value: z.unknown() });
+
 function parse<T>(text: string, schema: z.ZodType<T>): { value: T } | null {
   let envelope: unknown;
   try {
@@ -24,7 +26,7 @@ function parse<T>(text: string, schema: z.ZodType<T>): { value: T } | null {
   } catch {
     return null;
   }
-  const checked = z.object({ format: z.literal(FORMAT), value: z.unknown() }).safeParse(envelope);
+  const checked = envelopeSchema.safeParse(envelope);
   if (!checked.success) return null;
   const content = schema.safeParse(checked.data.value);
   return content.success ? { value: content.data } : null;

@@ -52,7 +52,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
   const fitTo = useMemo(() => open.line.path.concat(pins.map(toPosition)), [open.line, pins]);
   const isInRouteOrder = sortByRoute(stops).every((stop, index) => stop === stops[index]);
-  const upgradeThenSave = useUpgradeThen(() => setDialog('save'));
+  const upgradeThenSave = useUpgradeThen(() => setDialog('save'), 'saved');
   const closeDialog = () => setDialog(null);
   const onHandOff = (opening: Promise<boolean>) => void handOff(opening);
 

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, Pill, useBarClearance } from '@/components/ui';
+import { LongList, makeStyles, Pill, useBarClearance } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import type { QuestProps } from '../QuestGate';
@@ -41,11 +41,9 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
   return (
     <View style={styles.fill}>
       <View style={styles.fill} onTouchStart={hold} onPointerDown={hold}>
-        <FlashList
+        <LongList
           ref={list}
           data={rows}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ ...styles.content, paddingBottom: clearance }}
           onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && hold()}
           renderItem={({ item: place }) => (
@@ -67,7 +65,11 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
               )}
             </>
           }
-          ListEmptyComponent={<EmptyNotice quest={quest} listing={listing} gaps={gaps} progress={progress} />}
+          ListEmptyComponent={
+            rows.length > 0 ? null : (
+              <EmptyNotice quest={quest} listing={listing} gaps={gaps} progress={progress} />
+            )
+          }
         />
       </View>
       {newCount > 0 && (

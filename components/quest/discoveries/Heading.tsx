@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles, MenuPill, Type } from '@/components/ui';
 import type { Sort } from '@/lib/discovery/filter';
-import { countOf } from '@/lib/format/text';
+import { countOf, withCommas } from '@/lib/format/text';
 import type { ListingControls } from './useListing';
 
 const SORTS: { value: Sort; label: string }[] = [
@@ -14,7 +14,7 @@ const SHORT_SORTS: Record<Sort, string> = { closest: 'Closest', route: 'Route or
 export function Heading({ name, listing }: { name: string; listing: ListingControls }) {
   const styles = useStyles();
   const { rows, places, found, sort, setSort } = listing;
-  const selection = `${rows.length < places.length ? 'From the' : 'The'} best ${places.length} of ${found.toLocaleString('en-US')}`;
+  const selection = `${rows.length < places.length ? 'From the' : 'The'} best ${places.length} of ${withCommas(found)}`;
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles, Type, useUnits } from '@/components/ui';
-import { stateRuns, type StateRun } from '@/lib/discovery/preview';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
 import { formatMarker } from '@/lib/format/route';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { STATE_NAMES } from '@/lib/geo/stateNames';
-import { loadStateAtlas } from '@/lib/geo/states';
+import { stateRuns, type StateRun } from '@/lib/geo/stateRuns';
 import type { Stop } from '@/lib/quest/types';
 
 const BARS = 36;
@@ -51,7 +50,7 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
   const [atM, setAtM] = useState<number | null>(null);
   const [runs, setRuns] = useState<StateRun[]>([]);
   useEffect(() => {
-    void loadStateAtlas().then((atlas) => setRuns(stateRuns(line, atlas)));
+    void stateRuns(line).then(setRuns);
   }, [line]);
 
   const lengthM = Math.max(1, line.lengthM);

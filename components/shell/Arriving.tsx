@@ -1,0 +1,29 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles, Placeholder } from '@/components/ui';
+
+/** Shows loading blocks for one frame, so that a tap starts its transition before the screen is built. */
+export function Arriving({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setHasPainted(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+
+  if (hasPainted) return children;
+  return (
+    <View style={styles.page}>
+      <Placeholder />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  page: { flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.page },
+}));

@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/components/ui';
+
+/**
+ * Under a card, the router takes the covered screen out of the layout. A list whose rows then measure
+ * nothing draws them all, and a tray loses its rest. So each screen keeps its size, and hides itself.
+ */
+export const PRESENTATION = 'transparentModal';
+
+const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
+
+export function StackLayer({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
+  return <div style={{ ...FILL, backgroundColor: colors.page, contentVisibility }}>{children}</div>;
+}

@@ -1,0 +1,23 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+
+// Rows arrive above those already listed, and the first must stay in view.
+const STAY_AT_OFFSET = { disabled: true };
+/** About two rows. Every row drawn ahead is drawn again when a filter changes. */
+const DRAWN_AHEAD = 180;
+
+const idOf = ({ id }: { id: string }) => id;
+
+/** FlashList changes its own state as it renders, so its data must not come from a transition. */
+export function LongList<Item extends { id: string }>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
+  return (
+    <FlashList
+      keyExtractor={idOf}
+      drawDistance={DRAWN_AHEAD}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      {...props}
+    />
+  );
+}
