@@ -29,6 +29,14 @@ const missingSyntax = [
     '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
 ];
 
+const OUTSIDE_TEXT = 'JSXElement[openingElement.name.name!=/^(Type|Text)$/], JSXFragment';
+const strayText = ['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal[value=type(string)]'].map(
+  (text) => ({
+    selector: `:matches(${OUTSIDE_TEXT}) > ${text}`,
+    message: 'A browser shows text outside Type, but a phone reports an error.',
+  }),
+);
+
 module.exports = defineConfig([
   { ignores: ['dist', 'public', '.expo', 'ios', 'android', 'test-results'] },
   expo,
@@ -62,6 +70,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         ...missingSyntax.map((selector) => ({ selector, message: NOT_ON_PHONES })),
+        ...strayText,
       ],
     },
   },

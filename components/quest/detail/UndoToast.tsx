@@ -14,7 +14,6 @@ export function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
   return (
     <View role="alert" aria-live="polite" style={styles.toast}>
       <BarText>
-        {' '}
         <Type variant="aside" numberOfLines={2} style={styles.message}>
           {message}
         </Type>
