@@ -15,10 +15,10 @@ export interface Group {
   parts: Part[];
 }
 
-interface Member {
+/** An entry of the index. Those of one square and name are chained, since most are alone and a list costs more. */
+interface Entry {
   feature: Feature;
-  box: Bounds;
-  group: Group;
+  next: Entry | undefined;
 }
 
 const SAME_TRAIL_M = 1500;
@@ -39,68 +39,66 @@ function gapM(a: Bounds, b: Bounds): number {
 const reachM = ({ name, category }: Feature) =>
   !name ? SAME_SPOT_M : category === 'trail' ? SAME_TRAIL_M : SAME_PLACE_M;
 
-function isSamePlace(a: Omit<Member, 'group'>, b: Member): boolean {
-  if (a.feature.category === b.feature.category) return gapM(a.box, b.box) <= reachM(a.feature);
-  return !a.feature.lines && !b.feature.lines && gapM(a.box, b.box) <= SAME_SPOT_M;
+const boxOf = ({ bounds, lat, lon }: Feature): Bounds => bounds ?? [lon, lat, lon, lat];
+
+function isSamePlace(a: Feature, b: Feature): boolean {
+  const apartM = gapM(boxOf(a), boxOf(b));
+  return a.category === b.category ? apartM <= reachM(a) : !a.lines && !b.lines && apartM <= SAME_SPOT_M;
+}
+
+/** The feature's name in each square of the index that it comes near. */
+function keysOf(feature: Feature): string[] {
+  const [west, south, east, north] = boxOf(feature);
+  const name = nameKey(feature);
+  const up = reachM(feature) / 2 / METRES_PER_DEGREE;
+  const across = up / Math.max(0.05, Math.cos(south * RADIANS));
+  const firstColumn = Math.floor((west - across) / INDEX_DEGREES);
+  const keys: string[] = [];
+  for (let row = Math.floor((south - up) / INDEX_DEGREES); row * INDEX_DEGREES <= north + up; row++) {
+    for (let column = firstColumn; column * INDEX_DEGREES <= east + across; column++) {
+      // Joined, as a template would be kept as a tree of its pieces.
+      keys.push([row, column, name].join(' '));
+    }
+  }
+  return keys;
 }
 
 /** Groups features by name and nearness. The groups do not depend on the order of arrival. */
 export function createMerger() {
-  const bySquareAndName = new Map<string, Member[]>();
-  const membersOf = new Map<Group, Member[]>();
-  const byId = new Map<string, Member>();
-
-  function neighbourLists(feature: Feature, [west, south, east, north]: Bounds): Member[][] {
-    const name = nameKey(feature);
-    const up = reachM(feature) / 2 / METRES_PER_DEGREE;
-    const across = up / Math.max(0.05, Math.cos(south * RADIANS));
-    const lists: Member[][] = [];
-    for (let row = Math.floor((south - up) / INDEX_DEGREES); row * INDEX_DEGREES <= north + up; row++) {
-      for (
-        let column = Math.floor((west - across) / INDEX_DEGREES);
-        column * INDEX_DEGREES <= east + across;
-        column++
-      ) {
-        const key = `${row} ${column} ${name}`;
-        const list = bySquareAndName.get(key) ?? [];
-        bySquareAndName.set(key, list);
-        lists.push(list);
-      }
-    }
-    return lists;
-  }
+  const bySquareAndName = new Map<string, Entry>();
+  const groupsById = new Map<string, Group>();
 
   function join(a: Group, b: Group): Group {
     const [kept, absorbed] = a.parts.length >= b.parts.length ? [a, b] : [b, a];
-    for (const part of absorbed.parts.splice(0)) kept.parts.push(part);
-    for (const member of membersOf.get(absorbed) ?? []) {
-      member.group = kept;
-      membersOf.get(kept)?.push(member);
+    for (const part of absorbed.parts.splice(0)) {
+      kept.parts.push(part);
+      groupsById.set(part.feature.id, kept);
     }
-    membersOf.delete(absorbed);
     return kept;
   }
 
   return {
-    groupOf: (id: string) => byId.get(id)?.group,
+    groupOf: (id: string) => groupsById.get(id),
 
     /** Returns every group that the part changed. */
     add(part: Part): Group[] {
       const { feature } = part;
-      const box = feature.bounds ?? [feature.lon, feature.lat, feature.lon, feature.lat];
-      const member: Member = { feature, box, group: { parts: [part] } };
-      const changed = [member.group];
-      membersOf.set(member.group, [member]);
-      const meet = (other: Member | undefined) => {
-        if (!other || other.group === member.group) return;
-        changed.push(other.group);
-        join(other.group, member.group);
+      let group: Group = { parts: [part] };
+      const changed = [group];
+      const meet = (other: Group) => {
+        changed.push(other);
+        group = join(other, group);
       };
-      meet(byId.get(feature.id));
-      byId.set(feature.id, member);
-      for (const list of neighbourLists(feature, box)) {
-        for (const other of list) if (other.group !== member.group && isSamePlace(member, other)) meet(other);
-        list.push(member);
+      const earlier = groupsById.get(feature.id);
+      if (earlier) meet(earlier);
+      else groupsById.set(feature.id, group);
+      for (const key of keysOf(feature)) {
+        const first = bySquareAndName.get(key);
+        for (let entry = first; entry; entry = entry.next) {
+          const other = groupsById.get(entry.feature.id)!;
+          if (other !== group && isSamePlace(feature, entry.feature)) meet(other);
+        }
+        bySquareAndName.set(key, { feature, next: first });
       }
       return changed;
     },

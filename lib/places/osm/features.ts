@@ -53,7 +53,8 @@ function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): 
     id: idOf(element),
     name,
     category: kind.category,
-    ...point,
+    lat: point.lat,
+    lon: point.lon,
     tags: usefulTags(tags),
   };
   if (lines.length > 0) feature.lines = lines;
