@@ -1,15 +1,20 @@
 import FlatQueue from 'flatqueue';
 
-import type { Discovery } from './types';
+import type { Part } from './merge';
+import type { Discovery, RangeMiles } from './types';
 
 export interface Candidate {
-  place: Discovery;
-  /** The places that fell to the same twentieth of the route, category, state and range band. */
+  whole: Part;
+  name: string;
+  score: number;
   shelf: Shelf;
 }
 
-export interface Shelf {
+/** The places that fell to the same twentieth of the route, category, state and range band. */
+export interface Shelf extends Pick<Discovery, 'category' | 'state'> {
   twentieth: number;
+  /** The narrowest range that reaches its places. */
+  rangeMiles: RangeMiles;
   isPrized: boolean;
   /** Best first. */
   candidates: Candidate[];
@@ -27,7 +32,7 @@ const CROWDING = 0.6;
 export function chooseBest(shelves: readonly Shelf[], cap: number, kept: readonly Candidate[]): Candidate[] {
   const chosen = new Set<Candidate>();
   const crowds = new Map<string, number>();
-  const crowdOf = ({ shelf, place }: Candidate) => `${shelf.twentieth}${place.category}`;
+  const crowdOf = ({ shelf }: Candidate) => `${shelf.twentieth}${shelf.category}`;
 
   function take(candidate: Candidate) {
     if (chosen.has(candidate)) return;
@@ -41,7 +46,7 @@ export function chooseBest(shelves: readonly Shelf[], cap: number, kept: readonl
       const candidate = shelf.candidates[index];
       if (!candidate) return;
       const crowd = crowds.get(crowdOf(candidate)) ?? 0;
-      queue.push({ shelf, index, crowd }, -candidate.place.score / (1 + CROWDING * crowd));
+      queue.push({ shelf, index, crowd }, -candidate.score / (1 + CROWDING * crowd));
     }
     for (const shelf of from) offer(shelf, 0);
     while (chosen.size < upTo && queue.length > 0) {
@@ -55,10 +60,10 @@ export function chooseBest(shelves: readonly Shelf[], cap: number, kept: readonl
 
   kept.forEach(take);
   const leaders = new Map<string | number | null, Candidate>();
-  for (const { candidates, twentieth } of shelves) {
+  for (const { candidates, state, category, twentieth } of shelves) {
     const head = candidates[0]!;
-    for (const key of [head.place.state, head.place.category, twentieth]) {
-      if (head.place.score > (leaders.get(key)?.place.score ?? -1)) leaders.set(key, head);
+    for (const key of [state, category, twentieth]) {
+      if (head.score > (leaders.get(key)?.score ?? -1)) leaders.set(key, head);
     }
   }
   for (const leader of leaders.values()) if (chosen.size < cap) take(leader);

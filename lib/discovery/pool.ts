@@ -11,7 +11,7 @@ import { isInScope, segmentAt } from './filter';
 import { pinFeature } from './measure';
 import { createMerger, type Group, type Part } from './merge';
 import { PRIZED_WORTH, scoreOf, worthOf } from './score';
-import type { Discovery, Findings, Scope } from './types';
+import { RANGES, type Discovery, type Findings, type Scope } from './types';
 
 const NEIGHBOUR_M = 2000;
 
@@ -20,6 +20,7 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
   const merger = createMerger();
   const shelves = new Map<string, Shelf>();
   const candidates = new Map<Group, Candidate>();
+  const discoveries = new WeakMap<Candidate, Discovery>();
   const namedByCell = new Map<number, Part[]>();
   const changed = new Set<Group>();
   let orderedShelves: Shelf[] = [];
@@ -37,39 +38,55 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
 
   function candidateFor(group: Group): Candidate | undefined {
     if (group.parts.length === 0) return undefined;
-    const { feature, pin, worth } = describeParts(group.parts);
+    const whole = describeParts(group.parts);
+    const { feature, pin, worth } = whole;
     const band = bandOf(pin.offM);
-    if (band < 0) return undefined;
-    const { id, category, tags, bounds } = feature;
-    const place: Discovery = {
-      id,
-      name: feature.name || labelUnnamed(tags, nearestName(pin)),
-      category,
-      lat: pin.lat,
-      lon: pin.lon,
-      offRouteM: pin.offM,
-      alongRouteM: pin.alongM,
-      segment: segmentAt(pin.alongM, routeDistanceM),
-      state: atlas.stateAt(pin),
-      tags,
-      score: scoreOf(worth, pin.offM),
-    };
-    if (bounds) place.bounds = bounds;
+    const rangeMiles = RANGES[band];
+    if (!rangeMiles) return undefined;
+    const { category } = feature;
+    const state = atlas.stateAt(pin);
     const twentieth = Math.min(19, Math.floor((20 * pin.alongM) / (line.lengthM || 1)));
     const isPrized = worth >= PRIZED_WORTH;
-    const key = `${twentieth} ${band} ${category} ${place.state} ${isPrized}`;
-    const shelf = shelves.get(key) ?? { twentieth, isPrized, candidates: [] };
+    const key = `${twentieth} ${band} ${category} ${state} ${isPrized}`;
+    const shelf = shelves.get(key) ?? { twentieth, rangeMiles, category, state, isPrized, candidates: [] };
     shelves.set(key, shelf);
-    return { place, shelf };
+    const name = feature.name || labelUnnamed(feature.tags, nearestName(pin));
+    return { whole, name, score: scoreOf(worth, pin.offM), shelf };
   }
 
-  function slotOf({ shelf, place }: Candidate): number {
+  /** Made only for the few that are chosen, and once, so that their rows need no redrawing. */
+  function discoveryOf(candidate: Candidate): Discovery {
+    const made = discoveries.get(candidate);
+    if (made) return made;
+    const { whole, name, score, shelf } = candidate;
+    const { id, category, tags, bounds } = whole.feature;
+    const { lat, lon, offM, alongM } = whole.pin;
+    const place: Discovery = {
+      id,
+      name,
+      category,
+      lat,
+      lon,
+      offRouteM: offM,
+      alongRouteM: alongM,
+      segment: segmentAt(alongM, routeDistanceM),
+      state: shelf.state,
+      tags,
+      score,
+    };
+    if (bounds) place.bounds = bounds;
+    discoveries.set(candidate, place);
+    return place;
+  }
+
+  function slotOf({ shelf, score, whole }: Candidate): number {
     let low = 0;
     let high = shelf.candidates.length;
     while (low < high) {
       const middle = (low + high) >> 1;
-      const other = shelf.candidates[middle]!.place;
-      if (other.score > place.score || (other.score === place.score && other.id < place.id)) low = middle + 1;
+      const other = shelf.candidates[middle]!;
+      if (other.score > score || (other.score === score && other.whole.feature.id < whole.feature.id))
+        low = middle + 1;
       else high = middle;
     }
     return low;
@@ -124,13 +141,15 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
 
     /** The best `cap` places in scope. Those `kept` are listed as they are, in place of what they became. */
     choose(scope: Scope, cap: number, kept: readonly Discovery[]): Omit<Findings, 'unsearched'> {
-      const inScope = orderedShelves.filter(({ candidates: [head] }) => head && isInScope(head.place, scope));
+      const isWanted = ({ rangeMiles, category }: Shelf) =>
+        rangeMiles <= scope.rangeMiles && scope.categories.includes(category);
+      const inScope = orderedShelves.filter((shelf) => shelf.candidates.length > 0 && isWanted(shelf));
       const standIns = new Map<Candidate, Discovery>();
       const absent: Discovery[] = [];
       for (const place of kept.filter((other) => isInScope(other, scope))) {
         const group = merger.groupOf(place.id);
         const candidate = group && candidates.get(group);
-        if (candidate && isInScope(candidate.place, scope) && !standIns.has(candidate))
+        if (candidate && isWanted(candidate.shelf) && !standIns.has(candidate))
           standIns.set(candidate, place);
         else absent.push(place);
       }
@@ -140,11 +159,8 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
         count <= room
           ? inScope.flatMap((shelf) => shelf.candidates)
           : chooseBest(inScope, room, [...standIns.keys()]);
-      const discoveries = [
-        ...absent,
-        ...chosen.map((candidate) => standIns.get(candidate) ?? candidate.place),
-      ];
-      return { discoveries, found: count + absent.length };
+      const listed = chosen.map((candidate) => standIns.get(candidate) ?? discoveryOf(candidate));
+      return { discoveries: [...absent, ...listed], found: count + absent.length };
     },
   };
 }
