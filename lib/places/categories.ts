@@ -106,33 +106,43 @@ export const NOT_LAKES = ['river', 'stream', 'canal', 'ditch', 'wastewater', 'ba
 
 const CLOSED = ['private', 'no', 'customers'];
 
-const LEFT_OUT = Object.entries({
-  foot: ['no', 'private'],
-  disused: ['yes'],
-  abandoned: ['yes'],
-  informal: ['yes'],
-  trail_visibility: ['no', 'horrible'],
-  footway: ['sidewalk', 'crossing', 'access_aisle', 'traffic_island'],
-  water: NOT_LAKES,
-  landuse: ['basin'],
-  reservoir_type: ['tailings', 'sewage'],
-  leisure: ['swimming_pool', 'dog_park'],
-  amenity: ['fountain'],
-  golf: ['water_hazard', 'lateral_water_hazard'],
-  boundary: ['aboriginal_lands'],
-  protect_class: ['22', '24'],
-});
+const LEFT_OUT = new Map(
+  Object.entries({
+    foot: ['no', 'private'],
+    disused: ['yes'],
+    abandoned: ['yes'],
+    informal: ['yes'],
+    trail_visibility: ['no', 'horrible'],
+    footway: ['sidewalk', 'crossing', 'access_aisle', 'traffic_island'],
+    water: NOT_LAKES,
+    landuse: ['basin'],
+    reservoir_type: ['tailings', 'sewage'],
+    leisure: ['swimming_pool', 'dog_park'],
+    amenity: ['fountain'],
+    golf: ['water_hazard', 'lateral_water_hazard'],
+    boundary: ['aboriginal_lands'],
+    protect_class: ['22', '24'],
+  }),
+);
 
 export const isClosed = (tags: Tags) => CLOSED.includes(tags.access ?? '');
 
 function isLeftOut(tags: Tags): boolean {
   if (isClosed(tags) && !/^(yes|designated|permissive|permit)$/.test(tags.foot ?? '')) return true;
-  return LEFT_OUT.some(([key, values]) => key in tags && values.includes(tags[key] ?? ''));
+  return Object.keys(tags).some((key) => LEFT_OUT.get(key)?.includes(tags[key] ?? ''));
 }
+
+/** A place has far fewer tags than there are kinds, so its tags are looked up. */
+const KINDS_BY_VALUE = new Map(
+  KINDS.map(({ value }) => [value, KINDS.filter((other) => other.value === value)]),
+);
 
 /** Null for what is not an outdoor place, or not open to the public. */
 export function kindOf(tags: Tags): Kind | null {
-  const match = KINDS.find(({ key, value, when }) => tags[key] === value && (when?.(tags) ?? true));
+  const match = Object.values(tags)
+    .flatMap((value) => KINDS_BY_VALUE.get(value) ?? [])
+    .filter(({ key, value, when }) => tags[key] === value && (when?.(tags) ?? true))
+    .sort((a, b) => KINDS.indexOf(a) - KINDS.indexOf(b))[0];
   return match && !isLeftOut(tags) ? match : null;
 }
 
