@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { sortPlaces } from '@/lib/discovery/filter';
+import { sortPlaces, stateOf } from '@/lib/discovery/filter';
 import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
 import { compassDirection, searchAround } from '@/lib/explore/nearby';
 import { countOf } from '@/lib/format/text';
@@ -58,7 +58,7 @@ runTool(async () => {
     ...nearest.map((place) => [
       `${formatDistance(place.offRouteM, 'imperial')} ${compassDirection(centre, place)}`,
       CATEGORY_LABELS[place.category].one,
-      place.state ?? 'Unknown',
+      stateOf(place),
       place.name,
     ]),
   ]);

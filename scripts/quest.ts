@@ -1,15 +1,14 @@
 import { parseArgs } from 'node:util';
 
 import { checkBorders, withStateAnswers } from '@/lib/discovery/borders';
-import { sortPlaces } from '@/lib/discovery/filter';
+import { sortPlaces, stateOf } from '@/lib/discovery/filter';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
 import type { Findings, Scope } from '@/lib/discovery/types';
-import { describeGaps } from '@/lib/format/route';
+import { describeGaps, formatStretches, markerAt } from '@/lib/format/route';
 import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
-import { METRES_PER_MILE } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { loadStateAtlas } from '@/lib/geo/states';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
@@ -32,8 +31,6 @@ const USAGE =
   'Usage: quest (--from TEXT --to TEXT [--via TEXT] | --route FILE.geojson) [--range 5|15|25] [--categories a,b] [--json]';
 
 type Services = ReturnType<typeof connect>;
-
-const mile = (metres: number) => String(Math.round(metres / METRES_PER_MILE));
 
 /** The first route is the one searched: the one through `via`, else the fastest. */
 async function findRoutes(
@@ -130,7 +127,7 @@ runTool(async () => {
   if (file === undefined) await listRoutes(services, routes, scope);
 
   const { found, unsearched, discoveries } = await discover(services, route, scope);
-  for (const [fromM, toM] of unsearched) note(`Miles ${mile(fromM)}–${mile(toM)} not searched`);
+  for (const stretch of unsearched) note(`${formatStretches([stretch], 'imperial')} not searched`);
   note(services.credit);
   if (values.json) {
     const plain = discoveries.map(({ score: _score, bounds: _bounds, ...fields }) => fields);
@@ -146,9 +143,9 @@ runTool(async () => {
     ['Off route', 'Mile', 'Category', 'State', 'Name'],
     ...discoveries.map((place) => [
       formatDistance(place.offRouteM, 'imperial'),
-      mile(place.alongRouteM),
+      String(markerAt(place.alongRouteM, route.distanceM, 'imperial')),
       CATEGORY_LABELS[place.category].one,
-      place.state ?? 'Unknown',
+      stateOf(place),
       place.name,
     ]),
   ]);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { ActionButton, goBack, makeStyles, Notice, Screen, StatTiles, Type, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
+import { stateOf } from '@/lib/discovery/filter';
 import { kindOf } from '@/lib/places/categories';
 import type { AccessPoint } from '@/lib/places/types';
 import { isOutdoors, type Target } from '@/lib/quest/stops';
@@ -49,7 +50,7 @@ function PlaceDetail(shown: ShownPlace) {
     isOutdoors(place) ? stop?.access : null,
   );
   const target = access.kind === 'known' ? (access.value ?? place) : undefined;
-  const state = { label: 'State', value: place.state ?? 'Unknown' };
+  const state = { label: 'State', value: stateOf(place) };
 
   // A stop that was added with no connection gets its parking and detour now, and keeps them.
   const stopId = stop?.id;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
+import { FieldError } from './FieldError';
 import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { BAR_TEXT_SCALE } from './textScale';
 import { useTheme } from './theme';
-import { Type } from './Type';
 
 const MAX_SEARCH_LENGTH = 200;
 
@@ -79,11 +79,7 @@ export function SearchBox({
           />
         )}
       </View>
-      {error ? (
-        <Type variant="caption" color="alarmInk" role="alert">
-          {error}
-        </Type>
-      ) : null}
+      <FieldError error={error} />
     </View>
   );
 }

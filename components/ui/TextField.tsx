@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { FieldError } from './FieldError';
 import { useFieldStyles } from './fieldStyles';
 import { useTheme } from './theme';
 import { Type } from './Type';
@@ -36,11 +37,7 @@ export function TextField({ label, error, hint, onFocus, onBlur, ...input }: Tex
           {...input}
         />
       </View>
-      {error ? (
-        <Type variant="caption" color="alarmInk" role="alert">
-          {error}
-        </Type>
-      ) : null}
+      <FieldError error={error} />
       {!error && hint ? (
         <Type variant="caption" color="inkSoft">
           {hint}

@@ -28,7 +28,7 @@ export function stretchOf(segment: Segment, routeDistanceM: number): Stretch {
 export const isInScope = (place: Discovery, { rangeMiles, categories }: Scope) =>
   place.offRouteM <= rangeMiles * METRES_PER_MILE && categories.includes(place.category);
 
-const stateOf = ({ state }: Discovery) => state ?? UNKNOWN_STATE;
+export const stateOf = ({ state }: Pick<Discovery, 'state'>) => state ?? UNKNOWN_STATE;
 
 export const applyFilter = (places: readonly Discovery[], { segment, state }: Filter) =>
   places.filter((place) => (!segment || place.segment === segment) && (!state || stateOf(place) === state));

@@ -16,11 +16,15 @@ const MARKERS = {
 export const formatOffRoute = (metres: number, units: UnitSystem) =>
   `${formatDistance(metres, units)} off route`;
 
-/** "mile 174": the mile that a place lies in, so a place in the last third never reads as before it. */
-export function formatMarker(alongM: number, routeDistanceM: number, units: UnitSystem): string {
-  const { metres, one } = MARKERS[units];
-  return `${one} ${Math.min(Math.ceil(alongM / metres), Math.round(routeDistanceM / metres))}`;
+/** The mile that a place lies in, so a place in the last third never reads as before it. */
+export function markerAt(alongM: number, routeDistanceM: number, units: UnitSystem): number {
+  const { metres } = MARKERS[units];
+  return Math.min(Math.ceil(alongM / metres), Math.round(routeDistanceM / metres));
 }
+
+/** "mile 174" */
+export const formatMarker = (alongM: number, routeDistanceM: number, units: UnitSystem) =>
+  `${MARKERS[units].one} ${markerAt(alongM, routeDistanceM, units)}`;
 
 /** "31–62" */
 export const formatSpan = (stretch: Stretch, units: UnitSystem) =>
