@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import formatOne from '@/lib/quest/format1.fixture.json';
 
 import { button, expect, launch, test, text } from './support/app';
+import { openQuest, planSampleDrive, startQuest } from './support/quest';
 
 async function launchWithQuests(page: Page, path: string, count: number, extra: Record<string, string> = {}) {
   const records = Array.from({ length: count }, (_, index) => {
@@ -40,6 +41,22 @@ test('500 saved Quests list beside a damaged one, and deleting asks first', asyn
   await page.reload();
   await expect(text(page, 'Trip 499')).toBeVisible();
   await expect(text(page, 'Some saved data could not be opened')).toHaveCount(0);
+});
+
+test('a Quest that has lost its route opens again with its stops', async ({ page }) => {
+  await launch(page, '/');
+  await planSampleDrive(page);
+  await startQuest(page);
+  await button(page, 'Add Mitchell Point').click();
+  await openQuest(page);
+  await expect(button(page, 'Navigate to Mitchell Point')).toBeVisible();
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key.endsWith('/route-0')) localStorage.setItem(key, '{');
+  });
+  await page.reload();
+  await button(page, 'Find the route again').click();
+  await expect(button(page, 'Navigate to Mitchell Point')).toBeVisible();
+  await expect(text(page, /417\smi/)).toBeVisible();
 });
 
 test('a screen that fails to draw offers a way back and a retry, and loses nothing', async ({ page }) => {

@@ -7,6 +7,7 @@ import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { selectQuest } from '@/lib/quest/quests';
 import type { OpenQuest, Quest } from '@/lib/quest/types';
+import { LostRoute } from './LostRoute';
 
 export interface QuestProps {
   quest: Quest;
@@ -38,12 +39,11 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
   if (quest && open) return children({ quest, open });
   return (
     <Screen back>
-      {quest && !isUnreadable ? (
-        <Placeholder label="Opening the Quest" />
-      ) : (
+      {quest && (isUnreadable ? <LostRoute questId={id} /> : <Placeholder label="Opening the Quest" />)}
+      {!quest && (
         <Notice
           title="This Quest is not available"
-          message={quest ? 'Its route could not be read.' : 'It was deleted or replaced by a newer one.'}
+          message="It was deleted or replaced by a newer one."
           action={{ label: 'Plan a Quest', onPress: () => router.dismissTo('/') }}
         />
       )}

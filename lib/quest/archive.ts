@@ -39,6 +39,7 @@ export function createArchive(records: Records) {
     },
     readFindings: (id: string) => records.read(partKey(id, 'findings'), storedFindingsSchema),
     writeFindings: (id: string, findings: StoredFindings) => records.write(partKey(id, 'findings'), findings),
+    removeFindings: (id: string) => records.remove(partKey(id, 'findings')),
     async remove(id: string) {
       await records.remove(QUESTS + id);
       await removeAll(await records.keys(partKey(id, '')));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createFakePlaces, feature, WATERFALL } from '@/testing/fakePlaces';
+import { ServiceFailure } from '@/lib/places/failure';
+import { createFakePlaces, eastward, feature, routeAlong, WATERFALL } from '@/testing/fakePlaces';
 import { createTestPhone } from '@/testing/testApp';
 
 import formatOne from './format1.fixture.json';
@@ -117,4 +118,28 @@ test('a Quest with an absurd count of routes is set aside', async () => {
   const text = SOUND.get('quest/id-1').replace('"routeCount":2', '"routeCount":2000000000');
   const { app } = await launchWith(new Map([['quest/id-1', text]]));
   expect(app.records.store.getState().unreadableKeys).toEqual(['quest/id-1']);
+});
+
+test('a Quest whose route is damaged gets a new one through its middle, and keeps its stops', async () => {
+  const northern = routeAlong(eastward(1, 44.02));
+  const { places } = createFakePlaces([feature('New Falls', WATERFALL, 44.03, -120.2)]);
+  const routes = jest.fn(async () => [northern]).mockRejectedValueOnce(new ServiceFailure('offline', ''));
+  const phone = createTestPhone({ ...places, routes });
+  for (const [key, text] of SOUND) phone.stored.set(key, text);
+  phone.stored.set('quest-part/id-1/route-0', '{"form');
+  const app = await phone.launch();
+  expect(await app.quests.open('id-1')).toBe(false);
+  await expect(app.quests.replaceRoute('id-1')).rejects.toMatchObject({ kind: 'offline' });
+  await app.quests.replaceRoute('id-1');
+  expect(routes.mock.lastCall[2]).toEqual({ lat: 44, lon: -120.5 });
+  expect(app.quests.store.getState().open.routes).toEqual([northern]);
+
+  const relaunched = await phone.launch();
+  expect(await relaunched.quests.open('id-1')).toBe(true);
+  await phone.settle(relaunched);
+  const { all, open } = relaunched.quests.store.getState();
+  const [stop] = all.find(({ id }) => id === 'id-1').stops;
+  expect([stop.place.name, stop.detour]).toEqual(['Mile 25', undefined]);
+  expect(open.findings.discoveries.map(({ name }) => name).sort()).toEqual(['Mile 25', 'New Falls']);
+  expect(phone.stored.get('setAside:quest-part/id-1/route-0:1')).toBe('{"form');
 });

@@ -1,27 +1,12 @@
 import { isInScope } from '@/lib/discovery/filter';
 import { QUEST_CAP } from '@/lib/discovery/search';
 import { describeTrip } from '@/lib/format/text';
-import { encodePath } from '@/lib/geo/polyline';
-import { toPosition } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
-import type { Route, Spot } from '@/lib/places/types';
+import type { Spot } from '@/lib/places/types';
 
 import type { PlannerState } from './planner';
+import type { routeFacts } from './routeFacts';
 import { MAX_QUEST_NAME, type Quest, type StoredFindings } from './types';
-
-const OUTLINE_STEPS = 40;
-
-export function routeFacts(route: Route, routeIndex: number, line: RouteLine) {
-  const outline = Array.from({ length: OUTLINE_STEPS + 1 }, (_, step) =>
-    toPosition(line.pointAt((line.lengthM * step) / OUTLINE_STEPS)),
-  );
-  return {
-    routeIndex,
-    routeDistanceM: route.distanceM,
-    routeDurationS: route.durationS,
-    outline: encodePath(outline),
-  };
-}
 
 const shorten = (label: string, length: number) =>
   label.length <= length

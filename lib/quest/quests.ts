@@ -13,10 +13,11 @@ import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { createArchive } from './archive';
 import { askDetour } from './detour';
-import { draftQuest, previewedFindings, routeFacts } from './draft';
+import { draftQuest, previewedFindings } from './draft';
 import type { PlannerState } from './planner';
 import { followQuest, type QuestSearch } from './questSearch';
-import { aimStop, insertByRoute, isOutdoors, measureAgain, sortByRoute, type Target } from './stops';
+import { middleOfRoute, movedToRoute, routeFacts } from './routeFacts';
+import { aimStop, insertByRoute, isOutdoors, sortByRoute, type Target } from './stops';
 import { questNameSchema, type OpenQuest, type Quest, type Stop, type StoredFindings } from './types';
 
 export interface QuestsState {
@@ -223,12 +224,25 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       const { open } = store.getState();
       const route = open?.id === id ? open.routes[routeIndex] : undefined;
       if (!open || !route) return;
-      const line = lineOf(route);
-      void change(id, ({ stops }) => ({
-        ...routeFacts(route, routeIndex, line),
-        stops: stops.map((stop) => measureAgain(stop, line, route.distanceM)),
-      }));
+      void change(id, (quest) => movedToRoute(quest, route, routeIndex));
       show(id, open.routes);
+    },
+
+    /** For a Quest that `open` could not read: a new route through the middle of the old one. May fail as `routes` does. */
+    async replaceRoute(id: string) {
+      const asked = find(id);
+      if (!asked) return;
+      const [route] = await places.routes(asked.start, asked.destination, middleOfRoute(asked));
+      const sound = await archive.readRoutes(asked);
+      if (!route || !find(id) || !(await succeeds(archive.removeFindings(id)))) return;
+      const routes = [...sound, route];
+      // The route goes last, so that after a kill the stops are never read against a route they were not measured on.
+      await change(id, (quest) => ({
+        ...movedToRoute(quest, route, sound.length),
+        routeCount: routes.length,
+      }));
+      await succeeds(archive.writeRoutes(id, routes));
+      if (wantedId === id) show(id, routes);
     },
 
     /** Adds the place as a stop, or removes it if it is one. */
