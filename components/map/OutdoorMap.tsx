@@ -32,7 +32,7 @@ function discsWithin(marks: readonly Mark[], [west, south, east, north]: Bounds)
 
 /** Fills its parent. */
 export function OutdoorMap(props: OutdoorMapProps) {
-  const { label, places, selectedPlaceId, start, destination, fitTo, bottomInset = 0 } = props;
+  const { label, places, selectedPlaceId, start, destination, stops, fitTo, bottomInset = 0 } = props;
   const { onPressPlace, onPressGround, onLongPress, onUserPan } = props;
   const { scheme, size } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
@@ -50,10 +50,10 @@ export function OutdoorMap(props: OutdoorMapProps) {
         ? mergePlaces(
             places,
             mergingZoom,
-            [start, destination].filter((end) => end !== undefined),
+            [start, destination, ...(stops ?? [])].filter((pin) => pin !== undefined),
           )
         : undefined,
-    [places, mergingZoom, start, destination],
+    [places, mergingZoom, start, destination, stops],
   );
   const discs = useMemo(
     () =>

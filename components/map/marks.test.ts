@@ -57,6 +57,12 @@ test('a disc steps out from under the start pin, and a single place stays where 
   expect(mergePlaces(pair.slice(1), 6, [start])).toMatchObject([{ lat: 44, lon: -119.998 }]);
 });
 
+test('a disc between two pins hides under neither', () => {
+  const pins = [-120, -119.7].map((lon) => ({ lat: 44, lon }));
+  const [disc] = mergePlaces([placeAt(44, -119.99), placeAt(44, -119.98)], 6, pins);
+  for (const pin of pins) expect(distanceM(disc, pin) / metresPerPoint(44, 6)).toBeGreaterThan(27);
+});
+
 test('a finger takes the nearest point within its reach', () => {
   const [near, far] = [placeAt(44.001, -120), placeAt(44.002, -120)];
   expect(nearestWithin([far, near], placeAt(44, -120), 300)).toBe(near);

@@ -22,6 +22,13 @@ interface Bin {
   places: MapPlace[];
 }
 
+type Flat = Pick<Bin, 'x' | 'y'>;
+
+const flatten = ({ lat, lon }: LatLon, scale: number): Flat => ({
+  x: (lon / 360) * scale,
+  y: worldY(lat) * scale,
+});
+
 const ROWS = 2 ** 20;
 const keyAt = (x: number, y: number) => Math.floor(x) * ROWS + Math.floor(y);
 const AROUND = [-ROWS, 0, ROWS].flatMap((column) => [column - 1, column, column + 1]);
@@ -30,8 +37,7 @@ const AROUND = [-ROWS, 0, ROWS].flatMap((column) => [column - 1, column, column 
 function binsOf(places: readonly MapPlace[], scale: number): Bin[] {
   const bins = new Map<number, Bin>();
   for (const place of places) {
-    const x = (place.lon / 360) * scale;
-    const y = worldY(place.lat) * scale;
+    const { x, y } = flatten(place, scale);
     const key = keyAt(2 * x, 2 * y);
     const bin = bins.get(key);
     if (bin) {
@@ -47,14 +53,20 @@ function binsOf(places: readonly MapPlace[], scale: number): Bin[] {
   }));
 }
 
-function stepAside(bin: Bin, pins: readonly LatLon[], scale: number): Bin {
-  for (const { lat, lon } of pins) {
-    const [x, y] = [(lon / 360) * scale, worldY(lat) * scale];
-    if (Math.hypot(bin.x - x, bin.y - y) >= PIN_CLEARANCE) continue;
-    const bearing = Math.atan2(bin.y - y, bin.x - x);
-    return { ...bin, x: x + PIN_CLEARANCE * Math.cos(bearing), y: y + PIN_CLEARANCE * Math.sin(bearing) };
-  }
-  return bin;
+const TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((eighths) => (eighths * Math.PI) / 4);
+
+/** Straight out from under a pin, or as nearly so as the other pins allow. */
+function stepAside(bin: Bin, pins: readonly Flat[]): Bin {
+  const hides = (pin: Flat, { x, y }: Flat) => Math.hypot(x - pin.x, y - pin.y) < PIN_CLEARANCE;
+  const over = pins.find((pin) => hides(pin, bin));
+  if (!over) return bin;
+  const bearing = Math.atan2(bin.y - over.y, bin.x - over.x);
+  const ways = TURNS.map((turn) => ({
+    x: over.x + PIN_CLEARANCE * Math.cos(bearing + turn),
+    y: over.y + PIN_CLEARANCE * Math.sin(bearing + turn),
+  }));
+  const clear = ways.find((way) => pins.every((pin) => pin === over || !hides(pin, way)));
+  return { ...bin, ...(clear ?? ways[0]) };
 }
 
 const dotOf = (place: MapPlace): Mark => ({ lat: place.lat, lon: place.lon, places: [place] });
@@ -63,7 +75,8 @@ const dotOf = (place: MapPlace): Mark => ({ lat: place.lat, lon: place.lon, plac
 export function mergePlaces(places: readonly MapPlace[], zoom: number, pins: readonly LatLon[] = []): Mark[] {
   if (zoom > LAST_MERGING_ZOOM) return places.map(dotOf);
   const scale = worldSizeAt(zoom) / MARK_SPACING;
-  const bins = binsOf(places, scale).map((bin) => stepAside(bin, pins, scale));
+  const flatPins = pins.map((pin) => flatten(pin, scale));
+  const bins = binsOf(places, scale).map((bin) => stepAside(bin, flatPins));
   const kept = new Map<number, Bin[]>();
   for (const bin of bins.sort((a, b) => b.places.length - a.places.length || a.key - b.key)) {
     const cell = keyAt(bin.x, bin.y);
