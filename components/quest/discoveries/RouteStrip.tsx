@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles, Type, useUnits } from '@/components/ui';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
@@ -34,6 +34,20 @@ function countByBar(places: readonly Discovery[], lengthM: number): number[] {
   return counts;
 }
 
+/** Drawn a frame after the rows, which a tap is waiting for. */
+function Bars({ places, lengthM }: { places: readonly Discovery[]; lengthM: number }) {
+  const styles = useStyles();
+  const counts = countByBar(useDeferredValue(places), lengthM);
+  const most = Math.max(1, ...counts);
+  return (
+    <View style={styles.bars}>
+      {counts.map((count, bar) => (
+        <View key={bar} style={[styles.bar, { height: Math.sqrt(count / most) * BAR_HEIGHT }]} />
+      ))}
+    </View>
+  );
+}
+
 interface RouteStripProps {
   line: RouteLine;
   places: readonly Discovery[];
@@ -55,8 +69,6 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
 
   const lengthM = Math.max(1, line.lengthM);
   const xOf = (alongM: number) => Math.min(1, alongM / lengthM) * width;
-  const counts = countByBar(places, lengthM);
-  const most = Math.max(1, ...counts);
 
   const states = runs.map(({ state }) => state).join(', ') || 'start to destination';
   const atState = runs.findLast(({ fromM }) => fromM <= (atM ?? 0))?.state;
@@ -98,11 +110,7 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
         {unsearched.map(([fromM, toM]) => (
           <View key={fromM} style={[styles.gap, { left: xOf(fromM), width: xOf(toM) - xOf(fromM) }]} />
         ))}
-        <View style={styles.bars}>
-          {counts.map((count, bar) => (
-            <View key={bar} style={[styles.bar, { height: Math.sqrt(count / most) * BAR_HEIGHT }]} />
-          ))}
-        </View>
+        <Bars places={places} lengthM={lengthM} />
         {runs.map(({ state, fromM }, index) => {
           const room = xOf(runs[index + 1]?.fromM ?? lengthM) - xOf(fromM);
           const name = [state, STATE_CODES.get(state)].find(

@@ -8,6 +8,7 @@ import { listingOf } from './listing';
 /** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
 export function useListing({ quest, open: { findings } }: QuestProps) {
   const { quests } = useApp();
+  const { id, routeDistanceM, rangeMiles, categories } = quest;
   const [filter, setFilter] = useState(NO_FILTER);
   const [sort, setSort] = useState<Sort>('closest');
   const [held, setHeld] = useState<Findings | null>(null);
@@ -34,7 +35,7 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
     setFilter(next: Filter) {
       refresh();
       setFilter(next);
-      if (next.segment) quests.searchFirst(...stretchOf(next.segment, quest.routeDistanceM));
+      if (next.segment) quests.searchFirst(...stretchOf(next.segment, routeDistanceM));
     },
     setSort(next: Sort) {
       refresh();
@@ -42,12 +43,12 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
     },
     setScope(change: Partial<Scope>) {
       refresh();
-      quests.setScope(quest.id, { rangeMiles: quest.rangeMiles, categories: quest.categories, ...change });
+      quests.setScope(id, { rangeMiles, categories, ...change });
     },
     switchRoute(index: number) {
       refresh();
       setFilter(NO_FILTER);
-      quests.switchRoute(quest.id, index);
+      quests.switchRoute(id, index);
     },
     retry() {
       refresh();
