@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_ID = 'app.outdoorroutediscovery';
 const PAGE = { light: '#F7F8F6', dark: '#0C0E0D' };
 const CLAY = '#AD5A33';
@@ -23,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Outdoor Route Discovery',
   slug: 'outdoor-route-discovery',
   scheme: 'outdoorroutediscovery',
-  version: '1.0.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
