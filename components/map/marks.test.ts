@@ -63,6 +63,13 @@ test('a disc between two pins hides under neither', () => {
   for (const pin of pins) expect(distanceM(disc, pin) / metresPerPoint(44, 6)).toBeGreaterThan(27);
 });
 
+test("a disc at a route's end steps toward the other places, not past the end", () => {
+  const end = { lat: 44, lon: -116 };
+  const places = [placeAt(44, -120), placeAt(44, -115.99), placeAt(44, -115.98)];
+  const disc = mergePlaces(places, 6, [end]).find((mark) => mark.places.length === 2);
+  expect(disc.lon).toBeLessThan(end.lon);
+});
+
 test('a finger takes the nearest point within its reach', () => {
   const [near, far] = [placeAt(44.001, -120), placeAt(44.002, -120)];
   expect(nearestWithin([far, near], placeAt(44, -120), 300)).toBe(near);

@@ -55,12 +55,17 @@ function binsOf(places: readonly MapPlace[], scale: number): Bin[] {
 
 const TURNS = [0, 1, -1, 2, -2, 3, -3, 4].map((eighths) => (eighths * Math.PI) / 4);
 
-/** Straight out from under a pin, or as nearly so as the other pins allow. */
-function stepAside(bin: Bin, pins: readonly Flat[]): Bin {
+const middleOf = (points: readonly Flat[]): Flat => ({
+  x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
+  y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+});
+
+/** Out from under a pin and toward the middle, since past a route's ends lie the screen's edge and its buttons. */
+function stepAside(bin: Bin, pins: readonly Flat[], middle: Flat): Bin {
   const hides = (pin: Flat, { x, y }: Flat) => Math.hypot(x - pin.x, y - pin.y) < PIN_CLEARANCE;
   const over = pins.find((pin) => hides(pin, bin));
   if (!over) return bin;
-  const bearing = Math.atan2(bin.y - over.y, bin.x - over.x);
+  const bearing = Math.atan2(middle.y - over.y, middle.x - over.x);
   const ways = TURNS.map((turn) => ({
     x: over.x + PIN_CLEARANCE * Math.cos(bearing + turn),
     y: over.y + PIN_CLEARANCE * Math.sin(bearing + turn),
@@ -76,7 +81,9 @@ export function mergePlaces(places: readonly MapPlace[], zoom: number, pins: rea
   if (zoom > LAST_MERGING_ZOOM) return places.map(dotOf);
   const scale = worldSizeAt(zoom) / MARK_SPACING;
   const flatPins = pins.map((pin) => flatten(pin, scale));
-  const bins = binsOf(places, scale).map((bin) => stepAside(bin, flatPins));
+  const unmoved = binsOf(places, scale);
+  const middle = middleOf(unmoved);
+  const bins = unmoved.map((bin) => stepAside(bin, flatPins, middle));
   const kept = new Map<number, Bin[]>();
   for (const bin of bins.sort((a, b) => b.places.length - a.places.length || a.key - b.key)) {
     const cell = keyAt(bin.x, bin.y);
