@@ -34,5 +34,5 @@ const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
     backgroundColor: colors.floating,
     boxShadow: shadow.mapButton,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: space.xs },
 }));
