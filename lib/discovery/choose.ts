@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { Part } from './merge';
-import type { Discovery, RangeMiles } from './types';
+import type { Discovery } from './types';
 
 export interface Candidate {
   whole: Part;
@@ -13,8 +13,8 @@ export interface Candidate {
 /** The places that fell to the same twentieth of the route, category, state and range band. */
 export interface Shelf extends Pick<Discovery, 'category' | 'state'> {
   twentieth: number;
-  /** The narrowest range that reaches its places. */
-  rangeMiles: RangeMiles;
+  /** The outer edge of its range band. */
+  offRouteM: number;
   isPrized: boolean;
   /** Best first. */
   candidates: Candidate[];

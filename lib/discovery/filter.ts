@@ -25,8 +25,10 @@ export function stretchOf(segment: Segment, routeDistanceM: number): Stretch {
   return [(routeDistanceM * third) / 3, (routeDistanceM * (third + 1)) / 3];
 }
 
-export const isInScope = (place: Discovery, { rangeMiles, categories }: Scope) =>
-  place.offRouteM <= rangeMiles * METRES_PER_MILE && categories.includes(place.category);
+export const isInScope = (
+  place: Pick<Discovery, 'offRouteM' | 'category'>,
+  { rangeMiles, categories }: Scope,
+) => place.offRouteM <= rangeMiles * METRES_PER_MILE && categories.includes(place.category);
 
 export const stateOf = ({ state }: Pick<Discovery, 'state'>) => state ?? UNKNOWN_STATE;
 

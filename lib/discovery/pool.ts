@@ -1,5 +1,5 @@
 import { cellAt, cellsAround } from '@/lib/geo/grid';
-import { distanceM, type LatLon } from '@/lib/geo/point';
+import { distanceM, METRES_PER_MILE, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import type { StateAtlas } from '@/lib/geo/states';
 import type { Feature } from '@/lib/places/types';
@@ -43,12 +43,13 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
     const band = bandOf(pin.offM);
     const rangeMiles = RANGES[band];
     if (!rangeMiles) return undefined;
+    const offRouteM = rangeMiles * METRES_PER_MILE;
     const { category } = feature;
     const state = atlas.stateAt(pin);
     const twentieth = Math.min(19, Math.floor((20 * pin.alongM) / (line.lengthM || 1)));
     const isPrized = worth >= PRIZED_WORTH;
     const key = `${twentieth} ${band} ${category} ${state} ${isPrized}`;
-    const shelf = shelves.get(key) ?? { twentieth, rangeMiles, category, state, isPrized, candidates: [] };
+    const shelf = shelves.get(key) ?? { twentieth, offRouteM, category, state, isPrized, candidates: [] };
     shelves.set(key, shelf);
     const name = feature.name || labelUnnamed(feature.tags, nearestName(pin));
     return { whole, name, score: scoreOf(worth, pin.offM), shelf };
@@ -141,15 +142,15 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
 
     /** The best `cap` places in scope. Those `kept` are listed as they are, in place of what they became. */
     choose(scope: Scope, cap: number, kept: readonly Discovery[]): Omit<Findings, 'unsearched'> {
-      const isWanted = ({ rangeMiles, category }: Shelf) =>
-        rangeMiles <= scope.rangeMiles && scope.categories.includes(category);
-      const inScope = orderedShelves.filter((shelf) => shelf.candidates.length > 0 && isWanted(shelf));
+      const inScope = orderedShelves.filter(
+        (shelf) => shelf.candidates.length > 0 && isInScope(shelf, scope),
+      );
       const standIns = new Map<Candidate, Discovery>();
       const absent: Discovery[] = [];
       for (const place of kept.filter((other) => isInScope(other, scope))) {
         const group = merger.groupOf(place.id);
         const candidate = group && candidates.get(group);
-        if (candidate && isWanted(candidate.shelf) && !standIns.has(candidate))
+        if (candidate && isInScope(candidate.shelf, scope) && !standIns.has(candidate))
           standIns.set(candidate, place);
         else absent.push(place);
       }

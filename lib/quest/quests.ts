@@ -183,7 +183,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       const isSpent = unlock.nextFreeStart() !== null && highestFreeStart() >= FREE_STARTS;
       if (!start || !destination || !route || isSpent || !unlock.canStartQuest()) return null;
       close();
-      const facts = routeFacts(route, chosenRoute, lineOf(route));
+      const facts = routeFacts(route, chosenRoute);
       const quest = draftQuest({ ...plan, start, destination }, facts, newId(), clock.now());
       wantedId = quest.id;
       store.setState(({ all }) => ({ all: [quest, ...all] }));

@@ -1,6 +1,6 @@
 import { toLatLon, toPosition } from '@/lib/geo/point';
 import { decodePath, encodePath } from '@/lib/geo/polyline';
-import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
+import { lineOf } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
 
 import { measureAgain } from './stops';
@@ -9,7 +9,8 @@ import type { Quest } from './types';
 const OUTLINE_STEPS = 40;
 
 /** What a Quest's own record keeps of its route. */
-export function routeFacts(route: Route, routeIndex: number, line: RouteLine) {
+export function routeFacts(route: Route, routeIndex: number) {
+  const line = lineOf(route);
   const outline = Array.from({ length: OUTLINE_STEPS + 1 }, (_, step) =>
     toPosition(line.pointAt((line.lengthM * step) / OUTLINE_STEPS)),
   );
@@ -22,10 +23,9 @@ export function routeFacts(route: Route, routeIndex: number, line: RouteLine) {
 }
 
 export function movedToRoute({ stops }: Quest, route: Route, routeIndex: number) {
-  const line = lineOf(route);
   return {
-    ...routeFacts(route, routeIndex, line),
-    stops: stops.map((stop) => measureAgain(stop, line, route.distanceM)),
+    ...routeFacts(route, routeIndex),
+    stops: stops.map((stop) => measureAgain(stop, lineOf(route), route.distanceM)),
   };
 }
 
