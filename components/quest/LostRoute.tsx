@@ -20,6 +20,7 @@ export function LostRoute({ questId }: { questId: string }) {
   if (step !== 'offered') return <FailureNotice kind={step} onRetry={findRoute} />;
   return (
     <Notice
+      kind="error"
       title="The route could not be read"
       message="Your stops are kept. Find the route again to open them."
       action={{ label: 'Find the route again', onPress: findRoute }}
