@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules, which Jest cannot load untransformed.
-const ESM_ONLY = 'flatqueue|p-queue|p-timeout|quick-lru';
+const ESM_ONLY = 'cheap-ruler|d3-array|flatbush|flatqueue|internmap|p-queue|p-timeout|quick-lru';
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
