@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapButton } from '@/components/map/MapButton';
-import { ActionButton, makeStyles, SearchBox } from '@/components/ui';
+import { ActionButton, themedStyles, SearchBox } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
 interface ExploreControlsProps {
@@ -63,7 +63,7 @@ export function ExploreControls({ pannedTo, onSearch }: ExploreControlsProps) {
   );
 }
 
-const useStyles = makeStyles(({ space, size }) => ({
+const useStyles = themedStyles(({ space, size }) => ({
   box: { flex: 1 },
   controls: {
     position: 'absolute',

@@ -3,13 +3,13 @@ import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { CategoryPills, makeStyles, RangePicker, Type, useIsCramped, useTheme } from '@/components/ui';
+import { CategoryPills, themedStyles, RangePicker, Type, useIsCramped, useTokens } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import { withCommas } from '@/lib/format/text';
 
 export function NearbyHeader({ count }: { count: number }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const isCramped = useIsCramped();
   const { explore } = useApp();
   const { centre, rangeMiles, categories, places, progress, locationStatus } = useStore(explore.store);
@@ -40,7 +40,7 @@ export function NearbyHeader({ count }: { count: number }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 2 },
   range: { flex: 3, minWidth: 168 },

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { useHandoff } from '@/components/place/useHandoff';
-import { LongList, makeStyles } from '@/components/ui';
+import { LongList, themedStyles } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 
 import { LocationNotice } from './LocationNotice';
@@ -58,7 +58,7 @@ export function NearbyList({ places, selectedId }: { places: Discovery[]; select
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   content: { paddingHorizontal: space.tray, paddingBottom: space.lg },
   notices: { gap: space.sm },
 }));

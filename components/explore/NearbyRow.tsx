@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { IconButton, makeStyles, PlaceRow, useUnits } from '@/components/ui';
+import { IconButton, themedStyles, PlaceRow, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import type { ExploreState } from '@/lib/explore/explore';
 import { compassDirection } from '@/lib/explore/nearby';
@@ -56,4 +56,4 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({ row: { paddingTop: space.sm } }));
+const useStyles = themedStyles(({ space }) => ({ row: { paddingTop: space.sm } }));

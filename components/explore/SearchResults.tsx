@@ -7,7 +7,7 @@ import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import {
   FailureNotice,
   IconButton,
-  makeStyles,
+  themedStyles,
   Notice,
   Placeholder,
   PlaceRow,
@@ -97,6 +97,6 @@ function ResultRow({ place, isSelected }: { place: SearchResult; isSelected: boo
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   content: { paddingHorizontal: space.tray, paddingBottom: space.lg, gap: space.sm },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MapButton } from '@/components/map/MapButton';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { makeStyles } from '@/components/ui';
+import { themedStyles } from '@/components/ui';
 import type { LatLon, Position } from '@/lib/geo/point';
 
 interface BreadcrumbMapProps {
@@ -34,7 +34,7 @@ export function BreadcrumbMap({ lines, you }: BreadcrumbMapProps) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   map: { flex: 1, minHeight: 120, overflow: 'hidden' },
   follow: { position: 'absolute', top: space.md, right: space.md },
 }));

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, makeStyles, Notice, Screen, SegmentPicker, useTheme } from '@/components/ui';
+import { ActionButton, themedStyles, Notice, Screen, SegmentPicker, useTokens } from '@/components/ui';
 import { shareCardImage } from '@/lib/device/cardImage';
 import type { Meter } from '@/lib/hike/meter';
 import type { CardTheme, Hike } from '@/lib/hike/types';
@@ -21,7 +21,7 @@ const THEME_OPTIONS: { value: CardTheme; label: string }[] = [
 
 function CardMaker({ hike, meter }: { hike: Hike; meter: Meter }) {
   const styles = useStyles();
-  const { space } = useTheme();
+  const { space } = useTokens();
   const { hikes } = useApp();
   const width = Math.min(WIDEST_CARD, Math.floor(useWindowDimensions().width) - 2 * space.lg);
   const card = useRef<View>(null);
@@ -76,6 +76,6 @@ export function HikeCardScreen() {
   return <SavedHike title={TITLE}>{(hike, meter) => <CardMaker hike={hike} meter={meter} />}</SavedHike>;
 }
 
-const useStyles = makeStyles(({ radius }) => ({
+const useStyles = themedStyles(({ radius }) => ({
   preview: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
 }));

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, makeStyles, Screen, StatTiles, useUnits } from '@/components/ui';
+import { ActionButton, themedStyles, Screen, StatTiles, useUnits } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { formatHeight } from '@/lib/format/units';
@@ -67,7 +67,7 @@ export function HikeRecorderScreen() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   panel: { flexGrow: 0, flexShrink: 1 },
   figures: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

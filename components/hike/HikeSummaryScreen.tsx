@@ -5,7 +5,7 @@ import { formatDate } from '@/lib/format/time';
 import { formatElapsed, formatWalked } from '@/lib/hike/wording';
 
 import { ClimbTiles } from './ClimbTiles';
-import { ElevationProfile } from './ElevationProfile';
+import { ElevationChart } from './ElevationChart';
 import { HikeTextField } from './HikeTextField';
 import { SavedHike } from './SavedHike';
 
@@ -40,7 +40,7 @@ export function HikeSummaryScreen() {
             ]}
           />
           <ClimbTiles figures={hike} />
-          <ElevationProfile meter={meter} />
+          <ElevationChart meter={meter} />
         </Screen>
       )}
     </SavedHike>

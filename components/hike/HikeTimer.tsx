@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { makeStyles, Type, useNow } from '@/components/ui';
+import { themedStyles, Type, useNow } from '@/components/ui';
 import type { Recording } from '@/lib/hike/recorder';
 import { elapsedSeconds } from '@/lib/hike/spans';
 import { formatElapsed } from '@/lib/hike/wording';
@@ -42,4 +42,4 @@ export function HikeTimer({ recording }: { recording: Recording | null }) {
   );
 }
 
-const useStyles = makeStyles(() => ({ timer: { alignItems: 'center' }, status: { textAlign: 'center' } }));
+const useStyles = themedStyles(() => ({ timer: { alignItems: 'center' }, status: { textAlign: 'center' } }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, makeStyles } from '@/components/ui';
+import { ActionButton, themedStyles } from '@/components/ui';
 import type { Hike } from '@/lib/hike/types';
 
 import { FinishDialog } from './FinishDialog';
@@ -43,7 +43,7 @@ export function RecorderControls({ status }: { status: Hike['status'] | undefine
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: 'row', gap: space.sm },
   button: { flex: 1 },
 }));

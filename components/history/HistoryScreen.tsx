@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Dialog, HistoryRow, LongList, makeStyles, Screen } from '@/components/ui';
+import { Dialog, HistoryRow, LongList, themedStyles, Screen } from '@/components/ui';
 import type { LockedFeature } from '@/components/unlock/lockedFeatures';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
@@ -78,6 +78,6 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
 }));

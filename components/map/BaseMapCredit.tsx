@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { makeStyles, Type } from '@/components/ui';
+import { themedStyles, Type } from '@/components/ui';
 
 export function BaseMapCredit({ copyright, bottom }: { copyright: string; bottom: number }) {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function BaseMapCredit({ copyright, bottom }: { copyright: string; bottom
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: {
     position: 'absolute',
     left: space.md,

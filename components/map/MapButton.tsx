@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { IconButton, makeStyles, type IconName } from '@/components/ui';
+import { IconButton, themedStyles, type IconName } from '@/components/ui';
 
 interface MapButtonProps {
   icon: IconName;
@@ -18,7 +18,7 @@ export function MapButton({ style, ...button }: MapButtonProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow }) => ({
+const useStyles = themedStyles(({ colors, radius, shadow }) => ({
   plate: {
     borderRadius: radius.button,
     outlineWidth: 1,

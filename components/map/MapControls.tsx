@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack, makeStyles } from '@/components/ui';
+import { goBack, themedStyles } from '@/components/ui';
 
 import { MapButton } from './MapButton';
 
@@ -17,7 +17,7 @@ export function MapControls({ onBack = goBack, onFit }: { onBack?: () => void; o
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   row: {
     position: 'absolute',
     left: space.md,

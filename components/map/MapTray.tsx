@@ -14,7 +14,7 @@ import { Platform, Pressable, useWindowDimensions, View, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BarText, makeStyles } from '@/components/ui';
+import { BarText, themedStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
 import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
@@ -124,7 +124,7 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
   parent: {
     position: 'absolute',
     top: 0,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/components/ui';
+import { useTokens } from '@/components/ui';
 import { toLatLon, toPosition, wrapLon, type Bounds, type LatLon } from '@/lib/geo/point';
 
 import { BaseMapCredit } from './BaseMapCredit';
@@ -34,7 +34,7 @@ function discsWithin(marks: readonly Mark[], [west, south, east, north]: Bounds)
 export function OutdoorMap(props: OutdoorMapProps) {
   const { label, places, selectedPlaceId, start, destination, stops, fitTo, bottomInset = 0 } = props;
   const { onPressPlace, onPressGround, onLongPress, onUserPan } = props;
-  const { scheme, size } = useTheme();
+  const { scheme, size } = useTokens();
   const { top: topInset } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 

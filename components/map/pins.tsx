@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS, Icon, makeStyles, Type } from '@/components/ui';
+import { CATEGORY_ICONS, Icon, themedStyles, Type } from '@/components/ui';
 import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import type { Category, Spot } from '@/lib/places/types';
 import { CATEGORY_COLORS } from '@/lib/theme';
@@ -92,7 +92,7 @@ export function pinsOf(
   return pins;
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
+const useStyles = themedStyles(({ colors, space, radius, shadow }) => ({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
-import { IconTile, ListLine, useTheme, type IconName } from '@/components/ui';
+import { IconTile, ListLine, useTokens, type IconName } from '@/components/ui';
 
 interface PickerRowProps {
   icon: IconName;
@@ -13,7 +13,7 @@ interface PickerRowProps {
 }
 
 export function PickerRow({ icon, name, distance, isAccented, busy = false, ...line }: PickerRowProps) {
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const tile = <IconTile icon={icon} size={36} tone={isAccented ? 'clay' : 'plain'} />;
   return (
     <ListLine tile={tile} title={name} value={distance} aria-busy={busy} disabled={busy} {...line}>

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, goBack, makeStyles, Screen, SearchBox } from '@/components/ui';
+import { ActionButton, goBack, themedStyles, Screen, SearchBox } from '@/components/ui';
 import { createPicker } from '@/lib/picker/picker';
 import { loadTowns } from '@/lib/places/towns';
 import type { Spot } from '@/lib/places/types';
@@ -67,7 +67,7 @@ export function PlacePickerScreen() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
 }));

@@ -1,4 +1,4 @@
-import { ActionButton, makeStyles, useUnits } from '@/components/ui';
+import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import type { AccessPoint } from '@/lib/places/types';
@@ -54,6 +54,6 @@ export function AccessCard({ place, access, declined, onChoose }: AccessCardProp
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   instead: { marginLeft: -space.md, marginBottom: -space.sm },
 }));

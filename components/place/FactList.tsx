@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Linking, Platform, Pressable, View } from 'react-native';
-import { Icon, makeStyles, Type, useUnits, type IconName } from '@/components/ui';
+import { Icon, themedStyles, Type, useUnits, type IconName } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 import { factsOf, type Fact } from '@/lib/places/facts';
 import type { Tags } from '@/lib/places/types';
@@ -87,7 +87,7 @@ export function FactList({ place, leading }: { place: LatLon & { tags: Tags }; l
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size }) => ({
   line: {
     minHeight: size.button,
     flexDirection: 'row',

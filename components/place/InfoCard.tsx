@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
+import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
 interface InfoCardProps {
   icon: IconName;
@@ -28,7 +28,7 @@ export function InfoCard({ icon, title, message, isCaution = false, children }: 
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     flexDirection: 'row',
     gap: space.md,

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
-import { ActionBar, goBack, makeStyles, useBarClearance } from '@/components/ui';
+import { ActionBar, goBack, themedStyles, useBarClearance } from '@/components/ui';
 
 interface MapPageProps {
   map: ReactNode;
@@ -43,7 +43,7 @@ export function MapPage({ map, corner, buttons, toast, scrollRef, children }: Ma
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   map: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.rule },
   mapButtons: {

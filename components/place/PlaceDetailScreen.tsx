@@ -2,7 +2,16 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
-import { ActionButton, goBack, makeStyles, Notice, Screen, StatTiles, Type, useUnits } from '@/components/ui';
+import {
+  ActionButton,
+  goBack,
+  themedStyles,
+  Notice,
+  Screen,
+  StatTiles,
+  Type,
+  useUnits,
+} from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { stateOf } from '@/lib/discovery/filter';
 import { kindOf } from '@/lib/places/categories';
@@ -126,4 +135,4 @@ function PlaceDetail(shown: ShownPlace) {
   );
 }
 
-const useStyles = makeStyles(() => ({ fill: { flex: 1 } }));
+const useStyles = themedStyles(() => ({ fill: { flex: 1 } }));

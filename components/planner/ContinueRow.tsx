@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, makeStyles, Type, useUnits } from '@/components/ui';
+import { Icon, themedStyles, Type, useUnits } from '@/components/ui';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
@@ -44,7 +44,7 @@ export function ContinueRow() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

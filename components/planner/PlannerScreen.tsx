@@ -6,7 +6,7 @@ import { useApp } from '@/components/AppContext';
 import {
   CategoryPills,
   IconButton,
-  makeStyles,
+  themedStyles,
   RangePicker,
   Screen,
   Type,
@@ -61,6 +61,6 @@ export function PlannerScreen() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   section: { gap: space.sm, marginTop: space.xs },
 }));

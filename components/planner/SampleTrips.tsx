@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { makeStyles, Pill, Type } from '@/components/ui';
+import { themedStyles, Pill, Type } from '@/components/ui';
 import { SAMPLE_TRIPS } from '@/lib/places/sample/trips';
 import type { Spot } from '@/lib/places/types';
 
@@ -29,7 +29,7 @@ export function SampleTrips() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   section: { gap: space.sm, marginTop: space.xs },
   trips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, IconButton, makeStyles, Type, type IconName } from '@/components/ui';
+import { Icon, IconButton, themedStyles, Type, type IconName } from '@/components/ui';
 import type { Spot } from '@/lib/places/types';
 import { isRoundTrip } from '@/lib/quest/planner';
 
@@ -75,7 +75,7 @@ function TripField({ field, spot }: { field: keyof typeof FIELDS; spot: Spot | n
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     borderRadius: radius.card,
     borderWidth: 1,

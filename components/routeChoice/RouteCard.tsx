@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CategoryTile, Choice, Icon, makeStyles, Type, useUnits } from '@/components/ui';
+import { CategoryTile, Choice, Icon, themedStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf } from '@/lib/format/text';
@@ -100,7 +100,7 @@ export function RouteCard({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     flexDirection: 'row',
     gap: space.sm,

@@ -7,7 +7,7 @@ import { useApp } from '@/components/AppContext';
 import { MapControls } from '@/components/map/MapControls';
 import { MapTray } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { makeStyles, Pill, Type, useBarClearance, useIsCramped } from '@/components/ui';
+import { themedStyles, Pill, Type, useBarClearance, useIsCramped } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { describeTrip, isolate } from '@/lib/format/text';
 import { toPosition, type LatLon } from '@/lib/geo/point';
@@ -103,7 +103,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   titles: { flex: 1 },

@@ -6,7 +6,7 @@ import { useApp } from '@/components/AppContext';
 import {
   ActionButton,
   FailureNotice,
-  makeStyles,
+  themedStyles,
   Notice,
   Placeholder,
   Type,
@@ -93,7 +93,7 @@ export function RouteList() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   content: { paddingHorizontal: space.tray, gap: space.sm },
   cards: { gap: space.sm },
 }));

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '@/components/ui';
+import { useTokens } from '@/components/ui';
 
 const DAY = {
   glow: '#F3D9C2',
@@ -42,7 +42,7 @@ const PINES = [
 
 /** A road winding past a waterfall towards the mountains. It fills its parent. */
 export function Landscape() {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors } = useTokens();
   const paint = scheme === 'dark' ? DUSK : DAY;
   return (
     <Svg

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton, IconTile, makeStyles, Type } from '@/components/ui';
+import { ActionButton, IconTile, themedStyles, Type } from '@/components/ui';
 
 import { Landscape } from './Landscape';
 
@@ -34,7 +34,7 @@ export function SafetyNotice({ onAcknowledge }: { onAcknowledge: () => void }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   page: { flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center', backgroundColor: colors.page },
   body: { flexGrow: 1 },
   mark: {

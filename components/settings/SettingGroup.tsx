@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { makeStyles, Type } from '@/components/ui';
+import { themedStyles, Type } from '@/components/ui';
 
 export function SettingGroup({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles();
@@ -15,4 +15,4 @@ export function SettingGroup({ title, children }: { title: string; children: Rea
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ group: { gap: space.xs, paddingBottom: space.sm } }));
+const useStyles = themedStyles(({ space }) => ({ group: { gap: space.xs, paddingBottom: space.sm } }));

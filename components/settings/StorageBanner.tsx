@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { BarText, makeStyles, Notice } from '@/components/ui';
+import { BarText, themedStyles, Notice } from '@/components/ui';
 
 /** Sits under every screen while something could not be saved or opened, and covers none of it. */
 export function StorageBanner() {
@@ -40,6 +40,6 @@ export function StorageBanner() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   banner: { padding: space.sm, backgroundColor: colors.page },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { makeStyles, Placeholder } from '@/components/ui';
+import { themedStyles, Placeholder } from '@/components/ui';
 
 /** Shows loading blocks for one frame, so that a tap starts its transition before the screen is built. */
 export function Arriving({ children }: { children: ReactNode }) {
@@ -24,6 +24,6 @@ export function Arriving({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   page: { flex: 1, justifyContent: 'center', padding: space.lg, backgroundColor: colors.page },
 }));

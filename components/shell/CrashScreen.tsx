@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
-import { goBack, makeStyles, Notice } from '@/components/ui';
+import { goBack, themedStyles, Notice } from '@/components/ui';
 
 /** On its own it stands in for the whole app, when there is no screen left to go back to. */
 export function CrashScreen({ retry, onLeave }: ErrorBoundaryProps & { onLeave?: () => void }) {
@@ -26,7 +26,7 @@ export function CrashScreen({ retry, onLeave }: ErrorBoundaryProps & { onLeave?:
 /** Stands in for one screen. The others, and the tabs, go on working. */
 export const ScreenCrash = (props: ErrorBoundaryProps) => <CrashScreen {...props} onLeave={goBack} />;
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   centre: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
-import { Icon, makeStyles, Type, type IconName } from '@/components/ui';
+import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
 import { Arriving } from './Arriving';
 
@@ -60,7 +60,7 @@ export function MainTabs() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
+const useStyles = themedStyles(({ colors, space, radius, shadow }) => ({
   bar: {
     paddingTop: space.xxs,
     backgroundColor: colors.card,

@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 import { AppProvider, useApp } from '@/components/AppContext';
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { StorageBanner } from '@/components/settings/StorageBanner';
-import { makeStyles, useTheme } from '@/components/ui';
+import { themedStyles, useTokens } from '@/components/ui';
 import { FONTS } from '@/lib/theme';
 
 import { Arriving } from './Arriving';
@@ -45,7 +45,7 @@ const layOutScreen = ({ route, children }: { route: { name: string }; children: 
 );
 
 function Screens() {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors } = useTokens();
   const isStill = useReducedMotion();
   const { settings } = useApp();
   const hasReadNotice = useStore(settings.store, (state) => state.safetyAcknowledged);
@@ -85,4 +85,4 @@ function Screens() {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));
+const useStyles = themedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useTheme } from '@/components/ui';
+import { useTokens } from '@/components/ui';
 
 /**
  * Under a card, the router takes the covered screen out of the layout. A list whose rows then measure
@@ -12,7 +12,7 @@ export const PRESENTATION = 'transparentModal';
 const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
 
 export function StackLayer({ children }: { children: ReactNode }) {
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
   return <div style={{ ...FILL, backgroundColor: colors.page, contentVisibility }}>{children}</div>;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '@/lib/theme';
 import { DataCredit } from './DataCredit';
 import { BAR_TEXT_SCALE, BarText } from './textScale';
-import { makeStyles, useTheme } from './theme';
+import { themedStyles, useTokens } from './theme';
 import { Type } from './Type';
 
 /** What a list leaves under its last row, besides the bottom inset, so that the bar never covers it. */
@@ -30,7 +30,7 @@ interface ActionBarProps {
 /** Floats over the bottom of its parent, with the data credit beneath it. */
 export function ActionBar({ title, summary, ground = 'cardLifted', children }: ActionBarProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.anchor, { paddingBottom: insets.bottom }]}>
@@ -55,7 +55,7 @@ export function ActionBar({ title, summary, ground = 'cardLifted', children }: A
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
   anchor: {
     position: 'absolute',
     left: 0,

@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
-import { makeStyles, useTheme } from './theme';
+import { themedStyles, useTokens } from './theme';
 import { Type } from './Type';
 
 type ButtonKind = 'solid' | 'outlined' | 'plain' | 'alarm';
@@ -38,7 +38,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const ink = INK[kind];
   return (
     <Pressable
@@ -68,7 +68,7 @@ export function ActionButton({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { CATEGORIES, type Category } from '@/lib/places/types';
 import { CATEGORY_ICONS } from './CategoryTile';
 import { Pill } from './Pill';
 import { PillRail } from './PillRail';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface CategoryPillsProps {
@@ -46,7 +46,7 @@ export function CategoryPills({ value, onChange, rail = false, counts }: Categor
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   group: { gap: space.sm },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { Category } from '@/lib/places/types';
 import { CATEGORY_COLORS } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
   waterfall: 'water-outline',
@@ -23,6 +23,6 @@ export function CategoryTile({ category, size = 44 }: { category: Category; size
   );
 }
 
-const useStyles = makeStyles(({ radius }) => ({
+const useStyles = themedStyles(({ radius }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
 }));

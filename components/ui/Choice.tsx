@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 interface ChoiceProps {
   /** Read aloud in place of the children. */
@@ -32,7 +32,7 @@ export function Choice({ label, isChosen, onPress, style, children }: ChoiceProp
   );
 }
 
-const useStyles = makeStyles(({ colors, size }) => ({
+const useStyles = themedStyles(({ colors, size }) => ({
   choice: { minHeight: size.target, minWidth: size.target, borderWidth: 1, borderColor: 'transparent' },
   chosen: { backgroundColor: colors.clayWash, borderColor: colors.clayInk },
   pressed: { backgroundColor: colors.cardPressed },

@@ -1,6 +1,6 @@
 import { Type } from './Type';
 import { BAR_TEXT_SCALE } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { useIsSample } from './useIsSample';
 
 export function DataCredit() {
@@ -13,4 +13,6 @@ export function DataCredit() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ credit: { textAlign: 'center', paddingVertical: space.xs } }));
+const useStyles = themedStyles(({ space }) => ({
+  credit: { textAlign: 'center', paddingVertical: space.xs },
+}));

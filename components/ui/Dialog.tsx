@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ActionButton } from './ActionButton';
 import { IsInBar } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface DialogAction {
@@ -76,7 +76,7 @@ export function Dialog({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   centre: {
     flexGrow: 1,

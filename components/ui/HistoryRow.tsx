@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { ListLine } from './ListLine';
 import { RouteOutline } from './RouteOutline';
 import { SwipeRow } from './SwipeRow';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 const TILE_SIZE = 58;
 const SPOKEN_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -42,6 +42,6 @@ export function HistoryRow({ name, facts, lines, onPress, onDelete }: HistoryRow
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = themedStyles(({ colors, radius }) => ({
   tile: { borderRadius: radius.button, backgroundColor: colors.clayWash },
 }));

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from '@/lib/theme';
-import { useTheme } from './theme';
+import { useTokens } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,6 +12,6 @@ interface IconProps {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 20, color = 'inkSoft' }: IconProps) {
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 interface IconButtonProps {
   icon: IconName;
@@ -39,7 +39,7 @@ export function IconButton({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size }) => ({
+const useStyles = themedStyles(({ colors, radius, size }) => ({
   button: {
     width: size.target,
     height: size.target,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
-import { makeStyles, useTheme } from './theme';
+import { themedStyles, useTokens } from './theme';
 
 export type Tone = 'clay' | 'caution' | 'alarm' | 'plain';
 
@@ -21,7 +21,7 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'clay', size = 38, round = false }: IconTileProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const { wash, ink } = TONES[tone];
   return (
     <View
@@ -36,7 +36,7 @@ export function IconTile({ icon, tone = 'clay', size = 38, round = false }: Icon
   );
 }
 
-const useStyles = makeStyles(({ radius }) => ({
+const useStyles = themedStyles(({ radius }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   round: { borderRadius: radius.pill },
 }));

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { RowWords } from './RowWords';
 import { useIsCramped } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface ListLineProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -50,7 +50,7 @@ export function ListLine({ tile, title, titleColor, detail, value, children, ...
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   line: {
     minHeight: 70,
     flexDirection: 'row',

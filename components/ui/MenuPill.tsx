@@ -4,7 +4,7 @@ import { Choice } from './Choice';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface MenuPillProps<T> {
@@ -68,7 +68,7 @@ export function MenuPill<T>({ title, label, isNarrowing, options, value, onChang
   );
 }
 
-const useStyles = makeStyles(({ space, radius, size }) => ({
+const useStyles = themedStyles(({ space, radius, size }) => ({
   option: {
     minHeight: size.button,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { ActionButton } from './ActionButton';
 import type { IconName } from './Icon';
 import { IconTile, type Tone } from './IconTile';
 import { useIsCramped } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -73,7 +73,7 @@ export function Notice({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   block: { alignItems: 'center', gap: space.md, padding: space.xl },
   blockWords: { maxWidth: 360, gap: space.xs },
   main: { minWidth: 160, marginTop: space.xs },

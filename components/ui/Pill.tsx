@@ -2,7 +2,7 @@ import { Pressable } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
 import { withCommas } from '@/lib/format/text';
 import { Icon, type IconName } from './Icon';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface PillProps {
@@ -55,7 +55,7 @@ export function Pill({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size }) => ({
   pill: {
     minHeight: size.target,
     maxWidth: '100%',

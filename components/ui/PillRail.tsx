@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 /** A line of pills that scrolls sideways, out to the edges of a tray. */
 export function PillRail({ children }: { children: ReactNode }) {
@@ -17,7 +17,7 @@ export function PillRail({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   rail: { marginHorizontal: -space.tray },
   pills: { gap: space.sm, paddingHorizontal: space.tray },
 }));

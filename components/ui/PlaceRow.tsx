@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RowWords } from './RowWords';
 import { useIsCramped } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 interface PlaceRowProps {
   name: string;
@@ -59,7 +59,7 @@ export function PlaceRow({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',

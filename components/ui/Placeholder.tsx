@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
 interface PlaceholderProps {
   /** What is loading, for screen readers. */
@@ -19,7 +19,7 @@ export function Placeholder({ label = 'Loading', rows = 3, height = 84 }: Placeh
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   stack: { gap: space.sm },
   block: { borderRadius: radius.card, backgroundColor: colors.placeholder },
 }));

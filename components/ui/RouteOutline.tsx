@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { Position } from '@/lib/geo/point';
 import { outlinePath } from './outlinePath';
-import { useTheme } from './theme';
+import { useTokens } from './theme';
 
 interface RouteOutlineProps {
   lines: readonly (readonly Position[])[];
@@ -13,7 +13,7 @@ interface RouteOutlineProps {
 }
 
 export function RouteOutline({ lines, width, height = width, stroke, strokeWidth = 2.5 }: RouteOutlineProps) {
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const path = useMemo(
     () => outlinePath(lines, width, height, 7 + strokeWidth),
     [lines, width, height, strokeWidth],

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { BarText } from './textScale';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface ScreenProps {
@@ -64,7 +64,7 @@ export function Screen({ title, back, onBack, actions, footer, scroll = true, ch
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: size.content, alignSelf: 'center' },
   fill: { flex: 1 },

@@ -5,7 +5,7 @@ import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { BAR_TEXT_SCALE } from './textScale';
-import { useTheme } from './theme';
+import { useTokens } from './theme';
 
 const MAX_SEARCH_LENGTH = 200;
 
@@ -37,7 +37,7 @@ export function SearchBox({
   autoFocus,
 }: SearchBoxProps) {
   const styles = useFieldStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.group}>

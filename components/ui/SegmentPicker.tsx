@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Choice } from './Choice';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface SegmentPickerProps<T> {
@@ -37,7 +37,7 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.button,

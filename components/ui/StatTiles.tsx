@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 export function StatTiles({ stats }: { stats: readonly { label: string; value: string }[] }) {
@@ -18,7 +18,7 @@ export function StatTiles({ stats }: { stats: readonly { label: string; value: s
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: { flexDirection: 'row', gap: space.sm },
   tile: {
     flex: 1,

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ClickShield } from './ClickShield';
 import { Icon } from './Icon';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 import { Type } from './Type';
 
 interface SwipeRowProps {
@@ -50,7 +50,7 @@ export function SwipeRow({ actionLabel, itemName, onAction, children }: SwipeRow
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   action: {
     minWidth: 88,
     paddingHorizontal: space.sm,

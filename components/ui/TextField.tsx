@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FieldError } from './FieldError';
 import { useFieldStyles } from './fieldStyles';
-import { useTheme } from './theme';
+import { useTokens } from './theme';
 import { Type } from './Type';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -13,7 +13,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, error, hint, onFocus, onBlur, ...input }: TextFieldProps) {
   const styles = useFieldStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.group}>

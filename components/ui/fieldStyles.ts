@@ -1,7 +1,7 @@
 import { TYPE_STYLES } from '@/lib/theme';
-import { makeStyles } from './theme';
+import { themedStyles } from './theme';
 
-export const useFieldStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+export const useFieldStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
   group: { gap: space.xs },
   frame: {
     minHeight: size.field,

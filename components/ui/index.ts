@@ -29,7 +29,7 @@ export { StatTiles } from './StatTiles';
 export { SwipeRow } from './SwipeRow';
 export { TextField } from './TextField';
 export { BarText, useIsCramped } from './textScale';
-export { makeStyles, useTheme } from './theme';
+export { themedStyles, useTokens } from './theme';
 export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
 export { useIsSample } from './useIsSample';

@@ -10,15 +10,15 @@ const useCurrent = create(() => ({ theme: themeOf(Appearance.getColorScheme()) }
 Appearance.addChangeListener(({ colorScheme }) => useCurrent.setState({ theme: themeOf(colorScheme) }));
 const selectTheme = ({ theme }: { theme: Theme }) => theme;
 
-export const useTheme = (): Theme => useCurrent(selectTheme);
+export const useTokens = (): Theme => useCurrent(selectTheme);
 
 /** Builds a style sheet once for each scheme, and returns the hook that picks the current one. */
-export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T): () => T {
   const sheets = {
     light: StyleSheet.create(build(THEMES.light)),
     dark: StyleSheet.create(build(THEMES.dark)),
   };
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    return sheets[useTokens().scheme];
   };
 }

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { IconTile, makeStyles, Type, type IconName } from '@/components/ui';
+import { IconTile, themedStyles, Type, type IconName } from '@/components/ui';
 
-const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
+const FULL_VERSION_FEATURES: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'trail-sign-outline',
     title: 'Unlimited Quests and Explore',
@@ -25,7 +25,7 @@ export function Benefits() {
   const styles = useStyles();
   return (
     <View style={styles.list}>
-      {BENEFITS.map(({ icon, title, detail }) => (
+      {FULL_VERSION_FEATURES.map(({ icon, title, detail }) => (
         <View key={title} style={styles.benefit}>
           <IconTile icon={icon} size={32} />
           <View style={styles.words}>
@@ -40,7 +40,7 @@ export function Benefits() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   list: { gap: space.md, paddingVertical: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },

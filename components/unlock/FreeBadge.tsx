@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { makeStyles, Type } from '@/components/ui';
+import { themedStyles, Type } from '@/components/ui';
 import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 
 import { useFreeStartsLeft } from './useFreeStartsLeft';
@@ -20,7 +20,7 @@ export function FreeBadge() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   badge: {
     alignSelf: 'flex-start',
     paddingHorizontal: space.md,

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, makeStyles, Type } from '@/components/ui';
+import { ActionButton, themedStyles, Type } from '@/components/ui';
 
 import { Outcome } from './Outcome';
 import { usePurchase } from './usePurchase';
@@ -43,7 +43,7 @@ export function PurchaseControls() {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   controls: { gap: space.sm },
   status: { textAlign: 'center' },
 }));

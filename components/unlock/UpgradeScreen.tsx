@@ -4,7 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/safety/Landscape';
-import { ActionButton, BarText, goBack, IconButton, IconTile, makeStyles, Type } from '@/components/ui';
+import { ActionButton, BarText, goBack, IconButton, IconTile, themedStyles, Type } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { describeFreeStarts, FREE_STARTS } from '@/lib/unlock/freeStarts';
 
@@ -64,7 +64,7 @@ export function UpgradeScreen() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   // Reaches under the sheet's round corners.
   scenery: {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ActionButton, IconButton, makeStyles, Type, useIsCramped } from '@/components/ui';
+import { ActionButton, IconButton, themedStyles, Type, useIsCramped } from '@/components/ui';
 
 interface EndLineProps {
   end: 'Start' | 'Destination';
@@ -40,7 +40,7 @@ export function EndLine({ end, name, onNavigate }: EndLineProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md + 1 },
   disc: {
     width: 28,

@@ -4,7 +4,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { makeStyles, useTheme } from '@/components/ui';
+import { themedStyles, useTokens } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import type { Quest, Stop } from '@/lib/quest/types';
 import { EndLine } from './EndLine';
@@ -19,7 +19,7 @@ interface ItineraryProps {
 
 export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryProps) {
   const styles = useStyles();
-  const { space, size } = useTheme();
+  const { space, size } = useTokens();
   const { directions, quests } = useApp();
   const { id, stops } = quest;
   const next = quest.status === 'completed' ? undefined : stops.find(({ visited }) => !visited);
@@ -78,7 +78,7 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   list: { gap: space.md },
   thread: { position: 'absolute', top: 20, bottom: 20, left: 26, width: 2, backgroundColor: colors.ruleBold },
 }));

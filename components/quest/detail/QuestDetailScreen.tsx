@@ -7,7 +7,7 @@ import { useApp } from '@/components/AppContext';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { MapPage } from '@/components/place/MapPage';
 import { useHandoff } from '@/components/place/useHandoff';
-import { ActionButton, Dialog, makeStyles, Pill, Type, useUnits } from '@/components/ui';
+import { ActionButton, Dialog, themedStyles, Pill, Type, useUnits } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { haptics } from '@/lib/device/haptics';
@@ -162,7 +162,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
 }));

@@ -1,6 +1,6 @@
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { ActionButton, Icon, makeStyles, SwipeRow, Type, useUnits } from '@/components/ui';
+import { ActionButton, Icon, themedStyles, SwipeRow, Type, useUnits } from '@/components/ui';
 import { formatDetour, formatMarker, formatOffRoute } from '@/lib/format/route';
 import { joinFacts } from '@/lib/format/text';
 import type { Stop } from '@/lib/quest/types';
@@ -102,7 +102,7 @@ export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLi
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   card: { borderRadius: radius.card, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
   next: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ActionButton, BarText, IconButton, makeStyles, Type, useAnnouncement } from '@/components/ui';
+import { ActionButton, BarText, IconButton, themedStyles, Type, useAnnouncement } from '@/components/ui';
 
 interface UndoToastProps {
   message: string;
@@ -24,7 +24,7 @@ export function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadow, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, shadow, size }) => ({
   toast: {
     width: '100%',
     maxWidth: size.content,

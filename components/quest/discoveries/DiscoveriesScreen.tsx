@@ -7,7 +7,7 @@ import { MapControls } from '@/components/map/MapControls';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, BarText, makeStyles } from '@/components/ui';
+import { ActionBar, ActionButton, BarText, themedStyles } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
@@ -150,7 +150,7 @@ function Discoveries({ quest, open }: QuestProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   status: {
     position: 'absolute',

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { LongList, makeStyles, Pill, useBarClearance } from '@/components/ui';
+import { LongList, themedStyles, Pill, useBarClearance } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import type { QuestProps } from '../QuestGate';
@@ -87,7 +87,7 @@ export function DiscoveryList({ quest, open, listing, selected, header }: Discov
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   fill: { flex: 1 },
   content: { paddingHorizontal: space.tray },
   above: { paddingBottom: space.sm },

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionButton, IconButton, makeStyles, PlaceRow, useIsCramped, useUnits } from '@/components/ui';
+import { ActionButton, IconButton, themedStyles, PlaceRow, useIsCramped, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import type { Discovery } from '@/lib/discovery/types';
 import { formatMarker, formatOffRoute } from '@/lib/format/route';
@@ -69,7 +69,7 @@ export const DiscoveryRow = memo(function DiscoveryRow(props: DiscoveryRowProps)
   );
 });
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: { paddingBottom: space.sm },
   // One width for both labels, so that adding a stop never rewraps the row.
   add: { minWidth: 82, paddingHorizontal: space.xs, gap: space.xxs },

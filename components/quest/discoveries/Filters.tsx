@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import {
   CategoryPills,
   Dialog,
-  makeStyles,
+  themedStyles,
   MenuPill,
   Pill,
   PillRail,
@@ -106,6 +106,6 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   stack: { gap: space.sm },
 }));

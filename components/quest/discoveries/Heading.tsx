@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, MenuPill, Type } from '@/components/ui';
+import { themedStyles, MenuPill, Type } from '@/components/ui';
 import type { Sort } from '@/lib/discovery/filter';
 import { countOf, withCommas } from '@/lib/format/text';
 import type { ListingControls } from './useListing';
@@ -30,7 +30,7 @@ export function Heading({ name, listing }: { name: string; listing: ListingContr
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
 }));

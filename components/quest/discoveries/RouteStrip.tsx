@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { makeStyles, Type, useUnits } from '@/components/ui';
+import { themedStyles, Type, useUnits } from '@/components/ui';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
 import { formatMarker } from '@/lib/format/route';
 import type { RouteLine } from '@/lib/geo/routeLine';
@@ -137,7 +137,7 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size }) => ({
+const useStyles = themedStyles(({ colors, radius, size }) => ({
   strip: { flex: 1, height: size.button, marginRight: 4 },
   drawing: { flex: 1, pointerEvents: 'none' },
   bars: {

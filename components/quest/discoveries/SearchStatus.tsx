@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { IconButton, makeStyles, Type, useTheme } from '@/components/ui';
+import { IconButton, themedStyles, Type, useTokens } from '@/components/ui';
 import type { SearchProgress } from '@/lib/discovery/types';
 
 function phaseOf({ failure, chunksDone, chunksTotal }: SearchProgress): string {
@@ -9,7 +9,7 @@ function phaseOf({ failure, chunksDone, chunksTotal }: SearchProgress): string {
 
 export function SearchStatus({ progress, onCancel }: { progress: SearchProgress; onCancel: () => void }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   return (
     <View style={styles.card}>
       <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
@@ -24,7 +24,7 @@ export function SearchStatus({ progress, onCancel }: { progress: SearchProgress;
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
+const useStyles = themedStyles(({ colors, space, radius, shadow }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Choice, makeStyles, MenuPill, Type, useIsCramped, useUnits } from '@/components/ui';
+import { Choice, themedStyles, MenuPill, Type, useIsCramped, useUnits } from '@/components/ui';
 import { stretchOf } from '@/lib/discovery/filter';
 import type { Segment } from '@/lib/discovery/types';
 import { formatSpan } from '@/lib/format/route';
@@ -79,7 +79,7 @@ export function ThirdPicker({ thirds, routeDistanceM, value, onChange }: ThirdPi
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   track: {
     flexDirection: 'row',
     padding: space.xxs,

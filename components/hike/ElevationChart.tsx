@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { makeStyles, Type, useTheme, useUnits } from '@/components/ui';
+import { themedStyles, Type, useTokens, useUnits } from '@/components/ui';
 import { formatHeight } from '@/lib/format/units';
 import { drawProfile } from '@/lib/hike/drawing';
 import type { Meter } from '@/lib/hike/meter';
@@ -11,9 +11,9 @@ import { formatWalked } from '@/lib/hike/wording';
 const WIDTH = 320;
 const HEIGHT = 130;
 
-export function ElevationProfile({ meter }: { meter: Meter }) {
+export function ElevationChart({ meter }: { meter: Meter }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors } = useTokens();
   const units = useUnits();
   const drawing = useMemo(() => drawProfile(meter.profile(WIDTH), WIDTH, HEIGHT), [meter]);
   const { lowM, highM, distanceM } = meter.figures();
@@ -51,7 +51,7 @@ export function ElevationProfile({ meter }: { meter: Meter }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     gap: space.sm,
     padding: space.md,
