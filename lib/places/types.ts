@@ -6,6 +6,14 @@ export type Category = (typeof CATEGORIES)[number];
 /** Highlights are the rare kinds of every category; a category's own layer holds its other kinds. */
 export type Layer = Category | 'highlights';
 
+/** What it takes to see a place from the car. */
+export const EFFORTS = ['roadside', 'walk', 'hike', 'long-hike', 'boat', 'permit'] as const;
+export type Effort = (typeof EFFORTS)[number];
+
+/** 3 is worth a trip, 2 a detour and 1 a stop. */
+export const TIERS = [1, 2, 3] as const;
+export type Tier = (typeof TIERS)[number];
+
 export type Tags = Record<string, string>;
 
 export interface Spot extends LatLon {
