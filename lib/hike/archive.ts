@@ -38,6 +38,8 @@ const toPoint = ([lat, lon, altM, accuracyM, t, segment]: Row): TrackPoint => ({
   segment,
 });
 const pagePrefix = (hikeId: string) => `${TRACK_PREFIX}${hikeId}/`;
+const hikeKey = (name: string) => ({ name, schema: hikeSchema });
+const pageKey = (name: string) => ({ name, schema: pageSchema });
 
 /** One record for each hike, and its track in small pages: Android cannot read back a value over 2 MB. */
 export function createArchive(records: Records) {
@@ -48,17 +50,17 @@ export function createArchive(records: Records) {
   return {
     async readHikes(): Promise<Hike[]> {
       const keys = await records.keys(HIKE_PREFIX);
-      const hikes = await Promise.all(keys.map((key) => records.read(key, hikeSchema)));
+      const hikes = await Promise.all(keys.map((key) => records.read(hikeKey(key))));
       return hikes.filter((hike) => hike !== undefined).sort((a, b) => b.startedAt - a.startedAt);
     },
 
-    writeHike: (hike: Hike) => records.write(HIKE_PREFIX + hike.id, hike),
+    writeHike: (hike: Hike) => records.write(hikeKey(HIKE_PREFIX + hike.id), hike),
 
     /** The points that can be read, and the first page number that is free for new ones. */
     async readTrack(hikeId: string): Promise<{ points: TrackPoint[]; freePage: number }> {
       const prefix = pagePrefix(hikeId);
       const keys = await records.keys(prefix);
-      const pages = await Promise.all(keys.map((key) => records.read(key, pageSchema)));
+      const pages = await Promise.all(keys.map((key) => records.read(pageKey(key))));
       const pageNumbers = keys.map((key) => Number(key.slice(prefix.length))).filter(Number.isSafeInteger);
       return {
         points: pages
@@ -84,7 +86,7 @@ export function createArchive(records: Records) {
         for (let page = Math.floor(storedCount / POINTS_PER_PAGE); page * POINTS_PER_PAGE < count; page++) {
           const start = offset + page * POINTS_PER_PAGE;
           const rows = points.slice(start, start + POINTS_PER_PAGE).map(toRow);
-          writes.push(records.write(pagePrefix(hikeId) + (firstPage + page), rows));
+          writes.push(records.write(pageKey(pagePrefix(hikeId) + (firstPage + page)), rows));
         }
         await Promise.all(writes);
         storedCount = count;

@@ -7,7 +7,7 @@ import type { Towns } from '@/lib/places/towns';
 import type { PlaceService, SearchResult } from '@/lib/places/types';
 import type { Records } from '@/lib/storage/records';
 
-import { isSamePlace, matchingRecents, RECENTS_KEY, recentsSchema, withRecent } from './recents';
+import { isSamePlace, matchingRecents, RECENTS_KEY, withRecent } from './recents';
 
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -65,7 +65,7 @@ export function createPicker({ places, records, loadTowns, near }: Dependencies)
     store,
 
     async load() {
-      allRecents = (await records.read(RECENTS_KEY, recentsSchema)) ?? [];
+      allRecents = (await records.read(RECENTS_KEY)) ?? [];
       allTowns = await loadTowns();
       store.setState(({ text }) => suggestionsFor(text));
     },

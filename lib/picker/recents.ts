@@ -4,13 +4,11 @@ import { foldText } from '@/lib/format/text';
 import { distanceM } from '@/lib/geo/point';
 import type { SearchResult } from '@/lib/places/types';
 
-export const RECENTS_KEY = 'recentPlaces';
-
 const MAX_RECENTS = 8;
 /** The bundled list and the search service put the centre of one town in slightly different spots. */
 const SAME_NAMED_PLACE_M = 5000;
 
-export const recentsSchema = z.array(
+const recentsSchema = z.array(
   z.object({
     id: z.string(),
     name: z.string(),
@@ -21,6 +19,8 @@ export const recentsSchema = z.array(
     tags: z.record(z.string(), z.string()),
   }),
 ) satisfies z.ZodType<SearchResult[]>;
+
+export const RECENTS_KEY = { name: 'recentPlaces', schema: recentsSchema };
 
 export const isSamePlace = (a: SearchResult, b: SearchResult) =>
   a.name === b.name && distanceM(a, b) < SAME_NAMED_PLACE_M;

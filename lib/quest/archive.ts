@@ -6,12 +6,18 @@ import { questSchema, routeSchema, storedFindingsSchema, type Quest, type Stored
 const QUESTS = 'quest/';
 const PARTS = 'quest-part/';
 const partKey = (id: string, part: string) => `${PARTS}${id}/${part}`;
+const questKey = (name: string) => ({ name, schema: questSchema });
+const routeKey = (id: string, index: number) => ({
+  name: partKey(id, `route-${index}`),
+  schema: routeSchema,
+});
+const findingsKey = (id: string) => ({ name: partKey(id, 'findings'), schema: storedFindingsSchema });
 
 /** Parts are written before their Quest and removed after it, so a kill never leaves half a Quest. */
 export function createArchive(records: Records) {
   const removeAll = async (keys: readonly string[]) =>
     void (await Promise.all(keys.map((key) => records.remove(key))));
-  const write = (quest: Quest) => records.write(QUESTS + quest.id, quest);
+  const write = (quest: Quest) => records.write(questKey(QUESTS + quest.id), quest);
 
   return {
     write,
@@ -20,25 +26,24 @@ export function createArchive(records: Records) {
       const stored = new Set(keys);
       const parts = await records.keys(PARTS);
       await removeAll(parts.filter((key) => !stored.has(QUESTS + key.split('/')[1])));
-      const quests = await Promise.all(keys.map((key) => records.read(key, questSchema)));
+      const quests = await Promise.all(keys.map((key) => records.read(questKey(key))));
       return quests.filter((quest) => quest !== undefined);
     },
     async writeRoutes(id: string, routes: readonly Route[]) {
-      for (const [index, route] of routes.entries())
-        await records.write(partKey(id, `route-${index}`), route);
+      for (const [index, route] of routes.entries()) await records.write(routeKey(id, index), route);
     },
     /** The routes up to the first that cannot be read, so that each keeps its index. */
     async readRoutes({ id, routeCount }: Quest): Promise<Route[]> {
       const routes: Route[] = [];
       while (routes.length < routeCount) {
-        const route = await records.read(partKey(id, `route-${routes.length}`), routeSchema);
+        const route = await records.read(routeKey(id, routes.length));
         if (!route) break;
         routes.push(route);
       }
       return routes;
     },
-    readFindings: (id: string) => records.read(partKey(id, 'findings'), storedFindingsSchema),
-    writeFindings: (id: string, findings: StoredFindings) => records.write(partKey(id, 'findings'), findings),
+    readFindings: (id: string) => records.read(findingsKey(id)),
+    writeFindings: (id: string, findings: StoredFindings) => records.write(findingsKey(id), findings),
     removeFindings: (id: string) => records.remove(partKey(id, 'findings')),
     async remove(id: string) {
       await records.remove(QUESTS + id);

@@ -17,6 +17,8 @@ const savedSchema = z.object({
   ownServers: serversSchema.nullable(),
 });
 
+const savedKey = { name: SETTINGS_KEY, schema: savedSchema };
+
 const { shape } = savedSchema;
 /** Keeps the sound fields of a damaged record, so that one bad field cannot cost the unlock. */
 const salvageSchema = z.object({
@@ -52,7 +54,7 @@ export function createSettings({
     builtInServers,
     async load() {
       const saved =
-        (await records.read(SETTINGS_KEY, savedSchema)) ?? (await records.read(SETTINGS_KEY, salvageSchema));
+        (await records.read(savedKey)) ?? (await records.read({ ...savedKey, schema: salvageSchema }));
       if (!saved) return;
       const { ownServers, ...rest } = saved;
       store.setState({ ...rest, servers: ownServers ?? builtInServers });
@@ -62,7 +64,7 @@ export function createSettings({
       store.setState(patch);
       const { servers, ...rest } = store.getState();
       return succeeds(
-        records.write(SETTINGS_KEY, { ...rest, ownServers: servers === builtInServers ? null : servers }),
+        records.write(savedKey, { ...rest, ownServers: servers === builtInServers ? null : servers }),
       );
     },
   };

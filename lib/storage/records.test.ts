@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createMemoryStore, type KeyValueStore } from './keyValue';
 import { createRecords } from './records';
 
-const schema = z.object({ name: z.string() });
+const key = (name: string) => ({ name, schema: z.object({ name: z.string() }) });
 const refuse = () => Promise.reject(new Error('Storage is not available'));
 
 function setUp(initial: Record<string, string> = {}) {
@@ -18,9 +18,9 @@ test('calls take effect in the order they are made, however slow the first is', 
   const delays = [20, 0];
   kv.setItem = (key, value) =>
     new Promise((done) => setTimeout(() => done(void values.set(key, value)), delays.shift()));
-  void records.write('a', { name: 'first' });
-  void records.write('a', { name: 'second' });
-  expect(await records.read('a', schema)).toEqual({ name: 'second' });
+  void records.write(key('a'), { name: 'first' });
+  void records.write(key('a'), { name: 'second' });
+  expect(await records.read(key('a'))).toEqual({ name: 'second' });
 });
 
 test.each([
@@ -29,11 +29,11 @@ test.each([
   ['from a newer version', '{"format":2,"value":{"name":"Moab"}}'],
 ])('a record %s is reported until dismissed, and survives a write', async (_, text) => {
   const { kv, values, records } = setUp({ a: text, b: '{"format":1,"value":{"name":"Aspen"}}' });
-  expect(await records.read('a', schema)).toBeUndefined();
-  expect(await records.read('b', schema)).toEqual({ name: 'Aspen' });
+  expect(await records.read(key('a'))).toBeUndefined();
+  expect(await records.read(key('b'))).toEqual({ name: 'Aspen' });
   expect(records.store.getState().unreadableKeys).toEqual(['a']);
 
-  await records.write('a', { name: 'new' });
+  await records.write(key('a'), { name: 'new' });
   expect([...values.values()]).toContain(text);
 
   const relaunched = createRecords(kv);
@@ -43,17 +43,17 @@ test.each([
 
 test('a dismissed report stays away, though the record is still damaged', async () => {
   const { kv, records } = setUp({ a: '{' });
-  await records.read('a', schema);
+  await records.read(key('a'));
   await records.dismissUnreadable();
   const relaunched = createRecords(kv);
-  await relaunched.read('a', schema);
+  await relaunched.read(key('a'));
   await relaunched.recallUnreadable();
   expect([records, relaunched].map(({ store }) => store.getState().unreadableKeys)).toEqual([[], []]);
 });
 
 test('erasing every key also withdraws the report', async () => {
   const { values, records } = setUp({ a: '{' });
-  await records.read('a', schema);
+  await records.read(key('a'));
   for (const key of await records.keys('')) await records.remove(key);
   expect([values.size, records.store.getState().unreadableKeys]).toEqual([0, []]);
 });
@@ -62,8 +62,8 @@ test('a record that the device failed to read is set aside before it is replaced
   const text = '{"format":1,"value":{"name":"Moab"}}';
   const { kv, values, mend, records } = setUp({ a: text });
   kv.getItem = refuse;
-  expect(await records.read('a', schema)).toBeUndefined();
-  await expect(records.write('a', { name: 'new' })).rejects.toThrow();
+  expect(await records.read(key('a'))).toBeUndefined();
+  await expect(records.write(key('a'), { name: 'new' })).rejects.toThrow();
   mend();
   await records.retryUnsaved();
   expect(values.get('setAside:a:1')).toBe(text);
@@ -72,19 +72,19 @@ test('a record that the device failed to read is set aside before it is replaced
 test('a failed write is reported, still reads back, and is saved by a retry', async () => {
   const { kv, mend, records } = setUp();
   kv.setItem = refuse;
-  await expect(records.write('a', { name: 'Moab' })).rejects.toThrow();
+  await expect(records.write(key('a'), { name: 'Moab' })).rejects.toThrow();
   expect(records.store.getState().unsavedKeys).toEqual(['a']);
-  expect(await records.read('a', schema)).toEqual({ name: 'Moab' });
+  expect(await records.read(key('a'))).toEqual({ name: 'Moab' });
   mend();
   await records.retryUnsaved();
   expect(records.store.getState().unsavedKeys).toEqual([]);
-  expect(await createRecords(kv).read('a', schema)).toEqual({ name: 'Moab' });
+  expect(await createRecords(kv).read(key('a'))).toEqual({ name: 'Moab' });
 });
 
 test('a retry does not bring back what was removed', async () => {
   const { kv, mend, records } = setUp();
   kv.setItem = refuse;
-  await expect(records.write('a', { name: 'Moab' })).rejects.toThrow();
+  await expect(records.write(key('a'), { name: 'Moab' })).rejects.toThrow();
   mend();
   await records.remove('a');
   await records.retryUnsaved();
@@ -93,6 +93,18 @@ test('a retry does not bring back what was removed', async () => {
 
 test('a value that Android could not read back is refused', async () => {
   const { values, records } = setUp();
-  await expect(records.write('a', { name: '滝'.repeat(700_000) })).rejects.toThrow('too large');
+  await expect(records.write(key('a'), { name: '滝'.repeat(700_000) })).rejects.toThrow('too large');
   expect(values.size).toBe(0);
+});
+
+test.each([
+  [1, 'Moab'],
+  [2, { title: 'Moab' }],
+  [3, { name: 'Moab' }],
+])('a record of format %i takes just the migrations that follow it', async (format, value) => {
+  const migrations = [(title) => ({ title }), ({ title }) => ({ name: title })];
+  const { values, records } = setUp({ a: JSON.stringify({ format, value }) });
+  expect(await records.read({ ...key('a'), migrations })).toEqual({ name: 'Moab' });
+  await records.write({ ...key('a'), migrations }, { name: 'Aspen' });
+  expect(values.get('a')).toBe('{"format":3,"value":{"name":"Aspen"}}');
 });

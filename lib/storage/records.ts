@@ -1,10 +1,9 @@
 import PQueue from 'p-queue';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from './keyValue';
+import { decodeRecord, encodeRecord, type RecordKey } from './recordKey';
 
-const FORMAT = 1;
 const SET_ASIDE_PREFIX = 'setAside:';
 /** Marks a record that was set aside, until the user has dismissed the report. */
 const UNSEEN_PREFIX = 'unseen:';
@@ -15,21 +14,6 @@ export interface StorageProblems {
   /** Keys whose latest value is not on the device yet. */
   unsavedKeys: string[];
   unreadableKeys: string[];
-}
-
-const envelopeSchema = z.object({ format: z.literal(FORMAT), value: z.unknown() });
-
-function parse<T>(text: string, schema: z.ZodType<T>): { value: T } | null {
-  let envelope: unknown;
-  try {
-    envelope = JSON.parse(text);
-  } catch {
-    return null;
-  }
-  const checked = envelopeSchema.safeParse(envelope);
-  if (!checked.success) return null;
-  const content = schema.safeParse(checked.data.value);
-  return content.success ? { value: content.data } : null;
 }
 
 const isTooLarge = (text: string) =>
@@ -73,11 +57,12 @@ export function createRecords(kv: KeyValueStore) {
     }
   }
 
-  async function readNow<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+  async function readNow<T>(recordKey: RecordKey<T>): Promise<T | undefined> {
+    const key = recordKey.name;
     try {
       const text = unsaved.get(key) ?? (await kv.getItem(key));
       if (text === null) return undefined;
-      const record = parse(text, schema);
+      const record = decodeRecord(recordKey, text);
       if (record) return record.value;
       // The original stays too, so that a later version of the app can still open it.
       if (await setAside(key, text)) reportUnreadable(key);
@@ -111,11 +96,10 @@ export function createRecords(kv: KeyValueStore) {
 
   return {
     store,
-    read: <T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> =>
-      queue.add(() => readNow(key, schema)),
-    write(key: string, value: unknown): Promise<void> {
-      const text = JSON.stringify({ format: FORMAT, value });
-      return queue.add(() => writeNow(key, text));
+    read: <T>(key: RecordKey<T>): Promise<T | undefined> => queue.add(() => readNow(key)),
+    write<T>(key: RecordKey<T>, value: NoInfer<T>): Promise<void> {
+      const text = encodeRecord(key, value);
+      return queue.add(() => writeNow(key.name, text));
     },
     remove: (key: string): Promise<void> => queue.add(() => removeNow(key)),
     keys: (prefix: string): Promise<string[]> =>
