@@ -17,22 +17,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarText, themedStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
-import { TRAY_RESTS, trayHeights, type TrayRest } from './trayRests';
+import { SNAP_POINTS, trayHeights, type SnapPoint } from './snapPoints';
 
-const FIRST_INDEX = TRAY_RESTS.indexOf('mid');
+const FIRST_INDEX = SNAP_POINTS.indexOf('mid');
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 // A browser scrolls a `hidden` box to reveal what has focus, which would shift the whole tray.
 const CLIP = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
 
 export interface MapTrayHandle {
-  moveTo(rest: TrayRest): void;
+  moveTo(snapPoint: SnapPoint): void;
 }
 
 interface MapTrayProps {
   /** Stays put under the grip, and drags the tray. It has the tray's side margins. */
   header: ReactNode;
-  /** A plain ScrollView or FlashList. It is given the visible height, so it scrolls at every rest. */
+  /** A plain ScrollView or FlashList. It is given the visible height, so it scrolls at every snap point. */
   children: ReactNode;
   /** The height to open at, where a share of the screen would not suit the content. */
   midHeight?: number;
@@ -55,9 +55,9 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
   const sheet = useRef<BottomSheet>(null);
   const [parentHeight, setParentHeight] = useState(window.height);
   const [handleHeight, setHandleHeight] = useState(0);
-  const [restIndex, setRestIndex] = useState(FIRST_INDEX);
+  const [snapIndex, setSnapIndex] = useState(FIRST_INDEX);
   const heights = useMemo(() => trayHeights(parentHeight, top, midHeight), [parentHeight, top, midHeight]);
-  const height = heights[restIndex] ?? 0;
+  const height = heights[snapIndex] ?? 0;
   const sheetTop = useSharedValue(parentHeight - height);
   const bodyStyle = useAnimatedStyle(() => ({
     height: Math.max(parentHeight - sheetTop.get(), heights[0]) - handleHeight,
@@ -67,16 +67,16 @@ export function MapTray({ header, children, midHeight, onHeightChange, ref }: Ma
     onHeightChange?.(height);
   }, [height, onHeightChange]);
   useImperativeHandle(ref, () => ({
-    moveTo: (rest) => sheet.current?.snapToIndex(TRAY_RESTS.indexOf(rest)),
+    moveTo: (snapPoint) => sheet.current?.snapToIndex(SNAP_POINTS.indexOf(snapPoint)),
   }));
 
   function settleAt(index: number) {
-    if (index < 0 || index === restIndex) return;
+    if (index < 0 || index === snapIndex) return;
     haptics.tick();
-    setRestIndex(index);
+    setSnapIndex(index);
   }
 
-  const nextIndex = (restIndex + 1) % TRAY_RESTS.length;
+  const nextIndex = (snapIndex + 1) % SNAP_POINTS.length;
   const handle = (
     <View onLayout={({ nativeEvent }) => setHandleHeight(nativeEvent.layout.height)}>
       <Pressable

@@ -12,6 +12,7 @@ import { BASE_COLORS } from './layers';
 import { MapCanvas } from './MapCanvas';
 import { LAST_MERGING_ZOOM, MARK_SPACING, mergePlaces, nearestWithin, type Mark } from './marks';
 import { pinsOf } from './pins';
+import { ringOutline } from './ring';
 import type { OutdoorMapProps } from './types';
 import { useBaseMap } from './useBaseMap';
 import { useCamera } from './useCamera';
@@ -39,7 +40,8 @@ export function OutdoorMap(props: OutdoorMapProps) {
   const isMotionReduced = useReducedMotion();
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const camera = useCamera(fitTo, { width, height, topInset, bottomInset });
+  const fitted = useMemo(() => ('radiusM' in fitTo ? ringOutline(fitTo) : fitTo), [fitTo]);
+  const camera = useCamera(fitted, { width, height, topInset, bottomInset });
   const { view, current } = camera;
   // In half steps, so that a pan or a slight zoom merges nothing anew.
   const mergingZoom =

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS, Icon, themedStyles, Type } from '@/components/ui';
+import { CategoryIcon, themedStyles, Type } from '@/components/ui';
 import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import type { Category, Spot } from '@/lib/places/types';
 import { CATEGORY_COLORS } from '@/lib/theme';
@@ -68,7 +68,7 @@ function PlacePin({ category }: { category: Category }) {
   const styles = useStyles();
   return (
     <View style={[styles.disc, styles.place, { backgroundColor: CATEGORY_COLORS[category] }]}>
-      <Icon name={CATEGORY_ICONS[category]} size={18} color="onClay" />
+      <CategoryIcon category={category} size={18} color="onClay" />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Position } from '@/lib/geo/point';
 
 import { fitCamera, type CameraView, type Frame, type ZoomRange } from './camera';
-import { MAX_MID_SHARE } from './trayRests';
+import { MAX_MID_SHARE } from './snapPoints';
 
 interface Takeover {
   /** A new `fitTo` ends the takeover. */

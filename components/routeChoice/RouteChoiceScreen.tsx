@@ -86,7 +86,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
         routes={paths}
         chosenRoute={chosenRoute}
         places={previews[chosenRoute]?.highlights ?? undefined}
-        stops={via ? [via] : undefined}
+        vias={via ? [via] : undefined}
         start={start}
         destination={destination}
         fitTo={fit.positions}

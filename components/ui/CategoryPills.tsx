@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES, type Category } from '@/lib/places/types';
-import { CATEGORY_ICONS } from './CategoryTile';
 import { Pill } from './Pill';
 import { PillRail } from './PillRail';
 import { themedStyles } from './theme';
@@ -28,7 +27,7 @@ export function CategoryPills({ value, onChange, rail = false, counts }: Categor
     <Pill
       key={category}
       label={CATEGORY_LABELS[category].many}
-      icon={CATEGORY_ICONS[category]}
+      category={category}
       count={counts?.[category] || undefined}
       selected={value.includes(category)}
       onPress={() => toggle(category)}

@@ -1,6 +1,8 @@
 import { Pressable } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
 import { withCommas } from '@/lib/format/text';
+import type { Category } from '@/lib/places/types';
+import { CategoryIcon } from './CategoryIcon';
 import { Icon, type IconName } from './Icon';
 import { themedStyles } from './theme';
 import { Type } from './Type';
@@ -12,6 +14,8 @@ interface PillProps {
   kind?: 'toggle' | 'menu' | 'action';
   selected?: boolean;
   icon?: IconName;
+  /** Shows this category's icon in place of `icon`. */
+  category?: Category;
   count?: number;
   'aria-label'?: string;
 }
@@ -22,6 +26,7 @@ export function Pill({
   kind = 'toggle',
   selected = false,
   icon,
+  category,
   count,
   'aria-label': spokenLabel,
 }: PillProps) {
@@ -42,6 +47,7 @@ export function Pill({
       style={({ pressed }) => [styles.pill, selected && styles.selected, pressed && styles.pressed]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={ink} />}
+      {!leadingIcon && category && <CategoryIcon category={category} size={16} color={ink} />}
       <Type variant="asideBold" color={ink} style={styles.label}>
         {label}
       </Type>

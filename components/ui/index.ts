@@ -1,7 +1,8 @@
 export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
+export { CategoryIcon } from './CategoryIcon';
 export { CategoryPills } from './CategoryPills';
-export { CATEGORY_ICONS, CategoryTile } from './CategoryTile';
+export { CategoryTile } from './CategoryTile';
 export { Choice } from './Choice';
 export { DataCredit } from './DataCredit';
 export { Dialog } from './Dialog';

@@ -12,7 +12,6 @@ const RENEW_EARLY_MS = 3_600_000;
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 300_000;
 const MAX_ZOOM = 22;
-const TOKEN_KEY = 'tileToken';
 
 const MAP_STYLE = {
   mapType: 'roadmap',
@@ -24,6 +23,7 @@ const MAP_STYLE = {
 };
 
 const tokenSchema = z.object({ session: z.string().min(1), expiry: z.coerce.number() });
+const TOKEN_KEY = { name: 'tileToken', schema: tokenSchema };
 const creditSchema = z.object({ copyright: z.string() });
 type Token = z.infer<typeof tokenSchema>;
 
@@ -57,7 +57,7 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
   let pauseMs = 0;
   let pausedUntil = 0;
 
-  const readStored = async () => (token = await records?.read(TOKEN_KEY, tokenSchema));
+  const readStored = async () => (token = await records?.read(TOKEN_KEY));
 
   async function renew(): Promise<Token> {
     try {
