@@ -3,6 +3,7 @@ import type { ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { themedStyles, useTokens } from './theme';
 import { Type } from './Type';
+import { useSingleTap } from './useSingleTap';
 
 type ButtonKind = 'solid' | 'outlined' | 'plain' | 'alarm';
 
@@ -40,13 +41,14 @@ export function ActionButton({
   const styles = useStyles();
   const { colors } = useTokens();
   const ink = INK[kind];
+  const press = useSingleTap(onPress);
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={press}
       style={({ pressed }) => [
         styles.button,
         styles[size],

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
 import { themedStyles } from './theme';
+import { useSingleTap } from './useSingleTap';
 
 interface ChoiceProps {
   /** Read aloud in place of the children. */
@@ -15,10 +16,10 @@ interface ChoiceProps {
 /** One option of a radio group, tinted and edged while it is chosen. */
 export function Choice({ label, isChosen, onPress, style, children }: ChoiceProps) {
   const styles = useStyles();
-  const press = () => {
+  const press = useSingleTap(() => {
     if (!isChosen) haptics.tick();
     onPress();
-  };
+  });
   return (
     <Pressable
       role="radio"

@@ -2,6 +2,7 @@ import { Pressable } from 'react-native';
 import type { ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { themedStyles } from './theme';
+import { useSingleTap } from './useSingleTap';
 
 interface IconButtonProps {
   icon: IconName;
@@ -10,6 +11,8 @@ interface IconButtonProps {
   kind?: 'outlined' | 'plain';
   color?: ColorName;
   disabled?: boolean;
+  /** Every tap counts, however quick: for zooming and stepping a value. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -19,14 +22,16 @@ export function IconButton({
   kind = 'outlined',
   color = 'ink',
   disabled = false,
+  repeats = false,
 }: IconButtonProps) {
   const styles = useStyles();
+  const pressOnce = useSingleTap(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={repeats ? onPress : pressOnce}
       style={({ pressed }) => [
         styles.button,
         kind === 'outlined' && styles.outlined,

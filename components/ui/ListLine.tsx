@@ -5,6 +5,7 @@ import { RowWords } from './RowWords';
 import { useIsCramped } from './textScale';
 import { themedStyles } from './theme';
 import { Type } from './Type';
+import { useSingleTap } from './useSingleTap';
 
 interface ListLineProps extends Omit<PressableProps, 'style' | 'children'> {
   tile: ReactNode;
@@ -20,6 +21,7 @@ interface ListLineProps extends Omit<PressableProps, 'style' | 'children'> {
 export function ListLine({ tile, title, titleColor, detail, value, children, ...button }: ListLineProps) {
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const press = useSingleTap(button.onPress);
   const content = (
     <>
       {tile}
@@ -44,6 +46,7 @@ export function ListLine({ tile, title, titleColor, detail, value, children, ...
       aria-label={[title, detail, value].filter(Boolean).join(', ')}
       style={({ pressed }) => [styles.line, pressed && styles.pressed]}
       {...button}
+      onPress={press}
     >
       {content}
     </Pressable>

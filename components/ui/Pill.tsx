@@ -6,6 +6,7 @@ import { CategoryIcon } from './CategoryIcon';
 import { Icon, type IconName } from './Icon';
 import { themedStyles } from './theme';
 import { Type } from './Type';
+import { useSingleTap } from './useSingleTap';
 
 interface PillProps {
   label: string;
@@ -34,10 +35,10 @@ export function Pill({
   const isToggle = kind === 'toggle';
   const ink = selected ? 'clayInk' : 'inkSoft';
   const leadingIcon = isToggle && selected ? 'checkmark' : icon;
-  const press = () => {
+  const press = useSingleTap(() => {
     if (isToggle) haptics.tick();
     onPress();
-  };
+  });
   return (
     <Pressable
       role={isToggle ? 'checkbox' : 'button'}

@@ -5,6 +5,7 @@ import { ClickShield } from './ClickShield';
 import { Icon } from './Icon';
 import { themedStyles } from './theme';
 import { Type } from './Type';
+import { useSingleTap } from './useSingleTap';
 
 interface SwipeRowProps {
   /** "Remove" or "Delete". */
@@ -20,10 +21,10 @@ export function SwipeRow({ actionLabel, itemName, onAction, children }: SwipeRow
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-  const act = () => {
+  const act = useSingleTap(() => {
     row.current?.close();
     onAction();
-  };
+  });
   const renderAction = () => (
     <Pressable
       role="button"

@@ -35,4 +35,5 @@ export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
 export { useIsSample } from './useIsSample';
 export { useNow } from './useNow';
+export { useSingleTap } from './useSingleTap';
 export { useUnits } from './useUnits';

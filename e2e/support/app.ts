@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import type { Servers } from '@/lib/places/types';
 
@@ -6,6 +6,29 @@ interface StoredSettings {
   isUnlocked?: boolean;
   freeQuestStartsUsed?: number;
   ownServers?: Servers;
+}
+
+/**
+ * Playwright taps faster than any person, and the app would take that for double taps. So each tap is stamped a
+ * second after the last, and the second half of a `doubleTap` 300 ms after the first, whatever the machine's speed.
+ */
+const tapAtHumanPace = (page: Page) =>
+  page.addInitScript(() => {
+    let value = 0;
+    const stamp = (click: MouseEvent) => {
+      value += click.detail > 1 ? 300 : 1000;
+      Object.defineProperty(click, 'timeStamp', { value, configurable: true });
+    };
+    window.addEventListener('click', stamp, { capture: true });
+  });
+
+/** Two taps on one spot, with time between them for the screen to change under the finger. */
+export async function doubleTap(target: Locator) {
+  const page = target.page();
+  await target.click();
+  await page.waitForTimeout(200);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
 }
 
 /** Opens the app past the safety notice. The settings are stored once, so that a reload is a true restart. */
@@ -45,6 +68,7 @@ export const test = base.extend<{ openedLinks: string[] }>({
         (route) => route.abort(),
       );
       await page.exposeFunction('open', (link: string) => void links.push(link));
+      await tapAtHumanPace(page);
       await run(links);
       expect(errors).toEqual([]);
     },
