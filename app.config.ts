@@ -8,18 +8,21 @@ const CLAY = '#AD5A33';
 const LOCATION_REASON =
   'Your location is used to find outdoor places near you, to start a drive from where you are and to record your hikes.';
 
-/** A store build on the sample data would sell an app that knows two trips. */
-function requireServers(env: NodeJS.ProcessEnv) {
-  const unusable = ['EXPO_PUBLIC_OSRM_URL', 'EXPO_PUBLIC_OVERPASS_URL', 'EXPO_PUBLIC_NOMINATIM_URL'].filter(
-    (name) => !env[name]?.startsWith('https://'),
-  );
-  if (!env.EXPO_PUBLIC_CONTACT?.trim()) unusable.push('EXPO_PUBLIC_CONTACT');
-  if (unusable.length > 0) {
-    throw new Error(`A store build needs its HTTPS servers and a contact. Set ${unusable.join(', ')}.`);
+const SERVER_VARIABLES = ['EXPO_PUBLIC_OSRM_URL', 'EXPO_PUBLIC_OVERPASS_URL', 'EXPO_PUBLIC_NOMINATIM_URL'];
+
+/** Servers are optional, since the atlas is bundled. Those that ship must be HTTPS, and be told whom to contact. */
+function checkServers(env: NodeJS.ProcessEnv) {
+  const given = SERVER_VARIABLES.filter((name) => env[name]?.trim());
+  const insecure = given.filter((name) => !env[name]?.trim().startsWith('https://'));
+  if (insecure.length > 0)
+    throw new Error(`In a store build, ${insecure.join(' and ')} must start with https://.`);
+  if (given.length > 0 && !env.EXPO_PUBLIC_CONTACT?.trim()) {
+    throw new Error('A store build with servers needs EXPO_PUBLIC_CONTACT.');
   }
 }
 
-if (process.env.STORE_BUILD === '1') requireServers(process.env);
+const isStoreBuild = process.env.STORE_BUILD === '1';
+if (isStoreBuild) checkServers(process.env);
 
 const config: ExpoConfig = {
   name: 'Outdoor Route Discovery',
@@ -29,7 +32,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    // The share sheet offers "Save Image", and iOS ends an app that uses it without this reason.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Hike Cards that you choose to save are added to your photos.',
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -42,6 +52,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { isStoreBuild },
   experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [

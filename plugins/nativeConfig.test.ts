@@ -7,7 +7,8 @@ const readConfig = (type: string, env: Record<string, string> = {}) =>
   });
 
 test('the native projects have what hike recording and storage need, and no backup', () => {
-  const { android, ios } = JSON.parse(readConfig('introspect').stdout)._internal.modResults;
+  const config = JSON.parse(readConfig('introspect').stdout);
+  const { android, ios } = config._internal.modResults;
   const { manifest } = android.manifest;
   for (const permission of [
     'RECEIVE_BOOT_COMPLETED',
@@ -31,19 +32,27 @@ test('the native projects have what hike recording and storage need, and no back
   });
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
   expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toContain('hikes');
+  expect(ios.infoPlist.NSPhotoLibraryAddUsageDescription).toContain('Hike Cards');
+  expect(config.extra.isStoreBuild).toBe(false);
 });
 
-test('a store build is refused until its servers are set', () => {
-  const refused = readConfig('public', { STORE_BUILD: '1' });
-  expect(refused.status).not.toBe(0);
-  expect(refused.stderr).toContain('EXPO_PUBLIC_OSRM_URL');
+const CONTACT = { EXPO_PUBLIC_CONTACT: 'owner@example.com' };
 
-  const accepted = readConfig('public', {
-    STORE_BUILD: '1',
-    EXPO_PUBLIC_OSRM_URL: 'https://routes.example',
-    EXPO_PUBLIC_OVERPASS_URL: 'https://places.example/api',
-    EXPO_PUBLIC_NOMINATIM_URL: 'https://search.example',
-    EXPO_PUBLIC_CONTACT: 'owner@example.com',
-  });
-  expect(accepted.status).toBe(0);
+test.each([
+  ['no servers', {}],
+  ['one HTTPS server and a contact', { EXPO_PUBLIC_OVERPASS_URL: 'https://places.example/api', ...CONTACT }],
+])('a store build with %s is accepted, and knows what it is', (_, env) => {
+  expect(JSON.parse(readConfig('public', { STORE_BUILD: '1', ...env }).stdout).extra.isStoreBuild).toBe(true);
+});
+
+test.each([
+  [
+    'EXPO_PUBLIC_OSRM_URL must start with https://',
+    { EXPO_PUBLIC_OSRM_URL: 'http://routes.example', ...CONTACT },
+  ],
+  ['needs EXPO_PUBLIC_CONTACT', { EXPO_PUBLIC_OSRM_URL: 'https://routes.example' }],
+])('a store build is refused: %s', (message, env) => {
+  const { status, stderr } = readConfig('public', { STORE_BUILD: '1', ...env });
+  expect(status).not.toBe(0);
+  expect(stderr).toContain(message);
 });
