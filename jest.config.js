@@ -20,7 +20,7 @@ const phone = (os) => ({
   testMatch: ['**/*.test.tsx'],
   // The preset's own caller, with the React Compiler that the app is built with.
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform: os, supportsReactCompiler: true } },
     ],
@@ -37,7 +37,7 @@ const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts', '!**/*.field.test.ts'],
-  transform: { '\\.[jt]sx?$': 'babel-jest' },
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY}|expo/virtual)/)`],
 };
 

@@ -1,21 +1,28 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import type { App } from '@/lib/app/createApp';
-import { app as deviceApp } from '@/lib/app/wiring';
+import { app } from '@/lib/app/wiring';
 
-const AppContext = createContext<App>(deviceApp);
+export const useApp = () => app;
 
-export const useApp = () => use(AppContext);
+// Most answers come from the phone itself, and a failed request is repeated only by a tap on Retry.
+const queries = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: Infinity, structuralSharing: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+app.onForget(() => queries.clear());
 
-/** Shows its children once the stored state is loaded. Tests hand in their own app. */
-export function AppProvider({ app = deviceApp, children }: { app?: App; children: ReactNode }) {
+/** Shows its children once the stored state is loaded. */
+export function AppProvider({ children }: { children: ReactNode }) {
   const [loaded, setLoaded] = useState<{ error?: unknown } | null>(null);
   useEffect(() => {
     app.load().then(
       () => setLoaded({}),
       (error: unknown) => setLoaded({ error }),
     );
-  }, [app]);
+  }, []);
   if (loaded?.error) throw loaded.error;
-  return loaded && <AppContext value={app}>{children}</AppContext>;
+  return loaded && <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
 }

@@ -15,7 +15,7 @@ const point = { lat: 18.3525, lon: -64.769 };
 type Call<T> = (places: PlaceService) => Promise<T>;
 type Case = [status: number, verify: Call<unknown>];
 
-const routes = (places: PlaceService) => places.routes(point, point);
+const routes = (places: PlaceService) => places.routes([point, point]);
 const search = (places: PlaceService) => places.search('anything');
 const state = (places: PlaceService) => places.reverseState(point.lat, point.lon);
 const along = (places: PlaceService) =>

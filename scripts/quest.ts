@@ -13,7 +13,7 @@ import { lineOf } from '@/lib/geo/routeLine';
 import { loadStateAtlas } from '@/lib/geo/states';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Route } from '@/lib/places/types';
-import { isRoundTrip } from '@/lib/quest/planner';
+import { isRoundTrip } from '@/lib/planner/planner';
 
 import { readRouteFile } from './cli/routeFile';
 import {
@@ -45,8 +45,8 @@ async function findRoutes(
   const isLoop = isRoundTrip(start, destination);
   if (isLoop && !via)
     throw new Error('The start and the destination are the same place. Add --via for a round trip.');
-  const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
-  const routes = [...detours, ...(isLoop ? [] : await places.routes(start, destination))].slice(0, 3);
+  const detours = via ? (await places.routes([start, via, destination])).slice(0, 1) : [];
+  const routes = [...detours, ...(isLoop ? [] : await places.routes([start, destination]))].slice(0, 3);
   note([start, via, destination].flatMap((spot) => spot?.label ?? []).join(' → '));
   return routes;
 }

@@ -3,8 +3,17 @@ import { toLatLon, type Position } from '@/lib/geo/point';
 import { encodePath } from '@/lib/geo/polyline';
 import { createRouteLine } from '@/lib/geo/routeLine';
 import { kindOf, layerOf } from '@/lib/places/categories';
-import type { Chunk, Feature, Layer, PlaceService, Route, Tags } from '@/lib/places/types';
+import { plainRoute } from '@/lib/places/route';
+import type { Chunk, Feature, Layer, PlaceService, Route, Servers, Tags } from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';
+
+/** Never asked: a test's own PlaceService answers in their place. */
+export const FAKE_SERVERS: Servers = {
+  osrmUrl: 'https://osrm.invalid',
+  overpassUrl: 'https://overpass.invalid',
+  nominatimUrl: 'https://nominatim.invalid',
+  contact: 'tests@example.org',
+};
 
 export const WATERFALL = { waterway: 'waterfall' };
 export const LAKE = { natural: 'water' };
@@ -15,15 +24,7 @@ export const eastward = (degrees = 1, lat = 44): Position[] =>
 
 export function routeAlong(path: readonly Position[]): Route {
   const distanceM = createRouteLine(path).lengthM;
-  const gaps = { startGapM: 0, destinationGapM: 0 };
-  return {
-    geometry: encodePath(path),
-    distanceM,
-    durationS: distanceM / 25,
-    roads: [],
-    hasFerry: false,
-    ...gaps,
-  };
+  return plainRoute({ source: 'osm', geometry: encodePath(path), distanceM, durationS: distanceM / 25 });
 }
 
 let serial = 0;
@@ -34,7 +35,8 @@ export function feature(
   lon: number,
   rest?: Partial<Feature>,
 ): Feature {
-  return { id: `node/${++serial}`, name, category: kindOf(tags)!.category, tags, lat, lon, ...rest };
+  const { category, label: kind } = kindOf(tags)!;
+  return { id: `node/${++serial}`, name, kind, category, source: 'osm', tags, lat, lon, ...rest };
 }
 
 /** Sleeping takes no real time, and moves `now` on. */

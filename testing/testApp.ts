@@ -1,9 +1,10 @@
 import { createApp, type App, type Ports } from '@/lib/app/createApp';
+import { createGuide } from '@/lib/places/atlas/guide';
 import type { PlaceService, Spot } from '@/lib/places/types';
 import { createMemoryStore, type KeyValueStore } from '@/lib/storage/keyValue';
 import { createLocalBilling } from '@/lib/unlock/localBilling';
 
-import { createFastClock } from './fakePlaces';
+import { createFastClock, FAKE_SERVERS } from './fakePlaces';
 
 export const WESTERBY: Spot = { label: 'Westerby', lat: 44, lon: -121 };
 export const EASTERBY: Spot = { label: 'Easterby', lat: 44, lon: -120 };
@@ -13,7 +14,10 @@ const LONGEST_WAIT_MS = 20_000;
 
 export const nextTurn = () => new Promise<void>((resolve) => setImmediate(resolve));
 
-/** A phone in memory. What it stores outlives the app, and each `launch` kills the app before it. */
+/**
+ * A phone in memory. What it stores outlives the app, and each `launch` kills the app before it.
+ * Its servers are `places` and its guide is empty, unless `ON_THE_ATLAS` overrides them.
+ */
 export function createTestPhone(places: PlaceService, overrides: Partial<Ports> = {}) {
   const stored = new Map<string, string>();
   const cached = new Map<string, string>();
@@ -74,8 +78,9 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       },
       tracker: { start: async () => 'started', stop: async () => undefined },
       clock: { now: clock.now, sleep: (ms) => native(() => clock.sleep(ms)) },
+      guide: createGuide(() => []),
       platform: 'ios',
-      builtInServers: null,
+      builtInServers: FAKE_SERVERS,
       createPlaceService: () => places,
       newId: () => `made-here-${++ids}`,
       openUrl: async () => undefined,

@@ -87,7 +87,7 @@ export function Explorer() {
         ) : (
           <NearbyList places={shown} selectedId={selectedId} />
         )}
-        <DataCredit />
+        <DataCredit shown={search.status === 'answered' ? search.results : shown} />
       </MapTray>
     </View>
   );

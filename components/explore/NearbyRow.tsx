@@ -8,7 +8,6 @@ import type { ExploreState } from '@/lib/explore/explore';
 import { compassDirection } from '@/lib/explore/nearby';
 import { joinFacts } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
-import { CATEGORY_LABELS, kindOf } from '@/lib/places/categories';
 
 /** Anything nearer would read "0.0 mi", in a direction that means nothing. */
 const HERE_M = 81;
@@ -35,11 +34,7 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
             ? `${formatDistance(place.offRouteM, units)} ${compassDirection(centre, place)}`
             : 'Here'
         }
-        detail={joinFacts(
-          kindOf(place.tags)?.label ?? CATEGORY_LABELS[place.category].one,
-          place.state,
-          place.tags.access === 'permit' && 'Permit',
-        )}
+        detail={joinFacts(place.kind, place.state, place.tags.access === 'permit' && 'Permit')}
         selected={isSelected}
         onPress={() => openPlaceDetail({ place, measuredFrom: centre?.label })}
         action={

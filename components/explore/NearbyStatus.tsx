@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { FailureNotice, Notice, Placeholder, useIsSample, useUnits } from '@/components/ui';
+import { FailureNotice, Notice, Placeholder, useUnits } from '@/components/ui';
 import { RANGES } from '@/lib/discovery/types';
 import { formatRange } from '@/lib/format/units';
-import { SAMPLE_TRIPS } from '@/lib/places/sample/trips';
 import { CATEGORIES } from '@/lib/places/types';
 
 import { useAges } from './useAges';
@@ -12,7 +11,6 @@ import { useAges } from './useAges';
 /** Why the list is empty or incomplete, and the way on. */
 export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
   const units = useUnits();
-  const isSample = useIsSample();
   const { explore } = useApp();
   const describeAge = useAges();
   const { progress, places, rangeMiles } = useStore(explore.store);
@@ -34,19 +32,6 @@ export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
       <Notice
         title="Nothing nearby in these categories"
         action={{ label: 'Show all categories', onPress: () => explore.setCategories(CATEGORIES) }}
-      />
-    );
-  }
-  const sampleTown = isSample ? SAMPLE_TRIPS[0]?.start : undefined;
-  if (sampleTown) {
-    return (
-      <Notice
-        title="No sample places here"
-        message="The sample data covers only its own trips."
-        action={{
-          label: `Explore around ${sampleTown.label}`,
-          onPress: () => void explore.lookAround(sampleTown),
-        }}
       />
     );
   }

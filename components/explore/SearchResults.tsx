@@ -17,7 +17,6 @@ import type { PlaceSearchState } from '@/lib/explore/placeSearch';
 import { joinFacts } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM } from '@/lib/geo/point';
-import { kindOf } from '@/lib/places/categories';
 import type { SearchResult } from '@/lib/places/types';
 
 export function SearchResults({
@@ -80,7 +79,7 @@ function ResultRow({ place, isSelected }: { place: SearchResult; isSelected: boo
   return (
     <PlaceRow
       name={place.name}
-      category={kindOf(place.tags)?.category ?? null}
+      category={place.category}
       distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
       detail={joinFacts(place.kind, place.state)}
       selected={isSelected}

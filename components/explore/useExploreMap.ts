@@ -5,7 +5,7 @@ import { useApp } from '@/components/AppContext';
 import type { MapPlace } from '@/components/map/types';
 import { cornersAround } from '@/lib/explore/nearby';
 import { toPosition } from '@/lib/geo/point';
-import { kindOf } from '@/lib/places/categories';
+import { isOutdoors } from '@/lib/places/place';
 
 /** The pins and the view that match the tray: the outdoor places among search results, or else those nearby. */
 export function useExploreMap(nearby: readonly MapPlace[]) {
@@ -16,10 +16,7 @@ export function useExploreMap(nearby: readonly MapPlace[]) {
   const range = useMemo(() => (centre ? cornersAround(centre, rangeMiles) : []), [centre, rangeMiles]);
   const found = useMemo(() => {
     const results = search.status === 'answered' ? search.results : [];
-    const places = results.flatMap((result) => {
-      const kind = kindOf(result.tags);
-      return kind ? [{ ...result, category: kind.category }] : [];
-    });
+    const places = results.filter(isOutdoors);
     return places.length > 0 ? { places, fitTo: places.map(toPosition) } : null;
   }, [search]);
   return found ?? { places: nearby, fitTo: range };

@@ -1,14 +1,6 @@
 import { useStore } from 'zustand';
 
-import {
-  DataCredit,
-  FailureNotice,
-  Notice,
-  Placeholder,
-  useIsSample,
-  useUnits,
-  type IconName,
-} from '@/components/ui';
+import { DataCredit, FailureNotice, Notice, Placeholder, useUnits, type IconName } from '@/components/ui';
 import { joinFacts } from '@/lib/format/text';
 import { formatWholeDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
@@ -25,7 +17,6 @@ interface MatchesProps {
 
 export function Matches({ picker, near, onChoose }: MatchesProps) {
   const units = useUnits();
-  const isSample = useIsSample();
   const { text, point, problem, recents, towns, results, isSearching, failure } = useStore(picker.store);
   const search = () => void picker.submit();
   const distanceTo = (place: LatLon) => near && formatWholeDistance(distanceM(near, place), units);
@@ -66,7 +57,7 @@ export function Matches({ picker, near, onChoose }: MatchesProps) {
   if (results && results.length > 0) {
     return (
       <>
-        <DataCredit />
+        <DataCredit shown={results} />
         {rowsFor(results, 'location-outline')}
       </>
     );
@@ -87,11 +78,7 @@ export function Matches({ picker, near, onChoose }: MatchesProps) {
         <Notice
           icon="search-outline"
           title="No matches found"
-          message={
-            isSample
-              ? 'The sample data covers only the sample trips.'
-              : 'Check the spelling, or add the state.'
-          }
+          message="Check the spelling, or add the state."
         />
       )}
     </>

@@ -7,7 +7,12 @@ import { InfoCard } from './InfoCard';
 import type { Answer } from './useAnswer';
 
 const THE_PLACE = 'the place itself';
-const KINDS = { trailhead: 'Trailhead', entrance: 'Entrance', parking: 'Parking' };
+const KINDS = {
+  trailhead: 'Trailhead',
+  entrance: 'Entrance',
+  parking: 'Parking',
+  'visitor-centre': 'Visitor center',
+};
 
 const WITHOUT_ACCESS = {
   waiting: {

@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 import { useApp } from '@/components/AppContext';
 import { useUnits } from '@/components/ui';
-import type { Discovery } from '@/lib/discovery/types';
+import type { MeasuredPlace } from '@/lib/discovery/types';
 import { formatDetour } from '@/lib/format/route';
 import type { Detour } from '@/lib/quest/types';
 import { InfoCard } from './InfoCard';
 import { useAnswer } from './useAnswer';
 
 interface DetourCardProps {
-  place: Discovery;
+  place: MeasuredPlace;
   isToPlaceItself: boolean;
   stored: Detour | undefined;
 }

@@ -4,12 +4,15 @@ import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
 import { ActionBar, goBack, themedStyles, useBarClearance } from '@/components/ui';
+import type { Credited } from '@/lib/places/credits';
 
 interface MapPageProps {
   map: ReactNode;
   /** A map button, across from Back. */
   corner?: ReactNode;
   buttons: ReactNode;
+  /** The places and routes on screen, for their credit. */
+  shown: readonly Credited[];
   /** Floats just above the buttons. */
   toast?: ReactNode;
   scrollRef?: AnimatedRef<Animated.ScrollView>;
@@ -17,7 +20,7 @@ interface MapPageProps {
 }
 
 /** A strip of map, a page that scrolls under it, and a bar of buttons. */
-export function MapPage({ map, corner, buttons, toast, scrollRef, children }: MapPageProps) {
+export function MapPage({ map, corner, buttons, shown, toast, scrollRef, children }: MapPageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -38,7 +41,9 @@ export function MapPage({ map, corner, buttons, toast, scrollRef, children }: Ma
         {children}
       </Animated.ScrollView>
       {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
-      <ActionBar ground="page">{buttons}</ActionBar>
+      <ActionBar ground="page" shown={shown}>
+        {buttons}
+      </ActionBar>
     </View>
   );
 }

@@ -14,9 +14,9 @@ import {
 } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { stateOf } from '@/lib/discovery/filter';
-import { kindOf } from '@/lib/places/categories';
+import { isOutdoors } from '@/lib/places/place';
 import type { AccessPoint } from '@/lib/places/types';
-import { isOutdoors, type Target } from '@/lib/quest/stops';
+import type { Target } from '@/lib/quest/stops';
 import { AccessCard } from './AccessCard';
 import { distancesOf, kickerOf } from './describePlace';
 import { DetourCard } from './DetourCard';
@@ -53,7 +53,7 @@ function PlaceDetail(shown: ShownPlace) {
   const quest = useStore(quests.store, ({ all }) => all.find(({ id }) => id === questId));
   const stop = quest?.stops.find((each) => each.place.id === place.id);
   const onRoute = quest && 'offRouteM' in place ? place : undefined;
-  const pin = useMemo(() => ({ category: kindOf(place.tags)?.category ?? 'landmark', ...place }), [place]);
+  const pin = useMemo(() => ({ ...place, category: place.category ?? 'landmark' }), [place]);
   const access = useAnswer(
     useCallback(() => directions.accessFor(pin), [directions, pin]),
     isOutdoors(place) ? stop?.access : null,
@@ -98,7 +98,8 @@ function PlaceDetail(shown: ShownPlace) {
   );
   return (
     <MapPage
-      map={<PlaceMap place={pin} questId={questId} />}
+      map={<PlaceMap place={place} questId={questId} />}
+      shown={[place]}
       corner={<ShareButton place={place} />}
       buttons={buttons}
     >

@@ -3,13 +3,12 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import type { MapPlace } from '@/components/map/types';
 import { toPosition } from '@/lib/geo/point';
-import { isOutdoors } from '@/lib/quest/stops';
-import type { Tags } from '@/lib/places/types';
+import { isOutdoors } from '@/lib/places/place';
+import type { Place } from '@/lib/places/types';
 
 interface PlaceMapProps {
-  place: MapPlace & { name: string; tags: Tags };
+  place: Place;
   questId: string | undefined;
 }
 

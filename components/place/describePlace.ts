@@ -1,18 +1,14 @@
 import { formatMarker } from '@/lib/format/route';
 import { joinFacts } from '@/lib/format/text';
 import { formatDistance, type UnitSystem } from '@/lib/format/units';
-import { CATEGORY_LABELS, kindOf } from '@/lib/places/categories';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Quest } from '@/lib/quest/types';
 
 import type { ShownPlace } from './openPlaceDetail';
 
-/** "Landmark · Natural arch", or "City". A town that is a stop keeps no word for its kind. */
-export function kickerOf({ place }: ShownPlace): string {
-  const kind = kindOf(place.tags);
-  if (!kind) return 'kind' in place ? place.kind : 'Place';
-  const category = 'category' in place ? place.category : kind.category;
-  return joinFacts(...new Set([CATEGORY_LABELS[category].one, kind.label]));
-}
+/** "Landmark · Natural arch", or "City". */
+export const kickerOf = ({ place: { category, kind } }: ShownPlace) =>
+  joinFacts(...new Set([category && CATEGORY_LABELS[category].one, kind]));
 
 export function distancesOf(
   { place, distanceM, measuredFrom }: ShownPlace,

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
-import type { Discovery } from '@/lib/discovery/types';
+import type { MeasuredPlace } from '@/lib/discovery/types';
 import type { SearchResult } from '@/lib/places/types';
 
 export interface ShownPlace {
-  place: Discovery | SearchResult;
+  place: MeasuredPlace | SearchResult;
   /** Set when the place was measured against this Quest's route. */
   questId?: string;
   /** How far away a search result is, when that is known. */

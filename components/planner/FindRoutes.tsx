@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { ActionButton, Type } from '@/components/ui';
 import { locateHere, OBSTACLES, type Obstacle } from '@/lib/picker/currentLocation';
-import { whatIsMissing } from '@/lib/quest/planner';
+import { whatIsMissing } from '@/lib/planner/planner';
 
 /** The planner's main button, under one line on what stands in its way. */
 export function FindRoutes() {

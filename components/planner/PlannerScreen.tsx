@@ -3,26 +3,17 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import {
-  CategoryPills,
-  IconButton,
-  themedStyles,
-  RangePicker,
-  Screen,
-  Type,
-  useIsSample,
-} from '@/components/ui';
+import { CategoryPills, IconButton, themedStyles, RangePicker, Screen, Type } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 
 import { ContinueRow } from './ContinueRow';
 import { FindRoutes } from './FindRoutes';
-import { SampleTrips } from './SampleTrips';
+import { GreatDrives } from './GreatDrives';
 import { TripFields } from './TripFields';
 
 export function PlannerScreen() {
   const styles = useStyles();
   const { planner } = useApp();
-  const isSample = useIsSample();
   const categories = useStore(planner.store, (plan) => plan.categories);
   const rangeMiles = useStore(planner.store, (plan) => plan.rangeMiles);
 
@@ -44,7 +35,7 @@ export function PlannerScreen() {
       <FreeBadge />
       <ContinueRow />
       <TripFields />
-      {isSample && <SampleTrips />}
+      <GreatDrives />
       <View style={styles.section}>
         <Type variant="kicker" color="inkSoft">
           What to look for

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { Icon, IconButton, themedStyles, Type, type IconName } from '@/components/ui';
 import type { Spot } from '@/lib/places/types';
-import { isRoundTrip } from '@/lib/quest/planner';
+import { isRoundTrip } from '@/lib/planner/planner';
 
 const FIELDS = {
   start: { label: 'Start', hint: 'Where from?', icon: 'radio-button-on-outline' },

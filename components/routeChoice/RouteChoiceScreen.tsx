@@ -13,7 +13,7 @@ import { describeTrip, isolate } from '@/lib/format/text';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Spot } from '@/lib/places/types';
-import { MAX_ROUTES } from '@/lib/quest/planner';
+import { MAX_ROUTES } from '@/lib/planner/planner';
 
 import { pressedRoute } from './pressedRoute';
 import { RouteList } from './RouteList';

@@ -13,7 +13,7 @@ import {
   useBarClearance,
   useUnits,
 } from '@/components/ui';
-import { isRoundTrip } from '@/lib/quest/planner';
+import { isRoundTrip } from '@/lib/planner/planner';
 import { describeGaps } from '@/lib/format/route';
 
 import { RouteCard } from './RouteCard';

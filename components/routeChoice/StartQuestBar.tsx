@@ -48,6 +48,7 @@ export function StartQuestBar({ route }: { route: Route }) {
           formatWholeDistance(route.distanceM, units),
           !isCramped && formatDriveTime(route.durationS),
         )}
+        shown={[route]}
         summary={isUnlocked ? undefined : describeCost(freeStartsLeft)}
       >
         <ActionButton

@@ -76,7 +76,7 @@ export function MapDataScreen() {
       <Type color="inkSoft">
         {servers
           ? 'Routes, places and search come from these OpenStreetMap servers.'
-          : 'The app is using its sample data. Enter OpenStreetMap servers to plan any drive.'}
+          : 'The app is using its built-in atlas. OpenStreetMap servers add to it.'}
       </Type>
       {FIELDS.map(({ name, ...field }) => (
         <TextField
@@ -94,7 +94,7 @@ export function MapDataScreen() {
       </Type>
       {servers !== settings.builtInServers && (
         <ActionButton
-          label={settings.builtInServers ? 'Use the built-in servers' : 'Use sample data'}
+          label={settings.builtInServers ? 'Use the built-in servers' : 'Use the atlas alone'}
           kind="outlined"
           onPress={() => apply(settings.builtInServers)}
         />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useApp } from '@/components/AppContext';
-import { Screen, SegmentPicker, SettingLine, useIsSample, useUnits } from '@/components/ui';
+import { Screen, SegmentPicker, SettingLine, useServers, useUnits } from '@/components/ui';
 
 import { DeleteAllData } from './DeleteAllData';
 import { PurchaseLines } from './PurchaseLines';
@@ -15,7 +15,7 @@ const UNIT_SYSTEMS = [
 export function SettingsScreen() {
   const { settings } = useApp();
   const units = useUnits();
-  const isSample = useIsSample();
+  const servers = useServers();
   return (
     <Screen title="Settings">
       <SettingGroup title="Units">
@@ -39,7 +39,7 @@ export function SettingsScreen() {
         <SettingLine
           icon="map-outline"
           title="Map data"
-          detail={isSample ? 'Sample data' : 'Servers in use and what they receive'}
+          detail={servers ? 'Servers in use and what they receive' : 'Built-in atlas'}
           onPress={() => router.push('/map-data')}
         />
         <SettingLine

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Credited } from '@/lib/places/credits';
 import type { ColorName } from '@/lib/theme';
 import { DataCredit } from './DataCredit';
 import { BAR_TEXT_SCALE, BarText } from './textScale';
@@ -23,12 +24,14 @@ interface ActionBarProps {
   summary?: string;
   /** The colour of what the bar floats over. */
   ground?: ColorName;
+  /** The places and routes on screen, for their credit. */
+  shown: readonly Credited[];
   /** The main button, after at most one outlined one. */
   children: ReactNode;
 }
 
 /** Floats over the bottom of its parent, with the data credit beneath it. */
-export function ActionBar({ title, summary, ground = 'cardLifted', children }: ActionBarProps) {
+export function ActionBar({ title, summary, ground = 'cardLifted', shown, children }: ActionBarProps) {
   const styles = useStyles();
   const { colors } = useTokens();
   const insets = useSafeAreaInsets();
@@ -49,7 +52,7 @@ export function ActionBar({ title, summary, ground = 'cardLifted', children }: A
           )}
           {children}
         </View>
-        <DataCredit />
+        <DataCredit shown={shown} />
       </BarText>
     </View>
   );

@@ -1,14 +1,16 @@
+import { joinFacts } from '@/lib/format/text';
+import { creditsFor, type Credited } from '@/lib/places/credits';
+
 import { Type } from './Type';
 import { BAR_TEXT_SCALE } from './textScale';
 import { themedStyles } from './theme';
-import { useIsSample } from './useIsSample';
 
-export function DataCredit() {
+/** Credits the sources of the places and routes on screen. */
+export function DataCredit({ shown }: { shown: readonly Credited[] }) {
   const styles = useStyles();
-  const isSample = useIsSample();
   return (
     <Type variant="caption" color="inkSoft" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.credit}>
-      {isSample ? 'Sample data' : '© OpenStreetMap contributors'}
+      {joinFacts(...creditsFor(shown))}
     </Type>
   );
 }

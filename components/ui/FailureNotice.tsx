@@ -1,6 +1,5 @@
 import type { FailureKind } from '@/lib/places/failure';
 import { Notice, type NoticeProps } from './Notice';
-import { useIsSample } from './useIsSample';
 
 const NO_CONNECTION = 'No connection — try again';
 
@@ -13,6 +12,11 @@ const WORDING: Record<FailureKind, Pick<NoticeProps, 'kind' | 'title' | 'message
     message: 'The search was too large to finish. A smaller range may work.',
   },
   refused: { kind: 'offline', title: NO_CONNECTION, message: 'The map service turned the request down.' },
+  noServer: {
+    kind: 'empty',
+    title: 'This needs a map server',
+    message: 'Set one up under Map data in Settings.',
+  },
   noRoute: {
     kind: 'empty',
     title: 'No driving route',
@@ -25,11 +29,6 @@ const WORDING: Record<FailureKind, Pick<NoticeProps, 'kind' | 'title' | 'message
   },
 };
 
-const BEYOND_SAMPLE = {
-  ...WORDING.noRoute,
-  message: 'The sample data covers only the sample trips. Pick one of those, or set up Map data in Settings.',
-};
-
 interface FailureNoticeProps {
   kind: FailureKind;
   onRetry?: () => void;
@@ -39,8 +38,7 @@ interface FailureNoticeProps {
 }
 
 export function FailureNotice({ kind, onRetry, compact, message }: FailureNoticeProps) {
-  const isSample = useIsSample();
-  const wording = isSample && kind === 'noRoute' ? BEYOND_SAMPLE : WORDING[kind];
+  const wording = WORDING[kind];
   const retry =
     onRetry && wording.kind === 'offline' ? { label: 'Retry', onPress: () => onRetry() } : undefined;
   return <Notice {...wording} message={message ?? wording.message} action={retry} compact={compact} />;

@@ -33,7 +33,7 @@ export { BarText, useIsCramped } from './textScale';
 export { themedStyles, useTokens } from './theme';
 export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
-export { useIsSample } from './useIsSample';
+export { useServers } from './useServers';
 export { useNow } from './useNow';
 export { useSingleTap } from './useSingleTap';
 export { useUnits } from './useUnits';

@@ -1,7 +1,7 @@
 import { loadStateAtlas } from '@/lib/geo/states';
-import { createSampleService } from '@/lib/places/sample/sampleService';
 import { loadTowns } from '@/lib/places/towns';
 import { createMemoryStore } from '@/lib/storage/keyValue';
+import { ON_THE_ATLAS } from '@/testing/atlas';
 import { createFakePlaces } from '@/testing/fakePlaces';
 import { createTestPhone } from '@/testing/testApp';
 
@@ -25,7 +25,7 @@ test('a launch that failed can be tried again', async () => {
 });
 
 test('a launch reads no state outlines, towns or geoid', async () => {
-  await createTestPhone(createSampleService()).launch();
+  await createTestPhone(createFakePlaces([]).places, ON_THE_ATLAS).launch();
   expect(mockRead).toEqual([]);
   await Promise.all([loadStateAtlas(), loadTowns()]);
   expect(mockRead).toEqual(['states', 'towns']);

@@ -4,17 +4,18 @@ import { createExplore } from '@/lib/explore/explore';
 import type { DeviceLocation } from '@/lib/device/location';
 import { createHikes } from '@/lib/hike/hikes';
 import type { Tracker } from '@/lib/hike/types';
+import type { Guide } from '@/lib/places/atlas/guide';
+import { followServers } from '@/lib/places/serverChoice';
 import type { PlaceService, Servers } from '@/lib/places/types';
-import { createPlanner } from '@/lib/quest/planner';
+import { createPlanner } from '@/lib/planner/planner';
 import { createQuests } from '@/lib/quest/quests';
+import type { Roads } from '@/lib/roads/types';
 import { createSettings, SETTINGS_KEY } from '@/lib/settings/settings';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
 import { createRecords } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 import type { Billing, SecureCount } from '@/lib/unlock/types';
 import { createUnlock } from '@/lib/unlock/unlock';
-
-import { followServers } from './followServers';
 
 /** All that the app needs from outside. `wiring.ts` has the real ones; tests hand in their own. */
 export interface Ports {
@@ -25,10 +26,11 @@ export interface Ports {
   location: DeviceLocation;
   tracker: Tracker;
   clock: Clock;
+  roads: Roads;
+  guide: Guide;
   platform: string;
   osVersion?: string | number;
   builtInServers: Servers | null;
-  /** Null asks for the sample. */
   createPlaceService(servers: Servers | null): PlaceService;
   newId(): string;
   openUrl(url: string): Promise<unknown>;
@@ -36,23 +38,23 @@ export interface Ports {
 }
 
 export function createApp(ports: Ports) {
-  const { clock, location, newId } = ports;
+  const { clock, location, roads, guide } = ports;
   const records = createRecords(ports.storage);
-  const settings = createSettings({ records, builtInServers: ports.builtInServers });
-  const servers = () => settings.store.getState().servers;
-  const { places, forgetAnswers } = followServers(servers, ports.createPlaceService);
+  const settings = createSettings({ ...ports, records });
+  const { servers } = settings;
+  const { places, forgetAnswers, onForget } = followServers(servers, ports.createPlaceService);
+  const shared = { ...ports, records, servers, places };
   const ground = createGround({
-    places,
-    clock,
+    ...shared,
     files: ports.cacheFiles,
-    source: () => servers()?.overpassUrl ?? 'sample',
+    source: () => servers.current()?.overpassUrl ?? '',
   });
-  const unlock = createUnlock({ ...ports, settings });
-  const planner = createPlanner({ places, ground });
-  const quests = createQuests({ records, places, ground, clock, newId, unlock });
-  const hikes = createHikes({ ...ports, records });
-  const explore = createExplore({ ground, places, location, clock });
-  const directions = createDirections({ ...ports, places });
+  const unlock = createUnlock({ ...shared, settings });
+  const planner = createPlanner({ ...shared, ground });
+  const quests = createQuests({ ...shared, ground, unlock });
+  const hikes = createHikes(shared);
+  const explore = createExplore({ ...shared, ground });
+  const directions = createDirections(shared);
   let loading: Promise<void> | undefined;
 
   async function load() {
@@ -64,6 +66,8 @@ export function createApp(ports: Ports) {
   return {
     clock,
     location,
+    roads,
+    guide,
     records,
     settings,
     unlock,
@@ -74,6 +78,7 @@ export function createApp(ports: Ports) {
     hikes,
     explore,
     directions,
+    onForget,
     /** Loads once. After a failure, the next call tries again. */
     load: () =>
       (loading ??= load().catch((error: unknown) => {

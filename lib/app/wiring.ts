@@ -8,8 +8,8 @@ import { removeCardImage } from '@/lib/device/cardImage';
 import { location } from '@/lib/device/location';
 import { secureCount } from '@/lib/device/secureCount';
 import { tracker } from '@/lib/device/tracker';
+import { bundledGuide } from '@/lib/places/atlas/guide';
 import { createOsmService } from '@/lib/places/osm/service';
-import { createSampleService } from '@/lib/places/sample/sampleService';
 import { readServers } from '@/lib/places/servers';
 import { systemClock } from '@/lib/time/clock';
 
@@ -24,6 +24,7 @@ export const app = createApp({
   tracker,
   removeCardImage,
   clock: systemClock,
+  guide: bundledGuide,
   platform: Platform.OS,
   osVersion: Platform.Version,
   // The bundler fills these in only where each is spelled out.
@@ -34,9 +35,7 @@ export const app = createApp({
     EXPO_PUBLIC_CONTACT: process.env.EXPO_PUBLIC_CONTACT,
   }),
   createPlaceService: (servers) =>
-    servers
-      ? createOsmService({ servers, clock: systemClock, canSetUserAgent: Platform.OS !== 'web' })
-      : createSampleService(),
+    createOsmService({ servers, clock: systemClock, canSetUserAgent: Platform.OS !== 'web' }),
   newId: randomUUID,
   openUrl: (url) => Linking.openURL(url),
 });

@@ -1,5 +1,4 @@
 import { METRES_PER_MILE, type Bounds } from '@/lib/geo/point';
-import { kindOf } from '@/lib/places/categories';
 import { CATEGORIES, type Tags } from '@/lib/places/types';
 
 import type { Part } from './merge';
@@ -45,7 +44,6 @@ export function describeParts(parts: readonly Part[]): Part {
   };
 }
 
-export function labelUnnamed(tags: Tags, neighbour: string | undefined): string {
-  const kind = kindOf(tags)?.label ?? 'Place';
+export function labelUnnamed(kind: string, neighbour: string | undefined): string {
   return neighbour ? `${kind} near ${neighbour}` : `Unnamed ${kind.toLowerCase()}`;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { runsOf } from '@/lib/geo/grid';
-import { placeFields } from '@/lib/places/placeFields';
+import { outdoorPlaceSchema } from '@/lib/places/placeSchema';
 import type { Feature } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
 import { forEachInSlices, type Clock } from '@/lib/time/clock';
@@ -9,7 +9,7 @@ import { forEachInSlices, type Clock } from '@/lib/time/clock';
 const KEEP_MS = 14 * 24 * 3_600_000;
 const MAX_CHARACTERS = 40_000_000;
 const MAX_PARCELS = 600;
-const INDEX_KEY = 'parcels-1';
+const INDEX_KEY = 'parcels-2';
 
 const labelSchema = z.object({
   key: z.string(),
@@ -21,8 +21,7 @@ const labelSchema = z.object({
   size: z.int(),
 });
 
-const featureSchema = z.object({
-  ...placeFields,
+const featureSchema = outdoorPlaceSchema.extend({
   lines: z.array(z.array(z.tuple([z.number(), z.number()]))).optional(),
 });
 

@@ -51,7 +51,7 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
     const key = `${twentieth} ${band} ${category} ${state} ${isPrized}`;
     const shelf = shelves.get(key) ?? { twentieth, offRouteM, category, state, isPrized, candidates: [] };
     shelves.set(key, shelf);
-    const name = feature.name || labelUnnamed(feature.tags, nearestName(pin));
+    const name = feature.name || labelUnnamed(feature.kind, nearestName(pin));
     return { whole, name, score: scoreOf(worth, pin.offM), shelf };
   }
 
@@ -60,12 +60,14 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
     const made = discoveries.get(candidate);
     if (made) return made;
     const { whole, name, score, shelf } = candidate;
-    const { id, category, tags, bounds } = whole.feature;
+    const { id, kind, category, source, tags, guide, bounds } = whole.feature;
     const { lat, lon, offM, alongM } = whole.pin;
     const place: Discovery = {
       id,
       name,
+      kind,
       category,
+      source,
       lat,
       lon,
       offRouteM: offM,
@@ -75,6 +77,7 @@ export function createPool(line: RouteLine, routeDistanceM: number, atlas: Pick<
       tags,
       score,
     };
+    if (guide) place.guide = guide;
     if (bounds) place.bounds = bounds;
     discoveries.set(candidate, place);
     return place;

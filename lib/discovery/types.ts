@@ -1,6 +1,6 @@
-import type { Bounds, LatLon } from '@/lib/geo/point';
 import type { FailureKind } from '@/lib/places/failure';
-import type { Category, Tags } from '@/lib/places/types';
+import type { Category, Place } from '@/lib/places/types';
+import type { RoadDetour } from '@/lib/roads/types';
 
 export const RANGES = [5, 15, 25] as const;
 export type RangeMiles = (typeof RANGES)[number];
@@ -14,18 +14,19 @@ export interface Scope {
 }
 
 /** A place measured against a route. Around a single point, `offRouteM` is the distance to it. */
-export interface Discovery extends LatLon {
-  id: string;
-  name: string;
-  category: Category;
+export interface MeasuredPlace extends Place {
   offRouteM: number;
   alongRouteM: number;
   segment: Segment;
   state: string | null;
-  tags: Tags;
   /** Higher is more worth a stop. */
   score: number;
-  bounds?: Bounds;
+}
+
+export interface Discovery extends MeasuredPlace {
+  category: Category;
+  /** What a visit adds by the bundled roads: absent until worked out, null where no road is known. */
+  detour?: RoadDetour | null;
 }
 
 export type Stretch = [fromM: number, toM: number];

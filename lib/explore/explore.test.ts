@@ -2,9 +2,9 @@ import type { FixResult, LocationPermission } from '@/lib/device/location';
 import { createGround } from '@/lib/discovery/ground';
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import { ServiceFailure } from '@/lib/places/failure';
-import { createSampleService } from '@/lib/places/sample/sampleService';
 import type { PlaceService } from '@/lib/places/types';
 import { createMemoryStore } from '@/lib/storage/keyValue';
+import { createFakePlaces, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 
 import { createExplore } from './explore';
 import { compassDirection } from './nearby';
@@ -14,10 +14,15 @@ const BOISE = { lat: 43.615, lon: -116.202, label: 'Boise' };
 const FIX = { kind: 'fix', point: CASCADE_LOCKS, accuracyM: 10, ageMs: 0 } as const;
 const clock = { now: () => 1e12, sleep: async () => undefined };
 
+const { places: gorge } = createFakePlaces(
+  Array.from({ length: 24 }, (_, step) =>
+    feature(`Place ${step}`, step % 2 ? LAKE : WATERFALL, 45.66, -121.89 + (step % 2 ? 0.02 : -0.02) * step),
+  ),
+);
+
 function setUp(fix: FixResult | Promise<FixResult> = FIX, permission: LocationPermission = 'granted') {
-  const sample = createSampleService();
-  const placesAlong = jest.fn(sample.placesAlong);
-  const places: PlaceService = { ...sample, placesAlong };
+  const placesAlong = jest.fn(gorge.placesAlong);
+  const places: PlaceService = { ...gorge, placesAlong };
   const location = { permission: async () => permission, currentFix: jest.fn(async () => fix) };
   const ground = createGround({ places, files: createMemoryStore(), clock });
   const explore = createExplore({ ground, places, location, clock });
@@ -111,7 +116,7 @@ test('offline, it keeps what it holds and reports the failure until a retry work
     oldestAnswerAt: clock.now(),
   });
   expect(state().places.length).toBeGreaterThanOrEqual(held);
-  placesAlong.mockImplementation(createSampleService().placesAlong);
+  placesAlong.mockImplementation(gorge.placesAlong);
   await explore.retry();
   expect(state().progress.failure).toBeNull();
 });

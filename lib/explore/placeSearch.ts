@@ -14,7 +14,16 @@ export type PlaceSearchState =
 
 function resultAt(point: LatLon): SearchResult {
   const name = `${point.lat.toFixed(4)}, ${point.lon.toFixed(4)}`;
-  return { ...point, id: `point/${name}`, name, kind: 'Coordinates', state: null, tags: {} };
+  return {
+    ...point,
+    id: `point/${name}`,
+    name,
+    kind: 'Coordinates',
+    category: null,
+    source: 'user',
+    state: null,
+    tags: {},
+  };
 }
 
 /** Search by name or coordinates. Only the latest question is answered. */

@@ -10,3 +10,9 @@ export function formatDriveTime(seconds: number): string {
 export function formatDate(when: number | string | Date): string {
   return dayjs(when).format('MMM D, YYYY');
 }
+
+/** `2027-01-31`, on the phone's calendar. */
+export const formatDay = (time: number) => dayjs(time).format('YYYY-MM-DD');
+
+/** 1 to 12, of a day as `formatDay` writes it. */
+export const monthOf = (day: string) => dayjs(day).month() + 1;

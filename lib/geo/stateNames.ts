@@ -51,4 +51,7 @@ export const STATE_NAMES: Record<string, string> = {
   WV: 'West Virginia',
   WI: 'Wisconsin',
   WY: 'Wyoming',
+  AS: 'American Samoa',
+  PR: 'Puerto Rico',
+  VI: 'United States Virgin Islands',
 };

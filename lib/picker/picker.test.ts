@@ -10,6 +10,8 @@ const place = (name: string): SearchResult => ({
   id: name,
   name,
   kind: 'Waterfall',
+  category: 'waterfall',
+  source: 'osm',
   state: 'Oregon',
   lat: 45,
   lon: -122,

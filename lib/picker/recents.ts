@@ -2,25 +2,33 @@ import { z } from 'zod';
 
 import { foldText } from '@/lib/format/text';
 import { distanceM } from '@/lib/geo/point';
+import { placeSchema } from '@/lib/places/placeSchema';
 import type { SearchResult } from '@/lib/places/types';
+import type { RecordKey } from '@/lib/storage/recordKey';
 
 const MAX_RECENTS = 8;
 /** The bundled list and the search service put the centre of one town in slightly different spots. */
 const SAME_NAMED_PLACE_M = 5000;
 
-const recentsSchema = z.array(
-  z.object({
-    id: z.string(),
-    name: z.string(),
-    kind: z.string(),
-    state: z.string().nullable(),
-    lat: z.number(),
-    lon: z.number(),
-    tags: z.record(z.string(), z.string()),
-  }),
-) satisfies z.ZodType<SearchResult[]>;
+const formatOne = z.array(
+  z.looseObject({ id: z.string() }).transform((old) => ({
+    ...old,
+    category: null,
+    source: old.id.startsWith('town/') ? 'towns' : 'osm',
+  })),
+);
 
-export const RECENTS_KEY = { name: 'recentPlaces', schema: recentsSchema };
+export const RECENTS_KEY: RecordKey<SearchResult[]> = {
+  name: 'recentPlaces',
+  schema: z.array(
+    placeSchema.extend({
+      state: z.string().nullable(),
+      locality: z.string().optional(),
+      country: z.string().optional(),
+    }),
+  ),
+  migrations: [formatOne.parse],
+};
 
 export const isSamePlace = (a: SearchResult, b: SearchResult) =>
   a.name === b.name && distanceM(a, b) < SAME_NAMED_PLACE_M;

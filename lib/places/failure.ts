@@ -3,8 +3,10 @@
  * - `busy`: throttled, overloaded or a broken reply; the same request may work later
  * - `tooHeavy`: out of time, memory or size; less ground may work
  * - `refused`: the request or the app is not accepted; repeating it risks a ban
+ * - `noServer`: nothing was sent, because that server is not set
  */
-export type FailureKind = 'offline' | 'busy' | 'tooHeavy' | 'refused' | 'noRoute' | 'routeTooLong';
+export type FailureKind =
+  'offline' | 'busy' | 'tooHeavy' | 'refused' | 'noServer' | 'noRoute' | 'routeTooLong';
 
 export class ServiceFailure extends Error {
   constructor(

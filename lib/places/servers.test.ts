@@ -27,11 +27,15 @@ test.each([
   ['EXPO_PUBLIC_OSRM_URL', 'http://localhost.example.org'],
   ['EXPO_PUBLIC_OSRM_URL', 'https://example.org:port'],
   ['EXPO_PUBLIC_OSRM_URL', 'https://exa%mple.org'],
-  ['EXPO_PUBLIC_OVERPASS_URL', undefined],
   ['EXPO_PUBLIC_CONTACT', 'me\r\nCookie: a'],
   ['EXPO_PUBLIC_CONTACT', ''],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readServers({ ...env, [name]: value })).toThrow(name);
+});
+
+test('one server may be set alone', () => {
+  const alone = { EXPO_PUBLIC_OSRM_URL: 'https://example.org', EXPO_PUBLIC_CONTACT: 'me@example.org' };
+  expect(readServers(alone)).toEqual({ osrmUrl: 'https://example.org', contact: 'me@example.org' });
 });
 
 test('an accepted address leads to the host that was typed, and is accepted again once stored', () => {

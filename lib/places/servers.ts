@@ -19,9 +19,9 @@ const address = z
 const CONTACT_HINT = 'Enter an email address or a website';
 
 export const serversSchema = z.object({
-  osrmUrl: address,
-  overpassUrl: address.overwrite((url) => url.replace(/([^/:])\/+interpreter$/, '$1')),
-  nominatimUrl: address,
+  osrmUrl: address.optional(),
+  overpassUrl: address.overwrite((url) => url.replace(/([^/:])\/+interpreter$/, '$1')).optional(),
+  nominatimUrl: address.optional(),
   // It travels in a header, which takes printable ASCII only.
   contact: z
     .string(CONTACT_HINT)
@@ -36,9 +36,11 @@ const VARIABLES: Record<string, string> = {
   contact: 'EXPO_PUBLIC_CONTACT',
 } satisfies Record<keyof Servers, string>;
 
-/** Null when no address is set. A partial or unsafe set throws, so that it is never mistaken for the sample. */
+/** Null when no address is set. An unsafe address or a missing contact throws. */
 export function readServers(env: Record<string, string | undefined>): Servers | null {
-  const given = Object.fromEntries(Object.entries(VARIABLES).map(([field, name]) => [field, env[name]]));
+  const given = Object.fromEntries(
+    Object.entries(VARIABLES).map(([field, name]) => [field, env[name] || undefined]),
+  );
   if (!given.osrmUrl && !given.overpassUrl && !given.nominatimUrl) return null;
 
   const result = serversSchema.safeParse(given);

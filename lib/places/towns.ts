@@ -89,7 +89,8 @@ function createTowns(rows: readonly string[]): Towns {
 
 function toResult({ row, name, stateCode, lat, lon, population }: Town): SearchResult {
   const kind = population >= CITY_POPULATION ? 'City' : 'Town';
-  return { id: `town/${row}`, name, kind, state: STATE_NAMES[stateCode] ?? null, lat, lon, tags: {} };
+  const state = STATE_NAMES[stateCode] ?? null;
+  return { id: `town/${row}`, name, kind, category: null, source: 'towns', state, lat, lon, tags: {} };
 }
 
 let towns: Towns | undefined;

@@ -1,17 +1,24 @@
+import { routeSchema } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
 import type { Records } from '@/lib/storage/records';
 
-import { questSchema, routeSchema, storedFindingsSchema, type Quest, type StoredFindings } from './types';
+import { FINDINGS_MIGRATIONS, QUEST_MIGRATIONS, ROUTE_MIGRATIONS } from './migrations';
+import { questSchema, storedFindingsSchema, type Quest, type StoredFindings } from './types';
 
 const QUESTS = 'quest/';
 const PARTS = 'quest-part/';
 const partKey = (id: string, part: string) => `${PARTS}${id}/${part}`;
-const questKey = (name: string) => ({ name, schema: questSchema });
+const questKey = (name: string) => ({ name, schema: questSchema, migrations: QUEST_MIGRATIONS });
 const routeKey = (id: string, index: number) => ({
   name: partKey(id, `route-${index}`),
   schema: routeSchema,
+  migrations: ROUTE_MIGRATIONS,
 });
-const findingsKey = (id: string) => ({ name: partKey(id, 'findings'), schema: storedFindingsSchema });
+const findingsKey = (id: string) => ({
+  name: partKey(id, 'findings'),
+  schema: storedFindingsSchema,
+  migrations: FINDINGS_MIGRATIONS,
+});
 
 /** Parts are written before their Quest and removed after it, so a kill never leaves half a Quest. */
 export function createArchive(records: Records) {

@@ -71,7 +71,13 @@ test('whatever befalls one Quest, the other opens whole and no damaged text is o
     expect(await app.quests.open('twin')).toBe(true);
     await phone.settle(app);
     const { all, open } = app.quests.store.getState();
-    expect(all.find(({ id }) => id === 'twin').stops).toEqual(formatOne['quest/id-1'].value.stops);
+    expect(all.find(({ id }) => id === 'twin').stops).toEqual(
+      formatOne['quest/id-1'].value.stops.map(({ visited: _visited, place, ...stop }) => ({
+        ...stop,
+        outcome: null,
+        place: { ...place, kind: 'Waterfall', source: 'osm' },
+      })),
+    );
     expect([open.routes.length, open.findings.found]).toEqual([2, 5]);
 
     const canOpen = !changed.has('quest/id-1') && !changed.has('quest-part/id-1/route-0');
@@ -131,7 +137,7 @@ test('a Quest whose route is damaged gets a new one through its middle, and keep
   expect(await app.quests.open('id-1')).toBe(false);
   await expect(app.quests.replaceRoute('id-1')).rejects.toMatchObject({ kind: 'offline' });
   await app.quests.replaceRoute('id-1');
-  expect(routes.mock.lastCall[2]).toEqual({ lat: 44, lon: -120.5 });
+  expect(routes.mock.lastCall[0][1]).toEqual({ lat: 44, lon: -120.5 });
   expect(app.quests.store.getState().open.routes).toEqual([northern]);
 
   const relaunched = await phone.launch();

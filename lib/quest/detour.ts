@@ -1,4 +1,4 @@
-import type { Discovery } from '@/lib/discovery/types';
+import type { MeasuredPlace } from '@/lib/discovery/types';
 import type { LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import type { PlaceService } from '@/lib/places/types';
@@ -11,14 +11,14 @@ const MIN_WINDOW_M = 15_000;
 export async function askDetour(
   places: PlaceService,
   line: RouteLine,
-  place: Discovery,
+  place: MeasuredPlace,
   target: LatLon,
 ): Promise<Detour | undefined> {
   const windowM = Math.max(MIN_WINDOW_M, 2 * place.offRouteM);
   const before = line.pointAt(place.alongRouteM - windowM);
   const after = line.pointAt(place.alongRouteM + windowM);
-  const [through] = await places.routes(before, after, target);
-  const [direct] = await places.routes(before, after);
+  const [through] = await places.routes([before, target, after]);
+  const [direct] = await places.routes([before, after]);
   if (!through || !direct) return undefined;
   return {
     distanceM: Math.max(0, through.distanceM - direct.distanceM),

@@ -1,10 +1,11 @@
 import { isInScope } from '@/lib/discovery/filter';
 import { QUEST_CAP } from '@/lib/discovery/search';
 import { describeTrip } from '@/lib/format/text';
+import { formatDay } from '@/lib/format/time';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import type { Spot } from '@/lib/places/types';
+import type { PlannerState } from '@/lib/planner/planner';
 
-import type { PlannerState } from './planner';
 import type { routeFacts } from './routeFacts';
 import { MAX_QUEST_NAME, type Quest, type StoredFindings } from './types';
 
@@ -36,7 +37,9 @@ export function draftQuest(
     name: defaultName(plan.start, plan.destination),
     status: 'draft',
     start: plan.start,
+    vias: plan.via ? [plan.via] : [],
     destination: plan.destination,
+    startDate: formatDay(createdAt),
     rangeMiles: plan.rangeMiles,
     categories: [...plan.categories],
     routeCount: plan.routes.length,

@@ -5,9 +5,9 @@ import { isWithin, NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/l
 import type { Findings, Scope, SearchProgress } from '@/lib/discovery/types';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { loadStateAtlas } from '@/lib/geo/states';
+import { isOutdoors } from '@/lib/places/place';
 import type { PlaceService } from '@/lib/places/types';
 
-import { isOutdoors } from './stops';
 import type { Quest, StoredFindings } from './types';
 
 const STORE_EVERY_MS = 3000;

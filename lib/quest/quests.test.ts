@@ -7,15 +7,16 @@ import {
   createFakePlaces,
   createFastClock,
   eastward,
+  FAKE_SERVERS,
   feature,
   LAKE,
   routeAlong,
   WATERFALL,
 } from '@/testing/fakePlaces';
 import { groundOf, within } from '@/testing/findAlong';
+import { createPlanner, whatIsMissing } from '@/lib/planner/planner';
 
 import formatOne from './format1.fixture.json';
-import { createPlanner, whatIsMissing } from './planner';
 import { createQuests, selectActive } from './quests';
 
 const WEST = { label: 'West', lat: 44, lon: -121 };
@@ -44,7 +45,7 @@ async function launch(values = new Map(), storage = createMemoryStore(values)) {
   const unlock = createUnlock({ settings, secureCount, billing: { watch: async () => undefined } });
   const parts = { records, clock, unlock, places: fake.places, ground: groundOf(fake.places, clock) };
   const quests = createQuests({ ...parts, newId: () => `id-${++ids}` });
-  const planner = createPlanner(parts);
+  const planner = createPlanner({ ...parts, servers: { current: () => FAKE_SERVERS } });
   await settings.load();
   await quests.load();
   const open = () => quests.store.getState().open;
@@ -145,7 +146,7 @@ test('a stop keeps the chosen target over a late lookup and a restart, and its d
   const app = await launch();
   const id = await app.start();
   app.places.accessTo = () => new Promise((resolve) => setTimeout(resolve, 5, LOT));
-  app.places.routes = async (_from, _to, via) => [{ distanceM: via ? via.lat : 0, durationS: 0 }];
+  app.places.routes = async ([, via, end]) => [{ distanceM: end ? via.lat : 0, durationS: 0 }];
   await app.add('Mile 10');
   const stopId = app.active().stops[0].id;
   await app.quests.setTarget(id, stopId, 'place', LOT);
@@ -181,6 +182,7 @@ test('a town that is a stop gets no parking, and is not listed as a landmark', a
     ...nearby,
     id: 'node/town',
     name: 'Midtown',
+    category: null,
     category: 'landmark',
     tags: {},
   });

@@ -2,11 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Ground } from '@/lib/discovery/ground';
 import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
-import type { Discovery, Scope } from '@/lib/discovery/types';
+import type { MeasuredPlace, Scope } from '@/lib/discovery/types';
 import type { LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
+import { isOutdoors } from '@/lib/places/place';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import type { AccessPoint, PlaceService, Route } from '@/lib/places/types';
+import type { PlannerState } from '@/lib/planner/planner';
 import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 import { FREE_STARTS } from '@/lib/unlock/freeStarts';
@@ -14,10 +16,9 @@ import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 import { createArchive } from './archive';
 import { askDetour } from './detour';
 import { draftQuest, previewedFindings } from './draft';
-import type { PlannerState } from './planner';
 import { followQuest, type QuestSearch } from './questSearch';
 import { middleOfRoute, movedToRoute, routeFacts } from './routeFacts';
-import { aimStop, insertByRoute, isOutdoors, sortByRoute, type Target } from './stops';
+import { aimStop, insertByRoute, sortByRoute, type Target } from './stops';
 import { questNameSchema, type OpenQuest, type Quest, type Stop, type StoredFindings } from './types';
 
 export interface QuestsState {
@@ -123,11 +124,15 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     return true;
   }
 
+  /** A town or an address is driven to as it is, not to some car park near its middle. */
+  const accessTo = async (place: MeasuredPlace) =>
+    isOutdoors(place) ? unlessUnavailable(places.accessTo(place)) : null;
+
   /** The real detour to a place of the open Quest, by default to its parking; undefined when it cannot be had. */
-  async function detourTo(place: Discovery, target?: LatLon) {
+  async function detourTo(place: MeasuredPlace, target?: LatLon) {
     const line = store.getState().open?.line;
     if (!line) return undefined;
-    const end = target ?? (await unlessUnavailable(places.accessTo(place))) ?? place;
+    const end = target ?? (await accessTo(place)) ?? place;
     return unlessUnavailable(askDetour(places, line, place, end));
   }
 
@@ -135,7 +140,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
   async function lookUpStop(id: string, stopId: string) {
     const asked = findStop(id, stopId);
     if (asked && asked.access === undefined) {
-      const access = await unlessUnavailable(places.accessTo(asked.place));
+      const access = await accessTo(asked.place);
       // The user may have chosen a target in the meantime.
       if (access !== undefined && findStop(id, stopId)?.access === undefined)
         await changeStop(id, stopId, (stop) => ({ ...stop, access }));
@@ -232,7 +237,8 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     async replaceRoute(id: string) {
       const asked = find(id);
       if (!asked) return;
-      const [route] = await places.routes(asked.start, asked.destination, middleOfRoute(asked));
+      const middle = middleOfRoute(asked);
+      const [route] = await places.routes([asked.start, ...(middle ? [middle] : []), asked.destination]);
       const sound = await archive.readRoutes(asked);
       if (!route || !find(id) || !(await succeeds(archive.removeFindings(id)))) return;
       const routes = [...sound, route];
@@ -246,12 +252,11 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     },
 
     /** Adds the place as a stop, or removes it if it is one. */
-    toggleStop(id: string, place: Discovery) {
+    toggleStop(id: string, place: MeasuredPlace) {
       if (find(id)?.stops.some((stop) => stop.place.id === place.id)) {
         return changeStops(id, (stops) => stops.filter((stop) => stop.place.id !== place.id));
       }
-      // A town or an address is driven to as it is, not to some car park near its middle.
-      const stop = { id: newId(), place, visited: false, ...(!isOutdoors(place) && { access: null }) };
+      const stop = { id: newId(), place, outcome: null, ...(!isOutdoors(place) && { access: null }) };
       const added = changeStops(id, (stops) => insertByRoute(stops, stop));
       void lookUpStop(id, stop.id);
       return added;
@@ -259,8 +264,8 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     /** For a drag, a removal and its undo. */
     setStops: (id: string, stops: Stop[]) => changeStops(id, () => stops),
     sortStops: (id: string) => changeStops(id, sortByRoute),
-    setVisited: (id: string, stopId: string, visited: boolean) =>
-      changeStop(id, stopId, (stop) => ({ ...stop, visited })),
+    setOutcome: (id: string, stopId: string, outcome: Stop['outcome']) =>
+      changeStop(id, stopId, (stop) => ({ ...stop, outcome })),
     /** Chooses whether Navigate leads to the stop's parking, `access`, or to the place itself. */
     setTarget(id: string, stopId: string, target: Target, access: AccessPoint) {
       const changed = changeStop(id, stopId, (stop) => aimStop(stop, target, access));

@@ -1,15 +1,11 @@
-import { segmentAt } from '@/lib/discovery/filter';
+import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { RouteLine } from '@/lib/geo/routeLine';
-import { kindOf } from '@/lib/places/categories';
-import type { AccessPoint, Tags } from '@/lib/places/types';
+import type { AccessPoint } from '@/lib/places/types';
 
 import type { Detour, Quest, Stop } from './types';
 
 const WINDING = 1.4;
 const SIDE_ROAD_M_PER_S = 14;
-
-/** A searched town or address is stored with a category like any stop, so only its tags tell. */
-export const isOutdoors = ({ tags }: { tags: Tags }) => kindOf(tags) !== null;
 
 export type Target = 'access' | 'place';
 
@@ -36,9 +32,7 @@ export function measureAgain(
   line: RouteLine,
   routeDistanceM: number,
 ): Stop {
-  const { offM, alongM } = line.locate(stop.place);
-  const segment = segmentAt(alongM, routeDistanceM);
-  return { ...stop, place: { ...stop.place, offRouteM: offM, alongRouteM: alongM, segment } };
+  return { ...stop, place: measurePlace(stop.place, line, routeDistanceM) };
 }
 
 /** The drive with its detours. One that the router has not given is estimated from its straight line. */

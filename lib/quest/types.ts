@@ -1,36 +1,37 @@
 import { z } from 'zod';
 
-import { RANGES, SEGMENTS, type Discovery, type Findings, type SearchProgress } from '@/lib/discovery/types';
+import {
+  RANGES,
+  SEGMENTS,
+  type Findings,
+  type MeasuredPlace,
+  type SearchProgress,
+} from '@/lib/discovery/types';
 import type { RouteLine } from '@/lib/geo/routeLine';
-import { placeFields } from '@/lib/places/placeFields';
+import { accessSchema, placeSchema, spotSchema } from '@/lib/places/placeSchema';
 import { CATEGORIES, type Route } from '@/lib/places/types';
 
 /** Far more than a Quest has; a damaged count must not start a read without end. */
 const MOST_STORED_ROUTES = 20;
 
-const point = { lat: z.number(), lon: z.number() };
-const spot = z.object({ ...point, label: z.string() });
 const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 
-const discoverySchema = z.object({
-  ...placeFields,
+const measuredPlaceSchema = placeSchema.extend({
   offRouteM: z.number(),
   alongRouteM: z.number(),
   segment: z.enum(SEGMENTS),
   state: z.string().nullable(),
   score: z.number(),
-}) satisfies z.ZodType<Discovery>;
-
-const accessSchema = z.object({
-  ...point,
-  kind: z.enum(['trailhead', 'entrance', 'parking']),
-  name: z.string().nullable(),
-});
+}) satisfies z.ZodType<MeasuredPlace>;
 
 const stopSchema = z.object({
   id: z.string(),
-  place: discoverySchema,
-  visited: z.boolean(),
+  place: measuredPlaceSchema,
+  /** Null until the user says. */
+  outcome: z.enum(['visited', 'skipped']).nullable(),
+  /** Absent for the place's usual stay. */
+  stayS: z.number().min(0).optional(),
+  note: z.string().optional(),
   /** Where Navigate leads: absent until looked up, null for the place itself. */
   access: accessSchema.nullable().optional(),
   /** The mapped parking that the user passed over for the place itself. */
@@ -44,8 +45,10 @@ export const questSchema = z.object({
   id: z.string(),
   name: z.string(),
   status: z.enum(['draft', 'active', 'saved', 'completed']),
-  start: spot,
-  destination: spot,
+  start: spotSchema,
+  vias: z.array(spotSchema),
+  destination: spotSchema,
+  startDate: z.iso.date(),
   routeCount: z.int().min(1).max(MOST_STORED_ROUTES),
   routeIndex: z.int().min(0),
   routeDistanceM: z.number(),
@@ -61,20 +64,10 @@ export const questSchema = z.object({
   completedAt: z.number().nullable(),
 });
 
-export const routeSchema = z.object({
-  geometry: z.string().regex(/^[?-~]{2,}$/),
-  distanceM: z.number(),
-  durationS: z.number(),
-  roads: z.array(z.string()),
-  hasFerry: z.boolean(),
-  startGapM: z.number(),
-  destinationGapM: z.number(),
-}) satisfies z.ZodType<Route>;
-
 export const storedFindingsSchema = z.object({
   ...scope,
   routeIndex: z.int(),
-  discoveries: z.array(discoverySchema),
+  discoveries: z.array(measuredPlaceSchema.extend({ category: z.enum(CATEGORIES) })),
   found: z.int(),
   unsearched: z.array(z.tuple([z.number(), z.number()])),
 });

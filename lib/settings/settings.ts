@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { ServerChoice } from '@/lib/places/serverChoice';
 import { serversSchema } from '@/lib/places/servers';
 import type { Servers } from '@/lib/places/types';
 import { succeeds, type Records } from '@/lib/storage/records';
@@ -30,7 +31,7 @@ const salvageSchema = z.object({
 });
 
 export interface SettingsState extends Omit<z.infer<typeof savedSchema>, 'ownServers'> {
-  /** Null means the bundled sample data. */
+  /** Null means the atlas alone. */
   servers: Servers | null;
 }
 
@@ -49,8 +50,14 @@ export function createSettings({
     servers: builtInServers,
   }));
 
+  const servers: ServerChoice = {
+    current: () => store.getState().servers,
+    onChange: (listener) => store.subscribe((now, before) => now.servers !== before.servers && listener()),
+  };
+
   return {
     store,
+    servers,
     builtInServers,
     async load() {
       const saved =
@@ -62,9 +69,9 @@ export function createSettings({
     /** Applies at once. Resolves false when it could not be saved, which `records` reports. */
     async update(patch: Partial<SettingsState>): Promise<boolean> {
       store.setState(patch);
-      const { servers, ...rest } = store.getState();
+      const { servers: inUse, ...rest } = store.getState();
       return succeeds(
-        records.write(savedKey, { ...rest, ownServers: servers === builtInServers ? null : servers }),
+        records.write(savedKey, { ...rest, ownServers: inUse === builtInServers ? null : inUse }),
       );
     },
   };

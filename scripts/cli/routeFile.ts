@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { wrapLon, type Position } from '@/lib/geo/point';
 import { encodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
+import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
 
 const MAX_FILE_BYTES = 50_000_000;
@@ -52,15 +53,7 @@ export function readRouteFile(file: string): Route {
     throw new Error(`${file}: ${fault} [longitude, latitude] in degrees.`);
   }
   const geometry = encodePath(path.data.map(([lon, lat]): Position => [wrapLon(lon), lat]));
-  const route = {
-    geometry,
-    distanceM: 0,
-    durationS: 0,
-    roads: [],
-    hasFerry: false,
-    startGapM: 0,
-    destinationGapM: 0,
-  };
+  const route = plainRoute({ source: 'file', geometry, distanceM: 0, durationS: 0 });
   route.distanceM = lineOf(route).lengthM;
   if (route.distanceM === 0) throw new Error(`${file}: the line has no length.`);
   if (route.distanceM > MAX_ROUTE_M) throw new Error(`${file}: the route is longer than 10,000 km.`);

@@ -4,7 +4,6 @@ import { foldText } from '@/lib/format/text';
 import { readCoordinates } from '@/lib/geo/coordinates';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { createOsmService } from '@/lib/places/osm/service';
-import { createSampleService } from '@/lib/places/sample/sampleService';
 import { readServers } from '@/lib/places/servers';
 import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
 import { createMemoryStore } from '@/lib/storage/keyValue';
@@ -32,12 +31,10 @@ export function runTool(main: () => Promise<void>) {
 /** The app's own services, with a cache that lasts for this run only. */
 export function connect() {
   const servers = readServers(process.env);
-  const places = servers
-    ? createOsmService({ servers, clock, canSetUserAgent: true })
-    : createSampleService();
+  const places = createOsmService({ servers, clock, canSetUserAgent: true });
   const credit = servers
     ? 'Data © OpenStreetMap contributors, openstreetmap.org/copyright'
-    : 'Sample data: no servers are set.';
+    : 'Built-in atlas';
   return { places, credit, ground: createGround({ places, clock, files: createMemoryStore() }) };
 }
 

@@ -6,6 +6,7 @@ import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { themedStyles, useTokens } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
+import { isOutdoors } from '@/lib/places/place';
 import type { Quest, Stop } from '@/lib/quest/types';
 import { EndLine } from './EndLine';
 import { StopLine } from './StopLine';
@@ -22,14 +23,18 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
   const { space, size } = useTokens();
   const { directions, quests } = useApp();
   const { id, stops } = quest;
-  const next = quest.status === 'completed' ? undefined : stops.find(({ visited }) => !visited);
+  const next = quest.status === 'completed' ? undefined : stops.find(({ outcome }) => !outcome);
 
   const move = (stop: Stop, from: number, to: number) => {
     if (to !== from && to >= 0 && to < stops.length)
       void quests.setStops(id, stops.toSpliced(from, 1).toSpliced(to, 0, stop));
   };
   const navigate = ({ access, place }: Stop) =>
-    onHandOff(access === undefined ? directions.openPlace(place) : directions.open(access ?? place));
+    onHandOff(
+      access === undefined && isOutdoors(place)
+        ? directions.openPlace(place)
+        : directions.open(access ?? place),
+    );
 
   return (
     <View style={styles.list}>
@@ -61,7 +66,7 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
               onNavigate={() => navigate(stop)}
               onToggleVisited={() => {
                 haptics.tick();
-                void quests.setVisited(id, stop.id, !stop.visited);
+                void quests.setOutcome(id, stop.id, stop.outcome ? null : 'visited');
               }}
               onMove={(by) => move(stop, index, index + by)}
               onRemove={() => onRemove(stop)}

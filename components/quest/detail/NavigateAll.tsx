@@ -12,10 +12,10 @@ interface NavigateAllProps {
 export function NavigateAll({ quest, onHandOff }: NavigateAllProps) {
   const { directions } = useApp();
   const [isChoosing, setIsChoosing] = useState(false);
-  const targets = quest.stops.map(({ access, place, visited }) => ({
+  const targets = quest.stops.map(({ access, place, outcome }) => ({
     ...(access ?? place),
     label: place.name,
-    visited,
+    visited: outcome !== null,
   }));
   const legs = remainingLegs(targets, quest.destination);
   const drive = (leg: (typeof legs)[number]) => {

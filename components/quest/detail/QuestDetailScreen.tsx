@@ -84,6 +84,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   return (
     <MapPage
       scrollRef={scrollRef}
+      shown={[...open.routes, ...pins]}
       toast={toast}
       map={
         <OutdoorMap
@@ -134,7 +135,7 @@ function QuestDetail({ quest, open }: QuestProps) {
           label="Add stops"
           onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
         />
-        {stops.some(({ visited }) => !visited) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
+        {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
       </View>
       <Itinerary quest={quest} scrollRef={scrollRef} onHandOff={onHandOff} onRemove={remove} />
       <View style={styles.pills}>

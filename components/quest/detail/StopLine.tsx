@@ -26,7 +26,8 @@ interface StopLineProps {
 export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLineProps) {
   const styles = useStyles();
   const units = useUnits();
-  const { place, visited, detour } = stop;
+  const { place, detour } = stop;
+  const visited = stop.outcome === 'visited';
   const position = joinFacts(
     formatMarker(place.alongRouteM, routeDistanceM, units),
     formatOffRoute(place.offRouteM, units),

@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
 import { useApp } from '@/components/AppContext';
 import { Dialog, FailureNotice, PlaceRow, SearchBox, Type, useUnits } from '@/components/ui';
-import { segmentAt } from '@/lib/discovery/filter';
-import type { Discovery } from '@/lib/discovery/types';
+import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
 import { joinFacts } from '@/lib/format/text';
-import { kindOf } from '@/lib/places/categories';
 import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
 import type { QuestProps } from '../QuestGate';
@@ -38,16 +36,9 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
     if (request === latest.current) setSearch(outcome);
   }
 
-  function add({ id, name, lat, lon, state, tags }: SearchResult) {
-    const { offM, alongM } = line.locate({ lat, lon });
-    const position = {
-      offRouteM: offM,
-      alongRouteM: alongM,
-      segment: segmentAt(alongM, quest.routeDistanceM),
-    };
-    const category = kindOf(tags)?.category ?? 'landmark';
-    const place: Discovery = { id, name, lat, lon, state, tags, category, score: 0, ...position };
-    if (!quest.stops.some((stop) => stop.place.id === id)) void quests.toggleStop(quest.id, place);
+  function add(result: SearchResult) {
+    const place = measurePlace(result, line, quest.routeDistanceM);
+    if (!quest.stops.some((stop) => stop.place.id === place.id)) void quests.toggleStop(quest.id, place);
     onClose();
   }
 
@@ -83,7 +74,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
           <PlaceRow
             key={result.id}
             name={result.name}
-            category={kindOf(result.tags)?.category ?? null}
+            category={result.category}
             distance={formatOffRoute(line.locate(result).offM, units)}
             detail={joinFacts(result.kind, result.state)}
             onPress={() => add(result)}

@@ -129,7 +129,7 @@ function Discoveries({ quest, open }: QuestProps) {
           header={isShort && filters}
         />
       </MapTray>
-      <ActionBar>
+      <ActionBar shown={[...open.routes, ...rows]}>
         <RouteStrip
           line={line}
           places={rows}

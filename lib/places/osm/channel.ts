@@ -25,7 +25,8 @@ interface Request {
 }
 
 export interface ChannelOptions {
-  baseUrl: string;
+  /** Undefined when this server is not set. */
+  baseUrl: string | undefined;
   /** Null where the platform sets its own, as a browser does. */
   userAgent: string | null;
   clock: Clock;
@@ -44,6 +45,7 @@ const tooLarge = () => new ServiceFailure('tooHeavy', 'The reply is too large');
 export function createChannel(options: ChannelOptions): Channel {
   const { baseUrl, userAgent, clock, gapMs, timeoutMs = TIMEOUT_MS } = options;
   const { timeoutFailure = () => busy('The server took too long') } = options;
+  if (!baseUrl) return () => Promise.reject(new ServiceFailure('noServer', 'No server is set'));
   const queue = new PQueue({ concurrency: 1 });
   const http = axios.create({
     baseURL: baseUrl,

@@ -52,7 +52,9 @@ function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): 
   const feature: Feature = {
     id: idOf(element),
     name,
+    kind: kind.label,
     category: kind.category,
+    source: 'osm',
     lat: point.lat,
     lon: point.lon,
     tags: usefulTags(tags),

@@ -114,7 +114,7 @@ const READERS: [name: string, reply: unknown, isClean: (channel: Channel) => Pro
     'routes',
     ROUTES,
     async (channel) =>
-      (await createOsrm(channel).routes(here, here)).every(
+      (await createOsrm(channel).routes([here, here])).every(
         ({ geometry: line, distanceM, durationS, startGapM, destinationGapM, roads }) =>
           [distanceM, durationS, startGapM, destinationGapM].every(isAmount) &&
           roads.every(isText) &&

@@ -54,10 +54,13 @@ function nameOf({ name, address, type, display_name }: Hit): string {
 function toResult(hit: Hit): SearchResult {
   const { osm_type, osm_id, lat, lon } = hit;
   const tags = { ...hit.extratags, [hit.category]: hit.type };
+  const kind = kindOf(tags);
   return {
     id: osm_type && osm_id ? `${osm_type}/${osm_id}` : `point/${lat},${lon}`,
     name: nameOf(hit),
-    kind: kindOf(tags)?.label ?? plainKind(hit),
+    kind: kind?.label ?? plainKind(hit),
+    category: kind?.category ?? null,
+    source: 'osm',
     state: stateIn(hit.address),
     lat,
     lon,

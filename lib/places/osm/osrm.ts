@@ -4,6 +4,7 @@ import { lonLatText } from '@/lib/geo/coordinatesText';
 import { distanceM, toLatLon } from '@/lib/geo/point';
 import { decodePath } from '@/lib/geo/polyline';
 import { ServiceFailure } from '@/lib/places/failure';
+import { plainRoute } from '@/lib/places/route';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
@@ -79,9 +80,11 @@ async function readRoutes(reply: Reply): Promise<Route[]> {
   if (drivable.length === 0) throw new ServiceFailure('routeTooLong', 'The route is longer than 10,000 km');
   for (const route of drivable) await checkGeometry(route);
 
-  return drivable.map(({ geometry, distance, duration, legs }) => {
+  return drivable.map(({ geometry, distance, duration, legs }, index) => {
     const steps = legs.flatMap((leg) => leg.steps);
-    return {
+    return plainRoute({
+      source: 'osm',
+      kind: index === 0 ? 'fastest' : 'other',
       geometry,
       distanceM: distance,
       durationS: duration,
@@ -89,7 +92,8 @@ async function readRoutes(reply: Reply): Promise<Route[]> {
       hasFerry: steps.some(({ mode }) => mode === 'ferry'),
       startGapM: waypoints[0]?.distance ?? 0,
       destinationGapM: waypoints[waypoints.length - 1]?.distance ?? 0,
-    };
+      viaGapsM: waypoints.slice(1, -1).map((via) => via.distance),
+    });
   });
 }
 
@@ -97,12 +101,13 @@ export function createOsrm(channel: Channel): Pick<PlaceService, 'routes'> {
   const cached = createAnswerCache<Route[]>(6);
 
   return {
-    routes(start, destination, via) {
-      const path = `/route/v1/driving/${(via ? [start, via, destination] : [start, destination]).map(lonLatText).join(';')}`;
+    routes(points) {
+      const hasVias = points.length > 2;
+      const path = `/route/v1/driving/${points.map(lonLatText).join(';')}`;
       const params = {
-        alternatives: via ? 'false' : MAX_ROUTES - 1,
+        alternatives: hasVias ? 'false' : MAX_ROUTES - 1,
         // A visitor parks and turns round, which the car profile does not allow for by default.
-        continue_straight: via && 'false',
+        continue_straight: hasVias ? 'false' : undefined,
         overview: 'full',
         geometries: 'polyline6',
         steps: 'true',

@@ -183,14 +183,17 @@ describe('where to leave the car', () => {
 describe('manners', () => {
   test('routes go longitude first, wrapped, without exponents, and name the app', async () => {
     const { places } = await setUp();
-    await places.routes({ lat: 1e-7, lon: -180.03 }, { lat: 1, lon: 179 });
+    await places.routes([
+      { lat: 1e-7, lon: -180.03 },
+      { lat: 1, lon: 179 },
+    ]);
     expect(standIn.requests[0]?.url).toContain('/driving/179.970000,0.000000;179.000000,1.000000?');
     expect(standIn.requests[0]?.userAgent).toBe('OutdoorRouteDiscovery/1.0 (tests@example.org)');
   });
 
   test('a drive may turn round at its via point', async () => {
     const { places } = await setUp();
-    await places.routes(start, end, { lat: 44.1, lon: -120.5 });
+    await places.routes([start, { lat: 44.1, lon: -120.5 }, end]);
     expect(standIn.requests[0]?.url).toContain('continue_straight=false');
   });
 
@@ -201,7 +204,7 @@ describe('manners', () => {
     [400, '<html>Bad Request</html>', 'refused'],
   ])('a router that answers %i %s means %s', async (status, body, kind) => {
     const { places } = await setUp({ fault: () => ({ status, body }) });
-    await expect(places.routes(start, end)).rejects.toMatchObject({ kind });
+    await expect(places.routes([start, end])).rejects.toMatchObject({ kind });
   });
 
   test('search text arrives as it was typed, in one parameter', async () => {
@@ -220,7 +223,7 @@ describe('manners', () => {
 
   test('a route over 10,000 km is refused', async () => {
     const { places } = await setUp();
-    await expect(places.routes(start, { lat: -54, lon: -68 })).rejects.toMatchObject({
+    await expect(places.routes([start, { lat: -54, lon: -68 }])).rejects.toMatchObject({
       kind: 'routeTooLong',
     });
   });
@@ -277,8 +280,8 @@ describe('failures', () => {
 
   test('a failure is not cached', async () => {
     const { places } = await setUp({ fault: (_, index) => (index === 0 ? FAULTS.rateLimited : null) });
-    await expect(places.routes(start, end)).rejects.toMatchObject({ kind: 'busy' });
-    expect(await places.routes(start, end)).toHaveLength(1);
+    await expect(places.routes([start, end])).rejects.toMatchObject({ kind: 'busy' });
+    expect(await places.routes([start, end])).toHaveLength(1);
   });
 
   test('a silent server times out as busy, not as offline', async () => {

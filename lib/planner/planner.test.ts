@@ -1,18 +1,18 @@
 import { locateHere } from '@/lib/picker/currentLocation';
 import type { Spot } from '@/lib/places/types';
+import { defaultName } from '@/lib/quest/draft';
+import { questNameSchema } from '@/lib/quest/types';
 import { createFakePlaces, eastward, routeAlong } from '@/testing/fakePlaces';
-import { groundOf } from '@/testing/findAlong';
+import { createTestPhone } from '@/testing/testApp';
 
-import { defaultName } from './draft';
 import { createPlanner } from './planner';
-import { questNameSchema } from './types';
 
 const spot = (label: string, lon = -121): Spot => ({ label, lat: 44, lon });
 const [HERE, LATER, EAST] = [spot('Current location'), spot('Current location', -120.5), spot('East', -120)];
 
 function plannedFromHere() {
   const { places } = createFakePlaces([], [routeAlong(eastward())]);
-  const planner = createPlanner({ places, ground: groundOf(places) });
+  const { planner } = createTestPhone(places).boot();
   planner.startFromHere(HERE);
   planner.setDestination(EAST);
   return { planner, places };

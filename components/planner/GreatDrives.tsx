@@ -2,22 +2,19 @@ import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
 import { themedStyles, Pill, Type } from '@/components/ui';
-import { SAMPLE_TRIPS } from '@/lib/places/sample/trips';
-import type { Spot } from '@/lib/places/types';
+import { GREAT_DRIVES } from '@/lib/planner/greatDrives';
 
-const townOf = ({ label }: Spot) => label.split(',')[0];
-
-export function SampleTrips() {
+export function GreatDrives() {
   const styles = useStyles();
   const { planner } = useApp();
   return (
     <View style={styles.section}>
       <Type variant="kicker" color="inkSoft">
-        Sample data · Try a trip
+        Great drives
       </Type>
       <View style={styles.trips}>
-        {SAMPLE_TRIPS.map(({ start, destination }) => {
-          const name = `${townOf(start)} → ${townOf(destination)}`;
+        {GREAT_DRIVES.map(({ start, destination }) => {
+          const name = `${start.label} → ${destination.label}`;
           const fillIn = () => {
             planner.setStart(start);
             planner.setDestination(destination);

@@ -3,10 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Ground } from '@/lib/discovery/ground';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import type { RangeMiles } from '@/lib/discovery/types';
+import { formatDay, monthOf } from '@/lib/format/time';
 import { distanceM } from '@/lib/geo/point';
 import type { Obstacle } from '@/lib/picker/currentLocation';
 import { failureKindOf, type FailureKind } from '@/lib/places/failure';
-import { CATEGORIES, type Category, type PlaceService, type Route, type Spot } from '@/lib/places/types';
+import { CATEGORIES, type Category, type Route, type Spot } from '@/lib/places/types';
+import type { Clock } from '@/lib/time/clock';
+
+import { findRoutes, type Routers } from './findRoutes';
 
 const SAME_PLACE_M = 100;
 export const MAX_ROUTES = 3;
@@ -48,7 +52,7 @@ const BLANK: PlannerState = {
   rangeMiles: 15,
 };
 
-export function createPlanner({ places, ground }: { places: PlaceService; ground: Ground }) {
+export function createPlanner({ ground, clock, ...routers }: Routers & { ground: Ground; clock: Clock }) {
   const store = createStore<PlannerState>(() => BLANK);
   let directRoutes: Route[] | null = null;
   /** The end that stands for the phone's position, known by identity so that it survives a swap. */
@@ -72,6 +76,8 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     const { start, destination, via } = state;
     if (!start || !destination || whatIsMissing(state)) return;
     const signal = nextRequest();
+    const through = (...points: Spot[]) =>
+      findRoutes(routers, points, { month: monthOf(formatDay(clock.now())), signal });
 
     function show(routes: Route[], chosenRoute: number, failure: FailureKind | null) {
       store.setState({ ...NO_ROUTES, routes, chosenRoute, failure });
@@ -82,10 +88,10 @@ export function createPlanner({ places, ground }: { places: PlaceService; ground
     store.setState({ isRouting: true, failure: null });
     try {
       const direct =
-        knownRoutes ?? (isRoundTrip(start, destination) ? [] : await places.routes(start, destination));
+        knownRoutes ?? (isRoundTrip(start, destination) ? [] : await through(start, destination));
       if (signal.aborted) return;
       directRoutes = direct;
-      const detours = via ? (await places.routes(start, destination, via)).slice(0, 1) : [];
+      const detours = via ? (await through(start, via, destination)).slice(0, 1) : [];
       if (signal.aborted) return;
       const routes = [...direct.slice(0, MAX_ROUTES - detours.length), ...detours];
       show(routes, via ? routes.length - 1 : 0, null);
