@@ -96,7 +96,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
   }
 
   /** Waits until no screen would show a spinner and the app has left the phone alone. */
-  async function settle({ planner, quests, explore }: App) {
+  async function settle({ planner, questSearch, explore }: App) {
     const deadline = Date.now() + LONGEST_WAIT_MS;
     for (let quietTurns = 0; quietTurns < QUIET_TURNS;) {
       const callsBefore = calls;
@@ -104,7 +104,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       await nextTurn();
       const isBusy =
         planner.store.getState().isRouting ||
-        quests.store.getState().open?.progress.isRunning ||
+        questSearch.store.getState().progress.isRunning ||
         explore.store.getState().progress.isRunning;
       quietTurns = isBusy || calls > callsBefore ? 0 : quietTurns + 1;
       if (Date.now() > deadline) throw new Error('The app never came to rest');

@@ -9,6 +9,7 @@ import { followServers } from '@/lib/places/serverChoice';
 import type { PlaceService, Servers } from '@/lib/places/types';
 import { createPlanner } from '@/lib/planner/planner';
 import { createQuests } from '@/lib/quest/quests';
+import { createQuestSearch } from '@/lib/quest/search/questSearch';
 import type { Roads } from '@/lib/roads/types';
 import { createSettings, SETTINGS_KEY } from '@/lib/settings/settings';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
@@ -51,7 +52,8 @@ export function createApp(ports: Ports) {
   });
   const unlock = createUnlock({ ...shared, settings });
   const planner = createPlanner({ ...shared, ground });
-  const quests = createQuests({ ...shared, ground, unlock });
+  const quests = createQuests({ ...shared, unlock });
+  const questSearch = createQuestSearch({ ...shared, ground, quests });
   const hikes = createHikes(shared);
   const explore = createExplore({ ...shared, ground });
   const directions = createDirections(shared);
@@ -75,6 +77,7 @@ export function createApp(ports: Ports) {
     ground,
     planner,
     quests,
+    questSearch,
     hikes,
     explore,
     directions,

@@ -45,7 +45,7 @@ const ALLOWED_PARAMETERS = {
 };
 
 async function useEveryFeature(app: App, phone: TestPhone) {
-  const { planner, quests, explore, directions } = app;
+  const { planner, quests, questSearch, explore, directions } = app;
   const picker = createPicker({ ...app, loadTowns, near: TRAILHEAD });
   await picker.load();
   picker.setText('Secret, typed but never submitted');
@@ -55,10 +55,10 @@ async function useEveryFeature(app: App, phone: TestPhone) {
   const id = (await startQuest(app))!;
   await phone.settle(app);
   await quests.save(id, 'Secret weekend');
-  const place = quests.store.getState().open!.findings.discoveries[0]!;
+  const place = questSearch.store.getState().findings.discoveries[0]!;
   await quests.toggleStop(id, place);
   expect(await quests.detourTo(place)).toBeDefined();
-  quests.setScope(id, { rangeMiles: 25, categories: ['waterfall', 'park'] });
+  questSearch.setScope(id, { rangeMiles: 25, categories: ['waterfall', 'park'] });
   await phone.settle(app);
   await directions.openPlace(place);
   await directions.openLeg(remainingLegs([{ ...place, visited: false }], EASTERBY)[0]!);

@@ -80,14 +80,14 @@ const ACTIONS = {
   },
   leave: ({ app }) => app.quests.abandonDraft(),
   open: ({ app }, dice) => app.quests.open(pick(questsOf(app), dice)?.id ?? 'none'),
-  cancel: ({ app }) => app.quests.cancelSearch(),
-  retry: ({ app }) => app.quests.retrySearch(),
+  cancel: ({ app }) => app.questSearch.cancel(),
+  retry: ({ app }) => app.questSearch.retry(),
   rescope: onOpenQuest(({ app }, id, dice) =>
-    app.quests.setScope(id, { rangeMiles: pick(RANGES, dice)!, categories: CATEGORIES.slice(dice % 5) }),
+    app.questSearch.setScope(id, { rangeMiles: pick(RANGES, dice)!, categories: CATEGORIES.slice(dice % 5) }),
   ),
   switchRoute: onOpenQuest(({ app }, id, dice) => app.quests.switchRoute(id, dice % ROUTES.length)),
   toggleStop: onOpenQuest(({ app }, id, dice) => {
-    const place = pick(app.quests.store.getState().open?.findings.discoveries ?? [], dice);
+    const place = pick(app.questSearch.store.getState().findings.discoveries ?? [], dice);
     return place && app.quests.toggleStop(id, place);
   }),
   save: keep((app, id) => app.quests.save(id, 'Weekend')),
@@ -255,7 +255,7 @@ test.each(Object.entries(MANGLINGS))('any one record %s harms no other', async (
         const isOpen = await app.quests.open(quest.id);
         await phone.settle(app);
         if (isSpared(quest)) expect(isOpen).toBe(true);
-        if (isOpen) expect(app.quests.store.getState().open?.findings.discoveries).toHaveLength(2);
+        if (isOpen) expect(app.questSearch.store.getState().findings.discoveries).toHaveLength(2);
       }
       if (area === 'stored') expect([...phone.stored.values()]).toContain(mangle(text));
     }

@@ -1,9 +1,10 @@
 import { routeSchema } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
+import type { RecordKey } from '@/lib/storage/recordKey';
 import type { Records } from '@/lib/storage/records';
 
-import { FINDINGS_MIGRATIONS, QUEST_MIGRATIONS, ROUTE_MIGRATIONS } from './migrations';
-import { questSchema, storedFindingsSchema, type Quest, type StoredFindings } from './types';
+import { QUEST_MIGRATIONS, ROUTE_MIGRATIONS } from './migrations';
+import { questSchema, type Quest } from './types';
 
 const QUESTS = 'quest/';
 const PARTS = 'quest-part/';
@@ -13,11 +14,6 @@ const routeKey = (id: string, index: number) => ({
   name: partKey(id, `route-${index}`),
   schema: routeSchema,
   migrations: ROUTE_MIGRATIONS,
-});
-const findingsKey = (id: string) => ({
-  name: partKey(id, 'findings'),
-  schema: storedFindingsSchema,
-  migrations: FINDINGS_MIGRATIONS,
 });
 
 /** Parts are written before their Quest and removed after it, so a kill never leaves half a Quest. */
@@ -49,8 +45,9 @@ export function createArchive(records: Records) {
       }
       return routes;
     },
-    readFindings: (id: string) => records.read(findingsKey(id)),
-    writeFindings: (id: string, findings: StoredFindings) => records.write(findingsKey(id), findings),
+    readPart: <T>(id: string, part: RecordKey<T>) => records.read({ ...part, name: partKey(id, part.name) }),
+    writePart: <T>(id: string, part: RecordKey<T>, value: T) =>
+      records.write({ ...part, name: partKey(id, part.name) }, value),
     removeFindings: (id: string) => records.remove(partKey(id, 'findings')),
     async remove(id: string) {
       await records.remove(QUESTS + id);

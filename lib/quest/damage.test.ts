@@ -78,12 +78,12 @@ test('whatever befalls one Quest, the other opens whole and no damaged text is o
         place: { ...place, kind: 'Waterfall', source: 'osm' },
       })),
     );
-    expect([open.routes.length, open.findings.found]).toEqual([2, 5]);
+    expect([open.routes.length, app.questSearch.store.getState().findings.found]).toEqual([2, 5]);
 
     const canOpen = !changed.has('quest/id-1') && !changed.has('quest-part/id-1/route-0');
     expect(await app.quests.open('id-1')).toBe(canOpen);
     await phone.settle(app);
-    if (canOpen) expect(app.quests.store.getState().open.findings.found).toBeGreaterThan(0);
+    if (canOpen) expect(app.questSearch.store.getState().findings.found).toBeGreaterThan(0);
 
     // Without its own record a Quest counts as deleted, and its parts are swept up.
     if (changed.get('quest/id-1') === null) return;
@@ -143,9 +143,14 @@ test('a Quest whose route is damaged gets a new one through its middle, and keep
   const relaunched = await phone.launch();
   expect(await relaunched.quests.open('id-1')).toBe(true);
   await phone.settle(relaunched);
-  const { all, open } = relaunched.quests.store.getState();
+  const { all } = relaunched.quests.store.getState();
   const [stop] = all.find(({ id }) => id === 'id-1').stops;
   expect([stop.place.name, stop.detour]).toEqual(['Mile 25', undefined]);
-  expect(open.findings.discoveries.map(({ name }) => name).sort()).toEqual(['Mile 25', 'New Falls']);
+  expect(
+    relaunched.questSearch.store
+      .getState()
+      .findings.discoveries.map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Mile 25', 'New Falls']);
   expect(phone.stored.get('setAside:quest-part/id-1/route-0:1')).toBe('{"form');
 });

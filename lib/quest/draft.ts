@@ -1,13 +1,10 @@
-import { isInScope } from '@/lib/discovery/filter';
-import { QUEST_CAP } from '@/lib/discovery/search';
 import { describeTrip } from '@/lib/format/text';
 import { formatDay } from '@/lib/format/time';
-import type { RouteLine } from '@/lib/geo/routeLine';
 import type { Spot } from '@/lib/places/types';
 import type { PlannerState } from '@/lib/planner/planner';
 
 import type { routeFacts } from './routeFacts';
-import { MAX_QUEST_NAME, type Quest, type StoredFindings } from './types';
+import { MAX_QUEST_NAME, type Quest } from './types';
 
 const shorten = (label: string, length: number) =>
   label.length <= length
@@ -47,19 +44,5 @@ export function draftQuest(
     stateAnswers: {},
     freeStart: null,
     completedAt: null,
-  };
-}
-
-/** The highlights that Route Choice has measured, so that a new Quest opens with rows. */
-export function previewedFindings(plan: PlannerState, line: RouteLine): StoredFindings | undefined {
-  const highlights = plan.previews[plan.chosenRoute]?.highlights?.filter((place) => isInScope(place, plan));
-  if (!highlights?.length) return undefined;
-  return {
-    rangeMiles: plan.rangeMiles,
-    categories: [...plan.categories],
-    routeIndex: plan.chosenRoute,
-    discoveries: highlights.slice(0, QUEST_CAP),
-    found: highlights.length,
-    unsearched: [[0, line.lengthM]],
   };
 }

@@ -1,25 +1,23 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Ground } from '@/lib/discovery/ground';
-import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
-import type { MeasuredPlace, Scope } from '@/lib/discovery/types';
+import type { MeasuredPlace } from '@/lib/discovery/types';
 import type { LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { isOutdoors } from '@/lib/places/place';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import type { AccessPoint, PlaceService, Route } from '@/lib/places/types';
 import type { PlannerState } from '@/lib/planner/planner';
+import type { RecordKey } from '@/lib/storage/recordKey';
 import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 import { FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { createArchive } from './archive';
 import { askDetour } from './detour';
-import { draftQuest, previewedFindings } from './draft';
-import { followQuest, type QuestSearch } from './questSearch';
+import { draftQuest } from './draft';
 import { middleOfRoute, movedToRoute, routeFacts } from './routeFacts';
 import { aimStop, insertByRoute, sortByRoute, type Target } from './stops';
-import { questNameSchema, type OpenQuest, type Quest, type Stop, type StoredFindings } from './types';
+import { questNameSchema, type OpenQuest, type Quest, type Stop } from './types';
 
 export interface QuestsState {
   /** Newest first. A draft is here but not stored. */
@@ -33,7 +31,6 @@ export const selectQuest = (id: string) => (state: QuestsState) => state.all.fin
 interface Dependencies {
   records: Records;
   places: PlaceService;
-  ground: Ground;
   clock: Clock;
   newId: () => string;
   unlock: {
@@ -43,13 +40,12 @@ interface Dependencies {
   };
 }
 
-export function createQuests({ records, places, ground, clock, newId, unlock }: Dependencies) {
+export function createQuests({ records, places, clock, newId, unlock }: Dependencies) {
   const store = createStore<QuestsState>(() => ({ all: [], open: null }));
   const archive = createArchive(records);
   const find = (id: string) => selectQuest(id)(store.getState());
   const highestFreeStart = () =>
     store.getState().all.reduce((most, { freeStart }) => Math.max(most, freeStart ?? 0), 0);
-  let search: QuestSearch | undefined;
   let wantedId: string | undefined;
   let activation = Promise.resolve();
 
@@ -69,8 +65,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
   const findStop = (id: string, stopId: string) => find(id)?.stops.find((stop) => stop.id === stopId);
 
   function close() {
-    search?.stop();
-    search = wantedId = undefined;
+    wantedId = undefined;
     store.setState(({ all }) => ({ open: null, all: all.filter(({ status }) => status !== 'draft') }));
   }
 
@@ -85,7 +80,7 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     await Promise.all(replaced.map(({ id }) => remove(id)));
   }
 
-  async function activate(id: string, routes: Route[]) {
+  async function makeActive(id: string, routes: Route[]) {
     const isDraft = () => find(id)?.status === 'draft';
     if (!isDraft() || !(await succeeds(archive.writeRoutes(id, routes))) || !isDraft()) return;
     const freeStart = unlock.nextFreeStart();
@@ -95,33 +90,11 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     if (isStored) await dropReplaced();
   }
 
-  function keepFindings(id: string, routes: Route[], findings: StoredFindings) {
-    activation = activation.then(async () => {
-      await activate(id, routes);
-      if ((find(id)?.status ?? 'draft') !== 'draft') await succeeds(archive.writeFindings(id, findings));
-    });
-  }
-
-  function show(id: string, routes: Route[], stored?: StoredFindings) {
+  function show(id: string, routes: Route[]) {
     const quest = find(id);
     const route = quest && routes[quest.routeIndex];
-    if (!quest || !route) return false;
-    const line = lineOf(route);
-    search?.stop();
-    store.setState({ open: { id, routes, line, findings: NO_FINDINGS, progress: NOT_RUNNING } });
-    search = followQuest({
-      ground,
-      places,
-      line,
-      stored: stored?.routeIndex === quest.routeIndex ? stored : undefined,
-      getQuest: () => find(id) ?? quest,
-      onChange: (findings, progress) =>
-        store.setState(({ open }) => ({ open: open && { ...open, findings, progress } })),
-      onFindings: (findings) => keepFindings(id, routes, findings),
-      onStateAnswer: (placeId, state) =>
-        void change(id, ({ stateAnswers }) => ({ stateAnswers: { ...stateAnswers, [placeId]: state } })),
-    });
-    return true;
+    if (route) store.setState({ open: { id, routes, line: lineOf(route) } });
+    return route !== undefined;
   }
 
   /** A town or an address is driven to as it is, not to some car park near its middle. */
@@ -192,21 +165,19 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       const quest = draftQuest({ ...plan, start, destination }, facts, newId(), clock.now());
       wantedId = quest.id;
       store.setState(({ all }) => ({ all: [quest, ...all] }));
-      const previewed = previewedFindings(plan, lineOf(route));
-      show(quest.id, routes, previewed);
-      if (previewed) keepFindings(quest.id, routes, previewed);
+      show(quest.id, routes);
       return quest.id;
     },
 
-    /** Fills `open` and resumes an unfinished search. False when there is no such Quest to open. */
+    /** Fills `open`. False when there is no such Quest to open. */
     async open(id: string): Promise<boolean> {
       if (store.getState().open?.id === id) return true;
       const quest = find(id);
       if (!quest) return false;
       close();
       wantedId = id;
-      const [routes, stored] = await Promise.all([archive.readRoutes(quest), archive.readFindings(id)]);
-      return wantedId !== id || store.getState().open?.id === id || show(id, routes, stored);
+      const routes = await archive.readRoutes(quest);
+      return wantedId !== id || store.getState().open?.id === id || show(id, routes);
     },
 
     /** Call on leaving Discoveries: a Quest that never got its places is dropped. */
@@ -214,16 +185,20 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
       if (wantedId && find(wantedId)?.status === 'draft') close();
     },
 
-    cancelSearch: () => search?.cancel(),
-    retrySearch: () => search?.retry(),
-    /** Searches this stretch of the route before the rest. */
-    searchFirst: (fromM: number, toM: number) => search?.favour([fromM, toM]),
-
-    setScope(id: string, { rangeMiles, categories }: Scope) {
-      if (categories.length === 0) return;
-      void change(id, () => ({ rangeMiles, categories: [...categories] }));
-      if (wantedId === id) search?.rescope();
+    /** Makes the open draft active, which uses its free start. Any further call changes nothing. */
+    activate(id: string): Promise<void> {
+      const { open } = store.getState();
+      if (open?.id === id) activation = activation.then(() => makeActive(id, open.routes));
+      return activation;
     },
+
+    update: (id: string, patch: Partial<Quest>) => change(id, () => patch),
+
+    /** A record that is removed with its Quest. */
+    readPart: archive.readPart,
+    /** Resolves whether it is stored. A draft or a deleted Quest stores nothing. */
+    writePart: async <T>(id: string, part: RecordKey<T>, value: T) =>
+      (find(id)?.status ?? 'draft') !== 'draft' && succeeds(archive.writePart(id, part, value)),
 
     switchRoute(id: string, routeIndex: number) {
       const { open } = store.getState();
@@ -288,3 +263,5 @@ export function createQuests({ records, places, ground, clock, newId, unlock }: 
     },
   };
 }
+
+export type Quests = ReturnType<typeof createQuests>;

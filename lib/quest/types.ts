@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-import {
-  RANGES,
-  SEGMENTS,
-  type Findings,
-  type MeasuredPlace,
-  type SearchProgress,
-} from '@/lib/discovery/types';
+import { RANGES, SEGMENTS, type MeasuredPlace } from '@/lib/discovery/types';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { accessSchema, placeSchema, spotSchema } from '@/lib/places/placeSchema';
 import { CATEGORIES, type Route } from '@/lib/places/types';
@@ -16,7 +10,7 @@ const MOST_STORED_ROUTES = 20;
 
 const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 
-const measuredPlaceSchema = placeSchema.extend({
+export const measuredPlaceSchema = placeSchema.extend({
   offRouteM: z.number(),
   alongRouteM: z.number(),
   segment: z.enum(SEGMENTS),
@@ -64,18 +58,9 @@ export const questSchema = z.object({
   completedAt: z.number().nullable(),
 });
 
-export const storedFindingsSchema = z.object({
-  ...scope,
-  routeIndex: z.int(),
-  discoveries: z.array(measuredPlaceSchema.extend({ category: z.enum(CATEGORIES) })),
-  found: z.int(),
-  unsearched: z.array(z.tuple([z.number(), z.number()])),
-});
-
 export type Stop = z.infer<typeof stopSchema>;
 export type Detour = NonNullable<Stop['detour']>;
 export type Quest = z.infer<typeof questSchema>;
-export type StoredFindings = z.infer<typeof storedFindingsSchema>;
 
 /** The large parts of the one Quest on screen. */
 export interface OpenQuest {
@@ -83,8 +68,6 @@ export interface OpenQuest {
   routes: Route[];
   /** The chosen route; `line.path` is its positions. */
   line: RouteLine;
-  findings: Findings;
-  progress: SearchProgress;
 }
 
 export const MAX_QUEST_NAME = 60;

@@ -33,12 +33,12 @@ export function DiscoveriesScreen() {
 
 function Discoveries({ quest, open }: QuestProps) {
   const styles = useStyles();
-  const { quests } = useApp();
+  const { questSearch } = useApp();
   const { top } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const listing = useListing({ quest, open });
-  const { rows, filter } = listing;
-  const { line, progress } = open;
+  const { rows, filter, progress } = listing;
+  const { line } = open;
   const tray = useRef<MapTrayHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [selected, setSelected] = useState<{ id: string } | null>(null);
@@ -68,7 +68,7 @@ function Discoveries({ quest, open }: QuestProps) {
   function jumpTo(alongM: number) {
     const gapTo = (place: Discovery) => Math.abs(place.alongRouteM - alongM);
     const [nearest] = [...rows].sort((a, b) => gapTo(a) - gapTo(b));
-    quests.searchFirst(alongM, alongM);
+    questSearch.searchFirst(alongM, alongM);
     if (!nearest) return;
     if (listing.sort !== 'route') listing.setSort('route');
     listing.hold();
@@ -103,7 +103,7 @@ function Discoveries({ quest, open }: QuestProps) {
         <View>
           <BarText>
             {progress.isRunning ? (
-              <SearchStatus progress={progress} onCancel={quests.cancelSearch} />
+              <SearchStatus progress={progress} onCancel={questSearch.cancel} />
             ) : (
               <FreeBadge />
             )}
@@ -134,7 +134,7 @@ function Discoveries({ quest, open }: QuestProps) {
           line={line}
           places={rows}
           stops={quest.stops}
-          unsearched={open.findings.unsearched}
+          unsearched={listing.unsearched}
           onJump={jumpTo}
         />
         <ActionButton

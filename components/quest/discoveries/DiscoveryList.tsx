@@ -18,13 +18,13 @@ interface DiscoveryListProps extends QuestProps {
   header: ReactNode;
 }
 
-export function DiscoveryList({ quest, open, listing, selected, header }: DiscoveryListProps) {
+export function DiscoveryList({ quest, listing, selected, header }: DiscoveryListProps) {
   const styles = useStyles();
   const clearance = useBarClearance();
   const list = useRef<FlashListRef<Discovery>>(null);
   const { rows, newCount, revision, hold } = listing;
-  const { progress } = open;
-  const gaps = gapsWithin(open.findings.unsearched, listing.filter, quest.routeDistanceM);
+  const { progress } = listing;
+  const gaps = gapsWithin(listing.unsearched, listing.filter, quest.routeDistanceM);
   const stopIds = new Set(quest.stops.map(({ place }) => place.id));
 
   useEffect(() => {

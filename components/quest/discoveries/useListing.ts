@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { NO_FILTER, stretchOf, type Filter, type Sort } from '@/lib/discovery/filter';
 import type { Findings, Scope } from '@/lib/discovery/types';
@@ -6,8 +7,9 @@ import type { QuestProps } from '../QuestGate';
 import { listingOf } from './listing';
 
 /** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
-export function useListing({ quest, open: { findings } }: QuestProps) {
-  const { quests } = useApp();
+export function useListing({ quest }: QuestProps) {
+  const { quests, questSearch } = useApp();
+  const { findings, progress } = useStore(questSearch.store);
   const { id, routeDistanceM, rangeMiles, categories } = quest;
   const [filter, setFilter] = useState(NO_FILTER);
   const [sort, setSort] = useState<Sort>('closest');
@@ -24,6 +26,8 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
 
   return {
     ...listing,
+    progress,
+    unsearched: findings.unsearched,
     filter,
     sort,
     /** Goes up whenever the list is made anew, and so should start from its top. */
@@ -35,7 +39,7 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
     setFilter(next: Filter) {
       refresh();
       setFilter(next);
-      if (next.segment) quests.searchFirst(...stretchOf(next.segment, routeDistanceM));
+      if (next.segment) questSearch.searchFirst(...stretchOf(next.segment, routeDistanceM));
     },
     setSort(next: Sort) {
       refresh();
@@ -43,7 +47,7 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
     },
     setScope(change: Partial<Scope>) {
       refresh();
-      quests.setScope(id, { rangeMiles, categories, ...change });
+      questSearch.setScope(id, { rangeMiles, categories, ...change });
     },
     switchRoute(index: number) {
       refresh();
@@ -52,7 +56,7 @@ export function useListing({ quest, open: { findings } }: QuestProps) {
     },
     retry() {
       refresh();
-      quests.retrySearch();
+      questSearch.retry();
     },
   };
 }

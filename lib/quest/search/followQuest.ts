@@ -8,7 +8,8 @@ import { loadStateAtlas } from '@/lib/geo/states';
 import { isOutdoors } from '@/lib/places/place';
 import type { PlaceService } from '@/lib/places/types';
 
-import type { Quest, StoredFindings } from './types';
+import type { Quest } from '../types';
+import type { StoredFindings } from './storedPlaces';
 
 const STORE_EVERY_MS = 3000;
 
