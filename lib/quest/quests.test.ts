@@ -186,7 +186,6 @@ test('a town that is a stop gets no parking, and is not listed as a landmark', a
     id: 'node/town',
     name: 'Midtown',
     category: null,
-    category: 'landmark',
     tags: {},
   });
   app.questSearch.setScope(id, within(25));
