@@ -21,13 +21,16 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
   const quest = useStore(quests.store, selectQuest(id));
   const open = useStore(quests.store, (state) => (state.open?.id === id ? state.open : null));
   const [isUnreadable, setIsUnreadable] = useState(false);
+  const [readFailure, setReadFailure] = useState<unknown>();
   const isUnlocked = useIsUnlocked();
   const status = quest?.status;
   useFocusEffect(
     useCallback(() => {
-      void quests.open(id).then((isOpen) => setIsUnreadable(!isOpen));
+      void quests.open(id).then((isOpen) => setIsUnreadable(!isOpen), setReadFailure);
     }, [quests, id]),
   );
+  // The screen's error boundary offers Retry.
+  if (readFailure) throw readFailure;
 
   if (!isUnlocked && (status === 'saved' || status === 'completed')) {
     return (

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -13,7 +12,6 @@ export function StorageBanner() {
   const { bottom } = useSafeAreaInsets();
   const hasUnsaved = useStore(records.store, ({ unsavedKeys }) => unsavedKeys.length > 0);
   const hasUnreadable = useStore(records.store, ({ unreadableKeys }) => unreadableKeys.length > 0);
-  useEffect(() => void records.recallUnreadable(), [records]);
   if (!hasUnsaved && !hasUnreadable) return null;
   return (
     <View style={[styles.banner, { paddingBottom: Math.max(bottom, styles.banner.padding) }]}>

@@ -4,19 +4,21 @@ import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
 import { goBack, themedStyles, Notice } from '@/components/ui';
+import { ReadFailure } from '@/lib/storage/records';
 
 /** On its own it stands in for the whole app, when there is no screen left to go back to. */
-export function CrashScreen({ retry, onLeave }: ErrorBoundaryProps & { onLeave?: () => void }) {
+export function CrashScreen({ error, retry, onLeave }: ErrorBoundaryProps & { onLeave?: () => void }) {
   const styles = useStyles();
   // A failure at launch would otherwise stay hidden behind the splash.
   useEffect(() => SplashScreen.hide(), []);
+  const isUnread = error instanceof ReadFailure;
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.centre}>
       <Notice
         kind="error"
-        title="This screen could not be shown"
+        title={isUnread ? 'Your saved data could not be read' : 'This screen could not be shown'}
         message="What you saved is still on this device."
-        action={{ label: 'Try again', onPress: () => void retry() }}
+        action={{ label: isUnread ? 'Retry' : 'Try again', onPress: () => void retry() }}
         secondaryAction={onLeave && { label: 'Go back', onPress: onLeave }}
       />
     </ScrollView>

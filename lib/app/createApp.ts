@@ -58,11 +58,12 @@ export function createApp(ports: Ports) {
   const explore = createExplore({ ...shared, ground });
   const directions = createDirections(shared);
   let loading: Promise<void> | undefined;
+  const unloaded = [settings, unlock, quests, hikes];
 
+  /** After a failure it goes on from the store that failed, so that none is loaded twice. */
   async function load() {
-    await settings.load();
-    await unlock.load();
-    await Promise.all([quests.load(), hikes.load()]);
+    for (; unloaded[0]; unloaded.shift()) await unloaded[0].load();
+    await records.recallUnreadable();
   }
 
   return {

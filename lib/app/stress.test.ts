@@ -226,7 +226,7 @@ test.each([0, 5, 10, 20, 40, 80])(
 const MANGLINGS: Record<string, (text: string) => string> = {
   'cut short': (text) => text.slice(0, text.length / 2),
   'replaced by null': () => 'null',
-  'from a later version': (text) => text.replace('"format":1', '"format":2'),
+  'from a later version': (text) => text.replace(/"format":\d/, '"format":9'),
   'with text for its numbers': (text) => text.replace(/(?<!"format"):(-?[\d.]+)(?=[,}])/g, ':"$1"'),
   'with its keys renamed': (text) => text.replace(/"(tags|name|runs|roads)":/g, '"lost":'),
   'with an empty route': (text) => text.replace(/"geometry":"[^"]*"/, '"geometry":""'),

@@ -65,7 +65,8 @@ export function createPicker({ places, records, loadTowns, near }: Dependencies)
     store,
 
     async load() {
-      allRecents = (await records.read(RECENTS_KEY)) ?? [];
+      // Searching works without them, and `records` refuses to replace a list that it could not read.
+      allRecents = (await records.read(RECENTS_KEY).catch(() => undefined)) ?? [];
       allTowns = await loadTowns();
       store.setState(({ text }) => suggestionsFor(text));
     },

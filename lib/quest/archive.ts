@@ -1,7 +1,7 @@
 import { routeSchema } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
 import type { RecordKey } from '@/lib/storage/recordKey';
-import type { Records } from '@/lib/storage/records';
+import { succeeds, type Records } from '@/lib/storage/records';
 
 import { QUEST_MIGRATIONS, ROUTE_MIGRATIONS } from './migrations';
 import { questSchema, type Quest } from './types';
@@ -28,8 +28,8 @@ export function createArchive(records: Records) {
       const keys = await records.keys(QUESTS);
       const stored = new Set(keys);
       const parts = await records.keys(PARTS);
-      await removeAll(parts.filter((key) => !stored.has(QUESTS + key.split('/')[1])));
       const quests = await Promise.all(keys.map((key) => records.read(questKey(key))));
+      await succeeds(removeAll(parts.filter((key) => !stored.has(QUESTS + key.split('/')[1]))));
       return quests.filter((quest) => quest !== undefined);
     },
     async writeRoutes(id: string, routes: readonly Route[]) {

@@ -9,6 +9,8 @@ export interface RecordKey<T> {
   schema: z.ZodType<T>;
   /** From format 1 to 2, from 2 to 3, and so on. */
   migrations?: readonly Migration[];
+  /** Prefixes of the keys that this record refers to. It never reaches the device before they do. */
+  dependsOn?: readonly string[];
 }
 
 const envelopeSchema = z.object({ format: z.int().min(1), value: z.unknown() });

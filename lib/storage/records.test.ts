@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createMemoryStore, type KeyValueStore } from './keyValue';
-import { createRecords } from './records';
+import { createRecords, ReadFailure } from './records';
 
 const key = (name: string) => ({ name, schema: z.object({ name: z.string() }) });
 const refuse = () => Promise.reject(new Error('Storage is not available'));
@@ -58,15 +58,51 @@ test('erasing every key also withdraws the report', async () => {
   expect([values.size, records.store.getState().unreadableKeys]).toEqual([0, []]);
 });
 
-test('a record that the device failed to read is set aside before it is replaced', async () => {
+test('a failed read rejects, and the record cannot be replaced until it has been read', async () => {
   const text = '{"format":1,"value":{"name":"Moab"}}';
   const { kv, values, mend, records } = setUp({ a: text });
   kv.getItem = refuse;
+  await expect(records.read(key('a'))).rejects.toThrow(ReadFailure);
+  mend();
+  await expect(records.write(key('a'), { name: 'blind' })).rejects.toThrow(ReadFailure);
+  await records.retryUnsaved();
+  expect([...values]).toEqual([['a', text]]);
+  expect(records.store.getState()).toEqual({ unsavedKeys: [], unreadableKeys: [] });
+
+  expect(await records.read(key('a'))).toEqual({ name: 'Moab' });
+  await records.write(key('a'), { name: 'Aspen' });
+  expect(values.get('a')).toContain('Aspen');
+});
+
+test('a damaged record that could not be copied is set aside before it is replaced', async () => {
+  const { kv, values, mend, records } = setUp({ a: '{' });
+  kv.setItem = refuse;
   expect(await records.read(key('a'))).toBeUndefined();
-  await expect(records.write(key('a'), { name: 'new' })).rejects.toThrow();
+  mend();
+  await records.write(key('a'), { name: 'new' });
+  expect(values.get('setAside:a:1')).toBe('{');
+});
+
+test('a failed `tryWrite` leaves nothing to retry', async () => {
+  const { kv, values, mend, records } = setUp();
+  kv.setItem = refuse;
+  await expect(records.tryWrite(key('a'), { name: 'Moab' })).rejects.toThrow();
   mend();
   await records.retryUnsaved();
-  expect(values.get('setAside:a:1')).toBe(text);
+  expect([values.size, await records.read(key('a'))]).toEqual([0, undefined]);
+});
+
+test('a record never reaches the device before one that it depends on', async () => {
+  const { kv, values, mend, records } = setUp();
+  const whole = { ...key('whole'), dependsOn: ['part/'] };
+  kv.setItem = async (name, text) => (name === 'part/1' ? refuse() : void values.set(name, text));
+  await expect(records.write(key('part/1'), { name: 'route' })).rejects.toThrow();
+  await expect(records.write(whole, { name: 'first' })).rejects.toThrow();
+  await records.retryUnsaved();
+  expect(values.size).toBe(0);
+  mend();
+  await records.write(whole, { name: 'second' });
+  expect([[...values.keys()], records.store.getState().unsavedKeys]).toEqual([['part/1', 'whole'], []]);
 });
 
 test('a failed write is reported, still reads back, and is saved by a retry', async () => {

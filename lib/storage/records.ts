@@ -16,6 +16,19 @@ export interface StorageProblems {
   unreadableKeys: string[];
 }
 
+/** The device did not answer, which says nothing about the record: it is neither missing nor damaged. */
+export class ReadFailure extends Error {}
+
+function failRead(cause: unknown): never {
+  throw new ReadFailure(`Storage could not be read: ${String(cause)}`, { cause });
+}
+
+interface Write extends Pick<RecordKey<unknown>, 'name' | 'dependsOn'> {
+  text: string;
+}
+
+const toWrite = <T>(key: RecordKey<T>, value: T): Write => ({ ...key, text: encodeRecord(key, value) });
+
 const isTooLarge = (text: string) =>
   text.length * 3 > MAX_BYTES && new TextEncoder().encode(text).length > MAX_BYTES;
 
@@ -23,12 +36,14 @@ const isTooLarge = (text: string) =>
 export function createRecords(kv: KeyValueStore) {
   const store = createStore<StorageProblems>(() => ({ unsavedKeys: [], unreadableKeys: [] }));
   const queue = new PQueue({ concurrency: 1 });
-  const unsaved = new Map<string, string>();
-  /** Keys that may hold something of which no copy could be taken yet. */
+  const unsaved = new Map<string, Write>();
+  /** Keys whose last read failed. What they hold is unknown, so it may not be replaced. */
+  const unread = new Set<string>();
+  /** Damaged records of which no copy could be taken yet. */
   const awaitingCopy = new Set<string>();
 
-  function setUnsaved(key: string, text: string | null) {
-    if (text !== null) unsaved.set(key, text);
+  function setUnsaved(key: string, write: Write | null) {
+    if (write) unsaved.set(key, write);
     else if (!unsaved.delete(key)) return;
     store.setState({ unsavedKeys: [...unsaved.keys()] });
   }
@@ -47,9 +62,9 @@ export function createRecords(kv: KeyValueStore) {
   async function setAside(key: string, text: string): Promise<boolean> {
     for (let copy = 1; ; copy++) {
       const copyKey = `${SET_ASIDE_PREFIX}${key}:${copy}`;
-      const held = await kv.getItem(copyKey);
-      if (held === text) return false;
-      if (held !== null) continue;
+      const earlier = await kv.getItem(copyKey);
+      if (earlier === text) return false;
+      if (earlier !== null) continue;
       // Marked first, so that a kill between the two writes cannot lose the report.
       await kv.setItem(UNSEEN_PREFIX + key, copyKey);
       await kv.setItem(copyKey, text);
@@ -59,11 +74,13 @@ export function createRecords(kv: KeyValueStore) {
 
   async function readNow<T>(recordKey: RecordKey<T>): Promise<T | undefined> {
     const key = recordKey.name;
+    unread.add(key);
+    const text = unsaved.get(key)?.text ?? (await kv.getItem(key).catch(failRead));
+    unread.delete(key);
+    if (text === null) return undefined;
+    const record = decodeRecord(recordKey, text);
+    if (record) return record.value;
     try {
-      const text = unsaved.get(key) ?? (await kv.getItem(key));
-      if (text === null) return undefined;
-      const record = decodeRecord(recordKey, text);
-      if (record) return record.value;
       // The original stays too, so that a later version of the app can still open it.
       if (await setAside(key, text)) reportUnreadable(key);
     } catch {
@@ -73,22 +90,30 @@ export function createRecords(kv: KeyValueStore) {
     return undefined;
   }
 
-  async function writeNow(key: string, text: string) {
+  async function writeNow({ name, text, dependsOn = [] }: Write) {
+    if (unread.has(name)) throw new ReadFailure(`The record ${name} must be read before it is replaced`);
+    if (isTooLarge(text)) throw new Error(`The record ${name} is too large to store`);
+    for (const earlier of unsaved.values())
+      if (dependsOn.some((prefix) => earlier.name.startsWith(prefix))) await writeNow(earlier);
+    const previous = awaitingCopy.has(name) ? await kv.getItem(name) : null;
+    if (previous !== null) await setAside(name, previous);
+    awaitingCopy.delete(name);
+    await kv.setItem(name, text);
+    setUnsaved(name, null);
+  }
+
+  async function writeOrKeep(write: Write) {
     try {
-      if (isTooLarge(text)) throw new Error(`The record ${key} is too large to store`);
-      const previous = awaitingCopy.has(key) ? await kv.getItem(key) : null;
-      if (previous !== null) await setAside(key, previous);
-      awaitingCopy.delete(key);
-      await kv.setItem(key, text);
-      setUnsaved(key, null);
+      await writeNow(write);
     } catch (error) {
-      setUnsaved(key, text);
+      if (!unread.has(write.name)) setUnsaved(write.name, write);
       throw error;
     }
   }
 
   async function removeNow(key: string) {
     await kv.removeItem(key);
+    unread.delete(key);
     awaitingCopy.delete(key);
     setUnsaved(key, null);
     if (key.startsWith(UNSEEN_PREFIX)) withdrawReport(key.slice(UNSEEN_PREFIX.length));
@@ -96,26 +121,33 @@ export function createRecords(kv: KeyValueStore) {
 
   return {
     store,
+    /** Undefined when the record is missing or damaged. Rejects with a `ReadFailure` when the device fails. */
     read: <T>(key: RecordKey<T>): Promise<T | undefined> => queue.add(() => readNow(key)),
+    /** For a change that is already on screen: if it fails, it is reported and kept for `retryUnsaved`. */
     write<T>(key: RecordKey<T>, value: NoInfer<T>): Promise<void> {
-      const text = encodeRecord(key, value);
-      return queue.add(() => writeNow(key.name, text));
+      const write = toWrite(key, value);
+      return queue.add(() => writeOrKeep(write));
+    },
+    /** For a change that is shown only once it is stored: if it fails, it has not happened. */
+    tryWrite<T>(key: RecordKey<T>, value: NoInfer<T>): Promise<void> {
+      const write = toWrite(key, value);
+      return queue.add(() => writeNow(write));
     },
     remove: (key: string): Promise<void> => queue.add(() => removeNow(key)),
     keys: (prefix: string): Promise<string[]> =>
       queue.add(async () => {
-        const all = new Set([...(await kv.getAllKeys()), ...unsaved.keys()]);
+        const all = new Set([...(await kv.getAllKeys().catch(failRead)), ...unsaved.keys()]);
         return [...all].filter((key) => key.startsWith(prefix));
       }),
     /** What fails again stays listed in `store`. */
     retryUnsaved: (): Promise<void> =>
       queue.add(async () => {
-        for (const [key, text] of [...unsaved]) await Promise.allSettled([writeNow(key, text)]);
+        for (const write of unsaved.values()) await succeeds(writeOrKeep(write));
       }),
     /** Reports again what an earlier launch set aside and the user has not dismissed. */
     recallUnreadable: (): Promise<void> =>
       queue.add(async () => {
-        for (const key of await kv.getAllKeys())
+        for (const key of await kv.getAllKeys().catch(failRead))
           if (key.startsWith(UNSEEN_PREFIX)) reportUnreadable(key.slice(UNSEEN_PREFIX.length));
       }),
     /** A mark that cannot be removed only brings its report back at the next launch. */

@@ -57,7 +57,8 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
   let pauseMs = 0;
   let pausedUntil = 0;
 
-  const readStored = async () => (token = await records?.read(TOKEN_KEY));
+  // A token that cannot be read only costs a new one.
+  const readStored = async () => (token = await records?.read(TOKEN_KEY).catch(() => undefined));
 
   async function renew(): Promise<Token> {
     try {
