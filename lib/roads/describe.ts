@@ -1,0 +1,39 @@
+import { pairs, range } from 'd3-array';
+
+import { createRouteLine } from '../geo/routeLine';
+import { chunkPath, type ChunkedPath } from './chunkedPath';
+import type { Graph } from './graph';
+import { decodeInSlices } from './longPolyline';
+import { edgesNear, ON_LINE_M } from './match';
+import { edgeShape } from './shape';
+import { mapInSlices } from './slices';
+import { sceneryOf } from './summary';
+import type { RoadOptions, RoadScenery } from './types';
+import type { Way } from './way';
+
+const SAMPLE_M = 800;
+
+/** The parts of an edge that a path drives. A route can end or turn round anywhere on a long edge, so it is sampled. */
+function drivenParts(graph: Graph, edge: number, path: ChunkedPath): Way {
+  const shape = createRouteLine(edgeShape(graph, edge));
+  const count = Math.ceil(shape.lengthM / SAMPLE_M);
+  const isDriven = range(count + 1).map(
+    (sample) => path.passesNear(shape.pointAt((shape.lengthM * sample) / count), ON_LINE_M).length > 0,
+  );
+  return pairs(isDriven).flatMap(([first, second], sample) =>
+    first && second ? { edge, from: sample / count, to: (sample + 1) / count } : [],
+  );
+}
+
+export async function describeLine(
+  graph: Graph,
+  geometry: string,
+  { month, signal }: RoadOptions,
+): Promise<RoadScenery> {
+  const path = await chunkPath(await decodeInSlices(geometry, signal), signal);
+  const listed = (await edgesNear(graph, path, signal)).filter(
+    (edge) => graph.scenicName[edge] || graph.season[edge],
+  );
+  const parts = await mapInSlices(listed, signal, (edge) => drivenParts(graph, edge, path));
+  return sceneryOf(graph, parts.flat(), month);
+}

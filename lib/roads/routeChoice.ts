@@ -1,0 +1,95 @@
+import { least, pairs, sort, sum } from 'd3-array';
+
+import { alternativeWays, isNearCopy } from './alternatives';
+import type { Graph } from './graph';
+import { sceneryM, scenicWay } from './scenic';
+import type { Network } from './search';
+import type { Snap } from './shape';
+import { pause } from './slices';
+import type { RoadRoute } from './types';
+import { edgesOf, stepsOn, sumOver, type Way } from './way';
+
+export interface Choice extends Pick<RoadRoute, 'kind' | 'isScenic'> {
+  way: Way;
+}
+
+const MOST_ROUTES = 3;
+const SCENIC_BUDGET = { factor: 1.5, extraS: 3600 };
+/** A scenic route is offered if it beats the fastest's scenery by this length and by this share. */
+const CLEARLY_BETTER = { metres: 8000, share: 0.25 };
+/** A fastest route with this much scenery for its length is itself scenic. */
+const SCENIC_SHARE = 0.2;
+/** What a road costs on top, as a share of its time, when a round trip has driven it already. */
+const REPEAT_PENALTY = 0.6;
+/** The same, when another card offers it. */
+const OFFERED_PENALTY = 0.6;
+
+/** Picks one way for each leg, paying extra for roads that this round trip or the `offered` routes already use. */
+function chain({ graph, weights }: Network, legs: Way[][], isRoundTrip: boolean, offered: Way = []): Way {
+  const offeredEdges = edgesOf(offered);
+  return legs.reduce<Way>((soFar, ways) => {
+    const driven = edgesOf(isRoundTrip ? soFar : []);
+    const price = (way: Way) =>
+      sumOver(way, weights) +
+      REPEAT_PENALTY * sumOver(stepsOn(way, driven), graph.seconds) +
+      OFFERED_PENALTY * sumOver(stepsOn(way, offeredEdges), graph.seconds);
+    return soFar.concat(least(ways, price)!);
+  }, []);
+}
+
+/** A road that is driven twice is seen once. */
+const distinctSceneryM = (graph: Graph, way: Way) =>
+  sceneryM(graph, [...new Map(way.map((step) => [`${step.edge} ${step.from + step.to}`, step])).values()]);
+
+async function scenicChain(
+  network: Network,
+  snaps: Snap[],
+  legs: Way[][],
+  fastest: Way,
+): Promise<Way | null> {
+  const { graph } = network;
+  const leastS = legs.map((ways) => sumOver(ways[0]!, graph.seconds));
+  let leftS = SCENIC_BUDGET.factor * sumOver(fastest, graph.seconds) + SCENIC_BUDGET.extraS;
+  let way: Way = [];
+  for (const [index, ends] of pairs(snaps).entries()) {
+    // Each leg gets its share of the time that the legs before it have left.
+    const budgetS = (leftS * leastS[index]!) / sum(leastS.slice(index)) || 0;
+    const leg = await scenicWay(network, ends, legs[index]!, budgetS, edgesOf(way));
+    leftS -= sumOver(leg, graph.seconds);
+    way = way.concat(leg);
+  }
+  const plainM = distinctSceneryM(graph, fastest);
+  const gainM = distinctSceneryM(graph, way) - plainM;
+  return gainM >= Math.max(CLEARLY_BETTER.metres, CLEARLY_BETTER.share * plainM) ? way : null;
+}
+
+/** Up to three ways through the points, in order of time: the fastest, a scenic one if any is better, and others. */
+export async function chooseRoutes(network: Network, snaps: Snap[], isRoundTrip: boolean): Promise<Choice[]> {
+  const { graph } = network;
+  const legs: Way[][] = [];
+  for (const [from, to] of pairs(snaps)) legs.push(await alternativeWays(network, from, to));
+  if (legs.some((ways) => ways.length === 0)) return [];
+
+  const secondsOf = (way: Way) => sumOver(way, graph.seconds);
+  const fastest = chain(network, legs, isRoundTrip);
+  // A way can be quicker than the fastest only by what that one avoids, such as gravel or Canada.
+  const isSlower = (way: Way) => secondsOf(way) >= secondsOf(fastest);
+  const others: Choice[] = [];
+  const scenic = await scenicChain(network, snaps, legs, fastest);
+  if (scenic && isSlower(scenic)) others.push({ way: scenic, kind: 'scenic', isScenic: true });
+  const isScenic =
+    others.length === 0 && sceneryM(graph, fastest) > SCENIC_SHARE * sumOver(fastest, graph.metres);
+
+  while (others.length < MOST_ROUTES - 1) {
+    await pause(network.signal);
+    const offered = [fastest, ...others.map(({ way }) => way)];
+    const offeredEdges = offered.map(edgesOf);
+    const isNew = (way: Way) => isSlower(way) && !offeredEdges.some((edges) => isNearCopy(graph, way, edges));
+    const way = (legs.length === 1 ? legs[0]! : [chain(network, legs, isRoundTrip, offered.flat())]).find(
+      isNew,
+    );
+    if (!way) break;
+    others.push({ way, kind: 'other', isScenic: false });
+  }
+  return [{ way: fastest, kind: 'fastest', isScenic }, ...sort(others, ({ way }) => secondsOf(way))];
+}

@@ -1,0 +1,48 @@
+import { least, sum } from 'd3-array';
+
+import type { LatLon } from '../geo/point';
+import type { Graph } from './graph';
+import { nearestRoad } from './nearby';
+import type { Snap } from './shape';
+import { mapInSlices } from './slices';
+import type { RoadOptions } from './types';
+import { waterBetweenM } from './water';
+import { isClosed } from './weights';
+
+const FARTHEST_ROAD_M = 60_000;
+/** A bridge that the atlas lacks may span this much. More water than this makes an island. */
+const LONGEST_BRIDGE_M = 3000;
+const WATER_HANDICAP_M = 8000;
+/** A town at the foot of a closed pass is not on the pass. */
+const CLOSED_HANDICAP_M = 1500;
+
+const componentOf = (graph: Graph, { edge }: Snap) => graph.component[graph.ends[edge * 2]!]!;
+
+/** Where a drive from or to a point meets the roads, if need be those of one component. */
+export function snapPoint(graph: Graph, point: LatLon, month: number, component?: number): Snap | null {
+  return nearestRoad(graph, point, FARTHEST_ROAD_M, (snap) => {
+    if (component !== undefined && componentOf(graph, snap) !== component) return Infinity;
+    const waterM = waterBetweenM(graph, snap, point);
+    if (waterM > LONGEST_BRIDGE_M) return Infinity;
+    const closedM = isClosed(graph, graph.season[snap.edge]!, month) ? CLOSED_HANDICAP_M : 0;
+    return closedM + (waterM > 0 ? WATER_HANDICAP_M : 0);
+  });
+}
+
+/** Snaps all the points to roads that are joined, so that a stray piece of road captures none of them. */
+export async function snapTogether(
+  graph: Graph,
+  points: readonly LatLon[],
+  { month, signal }: RoadOptions,
+): Promise<Snap[] | null> {
+  const nearest = await mapInSlices(points, signal, (point) => snapPoint(graph, point, month));
+  if (!nearest.every((snap) => snap !== null)) return null;
+  const components = new Set(nearest.map((snap) => componentOf(graph, snap)));
+  if (components.size === 1) return nearest;
+  const choices: Snap[][] = [];
+  for (const component of components) {
+    const snaps = await mapInSlices(points, signal, (point) => snapPoint(graph, point, month, component));
+    if (snaps.every((snap) => snap !== null)) choices.push(snaps);
+  }
+  return least(choices, (snaps) => sum(snaps, (snap) => snap.gapM)) ?? null;
+}
