@@ -4,6 +4,7 @@ import type { PlaceService, Spot } from '@/lib/places/types';
 import { createMemoryStore, type KeyValueStore } from '@/lib/storage/keyValue';
 import { createLocalBilling } from '@/lib/unlock/localBilling';
 
+import { bundledRoads } from './atlas';
 import { createFastClock, FAKE_SERVERS } from './fakePlaces';
 
 export const WESTERBY: Spot = { label: 'Westerby', lat: 44, lon: -121 };
@@ -78,6 +79,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       },
       tracker: { start: async () => 'started', stop: async () => undefined },
       clock: { now: clock.now, sleep: (ms) => native(() => clock.sleep(ms)) },
+      roads: bundledRoads,
       guide: createGuide(() => []),
       platform: 'ios',
       builtInServers: FAKE_SERVERS,

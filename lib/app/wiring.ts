@@ -6,11 +6,13 @@ import { billing } from '@/lib/device/billing';
 import { cacheStore } from '@/lib/device/cacheStore';
 import { removeCardImage } from '@/lib/device/cardImage';
 import { location } from '@/lib/device/location';
+import { readRoads } from '@/lib/device/roadsAsset';
 import { secureCount } from '@/lib/device/secureCount';
 import { tracker } from '@/lib/device/tracker';
 import { bundledGuide } from '@/lib/places/atlas/guide';
 import { createOsmService } from '@/lib/places/osm/service';
 import { readServers } from '@/lib/places/servers';
+import { createRoads } from '@/lib/roads/roads';
 import { systemClock } from '@/lib/time/clock';
 
 import { createApp } from './createApp';
@@ -24,6 +26,7 @@ export const app = createApp({
   tracker,
   removeCardImage,
   clock: systemClock,
+  roads: createRoads(readRoads),
   guide: bundledGuide,
   platform: Platform.OS,
   osVersion: Platform.Version,
