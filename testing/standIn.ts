@@ -19,6 +19,8 @@ interface StandInRequest {
   at: number;
   /** The ids of the tagged elements sent back, such as `node/1`. */
   sent: string[];
+  /** Resolves once the reply is sent or the client has hung up. */
+  closed: Promise<unknown>;
 }
 
 /** A reply in place of the right one, a cut connection, no answer, or an oversized reply that never ends. */
@@ -123,6 +125,7 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
 
   async function answer(incoming: IncomingMessage): Promise<Fault> {
     if (incoming.method === 'OPTIONS') return { status: 204, body: '' };
+    const { socket } = incoming;
     const url = new URL(incoming.url ?? '/', 'http://127.0.0.1');
     const service = (['osrm', 'overpass', 'nominatim'] as const).find((name) =>
       url.pathname.startsWith(`/${name}/`),
@@ -138,6 +141,7 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
       userAgent,
       at: Date.now(),
       sent: [],
+      closed: new Promise((resolve) => socket.once('close', resolve)),
     };
     const index = requests.filter((earlier) => earlier.service === service).length;
     requests.push(request);

@@ -1,5 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { FailureKind } from '@/lib/places/failure';
 import { Notice, type NoticeProps } from './Notice';
+import { Type } from './Type';
+import { usePauseSeconds, type Pause } from './usePause';
 
 const NO_CONNECTION = 'No connection — try again';
 
@@ -29,7 +33,7 @@ const WORDING: Record<FailureKind, Pick<NoticeProps, 'kind' | 'title' | 'message
   },
 };
 
-interface FailureNoticeProps {
+interface FailureNoticeProps extends Pause {
   kind: FailureKind;
   onRetry?: () => void;
   compact?: boolean;
@@ -37,9 +41,29 @@ interface FailureNoticeProps {
   message?: string;
 }
 
-export function FailureNotice({ kind, onRetry, compact, message }: FailureNoticeProps) {
+/** Says how long a pause lasts, and nothing while there is none. A timer, so that it is not read out each second. */
+export function PauseNotice(pause: Pause) {
+  const seconds = usePauseSeconds(pause);
+  if (seconds === 0) return null;
+  return (
+    <View role="timer" style={styles.pause}>
+      <Type variant="caption" color="inkSoft">
+        {pause.until ? `Trying again in ${seconds} s` : `The map service can be asked again in ${seconds} s`}
+      </Type>
+    </View>
+  );
+}
+
+export function FailureNotice({ kind, onRetry, compact, message, ...pause }: FailureNoticeProps) {
   const wording = WORDING[kind];
   const retry =
     onRetry && wording.kind === 'offline' ? { label: 'Retry', onPress: () => onRetry() } : undefined;
-  return <Notice {...wording} message={message ?? wording.message} action={retry} compact={compact} />;
+  return (
+    <View>
+      <Notice {...wording} message={message ?? wording.message} action={retry} compact={compact} />
+      <PauseNotice {...pause} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ pause: { alignItems: 'center', padding: 8 } });

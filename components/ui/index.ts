@@ -6,7 +6,7 @@ export { CategoryTile } from './CategoryTile';
 export { Choice } from './Choice';
 export { DataCredit } from './DataCredit';
 export { Dialog } from './Dialog';
-export { FailureNotice } from './FailureNotice';
+export { FailureNotice, PauseNotice } from './FailureNotice';
 export { goBack } from './goBack';
 export { HistoryRow } from './HistoryRow';
 export { Icon, type IconName } from './Icon';

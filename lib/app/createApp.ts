@@ -5,8 +5,8 @@ import type { DeviceLocation } from '@/lib/device/location';
 import { createHikes } from '@/lib/hike/hikes';
 import type { Tracker } from '@/lib/hike/types';
 import type { Guide } from '@/lib/places/atlas/guide';
-import { followServers } from '@/lib/places/serverChoice';
-import type { PlaceService, Servers } from '@/lib/places/types';
+import { followServers, type CreatePlaceService } from '@/lib/places/serverChoice';
+import type { Servers } from '@/lib/places/types';
 import { createPlanner } from '@/lib/planner/planner';
 import { createQuests } from '@/lib/quest/quests';
 import { createQuestSearch } from '@/lib/quest/search/questSearch';
@@ -32,7 +32,7 @@ export interface Ports {
   platform: string;
   osVersion?: string | number;
   builtInServers: Servers | null;
-  createPlaceService(servers: Servers | null): PlaceService;
+  createPlaceService: CreatePlaceService;
   newId(): string;
   openUrl(url: string): Promise<unknown>;
   removeCardImage(imagePath: string): void;
@@ -43,7 +43,7 @@ export function createApp(ports: Ports) {
   const records = createRecords(ports.storage);
   const settings = createSettings({ ...ports, records });
   const { servers } = settings;
-  const { places, forgetAnswers, onForget } = followServers(servers, ports.createPlaceService);
+  const { places, serverPauses, forgetAnswers, onForget } = followServers(servers, ports.createPlaceService);
   const shared = { ...ports, records, servers, places };
   const ground = createGround({
     ...shared,
@@ -75,6 +75,7 @@ export function createApp(ports: Ports) {
     settings,
     unlock,
     places,
+    serverPauses,
     ground,
     planner,
     quests,

@@ -8,6 +8,7 @@ import { createPicker } from '@/lib/picker/picker';
 import { createOsmService } from '@/lib/places/osm/service';
 import { loadTowns } from '@/lib/places/towns';
 import type { PlaceService } from '@/lib/places/types';
+import { version } from '@/package.json';
 import { createFastClock } from '@/testing/fakePlaces';
 import { osmNode, startStandIn } from '@/testing/standIn';
 import {
@@ -127,7 +128,7 @@ test('only coordinates and search text leave the phone, and only for the configu
   for (const { service, url, query, userAgent } of requests) {
     const { searchParams } = new URL(url, servers.osrmUrl);
     expect(ALLOWED_PARAMETERS[service]).toEqual(expect.arrayContaining([...searchParams.keys()]));
-    expect(userAgent).toBe(`OutdoorRouteDiscovery/1.0 (${servers.contact})`);
+    expect(userAgent).toBe(`OutdoorRouteDiscovery/${version} (${servers.contact})`);
     expect(secrets.filter((secret) => `${decodeURIComponent(url)} ${query}`.includes(secret))).toEqual([]);
   }
   const searches = requests.filter(({ url }) => url.includes('/search'));
@@ -136,7 +137,7 @@ test('only coordinates and search text leave the phone, and only for the configu
   for (const link of links) expect(link).toMatch(/^https:\/\/[a-z./]+\?(\w+=([-\d.,]+|d|driving)(&|$))+$/);
 });
 
-test('no code but the place servers’ channel and the map tiles can make a request', () => {
+test('no code but the place servers’ client and the map tiles can make a request', () => {
   const root = join(__dirname, '../..');
   const networking =
     /from 'axios'|\b(fetch|sendBeacon|downloadFileAsync)\(|XMLHttpRequest|WebSocket|EventSource/;
@@ -149,5 +150,5 @@ test('no code but the place servers’ channel and the map tiles can make a requ
     .filter(
       (file) => /(?<!\.test)\.tsx?$/.test(file) && networking.test(readFileSync(join(root, file), 'utf8')),
     );
-  expect(files.sort()).toEqual([join('lib/places/osm/channel.ts'), join('lib/tiles/googleTiles.ts')]);
+  expect(files.sort()).toEqual([join('lib/places/osm/http.ts'), join('lib/tiles/googleTiles.ts')]);
 });

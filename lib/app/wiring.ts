@@ -37,8 +37,8 @@ export const app = createApp({
     EXPO_PUBLIC_NOMINATIM_URL: process.env.EXPO_PUBLIC_NOMINATIM_URL,
     EXPO_PUBLIC_CONTACT: process.env.EXPO_PUBLIC_CONTACT,
   }),
-  createPlaceService: (servers) =>
-    createOsmService({ servers, clock: systemClock, canSetUserAgent: Platform.OS !== 'web' }),
+  createPlaceService: (servers, pauses) =>
+    createOsmService({ servers, pauses, clock: systemClock, canSetUserAgent: Platform.OS !== 'web' }),
   newId: randomUUID,
   openUrl: (url) => Linking.openURL(url),
 });

@@ -106,6 +106,8 @@ export interface PlaceService {
   reverseState(lat: number, lon: number, signal?: AbortSignal): Promise<string | null>;
 }
 
+export type ServerName = 'osrm' | 'overpass' | 'nominatim';
+
 /** Any of the three may be set alone. */
 export interface Servers {
   osrmUrl?: string;

@@ -5,7 +5,7 @@ import { ELEMENT_TYPES } from '@/lib/places/categories';
 import { ServiceFailure } from '@/lib/places/failure';
 import { forEachInSlices } from '@/lib/time/clock';
 
-import { busy, check, readJson, SHORT_PAUSE_MS, type Reply } from './channel';
+import { busy, check, readJson, SHORT_PAUSE_MS, type Reply } from './replies';
 
 /** The server turns a repeated query away until the time that the first one declared has passed. */
 const DUPLICATE_PAUSE_MS = 15_000;

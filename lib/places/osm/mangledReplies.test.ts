@@ -7,7 +7,7 @@ import { ServiceFailure } from '@/lib/places/failure';
 import { CATEGORIES, type Feature } from '@/lib/places/types';
 import { eastward } from '@/testing/fakePlaces';
 
-import type { Channel } from './channel';
+import type { RateLimitedClient } from './rateLimitedClient';
 import { createNominatim } from './nominatim';
 import { createOsrm } from './osrm';
 import { createOverpass } from './overpass';
@@ -109,12 +109,12 @@ function isCleanFeature({ id, name, tags, lines = [], bounds: box, ...point }: F
 }
 
 /** Each call answers whether its result is clean. */
-const READERS: [name: string, reply: unknown, isClean: (channel: Channel) => Promise<boolean>][] = [
+const READERS: [name: string, reply: unknown, isClean: (client: RateLimitedClient) => Promise<boolean>][] = [
   [
     'routes',
     ROUTES,
-    async (channel) =>
-      (await createOsrm(channel).routes([here, here])).every(
+    async (client) =>
+      (await createOsrm(client).routes([here, here])).every(
         ({ geometry: line, distanceM, durationS, startGapM, destinationGapM, roads }) =>
           [distanceM, durationS, startGapM, destinationGapM].every(isAmount) &&
           roads.every(isText) &&
@@ -124,22 +124,22 @@ const READERS: [name: string, reply: unknown, isClean: (channel: Channel) => Pro
   [
     'places',
     ELEMENTS,
-    async (channel) =>
+    async (client) =>
       (
-        await createOverpass(channel).placesAlong({ cells: [cellAt(here)] }, ['highlights', ...CATEGORIES])
+        await createOverpass(client).placesAlong({ cells: [cellAt(here)] }, ['highlights', ...CATEGORIES])
       ).every(isCleanFeature),
   ],
   [
     'enclosing parks',
     ELEMENTS,
-    async (channel) => (await createOverpass(channel).parksAround(here)).every(isCleanFeature),
+    async (client) => (await createOverpass(client).parksAround(here)).every(isCleanFeature),
   ],
   [
     'parking',
     ELEMENTS,
-    async (channel) =>
+    async (client) =>
       isOnGlobe(
-        (await createOverpass(channel).accessTo({
+        (await createOverpass(client).accessTo({
           id: 'way/2',
           name: 'Point Park',
           category: 'park',
@@ -150,16 +150,16 @@ const READERS: [name: string, reply: unknown, isClean: (channel: Channel) => Pro
   [
     'search',
     [HIT],
-    async (channel) =>
-      (await createNominatim(channel).search('falls')).every(
+    async (client) =>
+      (await createNominatim(client).search('falls')).every(
         (hit) => isOnGlobe(hit) && [hit.id, hit.name, hit.kind].every(isText) && areTags(hit.tags),
       ),
   ],
   [
     'state',
     HIT,
-    async (channel) => {
-      const state = await createNominatim(channel).reverseState(here.lat, here.lon);
+    async (client) => {
+      const state = await createNominatim(client).reverseState(here.lat, here.lon);
       return state === null || (isText(state) && state !== '');
     },
   ],

@@ -5,8 +5,8 @@ import { kindOf } from '@/lib/places/categories';
 import type { PlaceService, SearchResult, Tags } from '@/lib/places/types';
 import { wellFormed } from '@/lib/places/wellFormed';
 
-import { createAnswerCache } from './answerCache';
-import { readJson, type Channel, type Reply } from './channel';
+import type { RateLimitedClient } from './rateLimitedClient';
+import { readJson, type Reply } from './replies';
 import { usefulTags } from './tags';
 
 const COMMON_PARAMS = { format: 'jsonv2', addressdetails: 1, 'accept-language': 'en' };
@@ -86,31 +86,26 @@ function viewboxAround(point: LatLon): string {
   return [...southWest, Math.min(180, lon + NEAR_DEGREES), Math.min(90, lat + NEAR_DEGREES)].join(',');
 }
 
-export function createNominatim(channel: Channel): Pick<PlaceService, 'search' | 'reverseState'> {
-  const cachedSearch = createAnswerCache<SearchResult[]>(100);
-  const cachedState = createAnswerCache<string | null>(500);
-
+export function createNominatim(client: RateLimitedClient): Pick<PlaceService, 'search' | 'reverseState'> {
   return {
-    async search(text, near) {
+    async search(text, near, signal) {
       const q = wellFormed(text).trim().replace(/\s+/g, ' ');
       if (!q || IP_ADDRESS.test(q)) return [];
       const viewbox = near && viewboxAround(near);
       const params = { ...COMMON_PARAMS, q, viewbox, extratags: 1 };
-      return cachedSearch(`${viewbox} ${q.toLowerCase()}`, () =>
-        channel({ path: '/search', params, isUrgent: true }, readSearch),
-      );
+      const cacheKey = `search ${viewbox} ${q.toLowerCase()}`;
+      return client({ path: '/search', params, isUrgent: true, cacheKey, signal }, readSearch);
     },
 
-    reverseState(lat, lon) {
+    reverseState(lat, lon, signal) {
       const params = {
         ...COMMON_PARAMS,
         lat: lat.toFixed(5),
         lon: wrapLon(lon).toFixed(5),
         zoom: STATE_ZOOM,
       };
-      return cachedState(`${params.lat},${params.lon}`, () =>
-        channel({ path: '/reverse', params }, readState),
-      );
+      const cacheKey = `state ${params.lat},${params.lon}`;
+      return client({ path: '/reverse', params, cacheKey, signal }, readState);
     },
   };
 }

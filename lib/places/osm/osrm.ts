@@ -8,8 +8,8 @@ import { plainRoute } from '@/lib/places/route';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
-import { createAnswerCache } from './answerCache';
-import { busy, check, readJson, type Channel, type Reply } from './channel';
+import type { RateLimitedClient } from './rateLimitedClient';
+import { busy, check, readJson, type Reply } from './replies';
 
 const MAX_ROUTES = 3;
 const MAX_ROUTE_M = 10_000_000;
@@ -97,11 +97,9 @@ async function readRoutes(reply: Reply): Promise<Route[]> {
   });
 }
 
-export function createOsrm(channel: Channel): Pick<PlaceService, 'routes'> {
-  const cached = createAnswerCache<Route[]>(6);
-
+export function createOsrm(client: RateLimitedClient): Pick<PlaceService, 'routes'> {
   return {
-    routes(points) {
+    routes(points, signal) {
       const hasVias = points.length > 2;
       const path = `/route/v1/driving/${points.map(lonLatText).join(';')}`;
       const params = {
@@ -112,7 +110,7 @@ export function createOsrm(channel: Channel): Pick<PlaceService, 'routes'> {
         geometries: 'polyline6',
         steps: 'true',
       };
-      return cached(path, () => channel({ path, params }, readRoutes));
+      return client({ path, params, cacheKey: path, signal }, readRoutes);
     },
   };
 }

@@ -1,32 +1,37 @@
 import { ServiceFailure } from '@/lib/places/failure';
+import { createServerPauses, type ServerPauses } from '@/lib/places/pauses';
 import type { PlaceService, Servers } from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';
+import { version } from '@/package.json';
 
-import { createChannel, LONG_PAUSE_MS } from './channel';
 import { createNominatim } from './nominatim';
 import { createOsrm } from './osrm';
 import { createOverpass } from './overpass';
-
-const PRODUCT = 'OutdoorRouteDiscovery/1.0';
-/** OSRM and Nominatim both allow one request a second. */
-const PACE_MS = 1100;
+import { createRateLimitedClient, PACE_MS } from './rateLimitedClient';
+import { LONG_PAUSE_MS } from './replies';
 
 interface Options {
   servers: Servers | null;
   clock: Clock;
   /** False in a browser, which forbids it. */
   canSetUserAgent: boolean;
+  pauses?: ServerPauses;
 }
 
+/** Overpass queues a query for up to 15 s before refusing it, so a time-out can be a hidden 429. */
+const timeoutFailure = () => new ServiceFailure('tooHeavy', 'The server took too long', LONG_PAUSE_MS);
+
 /** The PlaceService on OSRM, Overpass and Nominatim. It never retries: that is the caller's choice. */
-export function createOsmService({ servers, clock, canSetUserAgent }: Options): PlaceService {
-  const shared = { clock, userAgent: canSetUserAgent ? `${PRODUCT} (${servers?.contact})` : null };
-  // Overpass queues a query for up to 15 s before refusing it, so a time-out can be a hidden 429.
-  const timeoutFailure = () => new ServiceFailure('tooHeavy', 'The server took too long', LONG_PAUSE_MS);
+export function createOsmService(options: Options): PlaceService {
+  const { servers, clock, canSetUserAgent, pauses = createServerPauses() } = options;
+  const userAgent = canSetUserAgent ? `OutdoorRouteDiscovery/${version} (${servers?.contact})` : null;
+  const shared = { clock, pauses, userAgent, gapMs: PACE_MS, cacheSize: 400 };
 
   return {
-    ...createOsrm(createChannel({ ...shared, baseUrl: servers?.osrmUrl, gapMs: PACE_MS })),
-    ...createNominatim(createChannel({ ...shared, baseUrl: servers?.nominatimUrl, gapMs: PACE_MS })),
-    ...createOverpass(createChannel({ ...shared, baseUrl: servers?.overpassUrl, gapMs: 0, timeoutFailure })),
+    ...createOsrm(createRateLimitedClient({ ...shared, baseUrl: servers?.osrmUrl, cacheSize: 6 })),
+    ...createNominatim(createRateLimitedClient({ ...shared, baseUrl: servers?.nominatimUrl })),
+    ...createOverpass(
+      createRateLimitedClient({ ...shared, baseUrl: servers?.overpassUrl, gapMs: 0, timeoutFailure }),
+    ),
   };
 }
