@@ -73,7 +73,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
       billing,
       location: {
         permission: async () => 'granted',
-        requestPermission: async () => 'granted',
+        watch: async () => () => undefined,
         currentFix: async () => ({ kind: 'fix', point: WESTERBY, accuracyM: 5, ageMs: 0 }),
         openSettings: async () => undefined,
       },

@@ -1,11 +1,11 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { useWhileVisible } from '@/components/position/useWhileVisible';
 import { DataCredit, Type } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
@@ -14,20 +14,6 @@ import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
 import { SearchResults } from './SearchResults';
 import { useExploreMap } from './useExploreMap';
-
-/** Permission may have been changed in the system's settings, and the user may have moved. */
-function useFreshPosition() {
-  const { explore } = useApp();
-  useFocusEffect(
-    useCallback(() => {
-      void explore.open();
-      const listener = AppState.addEventListener('change', (state) => {
-        if (state === 'active') void explore.open();
-      });
-      return () => listener.remove();
-    }, [explore]),
-  );
-}
 
 export function Explorer() {
   const { explore } = useApp();
@@ -44,7 +30,8 @@ export function Explorer() {
   const layers = useExploreMap(shown);
   const isSearching = search.status !== 'idle';
 
-  useFreshPosition();
+  // Permission may have been changed in the system's settings, and the user may have moved.
+  useWhileVisible(useCallback(() => void explore.open(), [explore]));
   useEffect(
     () =>
       explore.store.subscribe((next, previous) => {

@@ -9,24 +9,26 @@ import { useAges } from './useAges';
 
 /** What stands between the user and a good position, and the way on. */
 export function LocationNotice() {
-  const { explore, location } = useApp();
+  const { explore, position } = useApp();
   const describeAge = useAges();
   const { locationStatus, centre, you } = useStore(explore.store);
+  const canAskAgain = useStore(position.store, ({ permission }) => permission === 'askAgain');
   const tryAgain = { label: 'Try again', onPress: () => void explore.locate() };
-  const openSettings = { label: 'Open settings', onPress: () => void location.openSettings() };
+  const locateMe = { ...tryAgain, label: 'Use my location' };
+  const openSettings = { label: 'Open settings', onPress: () => void position.openSettings() };
 
   const notices: Partial<Record<LocationStatus, NoticeProps>> = {
     unasked: {
       title: 'Find outdoor places near you',
       message:
         'Your location is used to list the nearest waterfalls, trails and parks. Or search for a place above.',
-      action: { ...tryAgain, label: 'Use my location' },
+      action: locateMe,
     },
     denied: {
       title: 'Location is not allowed',
-      message:
-        'Explore needs your location to list places near you. Allow it in settings, or search for a place above.',
-      action: openSettings,
+      message: `Explore needs your location to list places near you. Allow it${canAskAgain ? '' : ' in settings'}, or search for a place above.`,
+      action: canAskAgain ? locateMe : openSettings,
+      secondaryAction: canAskAgain ? openSettings : undefined,
     },
     off: {
       title: 'Location is switched off',

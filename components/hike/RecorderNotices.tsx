@@ -13,7 +13,7 @@ const OBSTACLES = {
 };
 
 export function RecorderNotices() {
-  const { hikes, location } = useApp();
+  const { hikes, position } = useApp();
   const { obstacle, hasUnsavedData, recording } = useStore(hikes.recorder.store);
   return (
     <>
@@ -22,7 +22,7 @@ export function RecorderNotices() {
           compact
           kind="permission"
           {...OBSTACLES[obstacle]}
-          action={{ label: 'Open settings', onPress: () => void location.openSettings() }}
+          action={{ label: 'Open settings', onPress: () => void position.openSettings() }}
         />
       )}
       {recording?.wasInterrupted && (

@@ -2,13 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
 import { Notice } from '@/components/ui';
-import { CURRENT_LOCATION, locateHere, OBSTACLES, type Obstacle } from '@/lib/picker/currentLocation';
+import { CURRENT_LOCATION, locateHere, OBSTACLES } from '@/lib/position/currentLocation';
+import type { Obstacle } from '@/lib/position/types';
 import type { Spot } from '@/lib/places/types';
 
 import { PickerRow } from './PickerRow';
 
 export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => void }) {
-  const { location } = useApp();
+  const { position } = useApp();
   const [status, setStatus] = useState<'idle' | 'locating' | Obstacle>('idle');
   const isShown = useRef(false);
   useEffect(() => {
@@ -20,14 +21,14 @@ export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => voi
 
   async function locate() {
     setStatus('locating');
-    const found = await locateHere(location);
+    const found = await locateHere(position);
     // The user typed or left while waiting, and a late fix must not replace that choice.
     if (!isShown.current) return;
     if (typeof found === 'string') setStatus(found);
     else onChoose(found);
   }
 
-  const openSettings = { label: 'Open settings', onPress: () => void location.openSettings() };
+  const openSettings = { label: 'Open settings', onPress: () => void position.openSettings() };
   return (
     <>
       <PickerRow

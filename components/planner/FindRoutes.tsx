@@ -5,12 +5,13 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { ActionButton, Type } from '@/components/ui';
-import { locateHere, OBSTACLES, type Obstacle } from '@/lib/picker/currentLocation';
+import { locateHere, OBSTACLES } from '@/lib/position/currentLocation';
+import type { Obstacle } from '@/lib/position/types';
 import { whatIsMissing } from '@/lib/planner/planner';
 
 /** The planner's main button, under one line on what stands in its way. */
 export function FindRoutes() {
-  const { planner, location } = useApp();
+  const { planner, position } = useApp();
   const navigation = useNavigation();
   const missing = useStore(planner.store, whatIsMissing);
   const [isLocating, setIsLocating] = useState(false);
@@ -20,7 +21,7 @@ export function FindRoutes() {
   async function find() {
     const met = await planner.followPosition(() => {
       setIsLocating(true);
-      return locateHere(location);
+      return locateHere(position);
     });
     setIsLocating(false);
     setObstacle(met);

@@ -1,13 +1,14 @@
 import { createDirections } from '@/lib/directions/directions';
 import { createGround } from '@/lib/discovery/ground';
 import { createExplore } from '@/lib/explore/explore';
-import type { DeviceLocation } from '@/lib/device/location';
 import { createHikes } from '@/lib/hike/hikes';
 import type { Tracker } from '@/lib/hike/types';
 import type { Guide } from '@/lib/places/atlas/guide';
 import { followServers, type CreatePlaceService } from '@/lib/places/serverChoice';
 import type { Servers } from '@/lib/places/types';
 import { createPlanner } from '@/lib/planner/planner';
+import { createPosition } from '@/lib/position/position';
+import type { DeviceLocation } from '@/lib/position/types';
 import { createQuests } from '@/lib/quest/quests';
 import { createQuestSearch } from '@/lib/quest/search/questSearch';
 import type { Roads } from '@/lib/roads/types';
@@ -39,12 +40,13 @@ export interface Ports {
 }
 
 export function createApp(ports: Ports) {
-  const { clock, location, roads, guide } = ports;
+  const { clock, roads, guide } = ports;
   const records = createRecords(ports.storage);
   const settings = createSettings({ ...ports, records });
   const { servers } = settings;
   const { places, serverPauses, forgetAnswers, onForget } = followServers(servers, ports.createPlaceService);
-  const shared = { ...ports, records, servers, places };
+  const position = createPosition(ports);
+  const shared = { ...ports, position, records, servers, places };
   const ground = createGround({
     ...shared,
     files: ports.cacheFiles,
@@ -68,7 +70,7 @@ export function createApp(ports: Ports) {
 
   return {
     clock,
-    location,
+    position,
     roads,
     guide,
     records,

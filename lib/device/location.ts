@@ -1,23 +1,13 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import type { LatLon } from '@/lib/geo/point';
+import type { DeviceLocation, FixResult, LocationPermission, Reading } from '@/lib/position/types';
 
 import { openSystemSettings } from './systemSettings';
+import { watchPosition } from './watchPosition';
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
-
-export type FixResult =
-  { kind: 'fix'; point: LatLon; accuracyM: number; ageMs: number } | { kind: 'denied' | 'off' | 'timeout' };
-
-export interface DeviceLocation {
-  permission(): Promise<LocationPermission>;
-  requestPermission(): Promise<LocationPermission>;
-  /** Asks for permission if it was never asked for. Falls back to the last known position, with its age. */
-  currentFix(): Promise<FixResult>;
-  openSettings(): Promise<void>;
-}
-
+/** Slower than this, a receiver's heading is noise or a placeholder. */
+const MOVING_M_PER_S = 2;
 const FIX_TIMEOUT_MS = 15_000;
 const FRESH_FIX = {
   // Below High, Android relies on Wi-Fi and cell towers, of which a trailhead may have none.
@@ -28,9 +18,25 @@ const FRESH_FIX = {
   maximumAge: 0,
 };
 
-function toPermission({ granted, status }: Location.PermissionResponse): LocationPermission {
+async function permission(): Promise<LocationPermission> {
+  // iOS reports "denied" while location is off for the whole phone, so that is checked first.
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const { granted, status, canAskAgain } = await Location.getForegroundPermissionsAsync();
   if (granted) return 'granted';
-  return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+  if (status !== Location.PermissionStatus.DENIED) return 'undetermined';
+  // On the web `canAskAgain` is always true, though a browser never asks twice.
+  return canAskAgain && Platform.OS !== 'web' ? 'askAgain' : 'denied';
+}
+
+function toReading({ coords, timestamp }: Location.LocationObject): Reading {
+  const { latitude, longitude, accuracy, heading, speed } = coords;
+  const hasHeading = heading !== null && heading >= 0 && (speed ?? 0) >= MOVING_M_PER_S;
+  return {
+    point: { lat: latitude, lon: longitude },
+    accuracyM: accuracy ?? 0,
+    ageMs: Math.max(0, Date.now() - timestamp),
+    heading: hasHeading ? heading : undefined,
+  };
 }
 
 async function freshPosition(): Promise<Location.LocationObject | null> {
@@ -45,12 +51,8 @@ async function freshPosition(): Promise<Location.LocationObject | null> {
   }
 }
 
-const permission = async () => toPermission(await Location.getForegroundPermissionsAsync());
-const requestPermission = async () => toPermission(await Location.requestForegroundPermissionsAsync());
-
 /** Asks for permission where needed, and tells what stands in the way of a position. */
 export async function locationObstacle({ mustBePrecise = false } = {}): Promise<'denied' | 'off' | null> {
-  // iOS reports "denied" while location is off for the whole phone, so that is checked first.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   const isEnough = ({ granted, android, ios }: Location.LocationPermissionResponse) =>
     granted && !(mustBePrecise && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced'));
@@ -62,19 +64,12 @@ async function currentFix(): Promise<FixResult> {
   const obstacle = await locationObstacle();
   if (obstacle) return { kind: obstacle };
   const position = (await freshPosition()) ?? (await Location.getLastKnownPositionAsync().catch(() => null));
-  if (!position) return { kind: 'timeout' };
-  const { latitude, longitude, accuracy } = position.coords;
-  return {
-    kind: 'fix',
-    point: { lat: latitude, lon: longitude },
-    accuracyM: accuracy ?? 0,
-    ageMs: Math.max(0, Date.now() - position.timestamp),
-  };
+  return position ? { kind: 'fix', ...toReading(position) } : { kind: 'timeout' };
 }
 
 export const location: DeviceLocation = {
   permission,
-  requestPermission,
   currentFix,
+  watch: (onReading) => watchPosition((position) => onReading(toReading(position))),
   openSettings: openSystemSettings,
 };

@@ -1,8 +1,9 @@
-import type { FixResult, LocationPermission } from '@/lib/device/location';
 import { createGround } from '@/lib/discovery/ground';
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import { ServiceFailure } from '@/lib/places/failure';
 import type { PlaceService } from '@/lib/places/types';
+import { createPosition } from '@/lib/position/position';
+import type { FixResult, LocationPermission } from '@/lib/position/types';
 import { createMemoryStore } from '@/lib/storage/keyValue';
 import { createFakePlaces, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 
@@ -23,9 +24,14 @@ const { places: gorge } = createFakePlaces(
 function setUp(fix: FixResult | Promise<FixResult> = FIX, permission: LocationPermission = 'granted') {
   const placesAlong = jest.fn(gorge.placesAlong);
   const places: PlaceService = { ...gorge, placesAlong };
-  const location = { permission: async () => permission, currentFix: jest.fn(async () => fix) };
+  const location = {
+    permission: async () => permission,
+    currentFix: jest.fn(async () => fix),
+    watch: jest.fn(),
+    openSettings: jest.fn(),
+  };
   const ground = createGround({ places, files: createMemoryStore(), clock });
-  const explore = createExplore({ ground, places, location, clock });
+  const explore = createExplore({ ground, places, position: createPosition({ location, clock }), clock });
   return { explore, location, placesAlong, state: explore.store.getState };
 }
 

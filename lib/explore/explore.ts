@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { DeviceLocation } from '@/lib/device/location';
 import { sortPlaces } from '@/lib/discovery/filter';
 import type { Ground } from '@/lib/discovery/ground';
 import { NOT_RUNNING } from '@/lib/discovery/search';
 import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
+import type { PositionStore } from '@/lib/position/position';
 import type { Clock } from '@/lib/time/clock';
 
 import { searchAround } from './nearby';
@@ -19,6 +19,13 @@ const UNMOVED_M = 80;
 
 export type LocationStatus =
   'unchecked' | 'unasked' | 'locating' | 'denied' | 'off' | 'timeout' | 'stale' | 'approximate' | 'found';
+
+const WITHOUT_PERMISSION = {
+  undetermined: 'unasked',
+  askAgain: 'denied',
+  denied: 'denied',
+  off: 'off',
+} as const;
 
 export interface ExploreState {
   locationStatus: LocationStatus;
@@ -45,11 +52,11 @@ const BLANK: ExploreState = {
 interface Dependencies {
   ground: Ground;
   places: PlaceService;
-  location: Pick<DeviceLocation, 'permission' | 'currentFix'>;
+  position: Pick<PositionStore, 'checkPermission' | 'currentFix'>;
   clock: Clock;
 }
 
-export function createExplore({ ground, places, location, clock }: Dependencies) {
+export function createExplore({ ground, places, position, clock }: Dependencies) {
   const store = createStore<ExploreState>(() => BLANK);
   const placeSearch = createPlaceSearch(places);
   let nearby: ReturnType<typeof searchAround> | undefined;
@@ -79,7 +86,7 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
   async function locate({ isRefresh = false } = {}) {
     const move = ++latestMove;
     store.setState({ locationStatus: 'locating' });
-    const fix = await location.currentFix();
+    const fix = await position.currentFix();
     if (fix.kind !== 'fix') return store.setState({ locationStatus: fix.kind, you: null });
     const precision = fix.accuracyM > APPROXIMATE_FIX_M ? 'approximate' : 'found';
     store.setState({
@@ -93,8 +100,10 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
 
   function needsPosition() {
     const { centre, you, locationStatus } = store.getState();
-    if (centre?.label || locationStatus === 'locating') return false;
-    return !you || clock.now() - you.takenAt > STALE_FIX_MS;
+    if (locationStatus === 'locating') return false;
+    // Around a chosen place these stand only after the user has asked to be located.
+    if (centre?.label) return locationStatus === 'denied' || locationStatus === 'off';
+    return !you || locationStatus === 'approximate' || clock.now() - you.takenAt > STALE_FIX_MS;
   }
 
   return {
@@ -103,10 +112,11 @@ export function createExplore({ ground, places, location, clock }: Dependencies)
     locate,
     /** Call whenever Explore comes into view. It never prompts, so that the screen can explain first. */
     async open() {
-      const permission = await location.permission();
+      const permission = await position.checkPermission();
+      if (permission !== 'granted') store.setState({ you: null });
       if (!needsPosition()) return;
       if (permission === 'granted') return locate({ isRefresh: true });
-      store.setState({ locationStatus: permission === 'denied' ? 'denied' : 'unasked' });
+      store.setState({ locationStatus: WITHOUT_PERMISSION[permission] });
     },
     lookAround({ lat, lon, label }: Spot) {
       placeSearch.clear();

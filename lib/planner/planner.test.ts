@@ -1,4 +1,4 @@
-import { locateHere } from '@/lib/picker/currentLocation';
+import { locateHere } from '@/lib/position/currentLocation';
 import type { Spot } from '@/lib/places/types';
 import { defaultName } from '@/lib/quest/draft';
 import { questNameSchema } from '@/lib/quest/types';

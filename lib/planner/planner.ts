@@ -5,7 +5,7 @@ import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import type { RangeMiles } from '@/lib/discovery/types';
 import { formatDay, monthOf } from '@/lib/format/time';
 import { distanceM } from '@/lib/geo/point';
-import type { Obstacle } from '@/lib/picker/currentLocation';
+import type { Obstacle } from '@/lib/position/types';
 import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import { CATEGORIES, type Category, type Route, type Spot } from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';

@@ -1,0 +1,13 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
+
+import { useWhileVisible } from './useWhileVisible';
+
+/** The permission and the phone's position, followed while this screen is visible. It never prompts. */
+export function usePosition({ enabled = true } = {}) {
+  const { position } = useApp();
+  useWhileVisible(useCallback(() => (enabled ? position.watch() : undefined), [enabled, position]));
+  return useStore(position.store);
+}
