@@ -1,7 +1,9 @@
 import { Asset } from 'expo-asset';
 
+import roadsFile from '../../assets/atlas/roads.bin';
+
 export async function readRoads(): Promise<ArrayBuffer> {
-  const response = await fetch(Asset.fromModule(require('../../assets/atlas/roads.bin')).uri);
+  const response = await fetch(Asset.fromModule(roadsFile).uri);
   if (!response.ok) throw new Error(`The roads file could not be loaded (HTTP ${response.status})`);
   return response.arrayBuffer();
 }

@@ -1,7 +1,6 @@
 import { range } from 'd3-array';
 
-import type { Position } from '../geo/point';
-import { createRouteLine } from '../geo/routeLine';
+import type { RouteLine } from '../geo/routeLine';
 
 /** Wide enough for the same road in the atlas and in OpenStreetMap. */
 const SAME_ROAD_M = 250;
@@ -11,17 +10,15 @@ const MOST_SAMPLES = 1500;
 /** A shorter stretch that is driven twice is a hairpin or a loop ramp. */
 const LEAST_DOUBLED_M = 500;
 
-/** The share of a path's length, from 0 to 1, that lies on another path. */
-export function shareOn(path: readonly Position[], other: readonly Position[]): number {
-  const [line, otherLine] = [createRouteLine(path), createRouteLine(other)];
+/** The share of a line's length, from 0 to 1, that lies on another. */
+export function shareOn(line: RouteLine, other: RouteLine): number {
   const isOn = (sample: number) =>
-    otherLine.locate(line.pointAt((line.lengthM * sample) / SHARE_SAMPLES)).offM <= SAME_ROAD_M;
+    other.locate(line.pointAt((line.lengthM * sample) / SHARE_SAMPLES)).offM <= SAME_ROAD_M;
   return range(0.5, SHARE_SAMPLES).filter(isOn).length / SHARE_SAMPLES;
 }
 
-/** True if a path drives some stretch again, as a router does to reach a waypoint on a spur or the wrong side of a road. */
-export function doublesBack(path: readonly Position[]): boolean {
-  const line = createRouteLine(path);
+/** True if a line drives some stretch again, as a router does to reach a waypoint on a spur or the wrong side of a road. */
+export function doublesBack(line: RouteLine): boolean {
   // `locate` answers with the first pass, so an answer from far behind means a second one.
   const isSecondPass = (alongM: number) =>
     line.locate(line.pointAt(alongM)).alongM < alongM - LEAST_DOUBLED_M / 2;

@@ -1,8 +1,5 @@
+import { stopIfAborted } from '../time/abort';
 import { forEachInSlices } from '../time/clock';
-
-function stopIfCancelled(signal: AbortSignal | undefined) {
-  if (signal?.aborted) throw Object.assign(new Error('The search was cancelled'), { name: 'AbortError' });
-}
 
 /** Maps the items without holding the thread, until the signal cancels it. */
 export async function mapInSlices<Item, Result>(
@@ -12,10 +9,10 @@ export async function mapInSlices<Item, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
   await forEachInSlices(items, (item) => {
-    stopIfCancelled(signal);
+    stopIfAborted(signal);
     results.push(convert(item));
   });
-  stopIfCancelled(signal);
+  stopIfAborted(signal);
   return results;
 }
 
