@@ -88,15 +88,19 @@ export function findPosition(entry: Entry, near: FindNear, reachM?: number): Nea
   return least(near(entry, reachM ?? (isWide ? WIDE_REACH_M : SAME_NAME_REACH_M)), costOf);
 }
 
-/** The drive-to point that the entry names, or else a trailhead that bears its name. */
+const withoutWayIn = (name: string) => keyOf(name).replace(/(trail(head)?|parking(area|lot)?)+$/, '');
+const isWayInTo = (name: string) => (other: Reference) =>
+  /trailhead|parking/i.test(other.type) && withoutWayIn(other.name) === withoutWayIn(name);
+
+/** The drive-to point that the entry names, or else a trailhead that bears a new entry's name. */
 export function findDriveTo(entry: Entry, near: FindNear): NearbyReference | undefined {
-  const { driveTo, effort, name } = entry;
-  if (driveTo) return near(entry, WIDE_REACH_M).find((other) => keyOf(other.name) === keyOf(driveTo));
-  if (effort === 'roadside' || GUIDE_KINDS[entry.kind].category === 'park') return undefined;
-  const withoutWayIn = (text: string) => keyOf(text).replace(/(trail(head)?|parking(area|lot)?)+$/, '');
-  return near(entry, SIMILAR_NAME_REACH_M).find(
-    (other) => /trailhead|parking/i.test(other.type) && withoutWayIn(other.name) === withoutWayIn(name),
-  );
+  const { driveTo, effort, name, id } = entry;
+  if (driveTo) {
+    const namesake = near(entry, WIDE_REACH_M).find((other) => keyOf(other.name) === keyOf(driveTo));
+    return namesake ?? near(entry, SIMILAR_NAME_REACH_M).find(isWayInTo(driveTo));
+  }
+  if (id || effort === 'roadside' || GUIDE_KINDS[entry.kind].category === 'park') return undefined;
+  return near(entry, SIMILAR_NAME_REACH_M).find(isWayInTo(name));
 }
 
 /** A waterfall's height or a summit's elevation. */
