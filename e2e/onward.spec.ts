@@ -1,11 +1,11 @@
 import { osmNode } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
-import { discoveryRows, planSampleDrive, startPlainsStandIn, startQuest } from './support/quest';
+import { discoveryRows, planAtlasDrive, startPlainsStandIn, startQuest } from './support/quest';
 
 test('another route and other categories cost no start, and the stop stays', async ({ page }) => {
   await launch(page, '/');
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await startQuest(page);
   await button(page, /^Add /).first().click();
   await button(page, 'Route: Route 1').click();

@@ -5,7 +5,7 @@ import {
   discoveryRows,
   openQuest,
   planPlainsDrive,
-  planSampleDrive,
+  planAtlasDrive,
   startPlainsStandIn,
   startQuest,
 } from './support/quest';
@@ -15,7 +15,7 @@ test.describe('on the sample', () => {
     await page.goto('/');
     await button(page, 'I understand').click();
     await expect(button(page, 'Find routes')).toBeDisabled();
-    await planSampleDrive(page);
+    await planAtlasDrive(page);
 
     const routes = page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
     await expect(routes).toHaveCount(3);
@@ -38,7 +38,7 @@ test.describe('on the sample', () => {
   test('acceptance 1: the first start leaves 4 of 5 free Quests', async ({ page }) => {
     await launch(page, '/');
     await expect(text(page, '5 of 5 free Quests left')).toBeVisible();
-    await planSampleDrive(page);
+    await planAtlasDrive(page);
     await startQuest(page);
     await button(page, 'Back').click();
     await expect(text(page, '4 of 5 free Quests left')).toBeVisible();
@@ -46,7 +46,7 @@ test.describe('on the sample', () => {
 
   test('acceptance 2: a sixth start opens Upgrade and makes no Quest', async ({ page }) => {
     await launch(page, '/', { freeQuestStartsUsed: 5 });
-    await planSampleDrive(page);
+    await planAtlasDrive(page);
     await button(page, 'Start Quest').click();
     await expect(button(page, 'Restore purchase')).toBeVisible();
     await page.goto('/');
@@ -56,7 +56,7 @@ test.describe('on the sample', () => {
 
   test('acceptance 7: Save Quest opens Upgrade while locked', async ({ page }) => {
     await launch(page, '/');
-    await planSampleDrive(page);
+    await planAtlasDrive(page);
     await startQuest(page);
     await openQuest(page);
     await button(page, 'Save Quest').click();

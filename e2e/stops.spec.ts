@@ -4,14 +4,14 @@ import { osmNode } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
 import { expectAccessibleDialog } from './support/axe';
-import { openQuest, planDrive, planSampleDrive, startPlainsStandIn, startQuest } from './support/quest';
+import { openQuest, planDrive, planAtlasDrive, startPlainsStandIn, startQuest } from './support/quest';
 
 /** A drag is picked up and settled by animations, which leave nothing in the page to wait for. */
 const HOLD_MS = 600;
 
 async function openQuestWithTwoStops(page: Page, isUnlocked = false) {
   await launch(page, '/', { isUnlocked });
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await startQuest(page);
   for (const count of ['1 stop', '2 stops']) {
     await button(page, /^Add /).first().click();

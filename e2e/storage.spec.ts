@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import formatOne from '@/lib/quest/format1.fixture.json';
 
 import { button, expect, launch, test, text } from './support/app';
-import { openQuest, planSampleDrive, startQuest } from './support/quest';
+import { openQuest, planAtlasDrive, startQuest } from './support/quest';
 
 async function launchWithQuests(page: Page, path: string, count: number, extra: Record<string, string> = {}) {
   const records = Array.from({ length: count }, (_, index) => {
@@ -45,7 +45,7 @@ test('500 saved Quests list beside a damaged one, and deleting asks first', asyn
 
 test('a Quest that has lost its route opens again with its stops', async ({ page }) => {
   await launch(page, '/');
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await startQuest(page);
   await button(page, 'Add Mitchell Point').click();
   await openQuest(page);

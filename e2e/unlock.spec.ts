@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { button, expect, launch, test, text } from './support/app';
-import { discoveryRows, planSampleDrive, startQuest } from './support/quest';
+import { discoveryRows, planAtlasDrive, startQuest } from './support/quest';
 
 async function startSampleQuest(page: Page) {
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await button(page, 'Start Quest').click();
 }
 
@@ -21,12 +21,12 @@ test('the last start warns of Explore, asks before it replaces stops, and locks 
   page,
 }) => {
   await launch(page, '/', { freeQuestStartsUsed: 3 });
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await startQuest(page);
   await button(page, /^Add /).first().click();
   await expect(button(page, 'Open the Quest, 1 stop')).toBeVisible();
   await page.goto('/');
-  await planSampleDrive(page);
+  await planAtlasDrive(page);
   await expect(text(page, 'Explore locks after it')).toBeVisible();
   await button(page, 'Start Quest').click();
   await expect(text(page, 'and its 1 stop will be deleted')).toBeVisible();

@@ -5,7 +5,7 @@ import { sortPlaces, stateOf } from '@/lib/discovery/filter';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
 import type { Findings, Scope } from '@/lib/discovery/types';
-import { describeGaps, formatStretches, markerAt } from '@/lib/format/route';
+import { routeWarnings, formatStretches, markerAt } from '@/lib/format/route';
 import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
@@ -13,7 +13,7 @@ import { lineOf } from '@/lib/geo/routeLine';
 import { loadStateAtlas } from '@/lib/geo/states';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Route } from '@/lib/places/types';
-import { isRoundTrip } from '@/lib/planner/planner';
+import { isSamePlace } from '@/lib/planner/trip';
 
 import { readRouteFile } from './cli/routeFile';
 import {
@@ -42,7 +42,7 @@ async function findRoutes(
   const start = await readSpot(places, from);
   const destination = await readSpot(places, to);
   const via = through === undefined ? undefined : await readSpot(places, through);
-  const isLoop = isRoundTrip(start, destination);
+  const isLoop = isSamePlace(start, destination);
   if (isLoop && !via)
     throw new Error('The start and the destination are the same place. Add --via for a round trip.');
   const detours = via ? (await places.routes([start, via, destination])).slice(0, 1) : [];
@@ -68,9 +68,8 @@ async function listRoutes({ ground }: Services, routes: Route[], scope: Scope) {
       formatDriveTime(route.durationS),
       route.roads.join(', '),
       states.join(', '),
-      route.hasFerry && 'ferry',
       highlights && [countOf(highlights.length, 'highlight'), ...named].join(', '),
-      ...describeGaps(route, 'imperial'),
+      ...routeWarnings(route, [], 'imperial'),
     ];
     note(`Route ${index + 1}: ${facts.filter(Boolean).join(' · ')}`);
   }

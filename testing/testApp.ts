@@ -123,7 +123,8 @@ export async function startQuest({ planner, quests }: App): Promise<string | nul
   planner.setStart(WESTERBY);
   planner.setDestination(EASTERBY);
   await planner.findRoutes();
-  return quests.start(planner.store.getState());
+  const plan = planner.plan();
+  return plan && quests.start(plan);
 }
 
 /** Records a few steps north. Null when the hike could not be stored. */

@@ -35,7 +35,7 @@ export function NearbyHeader({ count }: { count: number }) {
           style={!isCramped && styles.range}
         />
       </View>
-      <CategoryPills rail value={categories} counts={counts} onChange={explore.setCategories} />
+      <CategoryPills filter rail value={categories} counts={counts} onChange={explore.setCategories} />
     </>
   );
 }

@@ -34,7 +34,7 @@ export function PlacePickerScreen() {
     take(spot);
     goBack();
   }
-  const setField = { start: planner.setStart, destination: planner.setDestination, via: planner.goVia }[
+  const setField = { start: planner.setStart, destination: planner.setDestination, via: planner.addVia }[
     field
   ];
 

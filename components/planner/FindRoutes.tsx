@@ -7,7 +7,7 @@ import { useApp } from '@/components/AppContext';
 import { ActionButton, Type } from '@/components/ui';
 import { locateHere, OBSTACLES } from '@/lib/position/currentLocation';
 import type { Obstacle } from '@/lib/position/types';
-import { whatIsMissing } from '@/lib/planner/planner';
+import { whatIsMissing } from '@/lib/planner/trip';
 
 /** The planner's main button, under one line on what stands in its way. */
 export function FindRoutes() {

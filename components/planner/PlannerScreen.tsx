@@ -33,8 +33,8 @@ export function PlannerScreen() {
       footer={<FindRoutes />}
     >
       <FreeBadge />
+      <TripFields isLead />
       <ContinueRow />
-      <TripFields />
       <GreatDrives />
       <View style={styles.section}>
         <Type variant="kicker" color="inkSoft">

@@ -1,98 +1,103 @@
-import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, IconButton, themedStyles, Type, type IconName } from '@/components/ui';
-import type { Spot } from '@/lib/places/types';
-import { isRoundTrip } from '@/lib/planner/planner';
+import { Icon, IconButton, themedStyles, Type, useSingleTap, type IconName } from '@/components/ui';
+import { labelIn, type PickedSpot } from '@/lib/planner/trip';
+import type { TypeVariant } from '@/lib/theme';
 
-const FIELDS = {
+import { pickPlace } from './pickPlace';
+import { TripOptions } from './TripOptions';
+import { ViaRow } from './ViaRow';
+
+const ENDS = {
   start: { label: 'Start', hint: 'Where from?', icon: 'radio-button-on-outline' },
-  destination: { label: 'Destination', hint: 'Where to?', icon: 'location-outline' },
-  via: { label: 'Go via', hint: 'Make it a round trip', icon: 'repeat-outline' },
+  destination: { label: 'Destination', hint: 'Where to?', icon: 'location' },
 } satisfies Record<string, { label: string; hint: string; icon: IconName }>;
 
-export function TripFields() {
+/** The whole trip in one card: its points in driving order, then its options. */
+export function TripFields({ isLead = false }: { isLead?: boolean }) {
   const styles = useStyles();
   const { planner } = useApp();
-  const { start, destination, via } = useStore(planner.store);
-  const needsVia = start !== null && destination !== null && isRoundTrip(start, destination);
+  const form = useStore(planner.store);
+  const { start, vias, destination, viasHome } = form;
+  const viaRow = (via: PickedSpot) => <ViaRow key={`${via.lat},${via.lon}`} via={via} form={form} />;
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.fields}>
-          <TripField field="start" spot={start} />
-          <View style={styles.rule} />
-          <TripField field="destination" spot={destination} />
-        </View>
+        <EndField end="start" value={start && labelIn(form, start)} variant={start ? 'proseBold' : 'prose'} />
         <IconButton
+          kind="plain"
           icon="swap-vertical"
           label="Swap start and destination"
           disabled={!start && !destination}
           onPress={planner.swap}
         />
       </View>
-      {(needsVia || via) && (
-        <View style={styles.row}>
-          <View style={styles.fields}>
-            <View style={styles.rule} />
-            <TripField field="via" spot={via} />
-          </View>
-          {via && (
-            <IconButton
-              icon="close"
-              label={`Do not go via ${via.label}`}
-              onPress={() => void planner.goVia(null)}
-            />
-          )}
-        </View>
-      )}
+      {vias.map(viaRow)}
+      <View style={styles.rule} />
+      <View style={styles.row}>
+        <EndField
+          end="destination"
+          value={destination && labelIn(form, destination)}
+          variant={isLead ? 'figure' : 'proseBold'}
+        />
+      </View>
+      {viasHome.map(viaRow)}
+      <TripOptions />
     </View>
   );
 }
 
-function TripField({ field, spot }: { field: keyof typeof FIELDS; spot: Spot | null }) {
+interface EndFieldProps {
+  end: keyof typeof ENDS;
+  value: string | null;
+  variant: TypeVariant;
+}
+
+function EndField({ end, value, variant }: EndFieldProps) {
   const styles = useStyles();
-  const { label, hint, icon } = FIELDS[field];
+  const { label, hint, icon } = ENDS[end];
+  const press = useSingleTap(() => pickPlace(end));
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${spot?.label ?? hint}`}
-      onPress={() => router.navigate({ pathname: '/pick', params: { field } })}
+      aria-label={`${label}: ${value ?? hint}`}
+      onPress={press}
       style={({ pressed }) => [styles.field, pressed && styles.pressed]}
     >
       <Icon name={icon} color="clayInk" />
-      <View style={styles.fields}>
-        <Type variant="caption" color="inkSoft">
-          {label}
-        </Type>
-        <Type variant={spot ? 'proseBold' : 'prose'} color={spot ? 'ink' : 'inkSoft'} numberOfLines={2}>
-          {spot?.label ?? hint}
-        </Type>
-      </View>
+      <Type
+        variant={variant}
+        color={variant === 'prose' ? 'inkSoft' : 'ink'}
+        numberOfLines={2}
+        style={styles.value}
+      >
+        {value ?? hint}
+      </Type>
     </Pressable>
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   card: {
+    overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.ruleBold,
     backgroundColor: colors.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingRight: space.md },
-  fields: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   field: {
-    minHeight: 62,
+    flex: 1,
+    minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
+    paddingVertical: space.md,
   },
+  value: { flex: 1 },
   pressed: { backgroundColor: colors.cardPressed },
   rule: { height: 1, marginLeft: space.xxxl, backgroundColor: colors.rule },
 }));

@@ -1,50 +1,64 @@
 import { View } from 'react-native';
 
-import { CategoryTile, Choice, Icon, themedStyles, Type, useUnits } from '@/components/ui';
+import { CategoryIcon, Choice, Icon, themedStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
-import { countOf } from '@/lib/format/text';
+import { describeClosure, routeDemands } from '@/lib/format/route';
+import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES, type Route } from '@/lib/places/types';
 
-import { describeWay } from './routeWording';
+import { RouteNote } from './RouteNote';
+import {
+  describePace,
+  describeScenery,
+  describeWay,
+  nameHighlights,
+  routeWithMostToSee,
+} from './routeWording';
 
 interface RouteCardProps {
   route: Route;
-  preview: RoutePreview | undefined;
-  pace: string | null;
-  highlightNames: string;
-  hasMostToSee: boolean;
+  /** A card says how its route differs from the others. */
+  routes: readonly Route[];
+  previews: readonly RoutePreview[];
   isChosen: boolean;
   onPress: () => void;
 }
 
-const MOST_TO_SEE = 'Most to see';
-
-export function RouteCard({
-  route,
-  preview,
-  pace,
-  highlightNames,
-  hasMostToSee,
-  isChosen,
-  onPress,
-}: RouteCardProps) {
+export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteCardProps) {
   const styles = useStyles();
+  const units = useUnits();
+  const index = routes.indexOf(route);
   const time = formatDriveTime(route.durationS);
-  const distance = formatWholeDistance(route.distanceM, useUnits());
-  const way = describeWay(route, preview?.states ?? []);
-  const totals = countByCategory(preview?.highlights ?? []);
-  const counts = CATEGORIES.map((category) => ({ category, count: totals[category] })).filter(
-    ({ count }) => count > 0,
-  );
-  const spokenCounts = counts.map(({ category, count }) => {
+  const distance = formatWholeDistance(route.distanceM, units);
+  const scenery = describeScenery(route, routes, units);
+  const pace = route.kind === 'scenic' ? null : describePace(route, routes);
+  const way = describeWay(route, previews[index]?.states ?? []);
+  const demands = joinFacts(...routeDemands(route));
+  const closures = route.closures.map(describeClosure);
+  const names = nameHighlights(index, previews);
+  const mostToSee = routeWithMostToSee(previews) === index && 'Most to see';
+  const totals = countByCategory(previews[index]?.highlights ?? []);
+  const found = CATEGORIES.filter((category) => totals[category] > 0);
+  const spokenCounts = found.map((category) => {
     const { one, many } = CATEGORY_LABELS[category];
-    return countOf(count, one, many).toLowerCase();
+    return countOf(totals[category], one, many).toLowerCase();
   });
-  const spoken = [time, distance, pace, hasMostToSee && MOST_TO_SEE, way, ...spokenCounts, highlightNames];
+  const spoken = [
+    time,
+    distance,
+    pace,
+    scenery,
+    way,
+    demands,
+    ...closures,
+    names,
+    ...spokenCounts,
+    mostToSee,
+  ];
 
   return (
     <Choice
@@ -53,72 +67,84 @@ export function RouteCard({
       onPress={onPress}
       style={styles.card}
     >
-      <Icon
-        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-        size={24}
-        color={isChosen ? 'clayInk' : 'inkSoft'}
-      />
-      <View style={styles.facts}>
-        <View style={styles.line}>
-          <Type variant="trayHead">{time}</Type>
-          <Type variant="rowHead" style={styles.grow}>
-            {distance}
+      <View style={styles.line}>
+        <Icon
+          name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+          color={isChosen ? 'clayInk' : 'inkSoft'}
+        />
+        <Type variant="trayHead">{time}</Type>
+        <Type variant="proseBold" color="inkSoft" style={styles.grow}>
+          {distance}
+        </Type>
+        {pace !== null && (
+          <Type variant="asideBold" color={isChosen ? 'clayInk' : 'inkSoft'}>
+            {pace}
           </Type>
-          {pace !== null && (
-            <Type variant="asideBold" color={isChosen ? 'clayInk' : 'inkSoft'}>
-              {pace}
-            </Type>
-          )}
-        </View>
+        )}
+        {route.isScenic && (
+          <Type variant="tag" color="onClay" style={styles.badge}>
+            Scenic
+          </Type>
+        )}
+      </View>
+      {scenery !== null && (
+        <Type variant="kicker" color="clayInk">
+          {scenery}
+        </Type>
+      )}
+      <View style={styles.line}>
         {way !== '' && (
-          <Type variant="caption" color="inkSoft">
+          <Type variant="caption" color="inkSoft" style={styles.shrink}>
             {way}
           </Type>
         )}
-        {counts.length > 0 && (
-          <>
-            <View style={styles.line}>
-              {counts.map(({ category, count }) => (
-                <View key={category} style={styles.count}>
-                  <CategoryTile category={category} size={22} />
-                  <Type variant="asideBold">{count}</Type>
-                </View>
-              ))}
-              {hasMostToSee && (
-                <Type variant="tag" color="onClay" style={styles.badge}>
-                  {MOST_TO_SEE}
-                </Type>
-              )}
-            </View>
-            <Type variant="caption" numberOfLines={isChosen ? 2 : 1}>
-              {highlightNames}
-            </Type>
-          </>
+        {demands !== '' && (
+          <Type variant="caption" color="cautionInk" style={styles.shrink}>
+            {demands}
+          </Type>
         )}
       </View>
+      {closures.map((closure) => (
+        <RouteNote key={closure}>{closure}</RouteNote>
+      ))}
+      {found.length > 0 && (
+        <>
+          <Type variant="aside" numberOfLines={isChosen ? 3 : 1}>
+            {names}
+          </Type>
+          <View style={styles.line}>
+            {found.map((category) => (
+              <View key={category} style={styles.count}>
+                <CategoryIcon category={category} size={15} />
+                <Type variant="caption" color="inkSoft">
+                  {totals[category]}
+                </Type>
+              </View>
+            ))}
+            {mostToSee && (
+              <Type variant="caption" color="clayInk">
+                {mostToSee}
+              </Type>
+            )}
+          </View>
+        </>
+      )}
     </Choice>
   );
 }
 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
-    flexDirection: 'row',
-    gap: space.sm,
+    gap: space.xxs,
     paddingHorizontal: space.md,
-    paddingVertical: 10,
+    paddingVertical: space.sm,
     borderRadius: radius.card,
     borderColor: colors.rule,
     backgroundColor: colors.card,
   },
-  facts: { flex: 1, gap: 3 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
   badge: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,
@@ -126,5 +152,5 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.clay,
   },
-  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 }));

@@ -1,23 +1,29 @@
-import { Redirect, router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { Redirect } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/components/AppContext';
 import { MapControls } from '@/components/map/MapControls';
 import { MapTray } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
-import { themedStyles, Pill, Type, useBarClearance, useIsCramped } from '@/components/ui';
+import { pickPlace } from '@/components/planner/pickPlace';
+import { useToday } from '@/components/planner/useToday';
+import { Pill, themedStyles, Type, useBarClearance, useIsCramped } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
-import { describeTrip, isolate } from '@/lib/format/text';
+import { formatDriveTime } from '@/lib/format/time';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Spot } from '@/lib/places/types';
-import { MAX_ROUTES } from '@/lib/planner/planner';
+import { MAX_ROUTES } from '@/lib/planner/serverRoutes';
+import { allVias, viasLeft } from '@/lib/planner/trip';
 
 import { pressedRoute } from './pressedRoute';
-import { RouteList } from './RouteList';
+import { RouteList, type RouteListHandle } from './RouteList';
+import { describeForm, nameDroppedPin } from './routeWording';
 import { StartQuestBar } from './StartQuestBar';
+import { useRoutePreviews } from './useRoutePreviews';
 
 // Estimates, since a tray that followed its measured cards would jump as their highlights arrive.
 const TRAY_HEADER = 70;
@@ -25,8 +31,10 @@ const CARD_HEIGHT = 122;
 
 export function RouteChoiceScreen() {
   const { planner } = useApp();
-  const start = useStore(planner.store, (plan) => plan.start);
-  const destination = useStore(planner.store, (plan) => plan.destination);
+  const today = useToday();
+  const state = useStore(planner.store);
+  const { start, destination } = state;
+  useEffect(() => void planner.updateRoutes(), [planner, state, today]);
   if (!start || !destination) return <Redirect href="/" />;
   return <RouteChoice start={start} destination={destination} />;
 }
@@ -35,47 +43,59 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { planner } = useApp();
-  const { routes, chosenRoute, previews, via: askedVia, failure } = useStore(planner.store);
-  const via = failure ? null : askedVia;
+  const state = useStore(planner.store);
+  const vias = useStore(planner.store, useShallow(allVias));
+  const { routes, chosenRoute } = state;
+  const chosen = routes[chosenRoute];
+  const previews = useRoutePreviews(routes, state);
+  const list = useRef<RouteListHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [fitRequest, setFitRequest] = useState({});
   const paths = useMemo(() => routes.map((route) => lineOf(route).path), [routes]);
+  const times = useMemo(() => routes.map((route) => formatDriveTime(route.durationS)), [routes]);
   const fit = useMemo(
-    () => ({ fitRequest, positions: [toPosition(start), toPosition(destination), ...paths.flat()] }),
+    () => ({ fitRequest, positions: [toPosition(start), toPosition(destination)].concat(...paths) }),
     [start, destination, paths, fitRequest],
   );
+  const viaGaps = useMemo(() => {
+    const line = chosen && lineOf(chosen);
+    return line && vias.map((via) => [via, line.pointAt(line.locate(via).alongM)].map(toPosition));
+  }, [chosen, vias]);
   const cards = Math.max(routes.length || MAX_ROUTES, 2);
   const midHeight = TRAY_HEADER + cards * CARD_HEIGHT * useWindowDimensions().fontScale + useBarClearance();
-  const chosen = routes[chosenRoute];
 
   function chooseAt(point: LatLon, reachM: number) {
     const index = pressedRoute(routes.map(lineOf), chosenRoute, point, reachM);
     if (index === chosenRoute) return;
     haptics.tick();
     planner.chooseRoute(index);
+    list.current?.showCard(index);
   }
 
-  function goViaPoint(point: LatLon) {
+  function dropVia(point: LatLon) {
     haptics.tap();
-    void planner.goVia({ ...point, label: 'the dropped pin' });
+    planner.addVia({ ...point, label: nameDroppedPin(vias) });
   }
 
+  const hasRoom = viasLeft(state) > 0;
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
         <Type variant="trayHead" role="heading">
           Choose a route
         </Type>
-        <Type variant="aside" color="inkSoft" numberOfLines={isCramped ? 1 : 2}>
-          {`${describeTrip(start.label, destination.label)}${via ? `, via ${isolate(via.label)}` : ''}`}
+        <Type variant="aside" color="inkSoft" numberOfLines={2}>
+          {describeForm({ ...state, start, destination })}
         </Type>
       </View>
-      <Pill
-        kind="action"
-        icon={isCramped ? undefined : 'git-branch-outline'}
-        label="Go via…"
-        onPress={() => router.push('/pick?field=via')}
-      />
+      {hasRoom && (
+        <Pill
+          kind="action"
+          icon={isCramped ? undefined : 'git-branch-outline'}
+          label="Go via…"
+          onPress={() => pickPlace('via')}
+        />
+      )}
     </View>
   );
 
@@ -84,27 +104,29 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
       <OutdoorMap
         label={`Map of the routes from ${start.label} to ${destination.label}`}
         routes={paths}
+        routeLabels={times}
         chosenRoute={chosenRoute}
         places={previews[chosenRoute]?.highlights ?? undefined}
-        vias={via ? [via] : undefined}
+        vias={vias}
+        gaps={state.isRouting ? undefined : viaGaps}
         start={start}
         destination={destination}
         fitTo={fit.positions}
         bottomInset={trayHeight}
         onPressGround={chooseAt}
-        onLongPress={goViaPoint}
+        onLongPress={hasRoom ? dropVia : undefined}
       />
       <MapControls onFit={() => setFitRequest({})} />
       <MapTray header={header} midHeight={midHeight} onHeightChange={setTrayHeight}>
-        <RouteList />
+        <RouteList ref={list} previews={previews} />
       </MapTray>
-      {chosen && <StartQuestBar route={chosen} />}
+      {chosen && <StartQuestBar route={chosen} highlights={previews[chosenRoute]?.highlights ?? []} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
   titles: { flex: 1 },
 }));

@@ -1,61 +1,57 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import {
-  ActionButton,
-  FailureNotice,
-  themedStyles,
-  Notice,
-  Placeholder,
-  Type,
-  useBarClearance,
-  useUnits,
-} from '@/components/ui';
-import { isRoundTrip } from '@/lib/planner/planner';
-import { describeGaps } from '@/lib/format/route';
+import { TripFields } from '@/components/planner/TripFields';
+import { Placeholder, themedStyles, Type, useBarClearance } from '@/components/ui';
+import type { RoutePreview } from '@/lib/discovery/preview';
+import { allVias } from '@/lib/planner/trip';
 
 import { RouteCard } from './RouteCard';
-import { describePace, nameHighlights, routeWithMostToSee } from './routeWording';
+import { RouteNotices } from './RouteNotices';
 
-export function RouteList() {
+export interface RouteListHandle {
+  showCard(index: number): void;
+}
+
+interface RouteListProps {
+  previews: readonly RoutePreview[];
+  ref: Ref<RouteListHandle>;
+}
+
+export function RouteList({ previews, ref }: RouteListProps) {
   const styles = useStyles();
-  const units = useUnits();
   const clearance = useBarClearance();
   const { planner } = useApp();
-  const { start, destination, via, routes, chosenRoute, previews, isRouting, failure } = useStore(
-    planner.store,
-  );
+  const state = useStore(planner.store);
+  const { routes, chosenRoute, isRouting, refused } = state;
   const scroller = useRef<ScrollView>(null);
+  const groupTop = useRef(0);
   const cardTops = useRef<number[]>([]);
-  const chosen = routes[chosenRoute];
-  const gaps = chosen ? describeGaps(chosen, units) : [];
-  const mostToSee = routeWithMostToSee(previews);
-  const isLoop = start !== null && destination !== null && isRoundTrip(start, destination);
 
-  // What stands above the cards must be seen before a start is spent; otherwise the chosen card comes into view.
-  const hasNews = isRouting || failure !== null || gaps.length > 0;
+  useImperativeHandle(ref, () => ({
+    showCard: (index) =>
+      scroller.current?.scrollTo({ y: index && groupTop.current + (cardTops.current[index] ?? 0) }),
+  }));
   useEffect(() => {
-    scroller.current?.scrollTo({ y: hasNews ? 0 : (cardTops.current[chosenRoute] ?? 0) });
-  }, [chosenRoute, hasNews]);
+    scroller.current?.scrollTo({ y: 0 });
+  }, [routes, refused]);
 
   return (
     <ScrollView ref={scroller} contentContainerStyle={[styles.content, { paddingBottom: clearance }]}>
-      {failure && (
-        <FailureNotice
-          kind={failure}
-          compact={routes.length > 0}
-          message={via && routes.length > 0 ? `The route via ${via.label} was not added.` : undefined}
-          onRetry={planner.findRoutes}
-        />
-      )}
-      {isRouting && <Placeholder label="Finding routes" rows={routes.length > 0 ? 1 : 3} height={112} />}
-      {gaps.map((gap) => (
-        <Notice key={gap} compact kind="caution" title={gap} />
-      ))}
+      <RouteNotices />
+      {isRouting && routes.length === 0 && <Placeholder label="Finding routes" height={104} />}
       {routes.length > 0 && (
-        <View role="radiogroup" aria-label="Routes" style={styles.cards}>
+        <View
+          role="radiogroup"
+          aria-label="Routes"
+          aria-busy={isRouting}
+          style={[styles.cards, isRouting && styles.outdated]}
+          onLayout={({ nativeEvent }) => {
+            groupTop.current = nativeEvent.layout.y;
+          }}
+        >
           {routes.map((route, index) => (
             <View
               key={index}
@@ -65,10 +61,8 @@ export function RouteList() {
             >
               <RouteCard
                 route={route}
-                preview={previews[index]}
-                pace={describePace(route, routes)}
-                highlightNames={nameHighlights(index, previews)}
-                hasMostToSee={index === mostToSee}
+                routes={routes}
+                previews={previews}
                 isChosen={index === chosenRoute}
                 onPress={() => planner.chooseRoute(index)}
               />
@@ -76,19 +70,15 @@ export function RouteList() {
           ))}
         </View>
       )}
-      {routes.length === 1 && !via && (
+      {routes.length === 1 && routes[0]?.source !== 'file' && allVias(state).length === 0 && (
         <Type variant="aside" color="inkSoft">
-          Only one route was found. To add another, use “Go via…” or press and hold the map.
+          Only one route was found. For another, use “Go via…” or press and hold the map.
         </Type>
       )}
-      {via && !isLoop && (
-        <ActionButton
-          kind="plain"
-          icon="close"
-          label={`Stop going via ${via.label}`}
-          onPress={() => void planner.goVia(null)}
-        />
-      )}
+      <Type variant="kicker" color="inkSoft" role="heading" style={styles.tripHeading}>
+        Your trip
+      </Type>
+      <TripFields />
     </ScrollView>
   );
 }
@@ -96,4 +86,6 @@ export function RouteList() {
 const useStyles = themedStyles(({ space }) => ({
   content: { paddingHorizontal: space.tray, gap: space.sm },
   cards: { gap: space.sm },
+  outdated: { opacity: 0.48 },
+  tripHeading: { marginTop: space.md },
 }));

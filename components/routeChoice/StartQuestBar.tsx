@@ -10,24 +10,29 @@ import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
-import type { Route } from '@/lib/places/types';
+import type { Place, Route } from '@/lib/places/types';
 import { selectActive } from '@/lib/quest/quests';
 import type { Quest } from '@/lib/quest/types';
 
 import { describeCost } from './routeWording';
 
-export function StartQuestBar({ route }: { route: Route }) {
+export function StartQuestBar({ route, highlights }: { route: Route; highlights: readonly Place[] }) {
   const { planner, quests, unlock } = useApp();
   const units = useUnits();
   const isCramped = useIsCramped();
   const isUnlocked = useIsUnlocked();
   const freeStartsLeft = useFreeStartsLeft();
   const active = useStore(quests.store, selectActive);
+  const isRouting = useStore(planner.store, (state) => state.isRouting);
+  const isReady = useStore(planner.store, () => planner.plan() !== null);
   const [replaced, setReplaced] = useState<Quest | null>(null);
 
   function start() {
     setReplaced(null);
-    const id = quests.start(planner.store.getState());
+    const plan = planner.plan();
+    // Midnight can bring a new month, and with it other roads.
+    if (!plan) return void planner.updateRoutes();
+    const id = quests.start(plan);
     // Replacing this screen keeps Back from leading to a second start of the same drive.
     if (id) router.replace(`/quest/${id}/discoveries`);
   }
@@ -48,11 +53,13 @@ export function StartQuestBar({ route }: { route: Route }) {
           formatWholeDistance(route.distanceM, units),
           !isCramped && formatDriveTime(route.durationS),
         )}
-        shown={[route]}
+        shown={[route, ...highlights]}
         summary={isUnlocked ? undefined : describeCost(freeStartsLeft)}
       >
         <ActionButton
           label="Start Quest"
+          busy={isRouting}
+          disabled={!isReady}
           onPress={() => (unlock.canStartQuest() ? startUnlessStopsAreLost() : upgrade())}
         />
       </ActionBar>

@@ -1,10 +1,13 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
-import { isolate, joinFacts } from '@/lib/format/text';
+import { countOf, describeTrip, isolate, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
-import type { Route } from '@/lib/places/types';
+import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
+import type { Route, Spot } from '@/lib/places/types';
+import { allVias, labelIn, type TripForm } from '@/lib/planner/trip';
 import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 
 const NAMED_HIGHLIGHTS = 3;
+const NAMED_STATES = 3;
 
 /** "Fastest" or "+0:28". Null when there is nothing to compare with. */
 export function describePace(route: Route, routes: readonly Route[]): string | null {
@@ -16,8 +19,46 @@ export function describePace(route: Route, routes: readonly Route[]): string | n
   return extraMinutes === 0 ? 'Same time' : `+${formatDriveTime(extraMinutes * 60)}`;
 }
 
+/** Why to take a scenic route: "+1:40 · 190 mi of scenic road · Top of the Rockies". Null for any other. */
+export function describeScenery(route: Route, routes: readonly Route[], units: UnitSystem): string | null {
+  if (!route.isScenic) return null;
+  return joinFacts(
+    route.kind === 'scenic' ? describePace(route, routes) : 'The fastest way is the scenic one',
+    `${formatWholeDistance(route.scenicM, units)} of scenic road`,
+    route.scenicRoads[0],
+  );
+}
+
 export function describeWay(route: Route, states: readonly string[]): string {
-  return joinFacts(route.roads.join(', '), states.join(', '), route.hasFerry && 'Includes a ferry');
+  return joinFacts(
+    route.source === 'file' && 'The route in your file',
+    route.roads.join(', '),
+    states.length > NAMED_STATES ? countOf(states.length, 'state') : states.join(', '),
+  );
+}
+
+/** "Denver → Moab and back, via Aspen and 2 more" */
+export function describeForm(form: TripForm & { start: Spot; destination: Spot }): string {
+  const [first, ...others] = allVias(form).map((via) => isolate(labelIn(form, via)));
+  const rest = others.length > 1 ? `${others.length} more` : others[0];
+  return [
+    describeTrip(labelIn(form, form.start), labelIn(form, form.destination)),
+    form.isRoundTrip ? ' and back' : '',
+    first ? `, via ${first}` : '',
+    rest ? ` and ${rest}` : '',
+  ].join('');
+}
+
+/** What became of a change for which no route was found. */
+export function describeRefusal(refused: TripForm, kept: TripForm): string {
+  const via = allVias(refused).find((each) => !allVias(kept).includes(each));
+  return `${via ? `${isolate(via.label)} was not added` : 'The trip was not changed'}. These routes still hold.`;
+}
+
+/** "Pin 1", or the next number that is free. */
+export function nameDroppedPin(vias: readonly Spot[], number = 1): string {
+  const name = `Pin ${number}`;
+  return vias.some(({ label }) => label === name) ? nameDroppedPin(vias, number + 1) : name;
 }
 
 /** The route with more highlights than any other; null on a tie or before all are known. */

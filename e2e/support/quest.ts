@@ -41,10 +41,8 @@ export async function planDrive(page: Page, from: string, to: string) {
 
 export const planPlainsDrive = (page: Page) => planDrive(page, 'Westerby', 'Easterby');
 
-export async function planSampleDrive(page: Page) {
-  await button(page, /^Portland.*Boise$/).click();
-  await button(page, 'Find routes').click();
-}
+/** Denver to Moab on the built-in roads, which ends on Route Choice. */
+export const planAtlasDrive = (page: Page) => button(page, /^Rockies to Red Rock/).click();
 
 export const discoveryRows = (page: Page) => button(page, /off route.*along route/);
 

@@ -53,7 +53,7 @@ export function createApp(ports: Ports) {
     source: () => servers.current()?.overpassUrl ?? '',
   });
   const unlock = createUnlock({ ...shared, settings });
-  const planner = createPlanner({ ...shared, ground });
+  const planner = createPlanner(shared);
   const quests = createQuests({ ...shared, unlock });
   const questSearch = createQuestSearch({ ...shared, ground, quests });
   const hikes = createHikes(shared);

@@ -65,10 +65,10 @@ async function useEveryFeature(app: App, phone: TestPhone) {
   await directions.openLeg(remainingLegs([{ ...place, visited: false }], EASTERBY)[0]!);
   await quests.complete(id);
 
-  await planner.goVia(VIA);
+  planner.addVia(VIA);
   planner.setStart({ ...BORDER_FALLS, label: 'Secret home' });
   await planner.findRoutes();
-  quests.start(planner.store.getState());
+  quests.start(planner.plan()!);
   await phone.settle(app);
 
   await explore.locate();

@@ -1,7 +1,6 @@
 import { describeTrip } from '@/lib/format/text';
-import { formatDay } from '@/lib/format/time';
 import type { Spot } from '@/lib/places/types';
-import type { PlannerState } from '@/lib/planner/planner';
+import type { Plan } from '@/lib/planner/plan';
 
 import type { routeFacts } from './routeFacts';
 import { MAX_QUEST_NAME, type Quest } from './types';
@@ -22,7 +21,7 @@ export function defaultName({ label: from }: Spot, { label: to }: Spot): string 
 }
 
 export function draftQuest(
-  plan: PlannerState & { start: Spot; destination: Spot },
+  plan: Plan,
   facts: ReturnType<typeof routeFacts>,
   id: string,
   createdAt: number,
@@ -34,9 +33,9 @@ export function draftQuest(
     name: defaultName(plan.start, plan.destination),
     status: 'draft',
     start: plan.start,
-    vias: plan.via ? [plan.via] : [],
+    vias: plan.vias,
     destination: plan.destination,
-    startDate: formatDay(createdAt),
+    startDate: plan.startDate,
     rangeMiles: plan.rangeMiles,
     categories: [...plan.categories],
     routeCount: plan.routes.length,

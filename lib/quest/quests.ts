@@ -6,7 +6,7 @@ import { lineOf } from '@/lib/geo/routeLine';
 import { isOutdoors } from '@/lib/places/place';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import type { AccessPoint, PlaceService, Route } from '@/lib/places/types';
-import type { PlannerState } from '@/lib/planner/planner';
+import type { Plan } from '@/lib/planner/plan';
 import type { RecordKey } from '@/lib/storage/recordKey';
 import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
@@ -154,7 +154,7 @@ export function createQuests({ records, places, clock, newId, unlock }: Dependen
      * Opens a draft and returns its id, or null when no free start is left. Only when its first places
      * arrive does it become active, use a start and replace the active Quest.
      */
-    start(plan: PlannerState): string | null {
+    start(plan: Plan): string | null {
       const { start, destination, routes, chosenRoute } = plan;
       const route = routes[chosenRoute];
       // The last free Quest counts from the moment it is active, even while its charge is being written.
