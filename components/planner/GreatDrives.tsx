@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
@@ -13,11 +14,10 @@ export function GreatDrives() {
         Great drives
       </Type>
       <View style={styles.trips}>
-        {GREAT_DRIVES.map(({ start, destination }) => {
-          const name = `${start.label} → ${destination.label}`;
+        {GREAT_DRIVES.map(({ name, ...trip }) => {
           const fillIn = () => {
-            planner.setStart(start);
-            planner.setDestination(destination);
+            planner.fill(trip);
+            router.navigate('/routes');
           };
           return <Pill key={name} kind="action" label={name} onPress={fillIn} />;
         })}

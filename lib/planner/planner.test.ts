@@ -5,8 +5,6 @@ import { questNameSchema } from '@/lib/quest/types';
 import { createFakePlaces, eastward, routeAlong } from '@/testing/fakePlaces';
 import { createTestPhone } from '@/testing/testApp';
 
-import { createPlanner } from './planner';
-
 const spot = (label: string, lon = -121): Spot => ({ label, lat: 44, lon });
 const [HERE, LATER, EAST] = [spot('Current location'), spot('Current location', -120.5), spot('East', -120)];
 
@@ -49,7 +47,7 @@ test('Find routes asks again, since the servers may have changed', async () => {
   const other = routeAlong(eastward(1, 44.05));
   places.routes = async () => [other];
   await planner.findRoutes();
-  expect(planner.store.getState().routes).toEqual([other]);
+  expect(planner.store.getState().routes).toEqual([{ ...other, kind: 'fastest' }]);
   planner.reset();
 });
 

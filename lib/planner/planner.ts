@@ -10,7 +10,14 @@ import type { Clock } from '@/lib/time/clock';
 
 import { describeRoute, findRoutes, type Routers } from './findRoutes';
 import type { PlanSource } from './plan';
-import { planOf, requestKey, requestOf, startDay, type PlannerState, type RouteRequest } from './plannerState';
+import {
+  planOf,
+  requestKey,
+  requestOf,
+  startDay,
+  type PlannerState,
+  type RouteRequest,
+} from './plannerState';
 import {
   pointsOf,
   swapped,
@@ -23,7 +30,14 @@ import {
   type PickedSpot,
 } from './trip';
 
-const NO_ROUTES = { routes: [], chosenRoute: 0, isRouting: false, answered: null, failure: null, refused: null };
+const NO_ROUTES = {
+  routes: [],
+  chosenRoute: 0,
+  isRouting: false,
+  answered: null,
+  failure: null,
+  refused: null,
+};
 const NOTHING_CARRIED = { stops: [], name: null };
 const BLANK: PlannerState = {
   ...NO_ROUTES,
@@ -99,7 +113,15 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
       edit(state().refused?.request ?? null);
       return route();
     },
-    fill({ start, vias = [], destination, route: ownRoute, stops = [], name = null, ...choices }: PlanSource) {
+    fill({
+      start,
+      vias = [],
+      destination,
+      route: ownRoute,
+      stops = [],
+      name = null,
+      ...choices
+    }: PlanSource) {
       const form = toForm({ start, vias, destination });
       const { categories = state().categories, rangeMiles = state().rangeMiles } = choices;
       const { startDate = state().startDate } = choices;
@@ -114,7 +136,8 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
     },
     /** Moves an end that is the phone's position to where the phone now is. Answers with what prevented it. */
     async followPosition(locate: () => Promise<Spot | Obstacle>): Promise<Obstacle | null> {
-      const endAtHere = () => (['start', 'destination'] as const).find((end) => here && state()[end] === here);
+      const endAtHere = () =>
+        (['start', 'destination'] as const).find((end) => here && state()[end] === here);
       if (!endAtHere()) return null;
       const found = await locate();
       const end = endAtHere();

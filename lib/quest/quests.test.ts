@@ -38,7 +38,10 @@ async function settle(questSearch) {
 }
 
 async function launch(values = new Map(), storage = createMemoryStore(values)) {
-  const fake = createFakePlaces(FEATURES, [routeAlong(eastward()), routeAlong(eastward(1, 44.05))]);
+  const fake = createFakePlaces(FEATURES, [
+    routeAlong(eastward()),
+    { ...routeAlong(eastward(1, 44.05)), durationS: 4000 },
+  ]);
   const clock = createFastClock(1e12 + ids * 1e6);
   const records = createRecords(storage);
   const settings = createSettings({ records, builtInServers: null });
@@ -47,7 +50,10 @@ async function launch(values = new Map(), storage = createMemoryStore(values)) {
   const parts = { records, clock, unlock, places: fake.places, ground: groundOf(fake.places, clock) };
   const quests = createQuests({ ...parts, newId: () => `id-${++ids}` });
   const questSearch = createQuestSearch({ ...parts, quests });
-  const planner = createPlanner({ ...parts, servers: { current: () => FAKE_SERVERS, onChange: () => undefined } });
+  const planner = createPlanner({
+    ...parts,
+    servers: { current: () => FAKE_SERVERS, onChange: () => undefined },
+  });
   await settings.load();
   await quests.load();
   const open = () => ({ ...quests.store.getState().open, ...questSearch.store.getState() });
