@@ -37,6 +37,7 @@ export interface Ports {
   newId(): string;
   openUrl(url: string): Promise<unknown>;
   removeCardImage(imagePath: string): void;
+  removeSharedFiles?(): void;
 }
 
 export function createApp(ports: Ports) {
@@ -100,6 +101,7 @@ export function createApp(ports: Ports) {
       forgetAnswers();
       await Promise.all([quests.deleteAll(), hikes.deleteAll(), ground.clear()]);
       for (const key of await records.keys('')) if (key !== SETTINGS_KEY) await records.remove(key);
+      ports.removeSharedFiles?.();
     },
   };
 }

@@ -8,6 +8,7 @@ import { removeCardImage } from '@/lib/device/cardImage';
 import { location } from '@/lib/device/location';
 import { readRoads } from '@/lib/device/roadsAsset';
 import { secureCount } from '@/lib/device/secureCount';
+import { removeSharedFiles } from '@/lib/device/shareFile';
 import { tracker } from '@/lib/device/tracker';
 import { bundledGuide } from '@/lib/places/atlas/guide';
 import { createOsmService } from '@/lib/places/osm/service';
@@ -25,6 +26,7 @@ export const app = createApp({
   location,
   tracker,
   removeCardImage,
+  removeSharedFiles,
   clock: systemClock,
   roads: createRoads(readRoads),
   guide: bundledGuide,
