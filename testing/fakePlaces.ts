@@ -1,10 +1,20 @@
+import { squaresNear } from '@/lib/geo/corridor';
 import { cellAt } from '@/lib/geo/grid';
 import { toLatLon, type Position } from '@/lib/geo/point';
 import { encodePath } from '@/lib/geo/polyline';
 import { createRouteLine } from '@/lib/geo/routeLine';
-import { kindOf, layerOf } from '@/lib/places/categories';
+import { kindOf, layerOf } from '@/lib/places/osm/kinds';
 import { plainRoute } from '@/lib/places/route';
-import type { Chunk, Feature, Layer, PlaceService, Route, Servers, Tags } from '@/lib/places/types';
+import {
+  CATEGORIES,
+  type Chunk,
+  type Feature,
+  type Layer,
+  type PlaceService,
+  type Route,
+  type Servers,
+  type Tags,
+} from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';
 
 /** Never asked: a test's own PlaceService answers in their place. */
@@ -61,7 +71,10 @@ export function createFakePlaces(features: readonly Feature[], routes: Route[] =
   const places: PlaceService = {
     routes: async () => routes,
     search: async () => [],
-    nearby: async () => [...features],
+    async nearby(lat, lon, radiusM, signal) {
+      const near = await squaresNear(createRouteLine([[lon, lat]]), radiusM);
+      return places.placesAlong({ cells: [...near.keys()] }, ['highlights', ...CATEGORIES], signal);
+    },
     parksAround: async () => [],
     accessTo: async () => null,
     reverseState: async () => null,

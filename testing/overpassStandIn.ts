@@ -19,6 +19,8 @@ const SAMPLE_M = 100;
 /** Member ways are numbered from here, clear of the ids that tests choose. */
 const FIRST_MEMBER_ID = 1e12;
 
+const WORLD = [-90, -180, 90, 180];
+
 function linesOf(element: OsmElement): LatLon[][] {
   if (element.type === 'node') return [[element]];
   return element.type === 'way' ? [element.geometry] : element.members.map(({ geometry }) => geometry);
@@ -57,7 +59,7 @@ const numbersIn = (text: string) => (text.match(/-?[\d.]+/g) ?? []).map(Number);
 function tagTest(statement: string): Test {
   const [, key = '', value] = /\["([^"]+)"="([^"]+)"\]/.exec(statement) ?? [];
   if (key) return ({ tags }) => tags[key] === value;
-  const [, keys, values] = /\[~"([^"]+)"~"([^"]+)"\]/.exec(statement) ?? [];
+  const [, keys, values] = /\[~?"([^"]+)"~"([^"]+)"\]/.exec(statement) ?? [];
   if (!keys || !values) throw new Error(`No tag filter in ${statement}`);
   const [keyPattern, valuePattern] = [new RegExp(keys), new RegExp(values)];
   return ({ tags }) => Object.entries(tags).some(([k, v]) => keyPattern.test(k) && valuePattern.test(v));
@@ -85,7 +87,9 @@ function areaIn(statement: string) {
 
 function selector(statement: string): Test {
   const [type = ''] = /^\w+/.exec(statement) ?? [];
-  const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'] }[type] ?? [type];
+  const types = { nwr: ['node', 'way', 'relation'], nw: ['node', 'way'], wr: ['way', 'relation'] }[type] ?? [
+    type,
+  ];
   const { isInBox, touches } = areaIn(statement);
   const tests = [tagTest(statement), condition(statement), touches];
   return (element) =>
@@ -137,12 +141,16 @@ function answerPlaces(query: string, elements: readonly OsmElement[]): Printed[]
     .map(selector);
   const memberAreas = (query.match(/nw\(r\.groups\)[^;]+/g) ?? []).map(areaIn);
   const [longM = 0] = numbersAt(query, /length\(\)>(\d+)/);
-  const clip = numbersAt(query, /geom\(([^)]+)\)/);
+  const closedAreas = (query.match(/\bwr\[[^;]+/g) ?? []).map(selector);
+  const maxBytes = Number(/"bytes"\]\)>(\d+)/.exec(query)?.[1] ?? Infinity);
+  const box = numbersAt(query, /geom\(([^)]+)\)/);
   let memberId = FIRST_MEMBER_ID;
 
-  function print(element: OsmElement): Printed[] {
+  function print(element: OsmElement, isWhole: boolean): Printed[] {
     const { type, id, tags } = element;
-    if (type === 'way' && lengthOf(element.geometry) > longM) return [{ ...clipped(element, clip), tags }];
+    const clip = isWhole ? WORLD : box;
+    if (type === 'way' && (isWhole || lengthOf(element.geometry) > longM))
+      return [{ ...clipped(element, clip), tags }];
     if (type !== 'relation') return [withBounds(element)];
     const ways = element.members.map(({ geometry }): Way => ({
       type: 'way',
@@ -153,11 +161,15 @@ function answerPlaces(query: string, elements: readonly OsmElement[]): Printed[]
     return [
       { type, id, tags: { ...tags, [MEMBERS_TAG]: ways.map((way) => `way/${way.id}`).join(';') } },
       ...ways
-        .filter((way) => memberAreas.some(({ touches }) => touches(way)))
+        .filter((way) => isWhole || memberAreas.some(({ touches }) => touches(way)))
         .map((way) => clipped(way, clip)),
     ];
   }
-  return elements.filter((element) => selectors.some((test) => test(element))).flatMap(print);
+  const matching = (tests: Test[]) => elements.filter((element) => tests.some((test) => test(element)));
+  const found = matching(selectors).flatMap((element) => print(element, false));
+  const bytes = JSON.stringify(found).length;
+  if (bytes > maxBytes) return [{ type: 'count', id: 1, tags: { bytes: String(bytes) } }];
+  return [...found, ...matching(closedAreas).flatMap((area) => print(area, true))];
 }
 
 function answerEnclosing(query: string, elements: readonly OsmElement[]): Printed[] {

@@ -151,7 +151,9 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
     if (service === 'osrm') return answerRoutes(url, options.routes);
     if (service === 'nominatim') return answerNominatim(url, options);
     const elements = answerOverpass(query, options.elements);
-    request.sent = elements.filter(({ tags }) => tags).map(({ type, id }) => `${type}/${id}`);
+    request.sent = elements
+      .filter(({ type, tags }) => tags && type !== 'count')
+      .map(({ type, id }) => `${type}/${id}`);
     return json({ version: 0.6, elements });
   }
 

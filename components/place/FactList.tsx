@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Linking, Platform, Pressable, View } from 'react-native';
 import { Icon, themedStyles, Type, useUnits, type IconName } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
-import { factsOf, type Fact } from '@/lib/places/facts';
-import type { Tags } from '@/lib/places/types';
+import { factsOf } from '@/lib/places/facts';
+import type { Fact, Place } from '@/lib/places/types';
 
 const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
@@ -57,7 +57,7 @@ function FactLine({ label, value, isMonospace = false, action }: FactLineProps) 
   );
 }
 
-export function FactList({ place, leading }: { place: LatLon & { tags: Tags }; leading: Fact[] }) {
+export function FactList({ place, leading }: { place: Place; leading: Fact[] }) {
   const units = useUnits();
   const coordinates = coordinatesOf(place);
   async function copy() {
@@ -65,7 +65,7 @@ export function FactList({ place, leading }: { place: LatLon & { tags: Tags }; l
   }
   return (
     <View>
-      {[...leading, ...factsOf(place.tags, units)].map(({ label, value, url }) => (
+      {[...leading, ...factsOf(place, units)].map(({ label, value, url }) => (
         <FactLine
           key={label}
           label={label}

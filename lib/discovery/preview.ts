@@ -1,7 +1,7 @@
 import { lineOf } from '@/lib/geo/routeLine';
 import { stateRuns } from '@/lib/geo/stateRuns';
 import { loadStateAtlas } from '@/lib/geo/states';
-import { kindOf } from '@/lib/places/categories';
+import { kindOf } from '@/lib/places/osm/kinds';
 import type { Route } from '@/lib/places/types';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import { forEachInSlices } from '@/lib/time/clock';

@@ -3,6 +3,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import { isOnFrontier } from './frontiers';
 import { METRES_PER_DEGREE, RADIANS, type LatLon, type Position } from './point';
+import { crossesEastOf } from './ray';
 
 export type StatesTopology = Topology<{ states: GeometryCollection<{ name: string }> }>;
 
@@ -38,6 +39,8 @@ export function edgesOf(topology: StatesTopology): Edge[] {
 export const facesAbroad = ({ from, to, states }: Edge): boolean =>
   states.length === 1 && isOnFrontier((from[0] + to[0]) / 2, (from[1] + to[1]) / 2);
 
+export const followsRioGrande = (edge: Edge): boolean => edge.states[0] === 'Texas' && facesAbroad(edge);
+
 /** Flat-earth distance, within 0.1% over the few kilometres that it is used for. */
 export function distanceToEdgeM({ lat, lon }: LatLon, { from, to }: Edge): number {
   const shrink = Math.cos(lat * RADIANS);
@@ -50,11 +53,10 @@ export function distanceToEdgeM({ lat, lon }: LatLon, { from, to }: Edge): numbe
 }
 
 /** The state whose outline a ray going east crosses an odd number of times. */
-export function enclosingState({ lat, lon }: LatLon, edgesAtLatitude: readonly Edge[]): string | null {
+export function enclosingState(point: LatLon, edgesAtLatitude: readonly Edge[]): string | null {
   const inside = new Set<string>();
   for (const { from, to, states } of edgesAtLatitude) {
-    if (from[1] > lat === to[1] > lat) continue;
-    if (from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]) <= lon) continue;
+    if (!crossesEastOf(point, from, to)) continue;
     for (const state of states) if (!inside.delete(state)) inside.add(state);
   }
   return [...inside][0] ?? null;

@@ -53,5 +53,9 @@ export const STATE_NAMES: Record<string, string> = {
   WY: 'Wyoming',
   AS: 'American Samoa',
   PR: 'Puerto Rico',
-  VI: 'United States Virgin Islands',
+  VI: 'U.S. Virgin Islands',
 };
+
+/** The Census and OpenStreetMap give two territories their formal names. */
+export const spokenStateName = (formal: string) =>
+  formal.replace(/^United States (?=Virgin)/, 'U.S. ').replace(/^Commonwealth of the /, '');

@@ -7,14 +7,16 @@ import {
   edgesOf,
   enclosingState,
   facesAbroad,
+  followsRioGrande,
   type Edge,
   type StatesTopology,
 } from './stateEdges';
+import { spokenStateName } from './stateNames';
 
 export type StateOutlines = FeatureCollection<Geometry, { name: string }>;
 
 export interface StateAtlas {
-  /** The enclosing state, or the nearest one just off a coast. Null abroad and at sea. */
+  /** The enclosing state, or the nearest one just off a coast. Null abroad, at sea and on the banks of the Rio Grande. */
   stateAt(point: LatLon): string | null;
   /** Infinity when no state or national border lies within 3 km. */
   borderDistanceM(point: LatLon): number;
@@ -24,12 +26,15 @@ export interface StateAtlas {
 const BORDER_REACH_M = 3000;
 /** The outlines are simplified, so beaches, capes and islets often fall outside them. */
 const COAST_REACH_M = 5000;
+/** The outline cuts across the river's loops, and so takes in riverside parts of Mexico. */
+const RIVER_DOUBT_M = 750;
 const REACH_DEGREES = COAST_REACH_M / METRES_PER_DEGREE;
 const TILES_PER_DEGREE = 4;
 
 interface Tile {
   /** Every edge within reach of any point of the tile. */
   edges: Edge[];
+  river: Edge[];
   /** The one answer for a tile that no edge comes near. */
   state: string | null;
 }
@@ -64,6 +69,10 @@ function coastalState(point: LatLon, edges: readonly Edge[]): string | null {
 }
 
 function createStateAtlas(topology: StatesTopology): StateAtlas {
+  for (const state of topology.objects.states.geometries) {
+    const properties = state.properties as { name: string };
+    properties.name = spokenStateName(properties.name);
+  }
   const allEdges = edgesOf(topology);
   const bands = new Map<number, Band>();
   let outlines: StateOutlines | undefined;
@@ -85,7 +94,8 @@ function createStateAtlas(topology: StatesTopology): StateAtlas {
     if (!tile) {
       const polewardLat = Math.min(89, Math.abs(point.lat) + 1 / TILES_PER_DEGREE);
       const edges = edgesAcross(band.edges, 0, column, REACH_DEGREES / Math.cos(polewardLat * RADIANS));
-      tile = { edges, state: edges.length === 0 ? enclosingState(point, band.edges) : null };
+      const state = edges.length === 0 ? enclosingState(point, band.edges) : null;
+      tile = { edges, river: edges.filter(followsRioGrande), state };
       band.tiles.set(column, tile);
     }
     return tile;
@@ -95,6 +105,7 @@ function createStateAtlas(topology: StatesTopology): StateAtlas {
     stateAt(point) {
       const tile = tileAt(point);
       if (tile.edges.length === 0) return tile.state;
+      if (tile.river.some((edge) => distanceToEdgeM(point, edge) < RIVER_DOUBT_M)) return null;
       return enclosingState(point, bandAt(point).edges) ?? coastalState(point, tile.edges);
     },
 

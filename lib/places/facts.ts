@@ -1,141 +1,70 @@
-import { z } from 'zod';
+import { formatHeight, type UnitSystem } from '@/lib/format/units';
 
-import { formatDistance, formatHeight, METRES_PER_FOOT, type UnitSystem } from '@/lib/format/units';
+import { closureOf, type Closure } from './osm/closures';
+import { needsPermit, tagFacts } from './osm/tagFacts';
+import type { Fact, Place } from './types';
 
-import type { Tags } from './types';
-import { wellFormed } from './wellFormed';
+type Described = Pick<Place, 'name' | 'category' | 'tags' | 'guide'>;
 
-export interface Fact {
-  label: string;
-  value: string;
-  /** Always http or https. */
-  url?: string;
+export interface Warning {
+  /** A word or two, for a row. */
+  short: string;
+  title: string;
+  message: string;
 }
 
-type Reading = Omit<Fact, 'label'> | null;
-type Reader = (written: string, units: UnitSystem) => Reading;
-
-const METRES_PER_UNIT = new Map([
-  ['m', 1],
-  ['km', 1000],
-  ['mi', 1609.344],
-  ['ft', METRES_PER_FOOT],
-  ['feet', METRES_PER_FOOT],
-  ["'", METRES_PER_FOOT],
-]);
-
-/** Reads `12`, `12,5 m`, `4,050 ft`, `620'` and `432'1"`. */
-function readMetres(written: string, bareUnit: string): number | null {
-  const tidy = written.replace(/,(?=\d{3}(\D|$))/g, '').replace(',', '.');
-  const match = /^(-?\d{1,6}(?:\.\d+)?)\s*(?:([a-z]+|')\s*(?:(\d\d?)")?)?$/i.exec(tidy);
-  const factor = match && METRES_PER_UNIT.get(match[2]?.toLowerCase() ?? bareUnit);
-  if (!match || !factor) return null;
-  return Number(match[1]) * factor + (Number(match[3] ?? 0) / 12) * METRES_PER_FOOT;
-}
-
-const asWritten: Reader = (value) => ({ value });
-
-const list: Reader = (written) => ({ value: written.split(/\s*;\s*/).join(', ') });
-
-const measure =
-  (bareUnit: string, format: (metres: number, units: UnitSystem) => string): Reader =>
-  (written, units) => {
-    const metres = readMetres(written, bareUnit);
-    return { value: metres === null ? written : format(metres, units) };
-  };
-
-function oneOf(wording: Record<string, string>): Reader {
-  const known = new Map(Object.entries(wording));
-  return (written) => {
-    const value = known.get(written.toLowerCase());
-    return value ? { value } : null;
-  };
-}
-
-/** Escapes what a link may not hold, and refuses what a browser would. */
-const linkSchema = z.url({ normalize: true });
-
-const website: Reader = (written) => {
-  const [first = ''] = written.split(/\s*;\s*/);
-  const url = /^[a-z][a-z+-]*:/i.test(first) ? first : `https://${first}`;
-  const host = /^https?:\/\/(?:www\.)?([\p{L}\d-]+(?:\.[\p{L}\d-]+)+)(?::\d+)?(?:[/?#]\S*)?$/iu.exec(
-    url,
-  )?.[1];
-  const link = linkSchema.safeParse(url).data;
-  if (host && link) return { value: host, url: link };
-  return first ? { value: first } : null;
+const WARNINGS: Record<Closure | 'permit', Warning> = {
+  military: {
+    short: 'Military area',
+    title: 'Military area',
+    message: 'The map puts this on military ground, which is closed to the public and can be dangerous.',
+  },
+  private: {
+    short: 'Private',
+    title: 'Private property',
+    message: 'The map marks this as private. Go only with the owner’s permission.',
+  },
+  customers: {
+    short: 'Customers only',
+    title: 'Customers only',
+    message: 'The map marks this as open only to customers or guests.',
+  },
+  closed: { short: 'Closed', title: 'Closed to the public', message: 'The map marks this place as closed.' },
+  gone: {
+    short: 'Abandoned or gone',
+    title: 'Abandoned or gone',
+    message: 'The map says that this is out of use or no longer there.',
+  },
+  unofficial: {
+    short: 'Unofficial',
+    title: 'Not an official trail',
+    message: 'The map marks this as unofficial or very hard to follow.',
+  },
+  permit: {
+    short: 'Permit',
+    title: 'Permit required',
+    message: 'Ask the land’s manager for a permit before you go.',
+  },
 };
 
-const wikipedia: Reader = (written) => {
-  const [, language, title] = /^([a-z]{2}[a-z-]{0,10}):(?!\/\/)(.+)$/.exec(written) ?? [];
-  if (!language || !title) return null;
-  const page = encodeURIComponent(title.replaceAll(' ', '_')).replace('%23', '#');
-  return { value: title, url: `https://${language}.wikipedia.org/wiki/${page}` };
-};
+/** Why the public cannot simply turn up, or null. */
+export function warningOf({ tags, name, guide }: Described): Warning | null {
+  // Only the map puts remarks such as "(closed)" in its names.
+  const closure = closureOf(Object.keys(tags).length > 0 ? { ...tags, name } : tags);
+  if (closure) return WARNINGS[closure];
+  return needsPermit(tags) || guide?.effort === 'permit' ? WARNINGS.permit : null;
+}
 
-const difficulty = oneOf({
-  strolling: 'Easy stroll',
-  hiking: 'Hiking trail',
-  mountain_hiking: 'Mountain trail, steep in parts',
-  demanding_mountain_hiking: 'Demanding, with exposed sections',
-  alpine_hiking: 'Alpine, with scrambling',
-  demanding_alpine_hiking: 'Demanding alpine climb',
-  difficult_alpine_hiking: 'Difficult alpine climb',
-});
+/** The warning as a row shows it: "Permit", "Private". */
+export const cautionOf = (place: Described) => warningOf(place)?.short ?? null;
 
-const fee = oneOf({ yes: 'Yes', some: 'For some visits', no: 'None', free: 'None', none: 'None', 0: 'None' });
-
-const season = oneOf({
-  yes: 'Part of the year',
-  spring: 'Spring',
-  summer: 'Summer',
-  autumn: 'Autumn',
-  winter: 'Winter',
-  wet_season: 'Wet season',
-  dry_season: 'Dry season',
-});
-
-/** In the order shown. Where a label repeats, the first tag that can be read gives it. */
-const READERS: [label: string, tag: string, read: Reader][] = [
-  ['Height', 'height', measure('m', formatHeight)],
-  ['Elevation', 'ele', measure('m', formatHeight)],
-  ['Length', 'distance', measure('km', formatDistance)],
-  ['Difficulty', 'sac_scale', difficulty],
-  ['Fee', 'charge', list],
-  ['Fee', 'fee', fee],
-  ['Permit', 'access', oneOf({ permit: 'Required' })],
-  ['Permit', 'permit', oneOf({ yes: 'Required', required: 'Required' })],
-  ['Hours', 'opening_hours', asWritten],
-  ['Seasonal', 'intermittent', oneOf({ yes: 'Can be dry' })],
-  ['Seasonal', 'seasonal', season],
-  [
-    'Dogs',
-    'dog',
-    oneOf({ yes: 'Allowed', leashed: 'On a leash', unleashed: 'Off leash', no: 'Not allowed' }),
-  ],
-  [
-    'Wheelchair',
-    'wheelchair',
-    oneOf({
-      designated: 'Accessible',
-      yes: 'Accessible',
-      limited: 'Partly accessible',
-      no: 'Not accessible',
-    }),
-  ],
-  ['Operator', 'operator', list],
-  ['Website', 'website', website],
-  ['Website', 'contact:website', website],
-  ['Wikipedia', 'wikipedia', wikipedia],
-];
-
-/** A place's tags in plain words and the user's units. What is missing or unreadable is left out. */
-export function factsOf(tags: Tags, units: UnitSystem): Fact[] {
-  const facts = new Map<string, Fact>();
-  for (const [label, tag, read] of READERS) {
-    const written = wellFormed(tags[tag] ?? '').trim();
-    const reading = written && !facts.has(label) ? read(written, units) : null;
-    if (reading) facts.set(label, { label, ...reading });
-  }
-  return [...facts.values()];
+/** What is known of a place, in plain words and the user's units. The guide's figure outranks the map's. */
+export function factsOf({ tags, guide, category }: Described, units: UnitSystem): Fact[] {
+  const mapped = tagFacts(tags, units);
+  if (guide?.figureM === undefined) return mapped;
+  const label = category === 'waterfall' ? 'Height' : 'Elevation';
+  return [
+    { label, value: formatHeight(guide.figureM, units) },
+    ...mapped.filter((fact) => fact.label !== label),
+  ];
 }

@@ -20,6 +20,13 @@ export class ServiceFailure extends Error {
   }
 }
 
+/** No answer within 15 s. */
+export class ServiceTimeout extends ServiceFailure {
+  constructor(kind: 'busy' | 'tooHeavy', pauseMs: number) {
+    super(kind, 'The server took too long', pauseMs);
+  }
+}
+
 export function failureKindOf(error: unknown): FailureKind {
   if (error instanceof ServiceFailure) return error.kind;
   throw error;

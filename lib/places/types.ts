@@ -63,6 +63,13 @@ export interface Place extends LatLon {
   bounds?: Bounds;
 }
 
+export interface Fact {
+  label: string;
+  value: string;
+  /** Always http or https. */
+  url?: string;
+}
+
 export interface OutdoorPlace extends Place {
   category: Category;
 }
@@ -95,6 +102,7 @@ export interface PlaceService {
   routes(points: readonly LatLon[], signal?: AbortSignal): Promise<Route[]>;
   search(text: string, near?: LatLon, signal?: AbortSignal): Promise<SearchResult[]>;
   placesAlong(chunk: Chunk, layers: readonly Layer[], signal?: AbortSignal): Promise<Feature[]>;
+  /** All features of the grid cells that the circle touches, so some lie beyond it. */
   nearby(lat: number, lon: number, radiusM: number, signal?: AbortSignal): Promise<Feature[]>;
   /** Parks that enclose the point, each positioned at it. */
   parksAround(point: LatLon, signal?: AbortSignal): Promise<Feature[]>;

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { formatDay } from '@/lib/format/time';
-import { kindOf } from '@/lib/places/categories';
+import { kindOf } from '@/lib/places/osm/kinds';
 import { plainRoute } from '@/lib/places/route';
 import type { Place } from '@/lib/places/types';
 

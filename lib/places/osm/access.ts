@@ -1,8 +1,8 @@
 import { distanceM, type LatLon } from '@/lib/geo/point';
-import { isClosed } from '@/lib/places/categories';
 import { stemOf } from '@/lib/places/names';
 import type { AccessPoint, Feature } from '@/lib/places/types';
 
+import { isClosedToCars } from './closures';
 import { middleOf, type Element } from './elements';
 
 type Place = LatLon & Pick<Feature, 'name' | 'category'>;
@@ -19,7 +19,7 @@ const isRoad = (element: Element) => 'highway' in element.tags && !middleOf(elem
 function toAccessPoint(element: Element): AccessPoint[] {
   const { tags } = element;
   const point = middleOf(element);
-  if (!point || isClosed(tags) || RESERVED_LOT.test(tags.name ?? '')) return [];
+  if (!point || isClosedToCars(tags) || RESERVED_LOT.test(tags.name ?? '')) return [];
   const kind =
     tags.highway === 'trailhead' ? 'trailhead' : tags.amenity === 'parking' ? 'parking' : 'entrance';
   return [{ ...point, kind, name: tags.name ?? null }];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { LatLon } from '@/lib/geo/point';
-import { ELEMENT_TYPES } from '@/lib/places/categories';
 import { ServiceFailure } from '@/lib/places/failure';
 import { forEachInSlices } from '@/lib/time/clock';
 
+import { ELEMENT_TYPES } from './kinds';
 import { busy, check, readJson, SHORT_PAUSE_MS, type Reply } from './replies';
 
 /** The server turns a repeated query away until the time that the first one declared has passed. */

@@ -1,19 +1,28 @@
 import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { cellAt } from '@/lib/geo/grid';
 import { toLatLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
-import { kindOf, layerOf } from '@/lib/places/categories';
 import type { Feature, Layer, Tags } from '@/lib/places/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
+import { isMilitaryGround } from './closures';
 import { idOf, type Element } from './elements';
+import { kindOf, layerOf } from './kinds';
+import { closedArea } from './militaryGround';
 import { readShapes, type Shape } from './shapes';
 import { usefulTags } from './tags';
+import { isPocketSized } from './worth';
 
 /** Bounds only rank and merge places, and some sea reserves span half the world. */
 const BOUNDS_REACH_M = 200_000;
 
-/** Of several names joined by semicolons, the first. */
-const nameIn = (tags: Tags) => (tags['name:en'] || tags.name || '').replace(/;.*/s, '').trim();
+const STAGE =
+  /(^|[\s,:(–-]+)(E\d\d|([Ss]tage|[Ss]ection|[Ss]egment|[ÉEée]tapp?[ae]|[Tt]appa|[Vv]ariante?) (\d+|[A-Z]))\b.*/;
+
+/** Of several names joined by semicolons, the first. The stages of a long trail go by the trail's name. */
+function nameIn(tags: Tags): string {
+  const name = (tags['name:en'] || tags.name || '').replace(/;.*/s, '').trim();
+  return tags.route || tags.highway === 'path' ? name.replace(STAGE, '') : name;
+}
 
 /** A point on the feature itself, in the ground that was asked for where there is one. */
 function pointAmong(vertices: Position[], cells?: ReadonlySet<number>): LatLon | null {
@@ -69,10 +78,37 @@ function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): 
 
 export async function toFeatures(elements: Element[], wanted: Wanted): Promise<Feature[]> {
   const shapeOf = await readShapes(elements);
+  const closedAreas = elements
+    .filter(({ tags }) => isMilitaryGround(tags))
+    .map((area) => closedArea(shapeOf(area).lines));
   const features: Feature[] = [];
   await forEachInSlices(elements, (element) => {
     const feature = toFeature(element, shapeOf(element), wanted);
-    if (feature) features.push(feature);
+    if (feature && !isPocketSized(feature) && !closedAreas.some((holds) => holds(feature)))
+      features.push(feature);
   });
   return features;
+}
+
+const cornersOf = ({ bounds }: Feature): Position[] =>
+  bounds
+    ? [
+        [bounds[0], bounds[1]],
+        [bounds[2], bounds[3]],
+      ]
+    : [];
+
+/** One feature for each mapped object, where several replies each held a piece of its line. */
+export async function joinPieces(pieces: readonly Feature[]): Promise<Feature[]> {
+  const byId = new Map<string, Feature>();
+  await forEachInSlices(pieces, (piece) => {
+    const first = byId.get(piece.id);
+    if (!first) byId.set(piece.id, piece);
+    else if (piece.lines) {
+      const corners = [first, piece].flatMap(cornersOf);
+      const bounds = corners.length > 0 ? boundsOf(corners) : undefined;
+      byId.set(piece.id, { ...first, lines: [...(first.lines ?? []), ...piece.lines], bounds });
+    }
+  });
+  return [...byId.values()];
 }

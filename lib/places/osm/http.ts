@@ -1,9 +1,9 @@
 import axios, { isAxiosError } from 'axios';
 
-import { ServiceFailure } from '@/lib/places/failure';
+import { ServiceFailure, ServiceTimeout } from '@/lib/places/failure';
 import { stopIfAborted, withSignals } from '@/lib/time/abort';
 
-import { busy, type Reply } from './replies';
+import { busy, SHORT_PAUSE_MS, type Reply } from './replies';
 
 const TIMEOUT_MS = 15_000;
 const MAX_REPLY_BYTES = 24_000_000;
@@ -27,7 +27,7 @@ const tooLarge = () => new ServiceFailure('tooHeavy', 'The reply is too large');
 
 /** Sends one request, within the limits of time and size. Any status counts as a reply. */
 export function createHttp(baseUrl: string, options: HttpOptions) {
-  const { userAgent, timeoutFailure = () => busy('The server took too long') } = options;
+  const { userAgent, timeoutFailure = () => new ServiceTimeout('busy', SHORT_PAUSE_MS) } = options;
   const http = axios.create({
     baseURL: baseUrl,
     maxContentLength: MAX_REPLY_BYTES,

@@ -1,15 +1,20 @@
 import { z } from 'zod';
 
 import { wrapLon, type LatLon } from '@/lib/geo/point';
-import { kindOf } from '@/lib/places/categories';
+import { spokenStateName } from '@/lib/geo/stateNames';
 import type { PlaceService, SearchResult, Tags } from '@/lib/places/types';
 import { wellFormed } from '@/lib/places/wellFormed';
 
+import { kindOf, taggedKind } from './kinds';
 import type { RateLimitedClient } from './rateLimitedClient';
 import { readJson, type Reply } from './replies';
+import { plainWords } from './tagFacts';
 import { usefulTags } from './tags';
 
 const COMMON_PARAMS = { format: 'jsonv2', addressdetails: 1, 'accept-language': 'en' };
+const LOCALITY_PARTS = ['city', 'town', 'village', 'hamlet', 'municipality', 'county'];
+/** What tells two namesakes in one town apart. */
+const STREET_PARTS = ['road', 'neighbourhood', 'suburb', 'postcode'];
 const STATE_ZOOM = 5;
 const NEAR_DEGREES = 1;
 /** The public server takes such a search for abuse. */
@@ -36,12 +41,12 @@ type Hit = z.infer<typeof hitSchema>;
 
 const reverseSchema = z.union([z.object({ address: words }), z.object({ error: z.string() })]);
 
-const stateIn = (address: Tags = {}) => address.state || address.province || address.territory || null;
+const stateIn = (address: Tags = {}) =>
+  spokenStateName(address.state || address.province || address.territory || '') || null;
 
 function plainKind({ category, type, addresstype }: Hit): string {
   const isVague = type === 'administrative' || type === 'yes' || category === 'highway';
-  const word = (isVague ? (addresstype ?? category) : type).replace(/_/g, ' ');
-  return word.charAt(0).toUpperCase() + word.slice(1);
+  return plainWords(isVague ? (addresstype ?? category) : type);
 }
 
 function nameOf({ name, address, type, display_name }: Hit): string {
@@ -51,17 +56,35 @@ function nameOf({ name, address, type, display_name }: Hit): string {
   return (type === 'postcode' && address?.postcode) || lead;
 }
 
-function toResult(hit: Hit): SearchResult {
-  const { osm_type, osm_id, lat, lon } = hit;
-  const tags = { ...hit.extratags, [hit.category]: hit.type };
-  const kind = kindOf(tags);
+/** The tags that the hit was mapped with, as far as Nominatim tells. */
+function tagsOf({ category, type, extratags, address }: Hit): Tags {
+  const tags: Tags = { ...extratags, [category]: type };
+  // `water=lake` becomes the category, and the `natural=water` beside it is dropped.
+  if (category === 'water') tags.natural ??= 'water';
+  if (address?.military && taggedKind(tags)) tags.landuse ??= 'military';
+  return tags;
+}
+
+const idOf = ({ osm_type, osm_id, lat, lon }: Hit) =>
+  osm_type && osm_id ? `${osm_type}/${osm_id}` : `point/${lat},${lon}`;
+
+const localityOf = (hit: Hit) =>
+  LOCALITY_PARTS.map((part) => hit.address?.[part]).find((locality) => locality && locality !== nameOf(hit));
+
+function toResult(hit: Hit, all: Hit[]): SearchResult {
+  const { lat, lon, address = {} } = hit;
+  const [name, tags, town] = [nameOf(hit), tagsOf(hit), localityOf(hit)];
+  const hasTwin = all.some((other) => other !== hit && nameOf(other) === name && localityOf(other) === town);
+  const street = hasTwin && STREET_PARTS.map((part) => address[part]).find((part) => part && part !== name);
   return {
-    id: osm_type && osm_id ? `${osm_type}/${osm_id}` : `point/${lat},${lon}`,
-    name: nameOf(hit),
-    kind: kind?.label ?? plainKind(hit),
-    category: kind?.category ?? null,
+    id: idOf(hit),
+    name,
+    kind: taggedKind(tags, name)?.label ?? plainKind(hit),
+    category: kindOf({ ...tags, name })?.category ?? null,
     source: 'osm',
-    state: stateIn(hit.address),
+    state: stateIn(address),
+    locality: [street, town].filter(Boolean).join(', ') || undefined,
+    country: address.country_code === 'us' ? undefined : address.country,
     lat,
     lon,
     tags: usefulTags(tags),
@@ -69,8 +92,11 @@ function toResult(hit: Hit): SearchResult {
 }
 
 function readSearch(reply: Reply): SearchResult[] {
-  const results = readJson(reply, z.array(hitSchema)).map(toResult);
-  return results.filter(({ id }, index) => results.findIndex((other) => other.id === id) === index);
+  const hits = readJson(reply, z.array(hitSchema));
+  const distinct = hits.filter(
+    (hit, index) => hits.findIndex((other) => idOf(other) === idOf(hit)) === index,
+  );
+  return distinct.map((hit) => toResult(hit, distinct));
 }
 
 function readState(reply: Reply): string | null {

@@ -24,6 +24,7 @@ const stepSchema = z.object({
   name: z.string().optional(),
   ref: z.string().optional(),
   mode: z.string(),
+  intersections: z.array(z.object({ classes: z.array(z.string()).optional() })).default([]),
   distance: amount,
 });
 const verdictSchema = z.looseObject({ code: z.string() });
@@ -90,6 +91,8 @@ async function readRoutes(reply: Reply): Promise<Route[]> {
       durationS: duration,
       roads: mainRoads(steps),
       hasFerry: steps.some(({ mode }) => mode === 'ferry'),
+      // OSRM's own car profile marks tolls. The public server's does not.
+      hasToll: steps.some((step) => step.intersections.some(({ classes }) => classes?.includes('toll'))),
       startGapM: waypoints[0]?.distance ?? 0,
       destinationGapM: waypoints[waypoints.length - 1]?.distance ?? 0,
       viaGapsM: waypoints.slice(1, -1).map((via) => via.distance),

@@ -1,9 +1,12 @@
 import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { latLonText } from '@/lib/geo/coordinatesText';
 import type { Bounds, LatLon, Position } from '@/lib/geo/point';
-import { ELEMENT_TYPES, KINDS, layerOf, NOT_LAKES, type Kind } from '@/lib/places/categories';
+import { ServiceFailure } from '@/lib/places/failure';
 import type { Layer } from '@/lib/places/types';
 
+import { CLOSED_MILITARY_GROUND } from './closures';
+import { ELEMENT_TYPES, KINDS, layerOf, type Kind } from './kinds';
+import { NOT_LAKES } from './outings';
 import { outlinesOf } from './outlines';
 
 /** Under the client's 15 s. The less a query declares, the sooner a loaded server admits it. */
@@ -18,6 +21,18 @@ const SHORE_M = 300;
 const ROADSIDE_M = 100;
 const ROADS = ['primary', 'secondary', 'tertiary', 'unclassified', 'residential'];
 const ACCESS_REACH_M = 12_000;
+
+/** Overpass answers a body over 1 MB as a bad query, and those count toward a ban. */
+const MAX_FORM_BYTES = 1_000_000;
+/** `JSON.parse` cannot yield, and takes about 19 ms a megabyte. */
+export const MAX_PLACES_BYTES = 2_000_000;
+/** The size of a reply, from the bytes that Overpass prints for an element, a tag, a vertex and a member. */
+const REPLY_BYTES = [
+  '150*(found.count(nwr)+parts.count(nwr))',
+  '34*found.sum(count_tags())',
+  '46*(long.sum(count_members())+parts.sum(count_members()))',
+  '15*groups.sum(count_members())',
+].join('+');
 
 /** A tag that the server adds to each relation: its members, as `way/1;node/2`. */
 export const MEMBERS_TAG = '@members';
@@ -66,9 +81,21 @@ function regexSelectors(kinds: Kind[], area: string): string[] {
   });
 }
 
+const printMembers = (relations: string) =>
+  `${relations} convert relation ::id=id(),::=::,"${MEMBERS_TAG}"=per_member(mtype()+"/"+ref());out;`;
+
+/** Whole outlines, which the phone needs to tell what lies inside. Overpass could tell only if it built areas. */
+function militaryOutlines(areas: string[]): string {
+  const selectors = ['["landuse"="military"]', `["military"~${oneOf(CLOSED_MILITARY_GROUND)}]`];
+  const all = areas.flatMap((area) => selectors.map((selector) => `wr${selector}${area};`)).join('');
+  const members = `${printMembers('relation.closed;')}way(r.closed);out ids geom qt;`;
+  return `(${all})->.closed;${members}way.closed;out tags geom qt;`;
+}
+
 /**
  * Null when there is nothing to ask. Small shapes come with their bounds and long ways with their line.
  * A relation only lists its members, and those that touch the ground are sent once, without tags.
+ * If several cells hold too much, the reply is just one `count` element, whose `bytes` tag says how much.
  */
 export function placesQuery(cells: readonly number[], layers: readonly Layer[]): string | null {
   const kinds = KINDS.filter((kind) => layers.includes(layerOf(kind)));
@@ -79,18 +106,23 @@ export function placesQuery(cells: readonly number[], layers: readonly Layer[]):
   const selectors = onlyHighlights ? exactSelectors : regexSelectors;
   const areas = outlines.map(poly);
   const clip = box(boundsOf(outlines.flat()), CLIP_MARGIN_DEGREES);
+  const print = [
+    '((node.found;way.found;);-way.long;);out tags bb qt;',
+    `.long out tags geom${clip} qt;`,
+    printMembers('.groups'),
+    `.parts out ids geom${clip} qt;`,
+    militaryOutlines(areas),
+  ].join('\n');
   return [
     HEADER,
     '(',
     ...areas.flatMap((area) => selectors(kinds, area)),
     ')->.found;',
     `way.found(if:length()>${LONG_WAY_M})->.long;`,
-    '((node.found;way.found;);-way.long;);out tags bb qt;',
-    `.long out tags geom${clip} qt;`,
     'relation.found->.groups;',
-    `.groups convert relation ::id=id(),::=::,"${MEMBERS_TAG}"=per_member(mtype()+"/"+ref());out;`,
-    `((${areas.map((area) => `nw(r.groups)${area};`).join('')});-way.long;);`,
-    `out ids geom${clip} qt;`,
+    `((${areas.map((area) => `nw(r.groups)${area};`).join('')});-way.long;)->.parts;`,
+    `make count bytes=${REPLY_BYTES};`,
+    cells.length > 1 ? `if(u(t["bytes"])>${MAX_PLACES_BYTES}){out;}else{${print}}` : print,
   ].join('\n');
 }
 
@@ -121,4 +153,10 @@ export function accessQuery(place: LatLon & { id: string }, isPark: boolean): st
     `(${lots(`(around:${WALK_M},${latLonText(place)})`)}${alongEdge});out tags center qt;`,
     type ? entrances : road,
   ].join('\n');
+}
+
+export function requestFor(query: string) {
+  const form = `data=${encodeURIComponent(query).replace(/%20/g, '+')}`;
+  if (form.length > MAX_FORM_BYTES) throw new ServiceFailure('tooHeavy', 'The request is too large');
+  return { path: '/interpreter', form };
 }

@@ -96,9 +96,13 @@ describe('places', () => {
     expect(route?.lines).toHaveLength(2);
   });
 
-  test('nearby keeps to the radius', async () => {
+  test('nearby gives the cells that the radius touches, and no others', async () => {
     const { places } = await setUp({ elements });
-    expect((await places.nearby(44.01, -120.49, 2000)).map(({ id }) => id)).toEqual(['node/1', 'node/2']);
+    expect((await places.nearby(44.01, -120.49, 2000)).map(({ id }) => id)).toEqual([
+      'node/1',
+      'node/2',
+      'node/4',
+    ]);
   });
 
   test('an enclosing park is placed at the point asked about', async () => {

@@ -1,4 +1,4 @@
-import { ServiceFailure } from '@/lib/places/failure';
+import { ServiceTimeout } from '@/lib/places/failure';
 import { createServerPauses, type ServerPauses } from '@/lib/places/pauses';
 import type { PlaceService, Servers } from '@/lib/places/types';
 import type { Clock } from '@/lib/time/clock';
@@ -19,7 +19,7 @@ interface Options {
 }
 
 /** Overpass queues a query for up to 15 s before refusing it, so a time-out can be a hidden 429. */
-const timeoutFailure = () => new ServiceFailure('tooHeavy', 'The server took too long', LONG_PAUSE_MS);
+const timeoutFailure = () => new ServiceTimeout('tooHeavy', LONG_PAUSE_MS);
 
 /** The PlaceService on OSRM, Overpass and Nominatim. It never retries: that is the caller's choice. */
 export function createOsmService(options: Options): PlaceService {

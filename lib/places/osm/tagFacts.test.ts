@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { factsOf } from './facts';
+import { tagFacts } from './tagFacts';
 
 it.each([
   ["620'", '620 ft'],
@@ -10,11 +10,11 @@ it.each([
   ['30,5 m', '100 ft'],
   ['about ten metres', 'about ten metres'],
 ])('shows a height of %s as %s', (height, value) => {
-  expect(factsOf({ height }, 'imperial')).toEqual([{ label: 'Height', value }]);
+  expect(tagFacts({ height }, 'imperial')).toEqual([{ label: 'Height', value }]);
 });
 
 it('uses metres for someone who chose them', () => {
-  expect(factsOf({ ele: "620'" }, 'metric')).toEqual([{ label: 'Elevation', value: '189 m' }]);
+  expect(tagFacts({ ele: "620'" }, 'metric')).toEqual([{ label: 'Elevation', value: '189 m' }]);
 });
 
 it.each([
@@ -26,20 +26,21 @@ it.each([
   ['tel:5551234', undefined],
   ['ask at the gate', undefined],
 ])('links the website %s to %s', (website, url) => {
-  expect(factsOf({ website }, 'metric')[0]?.url).toBe(url);
+  expect(tagFacts({ website }, 'metric')[0]?.url).toBe(url);
 });
 
 it('links a Wikipedia article in its own language', () => {
-  expect(factsOf({ wikipedia: 'en:Multnomah Falls' }, 'metric')[0]?.url).toBe(
+  expect(tagFacts({ wikipedia: 'en:Multnomah Falls' }, 'metric')[0]?.url).toBe(
     'https://en.wikipedia.org/wiki/Multnomah_Falls',
   );
 });
 
-it('prefers the amount of a fee, and leaves out what it cannot put in words', () => {
+it('prefers the amount of a fee, and shows an unknown value as it is written', () => {
   const tags = { fee: 'Yes', charge: '5 USD', dog: 'constructor', access: 'permit', source: 'survey' };
-  expect(factsOf(tags, 'metric')).toEqual([
+  expect(tagFacts(tags, 'metric')).toEqual([
     { label: 'Fee', value: '5 USD' },
     { label: 'Permit', value: 'Required' },
+    { label: 'Dogs', value: 'Constructor' },
   ]);
 });
 
@@ -61,10 +62,21 @@ it('turns any text into words, and into no link but a plain web address', () => 
     ...'.,;:/\\@#?%-\'" \n\u202e',
     '\ud83d',
   );
-  const keys = ['height', 'ele', 'distance', 'charge', 'operator', 'dog', 'website', 'wikipedia'];
+  const keys = [
+    'height',
+    'ele',
+    'distance',
+    'charge',
+    'operator',
+    'dog',
+    'fee',
+    'fee:conditional',
+    'website',
+    'wikipedia',
+  ];
   fc.assert(
     fc.property(fc.string({ unit: piece, maxLength: 6 }), (text) => {
-      for (const { value, url } of factsOf(Object.fromEntries(keys.map((key) => [key, text])), 'imperial')) {
+      for (const { value, url } of tagFacts(Object.fromEntries(keys.map((key) => [key, text])), 'imperial')) {
         expect(value).not.toMatch(/^$|NaN|Infinity|e\+/);
         if (url) expect(url).toMatch(/^https?:\/\/[a-z\d.:-]+\/[!#-;=?-~]*$/);
       }
