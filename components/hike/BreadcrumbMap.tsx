@@ -20,6 +20,7 @@ export function BreadcrumbMap({ lines, you }: BreadcrumbMapProps) {
     <View style={styles.map}>
       <OutdoorMap
         label="Map of your hike"
+        topInset={0}
         track={lines}
         you={you}
         fitTo={held ?? whole}

@@ -5,18 +5,18 @@ import Svg, { Path } from 'react-native-svg';
 import { themedStyles, Type, useTokens, useUnits } from '@/components/ui';
 import { formatHeight } from '@/lib/format/units';
 import { drawProfile } from '@/lib/hike/drawing';
-import type { Meter } from '@/lib/hike/meter';
+import type { TrackStats } from '@/lib/hike/trackStats';
 import { formatWalked } from '@/lib/hike/wording';
 
 const WIDTH = 320;
 const HEIGHT = 130;
 
-export function ElevationChart({ meter }: { meter: Meter }) {
+export function ElevationChart({ stats }: { stats: TrackStats }) {
   const styles = useStyles();
   const { colors } = useTokens();
   const units = useUnits();
-  const drawing = useMemo(() => drawProfile(meter.profile(WIDTH), WIDTH, HEIGHT), [meter]);
-  const { lowM, highM, distanceM } = meter.figures();
+  const drawing = useMemo(() => drawProfile(stats.profile(WIDTH), WIDTH, HEIGHT), [stats]);
+  const { lowM, highM, distanceM } = stats.figures();
   const range = `${formatHeight(lowM, units)} to ${formatHeight(highM, units)}`;
 
   return (

@@ -5,7 +5,7 @@ import { useApp } from '@/components/AppContext';
 import { Dialog } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
-export function FinishDialog({ isPaused, onClose }: { isPaused: boolean; onClose: () => void }) {
+export function FinishDialog({ wasRecording, onClose }: { wasRecording: boolean; onClose: () => void }) {
   const { recorder } = useApp().hikes;
   const [step, setStep] = useState<'asking' | 'saving' | 'discarding' | 'discardFailed'>('asking');
 
@@ -16,6 +16,11 @@ export function FinishDialog({ isPaused, onClose }: { isPaused: boolean; onClose
     if (!hike) return haptics.error();
     haptics.success();
     router.push(`/hikes/${hike.id}`);
+  }
+
+  function cancel() {
+    if (wasRecording) void recorder.resume();
+    onClose();
   }
 
   const discard = () => void recorder.discard().then(onClose, () => setStep('discardFailed'));
@@ -46,8 +51,8 @@ export function FinishDialog({ isPaused, onClose }: { isPaused: boolean; onClose
         disabled: step === 'saving',
         onPress: () => setStep('discarding'),
       }}
-      cancelLabel={isPaused ? 'Not yet' : 'Keep recording'}
-      onClose={onClose}
+      cancelLabel={wasRecording ? 'Keep recording' : 'Not yet'}
+      onClose={cancel}
     />
   );
 }

@@ -2,11 +2,10 @@ import type { Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { RouteOutline, useUnits } from '@/components/ui';
-import { formatDate } from '@/lib/format/time';
 import { formatHeight } from '@/lib/format/units';
 import type { Position } from '@/lib/geo/point';
 import type { CardTheme, Hike } from '@/lib/hike/types';
-import { formatElapsed, formatWalked } from '@/lib/hike/wording';
+import { formatElapsed, formatGain, formatHikeDate, formatWalked } from '@/lib/hike/wording';
 import { TYPE_STYLES, type TypeVariant } from '@/lib/theme';
 import { CARD_COLORS } from '@/lib/theme/cards';
 
@@ -35,7 +34,7 @@ export function HikeCard({ hike, lines, theme, width, ref }: HikeCardProps) {
   const figures = [
     { label: 'Distance', value: formatWalked(hike.distanceM, units) },
     { label: 'Time', value: formatElapsed(hike.elapsedS) },
-    { label: 'Gain', value: formatHeight(hike.gainM, units) },
+    { label: 'Gain', value: formatGain(hike, units) },
     { label: 'High point', value: formatHeight(hike.highM, units) },
   ];
   return (
@@ -47,7 +46,7 @@ export function HikeCard({ hike, lines, theme, width, ref }: HikeCardProps) {
     >
       <View>
         <CardText variant="kicker" color={inkSoft}>
-          {formatDate(hike.startedAt)}
+          {formatHikeDate(hike)}
         </CardText>
         <CardText variant="screenHead" color={ink}>
           {hike.title}

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useApp } from '@/components/AppContext';
 import { ActionButton, themedStyles, Notice, Screen, SegmentPicker, useTokens } from '@/components/ui';
 import { shareCardImage } from '@/lib/device/cardImage';
-import type { Meter } from '@/lib/hike/meter';
+import type { TrackStats } from '@/lib/hike/trackStats';
 import type { CardTheme, Hike } from '@/lib/hike/types';
 
 import { HikeCard } from './HikeCard';
@@ -19,13 +19,13 @@ const THEME_OPTIONS: { value: CardTheme; label: string }[] = [
   { value: 'slate', label: 'Slate' },
 ];
 
-function CardMaker({ hike, meter }: { hike: Hike; meter: Meter }) {
+function CardMaker({ hike, stats }: { hike: Hike; stats: TrackStats }) {
   const styles = useStyles();
   const { space } = useTokens();
   const { hikes } = useApp();
   const width = Math.min(WIDEST_CARD, Math.floor(useWindowDimensions().width) - 2 * space.lg);
   const card = useRef<View>(null);
-  const lines = useMemo(() => meter.lines(OUTLINE_POINTS), [meter]);
+  const lines = useMemo(() => stats.lines(OUTLINE_POINTS), [stats]);
   const [theme, setTheme] = useState<CardTheme>(hike.card?.theme ?? 'forest');
   const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle');
 
@@ -73,7 +73,7 @@ function CardMaker({ hike, meter }: { hike: Hike; meter: Meter }) {
 }
 
 export function HikeCardScreen() {
-  return <SavedHike title={TITLE}>{(hike, meter) => <CardMaker hike={hike} meter={meter} />}</SavedHike>;
+  return <SavedHike title={TITLE}>{(hike, stats) => <CardMaker hike={hike} stats={stats} />}</SavedHike>;
 }
 
 const useStyles = themedStyles(({ radius }) => ({

@@ -4,9 +4,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { Notice, useUnits } from '@/components/ui';
-import { formatDate } from '@/lib/format/time';
-import { formatHeight } from '@/lib/format/units';
-import { formatWalked } from '@/lib/hike/wording';
+import { hikeFacts } from '@/lib/hike/wording';
 import { succeeds } from '@/lib/storage/records';
 
 export function HikeHistoryScreen() {
@@ -18,11 +16,7 @@ export function HikeHistoryScreen() {
       title="Hike History"
       feature="hikes"
       items={history}
-      describe={({ title, startedAt, distanceM, gainM, outline }) => ({
-        name: title,
-        facts: [formatDate(startedAt), formatWalked(distanceM, units), `${formatHeight(gainM, units)} gain`],
-        outline,
-      })}
+      describe={(hike) => ({ name: hike.title, facts: hikeFacts(hike, units), outline: hike.outline })}
       empty={
         <Notice
           icon="footsteps-outline"

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { ActionButton, Screen, StatTiles, Type, useUnits } from '@/components/ui';
-import { formatDate } from '@/lib/format/time';
-import { formatElapsed, formatWalked } from '@/lib/hike/wording';
+import { formatElapsed, formatHikeDate, formatWalked } from '@/lib/hike/wording';
 
 import { ClimbTiles } from './ClimbTiles';
 import { ElevationChart } from './ElevationChart';
 import { HikeTextField } from './HikeTextField';
 import { SavedHike } from './SavedHike';
+import { TrackMap } from './TrackMap';
 
 const TITLE = 'Hike Summary';
 
@@ -15,7 +16,7 @@ export function HikeSummaryScreen() {
   const units = useUnits();
   return (
     <SavedHike title={TITLE}>
-      {(hike, meter) => (
+      {(hike, stats) => (
         <Screen
           title={TITLE}
           back
@@ -28,11 +29,15 @@ export function HikeSummaryScreen() {
             />
           }
         >
-          <Type variant="kicker" color="clayInk">
-            {formatDate(hike.startedAt)}
-          </Type>
-          <HikeTextField hike={hike} field="title" />
-          <HikeTextField hike={hike} field="notes" />
+          <View>
+            <Type variant="kicker" color="clayInk">
+              {formatHikeDate(hike)}
+            </Type>
+            <Type variant="trayHead" role="heading" numberOfLines={2}>
+              {hike.title}
+            </Type>
+          </View>
+          <TrackMap stats={stats} />
           <StatTiles
             stats={[
               { label: 'Distance', value: formatWalked(hike.distanceM, units) },
@@ -40,7 +45,9 @@ export function HikeSummaryScreen() {
             ]}
           />
           <ClimbTiles figures={hike} />
-          <ElevationChart meter={meter} />
+          <ElevationChart stats={stats} />
+          <HikeTextField hike={hike} field="title" />
+          <HikeTextField hike={hike} field="notes" />
         </Screen>
       )}
     </SavedHike>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useApp } from '@/components/AppContext';
 import { TextField } from '@/components/ui';
 import { NOTES_LIMIT, notesSchema, TITLE_LIMIT, titleSchema, type Hike } from '@/lib/hike/types';
+import { succeeds } from '@/lib/storage/records';
 
 const FIELDS = {
   title: { schema: titleSchema, input: { label: 'Title', maxLength: TITLE_LIMIT, selectTextOnFocus: true } },
@@ -14,25 +15,25 @@ export function HikeTextField({ hike, field }: { hike: Hike; field: keyof typeof
   const { hikes } = useApp();
   const { schema, input } = FIELDS[field];
   const [text, setText] = useState(hike[field]);
+  const [beforeEditing, setBeforeEditing] = useState(hike[field]);
   const [hasFailed, setHasFailed] = useState(false);
 
-  function change(next: string) {
+  async function change(next: string) {
     setText(next);
-    if (!schema.safeParse(next).success) return;
-    hikes.edit(hike.id, { [field]: next }).then(
-      () => setHasFailed(false),
-      () => setHasFailed(true),
-    );
+    // An emptied title goes back to what it was, not to the last letter that was left of it.
+    const value = schema.safeParse(next).success ? next : beforeEditing;
+    setHasFailed(!(await succeeds(hikes.edit(hike.id, { [field]: value }))));
   }
 
   const problem = schema.safeParse(text).error?.issues[0]?.message;
-  const error = problem ?? (hasFailed ? 'This change is not saved yet. Free some storage.' : null);
   return (
     <TextField
       {...input}
       value={text}
-      onChangeText={change}
-      error={error}
+      onChangeText={(next) => void change(next)}
+      onFocus={() => setBeforeEditing(hike[field])}
+      onBlur={() => hasFailed && void change(text)}
+      error={problem ?? (hasFailed ? 'This change was not saved. Free some storage, then try again.' : null)}
       hint={`${text.length} of ${input.maxLength}`}
     />
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { themedStyles, Type, useNow } from '@/components/ui';
 import type { Recording } from '@/lib/hike/recorder';
 import { elapsedSeconds } from '@/lib/hike/spans';
+import { hikeTime } from '@/lib/hike/timeline';
 import { formatElapsed } from '@/lib/hike/wording';
 
 const WEAK_AFTER_MS = 20_000;
@@ -21,7 +22,8 @@ function statusOf(recording: Recording | null, now: number): { text: string; isW
 /** The only part that ticks, so that the map is not redrawn every second. */
 export function HikeTimer({ recording }: { recording: Recording | null }) {
   const styles = useStyles();
-  const now = useNow(recording?.hike.status === 'recording' ? 500 : null);
+  const phoneTime = useNow(recording?.hike.status === 'recording' ? 500 : null);
+  const now = recording ? hikeTime(recording.hike.timeline, phoneTime) : phoneTime;
 
   const elapsed = formatElapsed(elapsedSeconds(recording?.hike.spans ?? [], now));
   const status = statusOf(recording, now);

@@ -11,7 +11,7 @@ export function RecorderControls({ status }: { status: Hike['status'] | undefine
   const styles = useStyles();
   const { recorder } = useApp().hikes;
   const [isBusy, setIsBusy] = useState(false);
-  const [isFinishing, setIsFinishing] = useState(false);
+  const [finishing, setFinishing] = useState<{ wasRecording: boolean } | null>(null);
   const { run, ...main } = (
     {
       idle: { label: 'Start', icon: 'play-outline', run: recorder.start },
@@ -25,6 +25,12 @@ export function RecorderControls({ status }: { status: Hike['status'] | undefine
     void run().finally(() => setIsBusy(false));
   }
 
+  function askToFinish() {
+    setFinishing({ wasRecording: status === 'recording' });
+    // The time taken to answer is not part of the hike.
+    void recorder.pause();
+  }
+
   return (
     <View style={styles.row}>
       <ActionButton {...main} size="large" busy={isBusy} onPress={pressMain} style={styles.button} />
@@ -34,11 +40,11 @@ export function RecorderControls({ status }: { status: Hike['status'] | undefine
           icon="flag-outline"
           kind="outlined"
           size="large"
-          onPress={() => setIsFinishing(true)}
+          onPress={askToFinish}
           style={styles.button}
         />
       )}
-      {isFinishing && <FinishDialog isPaused={status === 'paused'} onClose={() => setIsFinishing(false)} />}
+      {finishing && <FinishDialog {...finishing} onClose={() => setFinishing(null)} />}
     </View>
   );
 }

@@ -3,18 +3,21 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { Notice } from '@/components/ui';
 
+const NOT_ALLOWED = {
+  title: 'Allow location to record a hike',
+  message: 'Your route and distance come from your precise location.',
+};
 const OBSTACLES = {
-  denied: {
-    title: 'Allow location to record a hike',
-    message: 'Your route and distance come from your precise location.',
-  },
+  declined: NOT_ALLOWED,
+  denied: NOT_ALLOWED,
   off: { title: 'Location is turned off', message: 'Turn it on to record your route and distance.' },
   failed: { title: 'Recording did not start', message: 'Check that location is on, then try again.' },
 };
 
 export function RecorderNotices() {
   const { hikes, position } = useApp();
-  const { obstacle, hasUnsavedData, recording } = useStore(hikes.recorder.store);
+  const { recorder } = hikes;
+  const { obstacle, hasUnsavedData, recording, plan } = useStore(recorder.store);
   return (
     <>
       {obstacle && (
@@ -22,7 +25,23 @@ export function RecorderNotices() {
           compact
           kind="permission"
           {...OBSTACLES[obstacle]}
-          action={{ label: 'Open settings', onPress: () => void position.openSettings() }}
+          action={
+            obstacle === 'declined'
+              ? {
+                  label: 'Allow location',
+                  onPress: () => void (recording ? recorder.resume() : recorder.start()),
+                }
+              : { label: 'Open settings', onPress: () => void position.openSettings() }
+          }
+        />
+      )}
+      {plan && (
+        <Notice
+          compact
+          icon="flag-outline"
+          title={plan.title}
+          message="This hike will be part of your Quest."
+          action={{ label: 'Hike elsewhere', onPress: () => recorder.plan(null) }}
         />
       )}
       {recording?.wasInterrupted && (

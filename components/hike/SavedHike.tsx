@@ -1,18 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { Notice, Placeholder, Screen } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
-import type { Meter } from '@/lib/hike/meter';
-import { measureTrack } from '@/lib/hike/track';
+import type { TrackStats } from '@/lib/hike/trackStats';
 import type { Hike } from '@/lib/hike/types';
 
 interface SavedHikeProps {
   title: string;
-  children: (hike: Hike, meter: Meter) => ReactNode;
+  children: (hike: Hike, stats: TrackStats) => ReactNode;
 }
 
 /** Loads the hike that the address names, and stands in for its screen until there is one to show. */
@@ -21,21 +21,15 @@ export function SavedHike({ title, children }: SavedHikeProps) {
   const { hikes } = useApp();
   const isUnlocked = useIsUnlocked();
   const hike = useStore(hikes.store, ({ history }) => history.find((candidate) => candidate.id === id));
-  const [measured, setMeasured] = useState<{ id: string; meter: Meter } | null>(null);
+  const { data: stats } = useQuery({
+    queryKey: ['hikeTrack', id],
+    queryFn: () => hikes.measure(id),
+    // A track is kept only while a screen shows it.
+    gcTime: 0,
+    throwOnError: true,
+  });
 
-  useEffect(() => {
-    let isWanted = true;
-    void hikes
-      .measure(id)
-      // The figures are stored with the hike, so it still opens without its track.
-      .catch(() => measureTrack([]))
-      .then((meter) => isWanted && setMeasured({ id, meter }));
-    return () => {
-      isWanted = false;
-    };
-  }, [hikes, id]);
-
-  if (isUnlocked && hike && measured?.id === id) return children(hike, measured.meter);
+  if (isUnlocked && hike && stats) return children(hike, stats);
   return (
     <Screen title={title} back>
       {!isUnlocked && <LockedNotice feature="hikes" />}

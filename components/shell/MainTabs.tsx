@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useInterruptedHike } from '@/components/hike/useInterruptedHike';
+import { useUnfinishedHike } from '@/components/hike/useUnfinishedHike';
 import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
 import { Arriving } from './Arriving';
@@ -24,7 +24,7 @@ export function MainTabs() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const labelGrowth = LABEL_HEIGHT * (Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE) - 1);
-  useInterruptedHike();
+  useUnfinishedHike();
   return (
     <Tabs
       screenLayout={({ route, children }) =>

@@ -4,12 +4,21 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/safety/Landscape';
-import { ActionButton, BarText, goBack, IconButton, IconTile, themedStyles, Type } from '@/components/ui';
+import {
+  ActionButton,
+  BarText,
+  goBack,
+  IconButton,
+  IconTile,
+  themedStyles,
+  Type,
+  useSingleTap,
+} from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { describeFreeStarts, FREE_STARTS } from '@/lib/unlock/freeStarts';
 
 import { Benefits } from './Benefits';
-import { LOCKED_FEATURES } from './lockedFeatures';
+import { leaveAfterPurchase, LOCKED_FEATURES } from './lockedFeatures';
 import { PurchaseControls } from './PurchaseControls';
 import { useFreeStartsLeft } from './useFreeStartsLeft';
 import { useIsUnlocked } from './useIsUnlocked';
@@ -29,16 +38,17 @@ export function UpgradeScreen() {
   const left = useFreeStartsLeft();
   const asked = useLocalSearchParams<{ for?: string }>().for;
   const [wasLocked] = useState(!isUnlocked);
+  const dismiss = useSingleTap(goBack);
 
   useEffect(() => {
     if (!wasLocked || !isUnlocked) return;
     haptics.success();
-    goBack();
+    leaveAfterPurchase();
   }, [wasLocked, isUnlocked]);
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={styles.scenery}>
+      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.scenery}>
         <Landscape />
       </Pressable>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]} onAccessibilityEscape={goBack}>

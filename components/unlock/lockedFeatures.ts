@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { goBack } from '@/components/ui';
+
 /** What a locked screen says. Upgrade repeats the title as the reason that it opened. */
 export const LOCKED_FEATURES = {
   explore: {
@@ -22,5 +24,12 @@ export const LOCKED_FEATURES = {
 
 export type LockedFeature = keyof typeof LOCKED_FEATURES;
 
-export const openUpgrade = (feature?: LockedFeature) =>
+let afterPurchase = goBack;
+
+/** After a purchase Upgrade goes back, or does `onUnlocked` instead. */
+export function openUpgrade(feature?: LockedFeature, onUnlocked = goBack): void {
+  afterPurchase = onUnlocked;
   router.navigate(feature ? `/upgrade?for=${feature}` : '/upgrade');
+}
+
+export const leaveAfterPurchase = () => afterPurchase();

@@ -1,4 +1,4 @@
-import type { ProfilePoint } from './meter';
+import type { ProfilePoint } from './trackStats';
 
 /** A flat walk is drawn flat instead of having its noise stretched over the chart. */
 const LEAST_HEIGHT_RANGE_M = 30;

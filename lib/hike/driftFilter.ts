@@ -1,4 +1,5 @@
 import { secondsBetween } from './fixes';
+import type { Height } from './types';
 
 const WEAK_ACCURACY_M = 15;
 /** About the pace of the fastest mountain runners. */
@@ -6,14 +7,8 @@ const ON_FOOT_M_PER_S = 0.5;
 const NOISE_M = 15;
 const MEMORY_S = 60;
 const SAME_LEVEL_M = 10;
-/** A receiver that has lost its height finds it again within this time; what lasts longer is the ground. */
+/** A receiver that has lost its height finds it again within this time. A longer change is real. */
 export const LONGEST_FAULT_S = 300;
-
-export interface Height {
-  altM: number;
-  accuracyM: number;
-  t: number;
-}
 
 export const isSameLevel = (a: Height, b: Height) => Math.abs(a.altM - b.altM) <= SAME_LEVEL_M;
 

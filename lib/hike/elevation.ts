@@ -1,76 +1,73 @@
-import { advanceClimb, closeClimb, NO_CLIMB, type Climb } from './climb';
-import { createDriftFilter, isSameLevel, LONGEST_FAULT_S, type Height } from './driftFilter';
-import { secondsBetween } from './fixes';
+import { createDriftFilter, isSameLevel, LONGEST_FAULT_S } from './driftFilter';
+import { countUntil, secondsBetween } from './fixes';
 import { createLeapFilter, READINGS_TO_BELIEVE } from './leapFilter';
+import { createSlope } from './slope';
+import type { Height } from './types';
 
 const TOP_CLIMB_M_PER_S = 1;
 const ALTITUDE_NOISE_M = 30;
+const SETTLING_S = 60;
+/** The fastest mountain runners climb about 50 m in this time. */
+const RUNAWAY = { heightM: 75, withinMs: 90_000 };
 
-/** An unbroken series of altitudes. Each has a step with the climb so far, so that it can be taken back. */
-interface Slope {
-  climbBefore: Climb;
-  altitudes: number[];
-  steps: { t: number; distanceM: number; climb: Climb }[];
-}
-
-const climbOf = ({ steps, climbBefore }: Slope) => steps.at(-1)?.climb ?? climbBefore;
 const canClimb = (a: Height, b: Height) =>
   Math.abs(b.altM - a.altM) <= ALTITUDE_NOISE_M + TOP_CLIMB_M_PER_S * secondsBetween(a, b);
 
-/** The believable altitudes of one unpaused stretch, given in time order. */
-export function createElevation(climbBefore = NO_CLIMB) {
-  let slope: Slope = { climbBefore, altitudes: [], steps: [] };
-  const earlierSlopes: Slope[] = [];
-  const isBelievable = createDriftFilter(forgetAfter);
+/** Splits the altitudes of one line, given in time order, into believable slopes. No height counts between two. */
+export function createElevation(isResting: (reading: Height) => boolean) {
+  const slopes = [createSlope(isResting)];
+  const readings = () => slopes.at(-1)!.readings;
+  const isBelievable = createDriftFilter(({ t }) => forgetAfter(t));
   let judge = createLeapFilter(canClimb);
-  let latest: Height | undefined;
-  /** Kept in case the receiver comes back from the leap. */
-  let beforeLeap: Height | undefined;
+  let recent: Height[] = [];
+  /** The last sound reading before a break, kept in case the receiver comes back to its level. */
+  let beforeBreak: Height | undefined;
 
-  const climb = () => closeClimb(climbOf(slope), slope.altitudes);
-
-  function forgetAfter(sound: Height) {
-    while (earlierSlopes.length > 0 && (slope.steps[0]?.t ?? Infinity) > sound.t)
-      slope = earlierSlopes.pop()!;
-    slope.altitudes.length = slope.steps.length = slope.steps.findLastIndex(({ t }) => t <= sound.t) + 1;
-    judge = createLeapFilter(canClimb);
-    judge(sound);
-    latest = sound;
-    if (beforeLeap && beforeLeap.t >= sound.t) beforeLeap = undefined;
+  function forgetAfter(t: number) {
+    while (slopes.length > 1 && countUntil(readings(), t) === 0) slopes.pop();
+    readings().length = countUntil(readings(), t);
+    recent = readings().slice(-1);
+    judge = createLeapFilter(canClimb, recent[0]);
+    if (beforeBreak && beforeBreak.t >= t) beforeBreak = undefined;
   }
 
-  function restartAfterLeap() {
-    // Fewer readings than those which overturned them were false themselves.
-    const wasSound = slope.altitudes.length >= READINGS_TO_BELIEVE;
-    if (wasSound) {
-      earlierSlopes.push(slope);
-      beforeLeap ??= latest;
-    }
-    slope = { climbBefore: wasSound ? climb() : slope.climbBefore, altitudes: [], steps: [] };
+  function breakSlope() {
+    const [first, last] = [readings()[0]!, readings().at(-1)!];
+    // A slope that breaks this soon was itself the fault.
+    if (readings().length < READINGS_TO_BELIEVE || secondsBetween(first, last) < SETTLING_S) slopes.pop();
+    else beforeBreak ??= last;
+    slopes.push(createSlope(isResting));
+  }
+
+  /** A receiver that is still finding its height slides there in steps that each look possible. */
+  function isRunningAway(height: Height): boolean {
+    recent.push(height);
+    while (height.t - recent[0]!.t > RUNAWAY.withinMs) recent.shift();
+    return recent.some(({ altM }) => Math.abs(height.altM - altM) > RUNAWAY.heightM);
   }
 
   return {
-    climb,
-    slopes: (): readonly Slope[] => [...earlierSlopes, slope],
-    currentM: () => latest?.altM ?? null,
+    forgetAfter,
+    slopes: () => slopes.filter((slope) => slope.readings.length > 0),
+    currentM: () => readings().at(-1)?.altM ?? null,
 
-    add(height: Height, distanceM: number) {
+    add(height: Height) {
       if (!isBelievable(height)) return;
-      if (beforeLeap && secondsBetween(beforeLeap, height) > LONGEST_FAULT_S) beforeLeap = undefined;
+      if (beforeBreak && secondsBetween(beforeBreak, height) > LONGEST_FAULT_S) beforeBreak = undefined;
       // A leap that soon ends where it began was a fault, and so was everything in between.
-      if (beforeLeap && isSameLevel(beforeLeap, height)) forgetAfter(beforeLeap);
+      if (beforeBreak && isSameLevel(beforeBreak, height)) forgetAfter(beforeBreak.t);
       const verdict = judge(height);
       if (verdict === 'drop') return;
-      if (verdict === 'restart') restartAfterLeap();
-      latest = height;
-      slope.altitudes.push(height.altM);
-      slope.steps.push({
-        t: height.t,
-        distanceM: Math.max(distanceM, slope.steps.at(-1)?.distanceM ?? 0),
-        climb: advanceClimb(climbOf(slope), slope.altitudes),
-      });
+      if (verdict === 'restart') {
+        recent = [];
+        breakSlope();
+      }
+      if (isRunningAway(height)) {
+        readings().length = countUntil(readings(), height.t - RUNAWAY.withinMs);
+        breakSlope();
+      } else {
+        readings().push(height);
+      }
     },
   };
 }
-
-export type Elevation = ReturnType<typeof createElevation>;

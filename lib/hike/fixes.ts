@@ -1,6 +1,8 @@
+import { bisector } from 'd3-array';
+
 import { distanceM } from '@/lib/geo/point';
 
-import type { Fix, TrackPoint } from './types';
+import type { Fix, Height, TrackPoint } from './types';
 
 const WORST_ACCURACY_M = 30;
 const SAMPLE_EVERY_M = 10;
@@ -29,6 +31,11 @@ export function isSampleDue(previous: TrackPoint | undefined, point: TrackPoint)
 export const secondsBetween = (a: Pick<Fix, 't'>, b: Pick<Fix, 't'>) => (b.t - a.t) / 1000;
 
 export const byTime = (a: Fix, b: Fix) => a.t - b.t;
+
+/** How many of these fixes, which are in time order, are stamped at or before a time. */
+export const countUntil = bisector((fix: Fix) => fix.t).right;
+
+export const hasAltitude = <T extends Fix>(fix: T): fix is T & Height => fix.altM !== null;
 
 /** What expo-location and browsers both report. */
 interface Reading {

@@ -1,8 +1,8 @@
 import { encodePath } from '@/lib/geo/polyline';
 
-import type { Meter } from './meter';
+import type { TrackStats } from './trackStats';
 import { closeSpans, elapsedSeconds } from './spans';
-import type { Hike } from './types';
+import { NEW_TIMELINE, TITLE_LIMIT, type Hike, type HikePlan } from './types';
 
 const OUTLINE_POINTS = 80;
 
@@ -29,30 +29,45 @@ export function newHike(id: string, now: number): Hike {
     lowM: null,
     outline: [],
     card: null,
+    utcOffsetMin: 0 - new Date(now).getTimezoneOffset(),
+    questId: null,
+    timeline: { ...NEW_TIMELINE, seenAt: now },
+    seaLevel: null,
   };
 }
 
-export const pausedHike = (hike: Hike, at: number): Hike => ({
+/** A hike named after one of a Quest's stops. */
+export function planHike(questId: string, stopName: string): HikePlan {
+  const name = stopName.trim() || 'Hike';
+  // The cut may not fall inside a character of two code units.
+  const shortened = `${name.slice(0, TITLE_LIMIT - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return { questId, title: name.length > TITLE_LIMIT ? shortened : name };
+}
+
+export const pausedHike = (hike: Hike, at = hike.timeline.seenAt): Hike => ({
   ...hike,
   status: 'paused',
   spans: closeSpans(hike.spans, at),
 });
 
-export const resumedHike = (hike: Hike, at: number): Hike => ({
+export const resumedHike = (hike: Hike): Hike => ({
   ...hike,
   status: 'recording',
-  spans: [...closeSpans(hike.spans, at), { from: at, to: null }],
+  spans: [...hike.spans, { from: hike.timeline.seenAt, to: null }],
 });
 
-export function finishedHike(hike: Hike, meter: Meter, now: number): Hike {
+export function finishedHike(hike: Hike, stats: TrackStats): Hike {
+  const now = hike.timeline.seenAt;
   const spans = closeSpans(hike.spans, now);
   return {
     ...hike,
-    ...meter.figures(),
+    ...stats.figures(),
     status: 'finished',
     spans,
     endedAt: spans.at(-1)?.to ?? now,
     elapsedS: elapsedSeconds(spans, now),
-    outline: meter.lines(OUTLINE_POINTS).map(encodePath),
+    outline: stats.lines(OUTLINE_POINTS).map(encodePath),
+    timeline: NEW_TIMELINE,
+    seaLevel: null,
   };
 }

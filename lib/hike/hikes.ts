@@ -1,11 +1,12 @@
+import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
-import type { Records } from '@/lib/storage/records';
+import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 
-import { createArchive } from './archive';
+import { createArchive, isUnfinished } from './archive';
 import { createRecorder } from './recorder';
-import { measureTrack } from './track';
+import { measureInSlices } from './track';
 import { hikeSchema, type CardTheme, type Hike, type Tracker } from './types';
 
 interface HikesDependencies {
@@ -22,6 +23,7 @@ export function createHikes({ records, clock, newId, tracker, removeCardImage }:
   const store = createStore<{ history: Hike[] }>(() => ({ history: [] }));
   const setHistory = (change: (history: Hike[]) => Hike[]) =>
     store.setState(({ history }) => ({ history: change(history) }));
+  const changes = new PQueue({ concurrency: 1 });
   const find = (id: string) => store.getState().history.find((hike) => hike.id === id);
   const recorder = createRecorder({
     archive,
@@ -31,13 +33,15 @@ export function createHikes({ records, clock, newId, tracker, removeCardImage }:
     onFinished: (hike) => setHistory((history) => [hike, ...history]),
   });
 
-  async function update(id: string, patch: Partial<Hike>): Promise<void> {
-    const current = find(id);
-    if (!current) return;
-    const updated = hikeSchema.parse({ ...current, ...patch });
-    setHistory((history) => history.map((hike) => (hike.id === id ? updated : hike)));
-    await archive.writeHike(updated);
-  }
+  /** A change shows only once it is stored. */
+  const update = (id: string, patch: Partial<Hike>): Promise<void> =>
+    changes.add(async () => {
+      const current = find(id);
+      if (!current) return;
+      const updated = hikeSchema.parse({ ...current, ...patch });
+      await archive.tryWriteHike(updated);
+      setHistory((history) => history.map((hike) => (hike.id === id ? updated : hike)));
+    });
 
   function removeCardOf(hike: Hike | undefined) {
     if (hike?.card) removeCardImage?.(hike.card.imagePath);
@@ -49,29 +53,32 @@ export function createHikes({ records, clock, newId, tracker, removeCardImage }:
 
     async load(): Promise<void> {
       const hikes = await archive.readHikes();
-      setHistory(() => hikes.filter(({ status }) => status === 'finished'));
-      const unfinished = hikes.find(({ status }) => status !== 'finished');
-      if (unfinished) await recorder.recover(unfinished);
+      setHistory(() => hikes.filter((hike) => !isUnfinished(hike)));
+      await recorder.load(hikes.find(isUnfinished));
+      await succeeds(archive.removeOrphans());
     },
 
-    measure: async (id: string) => measureTrack((await archive.readTrack(id)).points),
+    measure: async (id: string) => measureInSlices((await archive.readTrack(id)).points),
 
     edit: (id: string, text: Partial<Pick<Hike, 'title' | 'notes'>>) => update(id, text),
 
     keepCard: (id: string, theme: CardTheme, imagePath: string) =>
       update(id, { card: { id: newId(), theme, imagePath, createdAt: clock.now() } }),
 
-    async remove(id: string): Promise<void> {
-      await archive.remove(id);
-      removeCardOf(find(id));
-      setHistory((history) => history.filter((hike) => hike.id !== id));
-    },
+    remove: (id: string): Promise<void> =>
+      changes.add(async () => {
+        removeCardOf(find(id));
+        await archive.remove(id);
+        setHistory((history) => history.filter((hike) => hike.id !== id));
+      }),
 
-    async deleteAll(): Promise<void> {
-      await recorder.discard();
-      await archive.removeAll();
-      store.getState().history.forEach(removeCardOf);
-      setHistory(() => []);
-    },
+    deleteAll: (): Promise<void> =>
+      changes.add(async () => {
+        recorder.plan(null);
+        await recorder.discard();
+        store.getState().history.forEach(removeCardOf);
+        await archive.removeAll();
+        setHistory(() => []);
+      }),
   };
 }

@@ -4,8 +4,8 @@ export const READINGS_TO_BELIEVE = 4;
  * Drops readings that cannot follow the last good one. When several in a row agree with each other, the
  * earlier reading was the false one: the verdict is then `restart`, and the leap must not be counted.
  */
-export function createLeapFilter<T>(canFollow: (previous: T, next: T) => boolean) {
-  let trusted: T | undefined;
+export function createLeapFilter<T>(canFollow: (previous: T, next: T) => boolean, first?: T) {
+  let trusted = first;
   let doubted: T[] = [];
 
   return (reading: T): 'keep' | 'drop' | 'restart' => {

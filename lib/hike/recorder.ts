@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import type { Position } from '@/lib/geo/point';
@@ -5,8 +6,11 @@ import type { Clock } from '@/lib/time/clock';
 
 import type { Archive } from './archive';
 import { finishedHike, newHike, pausedHike, resumedHike } from './hike';
-import { createTrack, type Track } from './track';
-import type { Figures, Fix, Hike, Tracker, TrackerStart, TrackPoint } from './types';
+import type { Geoid } from './seaLevel';
+import { createSession, type Session } from './session';
+import { advanceTimeline, hikeTime } from './timeline';
+import { measureInSlices } from './track';
+import type { Figures, Fix, Hike, HikePlan, Tracker, TrackerStart, TrackPoint } from './types';
 
 const LIVE_LINE_POINTS = 1500;
 /** A background task that wakes later than this belongs to a hike that was left behind. */
@@ -14,7 +18,7 @@ const LONGEST_UNATTENDED_GAP_MS = 30 * 60_000;
 
 export interface Recording {
   hike: Hike;
-  /** The app was closed while recording; the clock stands at the last stored point. */
+  /** The app was closed while recording; the clock stands where the recorder was last alive. */
   wasInterrupted: boolean;
   figures: Figures;
   lines: Position[][];
@@ -23,17 +27,11 @@ export interface Recording {
 
 export interface RecorderState {
   recording: Recording | null;
+  /** What the next hike will be called and linked to. */
+  plan: HikePlan | null;
   obstacle: Exclude<TrackerStart, 'started'> | null;
   /** What is recorded is still in memory, and goes out again with the next write. */
   hasUnsavedData: boolean;
-}
-
-interface Session {
-  hike: Hike;
-  storedHike: Hike | null;
-  wasInterrupted: boolean;
-  track: Track;
-  storePoints: () => Promise<void>;
 }
 
 interface RecorderDependencies {
@@ -44,55 +42,72 @@ interface RecorderDependencies {
   onFinished: (hike: Hike) => void;
 }
 
-function describe({ hike, wasInterrupted, track }: Session): Recording {
-  const meter = track.meter();
-  return {
-    hike,
-    wasInterrupted,
-    figures: meter.figures(),
-    lines: meter.lines(LIVE_LINE_POINTS),
-    latest: meter.latest() ?? null,
-  };
+interface Delivery {
+  isInBackground?: boolean;
+  /** Given when the altitudes are above the ellipsoid. */
+  geoid?: Geoid;
 }
 
 export function createRecorder({ archive, clock, newId, tracker, onFinished }: RecorderDependencies) {
   const store = createStore<RecorderState>(() => ({
     recording: null,
+    plan: null,
     obstacle: null,
     hasUnsavedData: false,
   }));
+  // Steps run one at a time, so that a batch of fixes cannot land inside another step.
+  const queue = new PQueue({ concurrency: 1 });
   let session: Session | null = null;
-  let lastStep: Promise<unknown> = Promise.resolve();
+  let wasInterrupted = false;
+  /** False while the system runs the background task with no app around it. */
+  let isLoaded = false;
 
-  /** Steps run one at a time, so that a double tap or a batch of fixes cannot land inside another step. */
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const result = lastStep.then(step, step);
-    lastStep = result;
-    return result;
+  const shownHike = ({ hike, lastAliveAt }: Session) =>
+    wasInterrupted ? pausedHike(hike, lastAliveAt()) : hike;
+
+  function hikeNow(current: Session): Hike {
+    return { ...shownHike(current), timeline: advanceTimeline(current.hike.timeline, clock.now()) };
   }
 
-  function show(next: Session | null) {
-    session = next;
-    store.setState(next ? { recording: describe(next) } : { recording: null, hasUnsavedData: false });
+  function show() {
+    if (!isLoaded) return;
+    if (!session) return store.setState({ recording: null, hasUnsavedData: false });
+    const stats = session.track.stats();
+    const recording = {
+      hike: shownHike(session),
+      wasInterrupted,
+      figures: stats.figures(),
+      lines: stats.lines(LIVE_LINE_POINTS),
+      latest: stats.latest() ?? null,
+    };
+    store.setState({ recording });
   }
 
-  async function persist(current: Session, hike = current.hike): Promise<boolean> {
-    try {
-      await current.storePoints();
-      if (current.storedHike !== hike) await archive.writeHike(hike);
-      current.storedHike = hike;
-      store.setState({ hasUnsavedData: false });
-      return true;
-    } catch {
-      current.storedHike = null;
-      store.setState({ hasUnsavedData: true });
-      return false;
-    }
+  async function save(current: Session, finished?: Hike): Promise<boolean> {
+    const isSaved = await current.save(finished);
+    store.setState({ hasUnsavedData: !isSaved });
+    return isSaved;
   }
 
-  async function commit(next: Session) {
-    show(next);
-    await persist(next);
+  async function change(current: Session, hike: Hike) {
+    current.hike = hike;
+    wasInterrupted = false;
+    show();
+    await save(current);
+  }
+
+  async function end() {
+    session = null;
+    show();
+    await tracker.stop();
+  }
+
+  async function open(hike: Hike | undefined, pages: 'all' | 'last') {
+    if (!hike) return;
+    const stored = await archive.readTrack(hike.id, pages);
+    const stats = pages === 'all' ? await measureInSlices(stored.points) : undefined;
+    session = createSession(archive, hike, stored, stats);
+    wasInterrupted = hike.status === 'recording';
   }
 
   async function startTracker(): Promise<boolean> {
@@ -101,79 +116,74 @@ export function createRecorder({ archive, clock, newId, tracker, onFinished }: R
     return outcome === 'started';
   }
 
-  /** The system can restart the task without the user; the hike then goes on from the first new fix. */
-  function carryOnUnattended(current: Session, fixes: readonly Fix[]): Session {
-    const stoppedAt = current.hike.spans.at(-1)?.to ?? 0;
-    const wokeAt = Math.min(...fixes.map(({ t }) => t).filter((t) => t > stoppedAt));
-    if (wokeAt - stoppedAt > LONGEST_UNATTENDED_GAP_MS) return current;
-    return { ...current, hike: resumedHike(current.hike, wokeAt), wasInterrupted: false };
-  }
+  const wasLeftBehind = ({ hike, lastAliveAt }: Session) =>
+    hikeTime(hike.timeline, clock.now()) - lastAliveAt() > LONGEST_UNATTENDED_GAP_MS;
 
-  function addFixes(fixes: readonly Fix[], { isInBackground = false } = {}): Promise<void> {
-    return inTurn(async () => {
-      const current = session?.wasInterrupted && isInBackground ? carryOnUnattended(session, fixes) : session;
-      if (current?.hike.status !== 'recording') await tracker.stop();
-      if (!current) return;
-      const countBefore = current.track.points.length;
-      current.track.add(fixes, current.hike.spans);
-      if (current !== session || current.track.points.length > countBefore) await commit(current);
+  /** With no fixes it only notes that the hike is still going. Rejects, and stops nothing, if storage cannot be read. */
+  function addFixes(fixes: readonly Fix[], { isInBackground = false, geoid }: Delivery = {}): Promise<void> {
+    return queue.add(async () => {
+      if (!isLoaded && !session) await open(await archive.findUnfinished(), 'last');
+      const goesOn = session && wasInterrupted && isInBackground && !wasLeftBehind(session);
+      if (goesOn) wasInterrupted = false;
+      if (session?.hike.status !== 'recording' || wasInterrupted) return tracker.stop();
+      const hasChanged = session.receive(fixes, clock.now(), geoid);
+      if (!hasChanged && !goesOn) return;
+      show();
+      await save(session);
     });
   }
 
   return {
     store,
     addFixes,
+    plan: (plan: HikePlan | null) => store.setState({ plan }),
 
-    /** Takes up a hike that was unfinished when the app last closed. */
-    recover: (stored: Hike) =>
-      inTurn(async () => {
-        const { points, freePage } = await archive.readTrack(stored.id);
-        const track = createTrack(points);
-        const hike = pausedHike(stored, track.lastTime() ?? stored.startedAt);
-        const storePoints = archive.appender(hike.id, track.points, freePage);
-        show({ hike, storedHike: stored, wasInterrupted: stored.status === 'recording', track, storePoints });
+    /** Takes up the hike that was unfinished when the app last closed, if there is one. */
+    load: (unfinished: Hike | undefined) =>
+      queue.add(async () => {
+        if (isLoaded) return;
+        await open(session?.hike ?? unfinished, 'all');
+        isLoaded = true;
+        show();
       }),
 
     start: () =>
-      inTurn(async () => {
+      queue.add(async () => {
         if (session || !(await startTracker())) return;
-        const hike = newHike(newId(), clock.now());
-        const track = createTrack();
-        const storePoints = archive.appender(hike.id, track.points, 0);
-        await commit({ hike, storedHike: null, wasInterrupted: false, track, storePoints });
+        session = createSession(archive, { ...newHike(newId(), clock.now()), ...store.getState().plan });
+        store.setState({ plan: null });
+        await change(session, session.hike);
       }),
 
     pause: () =>
-      inTurn(async () => {
-        if (session?.hike.status !== 'recording') return;
-        await commit({ ...session, hike: pausedHike(session.hike, clock.now()) });
+      queue.add(async () => {
+        if (session?.hike.status !== 'recording' || wasInterrupted) return;
+        await change(session, pausedHike(hikeNow(session)));
         await tracker.stop();
       }),
 
     resume: () =>
-      inTurn(async () => {
-        if (session?.hike.status !== 'paused' || !(await startTracker())) return;
-        await commit({ ...session, hike: resumedHike(session.hike, clock.now()), wasInterrupted: false });
+      queue.add(async () => {
+        if (!session || shownHike(session).status !== 'paused' || !(await startTracker())) return;
+        await change(session, resumedHike(hikeNow(session)));
       }),
 
     /** Resolves to null, and keeps the recording, when the hike cannot be stored. */
     finish: () =>
-      inTurn(async (): Promise<Hike | null> => {
+      queue.add(async (): Promise<Hike | null> => {
         if (!session) return null;
-        const hike = finishedHike(session.hike, session.track.meter(), clock.now());
-        if (!(await persist(session, hike))) return null;
+        const hike = finishedHike(hikeNow(session), session.track.stats());
+        if (!(await save(session, hike))) return null;
         onFinished(hike);
-        show(null);
-        await tracker.stop();
+        await end();
         return hike;
       }),
 
     discard: () =>
-      inTurn(async () => {
+      queue.add(async () => {
         if (!session) return;
         await archive.remove(session.hike.id);
-        show(null);
-        await tracker.stop();
+        await end();
       }),
   };
 }

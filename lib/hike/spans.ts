@@ -8,7 +8,7 @@ export function closeSpans(spans: readonly Span[], at: number): Span[] {
   return spans.map(({ from, to }) => ({ from, to: to ?? Math.max(from, at) }));
 }
 
-/** The segment that was being recorded at `t`, or -1 before the start and during a pause. */
-export function segmentAt(spans: readonly Span[], t: number): number {
+/** The span that was being recorded at `t`, or -1 before the start and during a pause. */
+export function spanIndexAt(spans: readonly Span[], t: number): number {
   return spans.findLastIndex(({ from, to }) => t >= from && t <= (to ?? Infinity));
 }

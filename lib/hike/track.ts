@@ -1,13 +1,31 @@
-import { byTime, isSampleDue, isUsable } from './fixes';
-import { createMeter, type Meter } from './meter';
-import { segmentAt } from './spans';
+import { range } from 'd3-array';
+
+import { forEachInSlices } from '@/lib/time/clock';
+
+import { byTime, countUntil, isSampleDue, isUsable } from './fixes';
+import { createTrackStats, type TrackStats } from './trackStats';
+import { spanIndexAt } from './spans';
 import type { Fix, Span, TrackPoint } from './types';
 
+const POINTS_PER_SLICE = 200;
+
 /** The one measure of a track, behind the live screen, the summary and the command line. */
-export function measureTrack(points: readonly TrackPoint[]): Meter {
-  const meter = createMeter();
-  for (const point of [...points].sort(byTime)) meter.add(point);
-  return meter;
+export function measureTrack(points: readonly TrackPoint[]): TrackStats {
+  const stats = createTrackStats();
+  for (const point of [...points].sort(byTime)) stats.add(point);
+  return stats;
+}
+
+/** The same for a stored track, which can be long, without holding up the screen. */
+export async function measureInSlices(points: readonly TrackPoint[]): Promise<TrackStats> {
+  const stats = createTrackStats();
+  const sorted = [...points].sort(byTime);
+  await forEachInSlices(range(0, sorted.length, POINTS_PER_SLICE), (start) => {
+    sorted.slice(start, start + POINTS_PER_SLICE).forEach(stats.add);
+    // Most of the work is done when the figures are asked for.
+    stats.figures();
+  });
+  return stats;
 }
 
 /** Rounded as it is stored, so that a reopened hike measures exactly as it did live. */
@@ -23,30 +41,29 @@ function toTrackPoint({ lat, lon, altM, accuracyM, t }: Fix, segment: number): T
 }
 
 /** A growing track: takes raw fixes in any order and keeps the usable samples. */
-export function createTrack(stored: readonly TrackPoint[] = []) {
+export function createTrack(stored: readonly TrackPoint[] = [], measured?: TrackStats) {
   const arrived = [...stored];
   const inTimeOrder = [...stored].sort(byTime);
-  let meter = measureTrack(stored);
+  /** Made when first asked for, which the background task never does. */
+  let stats = measured;
 
   return {
     /** In order of arrival, so that stored pages never change once they are full. */
     points: arrived as readonly TrackPoint[],
-    meter: () => meter,
+    stats: () => (stats ??= measureTrack(inTimeOrder)),
     lastTime: () => inTimeOrder.at(-1)?.t,
 
     add(fixes: readonly Fix[], spans: readonly Span[]): void {
-      let hasLatePoints = false;
       for (const fix of fixes.filter(isUsable).sort(byTime)) {
-        const point = toTrackPoint(fix, segmentAt(spans, fix.t));
+        const point = toTrackPoint(fix, spanIndexAt(spans, fix.t));
         if (point.segment < 0) continue;
-        const before = inTimeOrder.findLastIndex(({ t }) => t <= point.t);
+        const before = countUntil(inTimeOrder, point.t) - 1;
         if (!isSampleDue(inTimeOrder[before], point)) continue;
-        hasLatePoints ||= before < inTimeOrder.length - 1;
+        if (before < inTimeOrder.length - 1) stats = undefined;
         inTimeOrder.splice(before + 1, 0, point);
         arrived.push(point);
-        if (!hasLatePoints) meter.add(point);
+        stats?.add(point);
       }
-      if (hasLatePoints) meter = measureTrack(inTimeOrder);
     },
   };
 }

@@ -26,9 +26,14 @@ function createShop() {
     purchaseErrorListener: () => subscription,
   } satisfies StoreClient;
 
+  const phone = {
+    sleep: jest.fn((_ms: number) => new Promise<void>(() => undefined)),
+    onForeground: jest.fn<void, [() => void]>(),
+  };
+
   async function launch() {
     const onOwned = jest.fn(async () => undefined);
-    const billing = createStoreBilling(client, SKU);
+    const billing = createStoreBilling(client, SKU, phone);
     await billing.watch(onOwned);
     return { billing, onOwned };
   }
@@ -40,7 +45,7 @@ function createShop() {
       return null;
     });
   }
-  return { client, owned, launch, answerWith };
+  return { client, phone, owned, launch, answerWith };
 }
 
 test("the price is the store's own text, or nothing", async () => {
@@ -79,6 +84,22 @@ test('a purchase that fails to finish still unlocks, is finished at the next lau
   await shop.launch();
   const finish = [{ purchase, isConsumable: false }];
   expect(shop.client.finishTransaction.mock.calls).toEqual([finish, finish]);
+});
+
+test('a failed acknowledgement is tried again in a while, and then on each return to the app', async () => {
+  const { client, phone, launch, answerWith } = createShop();
+  const settle = () => new Promise(setImmediate);
+  client.finishTransaction.mockRejectedValue(refusal('service-error'));
+  phone.sleep.mockResolvedValue();
+  answerWith(purchaseIn('purchased'));
+  await (await launch()).billing.buy();
+  await settle();
+  expect(phone.sleep.mock.calls).toEqual([[5_000], [30_000], [300_000]]);
+  expect(client.finishTransaction).toHaveBeenCalledTimes(4);
+
+  phone.onForeground.mock.calls[0]![0]();
+  await settle();
+  expect(client.finishTransaction).toHaveBeenCalledTimes(5);
 });
 
 test.each([

@@ -1,5 +1,7 @@
 import type * as Iap from 'expo-iap';
 
+import type { Clock } from '@/lib/time/clock';
+
 import type { Billing, BuyOutcome, RestoreOutcome } from './types';
 
 export type StoreClient = Pick<
@@ -14,15 +16,23 @@ export type StoreClient = Pick<
   | 'purchaseErrorListener'
 >;
 
+/** Google Play refunds a purchase that is not finished within three days. */
+const FINISH_RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
+
+interface Phone extends Pick<Clock, 'sleep'> {
+  onForeground(listener: () => void): void;
+}
+
 const codeOf = (error: unknown) =>
   typeof error === 'object' && error && 'code' in error ? error.code : null;
 
 /** One non-consumable product, sold through the App Store or Google Play. */
-export function createStoreBilling(client: StoreClient, sku: string): Billing {
+export function createStoreBilling(client: StoreClient, sku: string, phone: Phone): Billing {
   let onOwned: (() => Promise<void>) | undefined;
   let settleBuy: ((outcome: BuyOutcome) => void) | undefined;
   let buying: Promise<BuyOutcome> | undefined;
   let isListening = false;
+  let finishRetries = 0;
 
   const isPaid = (purchase: Iap.Purchase) =>
     purchase.productId === sku && purchase.purchaseState === 'purchased';
@@ -30,8 +40,13 @@ export function createStoreBilling(client: StoreClient, sku: string): Billing {
   async function deliver(purchase: Iap.Purchase) {
     await onOwned?.();
     if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
-    // A purchase that fails to finish is listed again at the next launch, and finished then.
-    await Promise.allSettled([client.finishTransaction({ purchase, isConsumable: false })]);
+    await client.finishTransaction({ purchase, isConsumable: false }).catch(retryFinishing);
+  }
+
+  /** The store lists an unfinished purchase again. Each launch and each return to the app looks too. */
+  function retryFinishing() {
+    const delayMs = FINISH_RETRY_DELAYS_MS[finishRetries++];
+    if (delayMs) void phone.sleep(delayMs).then(() => findOwned());
   }
 
   function settleWith({ productId, purchaseState }: Iap.Purchase) {
@@ -110,6 +125,7 @@ export function createStoreBilling(client: StoreClient, sku: string): Billing {
     restore: async () => ((await findOwned()) === 'found' ? 'found' : findOwned({ sync: true })),
     async watch(listener) {
       onOwned = listener;
+      phone.onForeground(() => void findOwned());
       await findOwned();
     },
   };

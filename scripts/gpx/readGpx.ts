@@ -4,7 +4,11 @@ import { z } from 'zod';
 import { byTime, usableAltitude } from '@/lib/hike/fixes';
 import type { Fix } from '@/lib/hike/types';
 
+import { mendTimes } from './times';
+
 const GOOD_ACCURACY_M = 5;
+/** GPX has no accuracy in metres, so apps add their own. The second is OpenTracks'. */
+const ACCURACY_ELEMENTS = ['accuracy', 'accuracy_horizontal'];
 
 const decimal = (limit: number) =>
   z.string().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
@@ -37,7 +41,7 @@ function toFix(point: Element): Fix {
     lat: point.getAttribute('lat')?.trim(),
     lon: point.getAttribute('lon')?.trim(),
     ele: textIn(point, 'ele'),
-    accuracy: textOf(point.getElementsByTagNameNS('*', 'accuracy')),
+    accuracy: textOf(ACCURACY_ELEMENTS.flatMap((name) => [...point.getElementsByTagNameNS('*', name)])),
     time: textIn(point, 'time'),
   };
   const { data, error } = pointSchema.safeParse(texts);
@@ -77,9 +81,9 @@ export function readGpx(xml: string): Fix[][] {
     .map((segment) =>
       childrenOf(segment, 'trkpt')
         .filter((point) => textIn(point, 'time') !== null)
-        .map(toFix)
-        .sort(byTime),
+        .map(toFix),
     )
+    .map(mendTimes)
     .filter((fixes) => fixes.length > 0);
   if (segments.length === 0) throw new Error('The file has no track points with times.');
   return segments.sort((a, b) => byTime(a[0]!, b[0]!));

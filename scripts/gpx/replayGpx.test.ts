@@ -23,6 +23,8 @@ test.each([
   ['with a time in an extension', GPX.replaceAll('<ele>', '<extensions><time>7</time></extensions><ele>')],
   ['with its points reversed', gpxOf([...POINTS].reverse())],
   ['with a point that has no time', gpxOf([...POINTS, '<trkpt lat="45" lon="-120"/>'])],
+  ['with one point stamped a day ahead', GPX.replace('06-01T15:00:20', '06-02T15:00:20')],
+  ['with the clock set back an hour', GPX.replaceAll('T15:01', 'T14:01')],
   ['with a name in another encoding', GPX.replace('<trk>', '<trk><name>H\uFFFDtte</name>')],
 ])('a file is read %s', (_, xml) => {
   expect(replayGpx(xml)).toEqual({
@@ -49,6 +51,15 @@ test.each([
   ['Line 2: time is "6/1/2026"', GPX.replace(/2026[^<]+/, '6/1/2026')],
   ['overlap', gpxOf(POINTS, POINTS)],
   ['accurate to 30 m', GPX.replaceAll('<ele>', '<accuracy>80</accuracy><ele>')],
+  [
+    'accurate to 30 m',
+    GPX.replaceAll(
+      '<ele>',
+      '<extensions><o:accuracy_horizontal xmlns:o="o">80</o:accuracy_horizontal></extensions><ele>',
+    ),
+  ],
+  ['its points have the same time', GPX.replaceAll(/T15:\d\d:\d\d/g, 'T15:00:00')],
+  ['not on foot', GPX.replaceAll('"44.00', '"44.')],
   ['no track points', gpxOf()],
   ['not whole XML', GPX.slice(0, 500)],
   ['not whole XML', ''],
@@ -76,7 +87,7 @@ test('a mangled file gives real figures or one of the reader’s own refusals', 
         figures = replayGpx(xml);
       } catch (error) {
         expect(String(error)).toMatch(
-          /^Error: (Line \d+: |This is not whole XML|The file has no|Two track segments)/,
+          /^Error: (Line \d+: |This is not whole XML|The file has no|Two track segments|The track cannot)/,
         );
         return;
       }
