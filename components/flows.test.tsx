@@ -161,6 +161,22 @@ test('a hike does not start on an approximate position, and points to the settin
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
 });
 
+test('a refusal that the system would ask about again is asked again, not sent to the settings', async () => {
+  const refusal = {
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  } as Location.LocationPermissionResponse;
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(refusal);
+  const ask = jest.mocked(Location.requestForegroundPermissionsAsync).mockClear().mockResolvedValue(refusal);
+  launch(UNLOCKED);
+  await openTab('Hike');
+  await press('Start');
+  await press('Allow location');
+
+  await waitFor(() => expect(ask).toHaveBeenCalledTimes(2), PATIENCE);
+});
+
 test('a hike goes from the background task to a card in the share sheet', async () => {
   launch(UNLOCKED);
   await openTab('Hike');

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { button, expect, launch, test, text } from './support/app';
+import { button, doubleTap, expect, launch, test, text } from './support/app';
 
 const DEGREES_PER_METRE = 1 / 111_195;
 const figure = (page: Page, name: string | RegExp) =>
@@ -117,6 +117,52 @@ test('a hike outlives the app, and discarding asks first', async ({ page }) => {
   await button(page, 'Discard').click();
   await button(page, 'Discard hike').click();
   await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('a double tap acts once, and never answers the question that it opens', async ({ page }) => {
+  await startHike(page);
+  await doubleTap(button(page, 'Pause'));
+  await expect(text(page, 'Paused')).toBeVisible();
+  await doubleTap(button(page, 'Resume'));
+  await expect(button(page, 'Pause')).toBeVisible();
+  await button(page, 'Finish').click();
+  await doubleTap(button(page, 'Discard'));
+  await expect(text(page, 'Discard this hike?')).toBeVisible();
+  await button(page, 'Discard hike').press('Enter');
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('the clock stops under "Save hike?", and the paused hike is offered at launch', async ({ page }) => {
+  const walkTo = await startHike(page);
+  await button(page, 'Finish').click();
+  await button(page, 'Keep recording').click();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await walkTo(161, 110);
+  await button(page, 'Finish').click();
+  await page.clock.fastForward(600_000);
+  await page.goto('/');
+  await expect(button(page, 'Resume')).toBeVisible();
+  await saveHike(page);
+  await expect(figure(page, /^Time: 0:0[12]:/)).toBeVisible();
+});
+
+test('a title backspaced to nothing stays as it was, and names the exported track', async ({ page }) => {
+  const walkTo = await startHike(page);
+  await walkTo(161, 110);
+  await saveHike(page);
+  const title = page.getByLabel('Title');
+  await title.fill('Ridge');
+  await title.blur();
+  await title.press('End');
+  for (const _ of 'Ridge') await title.press('Backspace');
+  await expect(text(page, 'Give the hike a title.')).toBeVisible();
+  await page.reload();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export GPX').click()]);
+  expect(download.suggestedFilename()).toBe('Ridge.gpx');
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    '<trkpt lat="44.0014479" lon="-120.0000000">',
+  );
 });
 
 test('a locked user sees the upgrade instead of the recorder', async ({ page }) => {

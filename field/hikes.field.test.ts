@@ -35,7 +35,6 @@ test.each([
 // The reference is the 3 m rule over every fix, worked out apart from the recorder. It includes noise.
 test.each([
   ['baro-gpsmap64s-alps-climb', 1265],
-  ['istria-1s-pauses', 558],
   ['phone-endomondo-descent', 55],
   ['us-utah-arches-gaps', 56],
 ])('the gain of %s is near the rule applied to every fix', (name, rawGainM) => {
@@ -46,6 +45,15 @@ test.each(['phone-opentracks-altitude-spike', 'phone-opentracks-flat-beach'])('%
   const { gainM, highM, lowM } = replay(name);
   expect(gainM).toBeLessThan(10);
   expect(highM! - lowM!).toBeLessThan(20);
+});
+
+// The walk goes up one hill, from 175 m to 390 m. In its first five minutes the receiver reads up to 438 m, and the
+// rule over every later fix, noise included, gives 433 m.
+test('a receiver that is still finding its height adds no climb and no high point', () => {
+  const { gainM, highM } = replay('istria-1s-pauses');
+  expect(gainM).toBeGreaterThan(215);
+  expect(gainM).toBeLessThan(360);
+  expect(highM).toBeCloseTo(390, -1);
 });
 
 test('the hours between two segments are not elapsed time', () => {

@@ -6,6 +6,7 @@ import { formatElapsed, formatHikeDate, formatWalked } from '@/lib/hike/wording'
 
 import { ClimbTiles } from './ClimbTiles';
 import { ElevationChart } from './ElevationChart';
+import { ExportGpxButton } from './ExportGpxButton';
 import { HikeTextField } from './HikeTextField';
 import { SavedHike } from './SavedHike';
 import { TrackMap } from './TrackMap';
@@ -48,6 +49,7 @@ export function HikeSummaryScreen() {
           <ElevationChart stats={stats} />
           <HikeTextField hike={hike} field="title" />
           <HikeTextField hike={hike} field="notes" />
+          <ExportGpxButton hike={hike} stats={stats} />
         </Screen>
       )}
     </SavedHike>

@@ -72,7 +72,7 @@ async function closeAppWhileHiking() {
   await recorder.start();
   await recorder.finish();
   await recorder.start();
-  mockUnpackGeoid.mockClear();
+  jest.clearAllMocks();
   const finish = async () => (await phone.launch()).hikes.recorder.finish();
   return { values, getItem, tracker, errors, deliver, finish };
 }

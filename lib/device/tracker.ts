@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 
 import type { Tracker } from '@/lib/hike/types';
 
-import { locationObstacle } from './location';
+import { location, locationObstacle } from './location';
 
 export const HIKE_TASK = 'hike-recording';
 
@@ -22,18 +22,12 @@ const OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-/** Android asks again after a first refusal, and after "Only this time" has run out. */
-async function willAskAgain(): Promise<boolean> {
-  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-  return !granted && canAskAgain;
-}
-
 /** Started from the foreground, the task goes on in the background with the "while using" permission alone. */
 export const tracker: Tracker = {
   async start() {
     // An approximate position is kilometres wide, so every fix would be dropped and the hike would stay empty.
     const obstacle = await locationObstacle({ mustBePrecise: true });
-    if (obstacle) return obstacle === 'denied' && (await willAskAgain()) ? 'declined' : obstacle;
+    if (obstacle) return (await location.permission()) === 'askAgain' ? 'declined' : obstacle;
     await Location.startLocationUpdatesAsync(HIKE_TASK, OPTIONS);
     return 'started';
   },

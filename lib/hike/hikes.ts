@@ -15,9 +15,11 @@ interface HikesDependencies {
   newId: () => string;
   tracker: Tracker;
   removeCardImage?: (imagePath: string) => void;
+  removeSharedFiles?: () => void;
 }
 
-export function createHikes({ records, clock, newId, tracker, removeCardImage }: HikesDependencies) {
+export function createHikes(dependencies: HikesDependencies) {
+  const { records, clock, newId, tracker, removeCardImage, removeSharedFiles } = dependencies;
   const archive = createArchive(records);
   /** Finished hikes, newest first. */
   const store = createStore<{ history: Hike[] }>(() => ({ history: [] }));
@@ -68,6 +70,8 @@ export function createHikes({ records, clock, newId, tracker, removeCardImage }:
     remove: (id: string): Promise<void> =>
       changes.add(async () => {
         removeCardOf(find(id));
+        // An exported copy of its track may be among them.
+        removeSharedFiles?.();
         await archive.remove(id);
         setHistory((history) => history.filter((hike) => hike.id !== id));
       }),
