@@ -154,7 +154,7 @@ test('a title backspaced to nothing stays as it was, and names the exported trac
   await title.fill('Ridge');
   await title.blur();
   await title.press('End');
-  for (const _ of 'Ridge') await title.press('Backspace');
+  while (await title.inputValue()) await title.press('Backspace');
   await expect(text(page, 'Give the hike a title.')).toBeVisible();
   await page.reload();
 
