@@ -147,7 +147,7 @@ test('odd names stay text up to the maps app, which takes a long Quest in legs o
 
   await button(page, 'Search for a stop').click();
   await page.getByRole('textbox', { name: 'Place name' }).fill('Old');
-  await button(page, 'Search').click();
+  await button(page, 'Search for “Old”').click();
   const match = page.getByRole('dialog').getByRole('button', { name: from });
   await expect(match).toBeVisible();
   await expectAccessibleDialog(page, 'Search for a stop');

@@ -1,36 +1,26 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapButton } from '@/components/map/MapButton';
-import { ActionButton, themedStyles, SearchBox } from '@/components/ui';
+import { SearchField } from '@/components/search/SearchField';
+import type { TextSearch } from '@/components/search/useTextSearch';
+import { ActionButton, themedStyles } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
 interface ExploreControlsProps {
   pannedTo: LatLon | null;
-  onSearch: (text: string) => void;
+  search: TextSearch;
 }
 
-/** What floats over the map. It holds the typed text, so that a keystroke redraws neither map nor list. */
-export function ExploreControls({ pannedTo, onSearch }: ExploreControlsProps) {
+/** What floats over the map. */
+export function ExploreControls({ pannedTo, search }: ExploreControlsProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { explore } = useApp();
-  const isBusy = useStore(explore.placeSearch.store, ({ status }) => status === 'searching');
-  const [text, setText] = useState('');
-
-  useEffect(
-    () =>
-      explore.placeSearch.store.subscribe(({ status }) => {
-        if (status === 'idle') setText('');
-      }),
-    [explore],
-  );
 
   function locate() {
-    explore.placeSearch.clear();
+    search.setText('');
     void explore.locate();
   }
 
@@ -38,18 +28,11 @@ export function ExploreControls({ pannedTo, onSearch }: ExploreControlsProps) {
     <View style={[styles.controls, { top }]}>
       <View style={styles.searchRow}>
         <View style={styles.box}>
-          <SearchBox
-            floating
-            label="Search places"
-            value={text}
-            busy={isBusy}
-            onChangeText={(next) => (next === '' ? explore.placeSearch.clear() : setText(next))}
-            onSubmit={() => onSearch(text)}
-          />
+          <SearchField search={search} label="Search places" floating />
         </View>
         <MapButton icon="locate-outline" label="Explore around me" onPress={locate} style={styles.locate} />
       </View>
-      {pannedTo && (
+      {pannedTo && search.text === '' && (
         <ActionButton
           kind="outlined"
           size="small"

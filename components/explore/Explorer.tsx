@@ -6,19 +6,19 @@ import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { useWhileVisible } from '@/components/position/useWhileVisible';
+import { useTextSearch } from '@/components/search/useTextSearch';
 import { DataCredit, Type } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
 import { ExploreControls } from './ExploreControls';
+import { FoundPlaces } from './FoundPlaces';
 import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
-import { SearchResults } from './SearchResults';
 import { useExploreMap } from './useExploreMap';
 
 export function Explorer() {
   const { explore } = useApp();
   const { centre, you, categories, places } = useStore(explore.store);
-  const search = useStore(explore.placeSearch.store);
   const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -27,8 +27,12 @@ export function Explorer() {
     () => places.filter(({ category }) => categories.includes(category)),
     [places, categories],
   );
-  const layers = useExploreMap(shown);
-  const isSearching = search.status !== 'idle';
+  const viewed = pannedTo ?? centre;
+  const search = useTextSearch({ near: useMemo(() => (viewed ? [viewed] : []), [viewed]) });
+  const { setText } = search;
+  const layers = useExploreMap(shown, search.isSubmitted ? search.results : null);
+  const isSearching = search.query.kind !== 'empty';
+  const isTyping = isSearching && !search.isSubmitted;
 
   // Permission may have been changed in the system's settings, and the user may have moved.
   useWhileVisible(useCallback(() => void explore.open(), [explore]));
@@ -38,15 +42,19 @@ export function Explorer() {
         if (next.centre === previous.centre) return;
         setPannedTo(null);
         setSelectedId(null);
+        // A position that arrives late must not take away what is being typed.
+        if (!next.centre || next.centre.label) setText('');
       }),
-    [explore],
+    [explore, setText],
   );
 
-  function searchFor(text: string) {
-    void explore.placeSearch.submit(text, pannedTo ?? centre ?? undefined);
-    setPannedTo(null);
-    tray.current?.moveTo('mid');
-  }
+  useEffect(() => {
+    // While the user types, the keyboard covers all of a lower tray.
+    if (!isTyping) return;
+    const handle = tray.current;
+    handle?.moveTo('tall');
+    return () => handle?.moveTo('mid');
+  }, [isTyping]);
 
   const header =
     centre && !isSearching ? (
@@ -67,14 +75,16 @@ export function Explorer() {
         onPressPlace={setSelectedId}
         onUserPan={setPannedTo}
       />
-      <ExploreControls pannedTo={pannedTo} onSearch={searchFor} />
+      <ExploreControls pannedTo={pannedTo} search={search} />
       <MapTray ref={tray} header={header} onHeightChange={setTrayHeight}>
         {isSearching ? (
-          <SearchResults search={search} selectedId={selectedId} />
+          <FoundPlaces search={search} selectedId={selectedId} />
         ) : (
-          <NearbyList places={shown} selectedId={selectedId} />
+          <>
+            <NearbyList places={shown} selectedId={selectedId} />
+            <DataCredit shown={shown} />
+          </>
         )}
-        <DataCredit shown={search.status === 'answered' ? search.results : shown} />
       </MapTray>
     </View>
   );

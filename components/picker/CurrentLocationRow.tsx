@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
+import { SearchRow } from '@/components/search/SearchRow';
 import { Notice } from '@/components/ui';
 import { CURRENT_LOCATION, locateHere, OBSTACLES } from '@/lib/position/currentLocation';
 import type { Obstacle } from '@/lib/position/types';
 import type { Spot } from '@/lib/places/types';
-
-import { PickerRow } from './PickerRow';
 
 export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => void }) {
   const { position } = useApp();
@@ -31,7 +30,7 @@ export function CurrentLocationRow({ onChoose }: { onChoose: (spot: Spot) => voi
   const openSettings = { label: 'Open settings', onPress: () => void position.openSettings() };
   return (
     <>
-      <PickerRow
+      <SearchRow
         icon="navigate-outline"
         name={CURRENT_LOCATION}
         detail="Plan the drive from where you are"

@@ -1,31 +1,42 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, goBack, themedStyles, Screen, SearchBox } from '@/components/ui';
-import { createPicker } from '@/lib/picker/picker';
-import { loadTowns } from '@/lib/places/towns';
-import type { Spot } from '@/lib/places/types';
+import { SearchField } from '@/components/search/SearchField';
+import { SearchResults } from '@/components/search/SearchResults';
+import { ResultRow } from '@/components/search/SearchRow';
+import { useTextSearch } from '@/components/search/useTextSearch';
+import { ActionButton, goBack, themedStyles, Screen, useServers, useUnits } from '@/components/ui';
+import { formatWholeDistance } from '@/lib/format/units';
+import { distanceM } from '@/lib/geo/point';
+import type { SearchResult, Spot } from '@/lib/places/types';
+import { toSpot } from '@/lib/search/results';
 
+import { AbroadDialog } from './AbroadDialog';
 import { CurrentLocationRow } from './CurrentLocationRow';
-import { Matches } from './Matches';
+import { useRecents } from './useRecents';
 
 const TITLES = { start: 'Start', destination: 'Destination', via: 'Go via' };
 
 export function PlacePickerScreen() {
   const styles = useStyles();
-  const { planner, places, records } = useApp();
+  const units = useUnits();
+  const { planner } = useApp();
+  const hasRouteServer = Boolean(useServers()?.osrmUrl);
   const params = useLocalSearchParams<{ field?: string }>();
   const field = params.field === 'start' || params.field === 'via' ? params.field : 'destination';
-  const [near] = useState(
-    () => planner.store.getState()[field === 'start' ? 'destination' : 'start'] ?? undefined,
-  );
-  const [picker] = useState(() => createPicker({ places, records, loadTowns, near }));
-  const { text, problem, isSearching } = useStore(picker.store);
+  const [near] = useState(() => {
+    const otherEnd = planner.store.getState()[field === 'start' ? 'destination' : 'start'];
+    return otherEnd ? [otherEnd] : [];
+  });
+  const { recents, remember } = useRecents();
+  const search = useTextSearch({ near, recents });
+  const [abroad, setAbroad] = useState<SearchResult | null>(null);
   const hasChosen = useRef(false);
-  useEffect(() => void picker.load(), [picker]);
+  const setField = { start: planner.setStart, destination: planner.setDestination, via: planner.addVia }[
+    field
+  ];
 
   function finish(take: (spot: Spot) => unknown, spot: Spot) {
     // A second tap while the page slides away would go back twice.
@@ -34,9 +45,21 @@ export function PlacePickerScreen() {
     take(spot);
     goBack();
   }
-  const setField = { start: planner.setStart, destination: planner.setDestination, via: planner.addVia }[
-    field
-  ];
+
+  function choose(result: SearchResult) {
+    setAbroad(null);
+    remember(result);
+    finish(setField, toSpot(result));
+  }
+
+  const renderRow = (result: SearchResult) => (
+    <ResultRow
+      result={result}
+      isRecent={search.query.kind === 'empty'}
+      distance={near[0] && formatWholeDistance(distanceM(near[0], result), units)}
+      onPress={() => (result.country && !hasRouteServer ? setAbroad(result) : choose(result))}
+    />
+  );
 
   return (
     <Screen
@@ -46,23 +69,19 @@ export function PlacePickerScreen() {
       actions={<ActionButton kind="plain" size="small" label="Cancel" onPress={goBack} />}
     >
       <View style={styles.search}>
-        <SearchBox
+        <SearchField
+          search={search}
           label="Search places"
-          placeholder="Town, place or coordinates"
-          value={text}
-          onChangeText={picker.setText}
-          onSubmit={() => void picker.submit()}
-          busy={isSearching}
-          error={problem}
+          placeholder="Town, park, ZIP or map link"
           autoFocus
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-        {field === 'start' && text === '' && (
+      <SearchResults search={search} renderRow={renderRow} contentContainerStyle={styles.list}>
+        {field === 'start' && search.text === '' && (
           <CurrentLocationRow onChoose={(spot) => finish(planner.startFromHere, spot)} />
         )}
-        <Matches picker={picker} near={near} onChoose={(spot) => finish(setField, spot)} />
-      </ScrollView>
+      </SearchResults>
+      {abroad && <AbroadDialog place={abroad} onUse={() => choose(abroad)} onClose={() => setAbroad(null)} />}
     </Screen>
   );
 }

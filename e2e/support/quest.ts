@@ -34,7 +34,9 @@ export async function planDrive(page: Page, from: string, to: string) {
   ] as const) {
     await button(page, new RegExp(`^${field}:`)).click();
     await searchFor(page, town);
-    await button(page, new RegExp(`^${town}`)).click();
+    await button(page, new RegExp(`^${town},`))
+      .first()
+      .click();
   }
   await button(page, 'Find routes').click();
 }

@@ -12,6 +12,7 @@ import type { DeviceLocation } from '@/lib/position/types';
 import { createQuests } from '@/lib/quest/quests';
 import { createQuestSearch } from '@/lib/quest/search/questSearch';
 import type { Roads } from '@/lib/roads/types';
+import { createSearch } from '@/lib/search/search';
 import { createSettings, SETTINGS_KEY } from '@/lib/settings/settings';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
 import { createRecords } from '@/lib/storage/records';
@@ -72,6 +73,7 @@ export function createApp(ports: Ports) {
   return {
     clock,
     position,
+    search: createSearch(shared),
     roads,
     guide,
     records,

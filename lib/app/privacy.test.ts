@@ -4,11 +4,10 @@ import type { ClientRequest } from 'node:http';
 import { join } from 'node:path';
 
 import { remainingLegs } from '@/lib/directions/links';
-import { createPicker } from '@/lib/picker/picker';
 import { createOsmService } from '@/lib/places/osm/service';
-import { loadTowns } from '@/lib/places/towns';
 import type { PlaceService } from '@/lib/places/types';
 import { version } from '@/package.json';
+import { readQuery } from '@/lib/search/query';
 import { createFastClock } from '@/testing/fakePlaces';
 import { osmNode, startStandIn } from '@/testing/standIn';
 import {
@@ -47,11 +46,9 @@ const ALLOWED_PARAMETERS = {
 
 async function useEveryFeature(app: App, phone: TestPhone) {
   const { planner, quests, questSearch, explore, directions } = app;
-  const picker = createPicker({ ...app, loadTowns, near: TRAILHEAD });
-  await picker.load();
-  picker.setText('Secret, typed but never submitted');
-  picker.setText('north rim');
-  await picker.submit();
+  const suggest = await app.search.prepare();
+  suggest(readQuery('Secret, typed but never submitted'), [TRAILHEAD]);
+  await app.search.askServer(readQuery('north rim'), [TRAILHEAD]);
 
   const id = (await startQuest(app))!;
   await phone.settle(app);
@@ -73,8 +70,9 @@ async function useEveryFeature(app: App, phone: TestPhone) {
 
   await explore.locate();
   await explore.lookAround({ ...EASTERBY, lat: 43 });
-  await explore.placeSearch.submit('hot springs', WESTERBY);
-  await explore.placeSearch.submit('44.5, -120.5');
+  await app.search.askServer(readQuery('hot springs'), [WESTERBY]);
+  await app.search.askServer(readQuery('44.5, -120.5'));
+  await app.search.askServer(readQuery('Secret camp https://maps.apple.com/?ll=44.5,-120.5'));
   await phone.settle(app);
   await app.deleteAllData();
 }

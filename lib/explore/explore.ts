@@ -5,12 +5,11 @@ import type { Ground } from '@/lib/discovery/ground';
 import { NOT_RUNNING } from '@/lib/discovery/search';
 import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
 import { distanceM, type LatLon } from '@/lib/geo/point';
-import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
+import { CATEGORIES, type Category, type Spot } from '@/lib/places/types';
 import type { PositionStore } from '@/lib/position/position';
 import type { Clock } from '@/lib/time/clock';
 
 import { searchAround } from './nearby';
-import { createPlaceSearch } from './placeSearch';
 
 const STALE_FIX_MS = 5 * 60_000;
 const APPROXIMATE_FIX_M = 1000;
@@ -51,14 +50,12 @@ const BLANK: ExploreState = {
 
 interface Dependencies {
   ground: Ground;
-  places: PlaceService;
   position: Pick<PositionStore, 'checkPermission' | 'currentFix'>;
   clock: Clock;
 }
 
-export function createExplore({ ground, places, position, clock }: Dependencies) {
+export function createExplore({ ground, position, clock }: Dependencies) {
   const store = createStore<ExploreState>(() => BLANK);
-  const placeSearch = createPlaceSearch(places);
   let nearby: ReturnType<typeof searchAround> | undefined;
   let latestMove = 0;
 
@@ -108,7 +105,6 @@ export function createExplore({ ground, places, position, clock }: Dependencies)
 
   return {
     store,
-    placeSearch,
     locate,
     /** Call whenever Explore comes into view. It never prompts, so that the screen can explain first. */
     async open() {
@@ -119,7 +115,6 @@ export function createExplore({ ground, places, position, clock }: Dependencies)
       store.setState({ locationStatus: WITHOUT_PERMISSION[permission] });
     },
     lookAround({ lat, lon, label }: Spot) {
-      placeSearch.clear();
       // Choosing a place is the way round a missing position, so that is not raised again until asked for.
       const { you, locationStatus } = store.getState();
       if (!you && locationStatus !== 'locating') store.setState({ locationStatus: 'unasked' });
@@ -137,7 +132,6 @@ export function createExplore({ ground, places, position, clock }: Dependencies)
       latestMove++;
       nearby?.cancel();
       nearby = undefined;
-      placeSearch.clear();
       store.setState(BLANK);
     },
   };

@@ -1,5 +1,3 @@
-import { convert } from 'geo-coordinates-parser';
-
 import type { LatLon } from './point';
 
 export type CoordinateReading =
@@ -63,17 +61,9 @@ function faultIn({ parts, isNegative, letter }: Angle, name: string, limit: numb
   return null;
 }
 
-/**
- * The parser guesses at loose input (it takes 44.5 for 44°5') and refuses whole degrees, so it is
- * given one strict spelling. The digit past `DECIMALS` gets whole degrees through and is rounded away.
- */
-function spell(
-  { parts: [degrees = 0, minutes, seconds], isNegative, letter }: Angle,
-  letters: 'NS' | 'EW',
-): string {
-  const hemisphere = letter || letters[isNegative ? 1 : 0];
-  if (minutes === undefined) return `${degrees.toFixed(DECIMALS)}1°${hemisphere}`;
-  return `${degrees}°${(minutes + (seconds ?? 0) / 60).toFixed(DECIMALS)}'${hemisphere}`;
+function degreesOf({ parts: [degrees = 0, minutes = 0, seconds = 0], isNegative, letter }: Angle): number {
+  const size = Number((degrees + minutes / 60 + seconds / 3600).toFixed(DECIMALS));
+  return isNegative || /[SW]/.test(letter) ? -size : size;
 }
 
 export function readCoordinates(input: string): CoordinateReading {
@@ -97,14 +87,5 @@ export function readCoordinates(input: string): CoordinateReading {
   if (fault) return invalid(fault);
   if (lat.parts.length > 1 !== lon.parts.length > 1)
     return invalid('Write latitude and longitude in the same form.');
-
-  try {
-    const { decimalLatitude, decimalLongitude } = convert(
-      `${spell(lat, 'NS')},${spell(lon, 'EW')}`,
-      DECIMALS,
-    );
-    return { kind: 'point', point: { lat: decimalLatitude, lon: decimalLongitude } };
-  } catch {
-    return invalid(UNREADABLE);
-  }
+  return { kind: 'point', point: { lat: degreesOf(lat), lon: degreesOf(lon) } };
 }

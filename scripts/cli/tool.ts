@@ -1,11 +1,14 @@
 import { createGround } from '@/lib/discovery/ground';
 import { RANGES, type Scope } from '@/lib/discovery/types';
 import { foldText } from '@/lib/format/text';
-import { readCoordinates } from '@/lib/geo/coordinates';
+import { bundledGuide } from '@/lib/places/atlas/guide';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { createOsmService } from '@/lib/places/osm/service';
 import { readServers } from '@/lib/places/servers';
 import { CATEGORIES, type Category, type PlaceService, type Spot } from '@/lib/places/types';
+import { bestMatch } from '@/lib/search/bestMatch';
+import { toSpot } from '@/lib/search/results';
+import { createSearch } from '@/lib/search/search';
 import { createMemoryStore } from '@/lib/storage/keyValue';
 import { systemClock as clock } from '@/lib/time/clock';
 
@@ -60,15 +63,12 @@ export function readScope({ range, categories }: { range: string; categories?: s
   return { rangeMiles, categories: CATEGORIES.filter((name) => named.includes(name)) };
 }
 
-/** Coordinates, or else the first match of a search, whose label says which it was. */
+/** The best match of the app's own search, whose label says which it was. */
 export async function readSpot(places: PlaceService, text: string): Promise<Spot> {
-  if (!text.trim()) throw new Error('A place is empty. Give a name or coordinates.');
-  const reading = readCoordinates(text);
-  if (reading.kind === 'invalid') throw new Error(`"${text}": ${reading.message}`);
-  if (reading.kind === 'point') return { ...reading.point, label: text.trim() };
-  const [match] = await places.search(text);
-  if (!match) throw new Error(`No place matches "${text}".`);
-  return { lat: match.lat, lon: match.lon, label: [match.name, match.state].filter(Boolean).join(', ') };
+  const match = await bestMatch(createSearch({ guide: bundledGuide, places }), text);
+  const { lat, lon } = toSpot(match);
+  const named = [match.name, match.state, match.country].filter(Boolean).join(', ');
+  return { lat, lon, label: match.source === 'user' ? text.trim() : named };
 }
 
 export function printTable(rows: readonly (readonly string[])[]) {

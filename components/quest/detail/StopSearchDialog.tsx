@@ -1,40 +1,30 @@
-import { useRef, useState } from 'react';
+import { range } from 'd3-array';
+import { useMemo } from 'react';
+
 import { useApp } from '@/components/AppContext';
-import { Dialog, FailureNotice, PlaceRow, SearchBox, Type, useUnits } from '@/components/ui';
+import { SearchField } from '@/components/search/SearchField';
+import { SearchResults } from '@/components/search/SearchResults';
+import { useTextSearch } from '@/components/search/useTextSearch';
+import { Dialog, PlaceRow, themedStyles, useUnits } from '@/components/ui';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
-import { joinFacts } from '@/lib/format/text';
-import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
+import { describeResult } from '@/lib/search/results';
+
 import type { QuestProps } from '../QuestGate';
 
-const MOST_RESULTS = 5;
-
-type Search =
-  | { kind: 'idle' | 'waiting' }
-  | { kind: 'failed'; failure: FailureKind }
-  | { kind: 'answered'; results: SearchResult[] };
+/** Nearness to the route is judged from the ends of this many equal stretches. */
+const STRETCHES = 12;
 
 export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps & { onClose: () => void }) {
-  const { places, quests } = useApp();
+  const styles = useStyles();
+  const { quests } = useApp();
   const units = useUnits();
-  const [text, setText] = useState('');
-  const [search, setSearch] = useState<Search>({ kind: 'idle' });
-  const latest = useRef(0);
-
-  const nearestToRoute = (results: SearchResult[]) =>
-    [...results].sort((a, b) => line.locate(a).offM - line.locate(b).offM).slice(0, MOST_RESULTS);
-
-  async function submit() {
-    if (!text.trim()) return;
-    const request = ++latest.current;
-    setSearch({ kind: 'waiting' });
-    const outcome = await places.search(text.trim(), line.pointAt(line.lengthM / 2)).then(
-      (results): Search => ({ kind: 'answered', results: nearestToRoute(results) }),
-      (error: unknown): Search => ({ kind: 'failed', failure: failureKindOf(error) }),
-    );
-    if (request === latest.current) setSearch(outcome);
-  }
+  const near = useMemo(
+    () => range(STRETCHES + 1).map((end) => line.pointAt((line.lengthM * end) / STRETCHES)),
+    [line],
+  );
+  const search = useTextSearch({ near });
 
   function add(result: SearchResult) {
     const place = measurePlace(result, line, quest.routeDistanceM);
@@ -42,44 +32,31 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
     onClose();
   }
 
+  const renderRow = (result: SearchResult) => (
+    <PlaceRow
+      name={result.name}
+      category={result.category}
+      distance={formatOffRoute(line.locate(result).offM, units)}
+      detail={describeResult(result)}
+      onPress={() => add(result)}
+    />
+  );
+
   return (
-    <Dialog
-      visible
-      title="Search for a stop"
-      action={{
-        label: 'Search',
-        onPress: () => void submit(),
-        busy: search.kind === 'waiting',
-        disabled: !text.trim(),
-      }}
-      onClose={onClose}
-    >
-      <SearchBox
-        label="Place name"
-        value={text}
-        autoFocus
-        onChangeText={setText}
-        onSubmit={() => void submit()}
+    <Dialog visible title="Search for a stop" onClose={onClose}>
+      <SearchField search={search} label="Place name" placeholder="Town, place or map link" autoFocus />
+      <SearchResults
+        search={search}
+        renderRow={renderRow}
+        style={styles.list}
+        contentContainerStyle={styles.rows}
       />
-      {search.kind === 'failed' && (
-        <FailureNotice compact kind={search.failure} onRetry={() => void submit()} />
-      )}
-      {search.kind === 'answered' && search.results.length === 0 && (
-        <Type variant="aside" color="inkSoft" role="alert">
-          No matches found. Check the spelling, or add the state.
-        </Type>
-      )}
-      {search.kind === 'answered' &&
-        search.results.map((result) => (
-          <PlaceRow
-            key={result.id}
-            name={result.name}
-            category={result.category}
-            distance={formatOffRoute(line.locate(result).offM, units)}
-            detail={joinFacts(result.kind, result.state)}
-            onPress={() => add(result)}
-          />
-        ))}
     </Dialog>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  // A fixed height keeps the box still under the finger while the rows change.
+  list: { height: 280 },
+  rows: { gap: space.sm },
+}));
