@@ -119,7 +119,9 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
 export type TestPhone = ReturnType<typeof createTestPhone>;
 
 /** Plans Westerby to Easterby and presses Start Quest. Null when there is no route or no free start. */
-export async function startQuest({ planner, quests }: App): Promise<string | null> {
+export async function startQuest({ planner, quests, clock }: App): Promise<string | null> {
+  // Planning takes time, or this would count as a double tap on the last start.
+  await clock.sleep(5000);
   planner.setStart(WESTERBY);
   planner.setDestination(EASTERBY);
   await planner.findRoutes();

@@ -2,7 +2,7 @@ import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import type { AccessPoint } from '@/lib/places/types';
-import type { Target } from '@/lib/quest/stops';
+import type { Target } from '@/lib/quest/stopTarget';
 import { InfoCard } from './InfoCard';
 import type { Answer } from './useAnswer';
 

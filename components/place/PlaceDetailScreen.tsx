@@ -2,6 +2,8 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
+import { AddStopButton } from '@/components/quest/AddStopButton';
+import { StopUndo } from '@/components/quest/StopUndo';
 import {
   ActionButton,
   goBack,
@@ -16,7 +18,7 @@ import { haptics } from '@/lib/device/haptics';
 import { stateOf } from '@/lib/discovery/filter';
 import { isOutdoors } from '@/lib/places/place';
 import type { AccessPoint } from '@/lib/places/types';
-import type { Target } from '@/lib/quest/stops';
+import type { Target } from '@/lib/quest/stopTarget';
 import { AccessCard } from './AccessCard';
 import { distancesOf, kickerOf } from './describePlace';
 import { DetourCard } from './DetourCard';
@@ -69,24 +71,14 @@ function PlaceDetail(shown: ShownPlace) {
 
   /** A stop keeps the choice for Navigate. Any other place has nowhere to keep it, so the drive starts. */
   function choose(choice: Target, parking: AccessPoint) {
-    if (!quest || !stop) return void handOff(directions.open(place));
+    if (!quest || !stop || quest.status === 'completed') return void handOff(directions.open(place));
     haptics.tick();
     void quests.setTarget(quest.id, stop.id, choice, parking);
   }
 
   const buttons = (
     <>
-      {quest && onRoute && (
-        <ActionButton
-          kind="outlined"
-          icon={stop ? 'checkmark' : 'add'}
-          label={stop ? 'Added' : 'Add'}
-          onPress={() => {
-            haptics.tap();
-            void quests.toggleStop(quest.id, onRoute);
-          }}
-        />
-      )}
+      {quest && onRoute && <AddStopButton questId={quest.id} place={onRoute} size="regular" />}
       <ActionButton
         label="Directions"
         icon="navigate-outline"
@@ -102,6 +94,7 @@ function PlaceDetail(shown: ShownPlace) {
       shown={[place]}
       corner={<ShareButton place={place} />}
       buttons={buttons}
+      toast={quest && <StopUndo questId={quest.id} />}
     >
       <View>
         <Type variant="kicker" color="clayInk">

@@ -54,7 +54,7 @@ async function useEveryFeature(app: App, phone: TestPhone) {
   await phone.settle(app);
   await quests.save(id, 'Secret weekend');
   const place = questSearch.store.getState().findings.discoveries[0]!;
-  await quests.toggleStop(id, place);
+  await quests.addStop(id, place);
   expect(await quests.detourTo(place)).toBeDefined();
   questSearch.setScope(id, { rangeMiles: 25, categories: ['waterfall', 'park'] });
   await phone.settle(app);
@@ -148,5 +148,10 @@ test('no code but the place servers’ client and the map tiles can make a reque
     .filter(
       (file) => /(?<!\.test)\.tsx?$/.test(file) && networking.test(readFileSync(join(root, file), 'utf8')),
     );
-  expect(files.sort()).toEqual([join('lib/places/osm/http.ts'), join('lib/tiles/googleTiles.ts')]);
+  // The first reads the app's own bundled file from the page's origin.
+  expect(files.sort()).toEqual([
+    join('lib/device/roadsAsset.web.ts'),
+    join('lib/places/osm/http.ts'),
+    join('lib/tiles/googleTiles.ts'),
+  ]);
 });

@@ -86,9 +86,9 @@ const ACTIONS = {
     app.questSearch.setScope(id, { rangeMiles: pick(RANGES, dice)!, categories: CATEGORIES.slice(dice % 5) }),
   ),
   switchRoute: onOpenQuest(({ app }, id, dice) => app.quests.switchRoute(id, dice % ROUTES.length)),
-  toggleStop: onOpenQuest(({ app }, id, dice) => {
+  addStop: onOpenQuest(({ app }, id, dice) => {
     const place = pick(app.questSearch.store.getState().findings.discoveries ?? [], dice);
-    return place && app.quests.toggleStop(id, place);
+    return place && app.quests.addStop(id, place);
   }),
   save: keep((app, id) => app.quests.save(id, 'Weekend')),
   complete: keep((app, id) => app.quests.complete(id)),
@@ -189,7 +189,7 @@ test('an unreadable keychain is never overwritten by the lower count of a fresh 
 
 async function createUsedWorld() {
   const world = await createWorld();
-  for (const ending of ['save', 'complete', 'toggleStop'] as const) {
+  for (const ending of ['save', 'complete', 'addStop'] as const) {
     await ACTIONS.startAndWait(world);
     await ACTIONS[ending](world, 0);
   }
@@ -214,7 +214,7 @@ test.each([0, 5, 10, 20, 40, 80])(
     await phone.settle(app);
     expect([...phone.stored.keys()]).toEqual(['appState']);
     expect([...phone.cached.keys()]).toEqual([]);
-    expect(app.quests.store.getState()).toEqual({ all: [], open: null });
+    expect(app.quests.store.getState()).toEqual({ all: [], open: null, undoSteps: [] });
 
     await world.relaunch();
     expect(hikesOf(world.app)).toEqual([]);

@@ -1,41 +1,119 @@
-import { routeSchema } from '@/lib/places/route';
+import { group, range, sort } from 'd3-array';
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Route } from '@/lib/places/types';
-import type { RecordKey } from '@/lib/storage/recordKey';
 import { succeeds, type Records } from '@/lib/storage/records';
 
-import { QUEST_MIGRATIONS, ROUTE_MIGRATIONS } from './migrations';
-import { questSchema, type Quest } from './types';
+import { changeKey, parsePartKey, PART_PREFIX, partPrefix, QUEST_PREFIX, questKey, routeKey } from './keys';
+import { applyStopChange, diffStops } from './stopChange';
+import type { Quest } from './types';
 
-const QUESTS = 'quest/';
-const PARTS = 'quest-part/';
-const partKey = (id: string, part: string) => `${PARTS}${id}/${part}`;
-const questKey = (name: string) => ({ name, schema: questSchema, migrations: QUEST_MIGRATIONS });
-const routeKey = (id: string, index: number) => ({
-  name: partKey(id, `route-${index}`),
-  schema: routeSchema,
-  migrations: ROUTE_MIGRATIONS,
-});
+interface Entry {
+  /** What the device holds. Null when that is unknown, as after a failed write. */
+  stored: Quest | null;
+  /** Changes of stops are numbered. Those after `recordRevision`, up to `revision`, are records of their own. */
+  revision: number;
+  recordRevision: number;
+  stopsInRecord: number;
+}
 
-/** Parts are written before their Quest and removed after it, so a kill never leaves half a Quest. */
+/**
+ * Quests on the device. Every edit is one write, and routes are written before their Quest and removed
+ * after it, so a kill never leaves half of anything. Calls must not overlap.
+ */
 export function createArchive(records: Records) {
-  const removeAll = async (keys: readonly string[]) =>
-    void (await Promise.all(keys.map((key) => records.remove(key))));
-  const write = (quest: Quest) => records.write(questKey(QUESTS + quest.id), quest);
+  const entries = new Map<string, Entry>();
+
+  function entryOf(id: string): Entry {
+    const entry = entries.get(id) ?? { stored: null, revision: 0, recordRevision: 0, stopsInRecord: 0 };
+    entries.set(id, entry);
+    return entry;
+  }
+
+  /** For records that nothing refers to. The next launch removes any that are left. */
+  const sweep = (keys: readonly string[]) => Promise.allSettled(keys.map((key) => records.remove(key)));
+
+  async function read(id: string, changes: readonly number[]): Promise<Quest | undefined> {
+    const record = await records.read(questKey(id));
+    if (!record) return undefined;
+    const { revision: recordRevision, ...quest } = record;
+    for (const revision of sort(changes)) {
+      const change = revision > recordRevision && (await records.read(changeKey(id, revision)));
+      if (change) quest.stops = applyStopChange(quest.stops, change);
+    }
+    const revision = Math.max(recordRevision, ...changes);
+    entries.set(id, { stored: quest, revision, recordRevision, stopsInRecord: record.stops.length });
+    return quest;
+  }
+
+  async function removeRecords(id: string) {
+    await records.remove(questKey(id).name);
+    entries.delete(id);
+    await succeeds(records.keys(partPrefix(id)).then(sweep));
+  }
+
+  async function removeReplaced({ replaces = [] }: Quest) {
+    for (const id of replaces) if (entries.has(id)) await removeRecords(id);
+  }
+
+  async function writeWhole(quest: Quest, write: Records['write']) {
+    const { id, stops } = quest;
+    const { revision, recordRevision } = entryOf(id);
+    await write(questKey(id), { ...quest, revision });
+    entries.set(id, { stored: quest, revision, recordRevision: revision, stopsInRecord: stops.length });
+    await sweep(range(recordRevision + 1, revision + 1).map((included) => changeKey(id, included).name));
+    await succeeds(removeReplaced(quest));
+  }
 
   return {
-    write,
+    has: (id: string) => entries.has(id),
+
+    /** Removes nothing until everything has been read. Then it finishes what a kill cut short. */
     async readAll(): Promise<Quest[]> {
-      const keys = await records.keys(QUESTS);
-      const stored = new Set(keys);
-      const parts = await records.keys(PARTS);
-      const quests = await Promise.all(keys.map((key) => records.read(questKey(key))));
-      await succeeds(removeAll(parts.filter((key) => !stored.has(QUESTS + key.split('/')[1]))));
-      return quests.filter((quest) => quest !== undefined);
+      const ids = new Set((await records.keys(QUEST_PREFIX)).map((key) => key.slice(QUEST_PREFIX.length)));
+      const parts = (await records.keys(PART_PREFIX)).map(parsePartKey);
+      const partsOf = group(parts, ({ id }) => id);
+      const changesOf = (id: string) => (partsOf.get(id) ?? []).flatMap(({ revision }) => revision || []);
+      const quests = (await Promise.all([...ids].map((id) => read(id, changesOf(id))))).filter(
+        (quest) => quest !== undefined,
+      );
+
+      const isLeftOver = ({ id, revision }: (typeof parts)[number]) =>
+        !ids.has(id) || revision <= (entries.get(id)?.recordRevision ?? 0);
+      await sweep(parts.filter(isLeftOver).map(({ key }) => key));
+      for (const quest of quests) await succeeds(removeReplaced(quest));
+      const replaced = new Set(quests.flatMap(({ replaces = [] }) => replaces));
+      return quests.filter(({ id }) => !replaced.has(id));
     },
-    async writeRoutes(id: string, routes: readonly Route[]) {
-      for (const [index, route] of routes.entries()) await records.write(routeKey(id, index), route);
+
+    /**
+     * A change of stops alone is a small record of its own. The Quest is rewritten only once those are as
+     * many as its stops, so the bytes written grow in step with the edits. A failure is kept for Retry.
+     */
+    async write(quest: Quest) {
+      const entry = entryOf(quest.id);
+      const { stored } = entry;
+      if (stored === quest) return;
+      entry.stored = null;
+      const hasRoom = entry.revision - entry.recordRevision < entry.stopsInRecord;
+      if (!stored || !hasRoom || !shallow({ ...stored, stops: quest.stops }, quest))
+        return writeWhole(quest, records.write);
+      await records.write(changeKey(quest.id, ++entry.revision), diffStops(stored.stops, quest.stops));
+      entry.stored = quest;
     },
-    /** The routes up to the first that cannot be read, so that each keeps its index. */
+
+    /** A failure changes nothing. */
+    tryWrite: (quest: Quest) => writeWhole(quest, records.tryWrite),
+
+    /** Those that fail are written again before their Quest is. */
+    async writeRoutes(id: string, routes: readonly Route[], firstIndex = 0) {
+      entryOf(id);
+      await Promise.allSettled(
+        routes.map((route, at) => records.write(routeKey(id, firstIndex + at), route)),
+      );
+    },
+
+    /** The routes up to the first that is missing or damaged, so that each keeps its index. */
     async readRoutes({ id, routeCount }: Quest): Promise<Route[]> {
       const routes: Route[] = [];
       while (routes.length < routeCount) {
@@ -45,17 +123,22 @@ export function createArchive(records: Records) {
       }
       return routes;
     },
-    readPart: <T>(id: string, part: RecordKey<T>) => records.read({ ...part, name: partKey(id, part.name) }),
-    writePart: <T>(id: string, part: RecordKey<T>, value: T) =>
-      records.write({ ...part, name: partKey(id, part.name) }, value),
-    removeFindings: (id: string) => records.remove(partKey(id, 'findings')),
-    async remove(id: string) {
-      await records.remove(QUESTS + id);
-      await removeAll(await records.keys(partKey(id, '')));
+
+    removeFindings: (id: string) => sweep([`${partPrefix(id)}findings`]),
+
+    async remove(quest: Quest) {
+      // They would come back without the record that names them.
+      await removeReplaced(quest);
+      await removeRecords(quest.id);
     },
-    async removeEverything() {
-      await removeAll(await records.keys(QUESTS));
-      await removeAll(await records.keys(PARTS));
+
+    /** Leaves the parts, which nothing refers to any more. */
+    async removeEveryQuest() {
+      for (const key of await records.keys(QUEST_PREFIX)) {
+        await records.remove(key);
+        entryOf(key.slice(QUEST_PREFIX.length)).stored = null;
+      }
+      entries.clear();
     },
   };
 }

@@ -1,47 +1,50 @@
-import { describeTrip } from '@/lib/format/text';
-import type { Spot } from '@/lib/places/types';
-import type { Plan } from '@/lib/planner/plan';
+import { lineOf } from '@/lib/geo/routeLine';
+import type { Route } from '@/lib/places/types';
+import type { Plan, PlannedStop } from '@/lib/planner/plan';
 
-import type { routeFacts } from './routeFacts';
-import { MAX_QUEST_NAME, type Quest } from './types';
+import { defaultName } from './name';
+import { measureOnPass } from './passes';
+import { routeFacts } from './routeFacts';
+import { newStop } from './stops';
+import type { Quest, Stop } from './types';
 
-const shorten = (label: string, length: number) =>
-  label.length <= length
-    ? label
-    : `${label
-        .slice(0, length - 1)
-        .replace(/[\ud800-\udbff]$/, '')
-        .trimEnd()}…`;
-
-/** Long ends share the room, so that the name always tells both. */
-export function defaultName({ label: from }: Spot, { label: to }: Spot): string {
-  const room = MAX_QUEST_NAME - (describeTrip(from, to).length - from.length - to.length);
-  const first = shorten(from, Math.max(Math.floor(room / 2), room - to.length));
-  return describeTrip(first, shorten(to, room - first.length));
+/** On a road driven twice a stop keeps the pass that it had, or else takes the next after the stop before it. */
+function measureStops(planned: readonly PlannedStop[], route: Route, newId: () => string): Stop[] {
+  let previousM = 0;
+  return planned.map(({ place, stayS, note }) => {
+    const earlierM = 'alongRouteM' in place ? Number(place.alongRouteM) : undefined;
+    const measured = measureOnPass({ state: null, ...place }, route, (alongM) =>
+      earlierM === undefined
+        ? (alongM - previousM + lineOf(route).lengthM) % lineOf(route).lengthM
+        : Math.abs(alongM - earlierM),
+    );
+    previousM = measured.alongRouteM;
+    return { ...newStop(newId(), measured), stayS, note };
+  });
 }
 
-export function draftQuest(
-  plan: Plan,
-  facts: ReturnType<typeof routeFacts>,
-  id: string,
-  createdAt: number,
-): Quest {
+export function draftQuest(plan: Plan, newId: () => string, createdAt: number): Quest {
+  const { start, vias, destination, startDate, rangeMiles, routes, chosenRoute } = plan;
+  const route = routes[chosenRoute];
+  if (!route) throw new RangeError(`The plan has no route ${chosenRoute}`);
   return {
-    ...facts,
-    id,
+    ...routeFacts(route, chosenRoute),
+    id: newId(),
     createdAt,
-    name: defaultName(plan.start, plan.destination),
+    name: plan.name ?? defaultName(plan),
     status: 'draft',
-    start: plan.start,
-    vias: plan.vias,
-    destination: plan.destination,
-    startDate: plan.startDate,
-    rangeMiles: plan.rangeMiles,
+    start,
+    vias,
+    destination,
+    startDate,
+    rangeMiles,
     categories: [...plan.categories],
-    routeCount: plan.routes.length,
-    stops: [],
+    routeCount: routes.length,
+    stops: measureStops(plan.stops, route, newId),
     stateAnswers: {},
     freeStart: null,
     completedAt: null,
   };
 }
+
+export const isSameDrive = (a: Quest, b: Quest) => a.name === b.name && a.outline === b.outline;

@@ -69,7 +69,7 @@ async function launch(values = new Map(), storage = createMemoryStore(values)) {
     used: () => settings.store.getState().freeQuestStartsUsed,
     stopNames: () => active().stops.map(({ place }) => place.name),
     add: (name) =>
-      quests.toggleStop(
+      quests.addStop(
         active().id,
         open().findings.discoveries.find((place) => place.name === name),
       ),
@@ -187,7 +187,7 @@ test('a town that is a stop gets no parking, and is not listed as a landmark', a
   const id = await app.start();
   app.places.accessTo = async () => LOT;
   const [nearby] = app.open().findings.discoveries;
-  await app.quests.toggleStop(id, {
+  await app.quests.addStop(id, {
     ...nearby,
     id: 'node/town',
     name: 'Midtown',

@@ -3,7 +3,8 @@ import { decodePath, encodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
 
-import { measureAgain } from './stops';
+import { measureOnPass } from './passes';
+import { isInRouteOrder, sortByRoute } from './stops';
 import type { Quest } from './types';
 
 const OUTLINE_STEPS = 40;
@@ -22,10 +23,15 @@ export function routeFacts(route: Route, routeIndex: number) {
   };
 }
 
-export function movedToRoute({ stops }: Quest, route: Route, routeIndex: number) {
+/** A stop on the way back stays on the way back, and stops in route order stay in route order. */
+export function movedToRoute(quest: Quest, route: Route, routeIndex: number) {
+  const stops = quest.stops.map(({ detour: _stale, ...stop }) => {
+    const wantedM = (stop.chosenFraction ?? stop.place.alongRouteM / quest.routeDistanceM) * route.distanceM;
+    return { ...stop, place: measureOnPass(stop.place, route, (alongM) => Math.abs(alongM - wantedM)) };
+  });
   return {
     ...routeFacts(route, routeIndex),
-    stops: stops.map((stop) => measureAgain(stop, lineOf(route), route.distanceM)),
+    stops: isInRouteOrder(quest.stops) ? sortByRoute(stops) : stops,
   };
 }
 

@@ -1,22 +1,22 @@
-import { measurePlace } from '@/lib/discovery/measurePlace';
-import type { RouteLine } from '@/lib/geo/routeLine';
-import type { AccessPoint } from '@/lib/places/types';
+import type { MeasuredPlace } from '@/lib/discovery/types';
+import { isOutdoors } from '@/lib/places/place';
 
-import type { Detour, Quest, Stop } from './types';
+import { measuredPlaceSchema, type Detour, type Quest, type Stop } from './types';
 
 const WINDING = 1.4;
 const SIDE_ROAD_M_PER_S = 14;
 
-export type Target = 'access' | 'place';
+export const newStop = (id: string, place: MeasuredPlace): Stop => ({
+  id,
+  // Without a list row's extras, which would be stale on another route.
+  place: measuredPlaceSchema.parse(place),
+  outcome: null,
+  // A town or an address is driven to as it is, not to some car park near its middle.
+  ...(!isOutdoors(place) && { access: null }),
+});
 
-/** Points Navigate at the parking or at the place itself. The detour was measured to the other one. */
-export function aimStop(
-  { detour: _stale, declinedAccess: _earlier, ...stop }: Stop,
-  target: Target,
-  access: AccessPoint,
-): Stop {
-  return target === 'access' ? { ...stop, access } : { ...stop, access: null, declinedAccess: access };
-}
+export const findStopAt = (stops: readonly Stop[], placeId: string) =>
+  stops.find(({ place }) => place.id === placeId);
 
 /** Puts the stop after the last one that it follows on the route, so a dragged order is kept. */
 export function insertByRoute(stops: readonly Stop[], stop: Stop): Stop[] {
@@ -27,13 +27,8 @@ export function insertByRoute(stops: readonly Stop[], stop: Stop): Stop[] {
 export const sortByRoute = (stops: readonly Stop[]) =>
   [...stops].sort((a, b) => a.place.alongRouteM - b.place.alongRouteM);
 
-export function measureAgain(
-  { detour: _stale, ...stop }: Stop,
-  line: RouteLine,
-  routeDistanceM: number,
-): Stop {
-  return { ...stop, place: measurePlace(stop.place, line, routeDistanceM) };
-}
+export const isInRouteOrder = (stops: readonly Stop[]) =>
+  sortByRoute(stops).every((stop, index) => stop === stops[index]);
 
 /** The drive with its detours. One that the router has not given is estimated from its straight line. */
 export function approximateTotal(quest: Quest): Detour {

@@ -8,6 +8,10 @@ import { CATEGORIES, type Route } from '@/lib/places/types';
 /** Far more than a Quest has; a damaged count must not start a read without end. */
 const MOST_STORED_ROUTES = 20;
 
+/** As many as Discoveries lists. */
+export const MAX_STOPS = 300;
+export const MAX_STOP_NOTE = 500;
+
 const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 
 export const measuredPlaceSchema = placeSchema.extend({
@@ -18,14 +22,16 @@ export const measuredPlaceSchema = placeSchema.extend({
   score: z.number(),
 }) satisfies z.ZodType<MeasuredPlace>;
 
-const stopSchema = z.object({
+export const stopSchema = z.object({
   id: z.string(),
   place: measuredPlaceSchema,
   /** Null until the user says. */
   outcome: z.enum(['visited', 'skipped']).nullable(),
   /** Absent for the place's usual stay. */
   stayS: z.number().min(0).optional(),
-  note: z.string().optional(),
+  note: z.string().max(MAX_STOP_NOTE).optional(),
+  /** How far along the route, from 0 to 1, the user put the stop on a road that is driven twice. */
+  chosenFraction: z.number().optional(),
   /** Where Navigate leads: absent until looked up, null for the place itself. */
   access: accessSchema.nullable().optional(),
   /** The mapped parking that the user passed over for the place itself. */
@@ -54,12 +60,28 @@ export const questSchema = z.object({
   stateAnswers: z.record(z.string(), z.string().nullable()),
   /** The free-start count with this Quest in it, so that charging twice changes nothing. */
   freeStart: z.int().nullable(),
+  /** The active Quests that gave way to this one. Launch deletes no others. */
+  replaces: z.array(z.string()).optional(),
   createdAt: z.number(),
   completedAt: z.number().nullable(),
 });
 
+/** What `quests.update` may change. The rest have actions of their own. */
+export const questPatchSchema = questSchema
+  .omit({
+    id: true,
+    name: true,
+    status: true,
+    stops: true,
+    freeStart: true,
+    replaces: true,
+    completedAt: true,
+  })
+  .partial();
+
 export type Stop = z.infer<typeof stopSchema>;
 export type Detour = NonNullable<Stop['detour']>;
+export type QuestPatch = z.infer<typeof questPatchSchema>;
 export type Quest = z.infer<typeof questSchema>;
 
 /** The large parts of the one Quest on screen. */

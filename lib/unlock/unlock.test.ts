@@ -33,7 +33,7 @@ test('five starts are free, and recording one twice charges it once', async () =
   const { unlock, state } = await createPhone().launch();
   for (const count of [1, 2, 3, 4, 5]) {
     expect(unlock.canStartQuest()).toBe(true);
-    expect(unlock.nextFreeStart()).toBe(count);
+    expect(unlock.takeFreeStart()).toBe(count);
     await Promise.all([unlock.recordFreeStart(count), unlock.recordFreeStart(count)]);
     expect(state().freeQuestStartsUsed).toBe(count);
   }
@@ -79,6 +79,6 @@ test.each(['none', 'unreachable'] as const)(
     const { unlock, state } = await phone.launch();
     await unlock.restore();
     expect(state().isUnlocked).toBe(true);
-    expect(unlock.nextFreeStart()).toBeNull();
+    expect(unlock.takeFreeStart()).toBeNull();
   },
 );

@@ -11,6 +11,9 @@ interface Dependencies {
 
 export function createUnlock({ settings, secureCount, billing }: Dependencies) {
   const state = () => settings.store.getState();
+  /** The last start that was taken, which counts even while its Quest is still being stored. */
+  let lastTaken = 0;
+  const startsUsed = () => Math.max(lastTaken, state().freeQuestStartsUsed);
 
   async function grant() {
     if (!state().isUnlocked) await settings.update({ isUnlocked: true });
@@ -39,9 +42,9 @@ export function createUnlock({ settings, secureCount, billing }: Dependencies) {
       await reconcile();
       void billing.watch(grant);
     },
-    canStartQuest: () => state().isUnlocked || state().freeQuestStartsUsed < FREE_STARTS,
-    /** The count after one more start; null when starts are not counted. */
-    nextFreeStart: (): number | null => (state().isUnlocked ? null : state().freeQuestStartsUsed + 1),
+    canStartQuest: () => state().isUnlocked || startsUsed() < FREE_STARTS,
+    /** Uses a start and returns its number, for `recordFreeStart` to store. Null when starts are not counted. */
+    takeFreeStart: (): number | null => (state().isUnlocked ? null : (lastTaken = startsUsed() + 1)),
     /** Takes the count and not an increment, so that repeating it charges nothing more. */
     async recordFreeStart(count: number) {
       await raiseCopy(count);
@@ -60,3 +63,5 @@ export function createUnlock({ settings, secureCount, billing }: Dependencies) {
     },
   };
 }
+
+export type Unlock = ReturnType<typeof createUnlock>;

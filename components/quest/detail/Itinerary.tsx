@@ -15,10 +15,9 @@ interface ItineraryProps {
   quest: Quest;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onHandOff: (opening: Promise<boolean>) => void;
-  onRemove: (stop: Stop) => void;
 }
 
-export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryProps) {
+export function Itinerary({ quest, scrollRef, onHandOff }: ItineraryProps) {
   const styles = useStyles();
   const { space, size } = useTokens();
   const { directions, quests } = useApp();
@@ -61,15 +60,16 @@ export function Itinerary({ quest, scrollRef, onHandOff, onRemove }: ItineraryPr
               stop={stop}
               number={index + 1}
               isNext={stop.id === next?.id}
+              isReadOnly={quest.status === 'completed'}
               routeDistanceM={quest.routeDistanceM}
               onOpen={() => openPlaceDetail({ place: stop.place, questId: id })}
               onNavigate={() => navigate(stop)}
               onToggleVisited={() => {
                 haptics.tick();
-                void quests.setOutcome(id, stop.id, stop.outcome ? null : 'visited');
+                void quests.changeStop(id, stop.id, { outcome: stop.outcome ? null : 'visited' });
               }}
               onMove={(by) => move(stop, index, index + by)}
-              onRemove={() => onRemove(stop)}
+              onRemove={() => void quests.removeStop(id, stop.id)}
             />
           )}
         />

@@ -15,14 +15,15 @@ import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
 import { toPosition } from '@/lib/geo/point';
-import { approximateTotal, sortByRoute } from '@/lib/quest/stops';
-import type { Quest, Stop } from '@/lib/quest/types';
+import { approximateTotal, isInRouteOrder } from '@/lib/quest/stops';
+import type { Quest } from '@/lib/quest/types';
+import { PlanAgainButton } from '../PlanAgainButton';
 import { QuestGate, type QuestProps } from '../QuestGate';
+import { StopUndo } from '../StopUndo';
 import { Itinerary } from './Itinerary';
 import { NavigateAll } from './NavigateAll';
 import { SaveDialog } from './SaveDialog';
 import { StopSearchDialog } from './StopSearchDialog';
-import { UndoToast } from './UndoToast';
 
 export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...props} />}</QuestGate>;
 
@@ -46,21 +47,14 @@ function QuestDetail({ quest, open }: QuestProps) {
   const { handOff, failureDialog } = useHandoff();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [dialog, setDialog] = useState<'save' | 'complete' | 'search' | null>(null);
-  const [removed, setRemoved] = useState<{ stop: Stop; index: number } | null>(null);
   const { id, stops, status } = quest;
   const routes = useMemo(() => [open.line.path], [open.line]);
   const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
   const fitTo = useMemo(() => open.line.path.concat(pins.map(toPosition)), [open.line, pins]);
-  const isInRouteOrder = sortByRoute(stops).every((stop, index) => stop === stops[index]);
+  const isCompleted = status === 'completed';
   const upgradeThenSave = useUpgradeThen(() => setDialog('save'), 'saved');
   const closeDialog = () => setDialog(null);
   const onHandOff = (opening: Promise<boolean>) => void handOff(opening);
-
-  function remove(stop: Stop) {
-    const index = stops.findIndex((each) => each.id === stop.id);
-    setRemoved({ stop, index });
-    void quests.setStops(id, stops.toSpliced(index, 1));
-  }
 
   async function complete() {
     closeDialog();
@@ -70,22 +64,11 @@ function QuestDetail({ quest, open }: QuestProps) {
     if (isUnlocked) router.push('/history');
   }
 
-  const toast = removed && !stops.some(({ place }) => place.id === removed.stop.place.id) && (
-    <UndoToast
-      message={`Removed ${removed.stop.place.name}`}
-      onDismiss={() => setRemoved(null)}
-      onUndo={() => {
-        void quests.setStops(id, stops.toSpliced(removed.index, 0, removed.stop));
-        setRemoved(null);
-      }}
-    />
-  );
-
   return (
     <MapPage
       scrollRef={scrollRef}
       shown={[...open.routes, ...pins]}
-      toast={toast}
+      toast={<StopUndo questId={id} />}
       map={
         <OutdoorMap
           label={`Map of ${quest.name}`}
@@ -99,7 +82,9 @@ function QuestDetail({ quest, open }: QuestProps) {
       }
       buttons={
         <>
-          {status !== 'completed' && (
+          {isCompleted ? (
+            <PlanAgainButton quest={quest} style={styles.button} />
+          ) : (
             <ActionButton
               kind={status === 'saved' ? 'solid' : 'outlined'}
               label="Complete"
@@ -128,27 +113,31 @@ function QuestDetail({ quest, open }: QuestProps) {
           {summaryOf(quest, units)}
         </Type>
       </View>
-      <View style={styles.pills}>
-        <Pill
-          kind="action"
-          icon="add"
-          label="Add stops"
-          onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
-        />
-        {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
-      </View>
-      <Itinerary quest={quest} scrollRef={scrollRef} onHandOff={onHandOff} onRemove={remove} />
-      <View style={styles.pills}>
-        <Pill kind="action" icon="search" label="Search for a stop" onPress={() => setDialog('search')} />
-        {!isInRouteOrder && (
+      {!isCompleted && (
+        <View style={styles.pills}>
           <Pill
             kind="action"
-            icon="swap-vertical"
-            label="Sort by route"
-            onPress={() => void quests.sortStops(id)}
+            icon="add"
+            label="Add stops"
+            onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
           />
-        )}
-      </View>
+          {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
+        </View>
+      )}
+      <Itinerary quest={quest} scrollRef={scrollRef} onHandOff={onHandOff} />
+      {!isCompleted && (
+        <View style={styles.pills}>
+          <Pill kind="action" icon="search" label="Search for a stop" onPress={() => setDialog('search')} />
+          {!isInRouteOrder(stops) && (
+            <Pill
+              kind="action"
+              icon="swap-vertical"
+              label="Sort by route"
+              onPress={() => void quests.sortStops(id)}
+            />
+          )}
+        </View>
+      )}
       {dialog === 'save' && <SaveDialog quest={quest} onClose={closeDialog} />}
       {dialog === 'search' && <StopSearchDialog quest={quest} open={open} onClose={closeDialog} />}
       <Dialog

@@ -15,6 +15,7 @@ interface StopLineProps {
   stop: Stop;
   number: number;
   isNext: boolean;
+  isReadOnly: boolean;
   routeDistanceM: number;
   onOpen: () => void;
   onNavigate: () => void;
@@ -23,11 +24,12 @@ interface StopLineProps {
   onRemove: () => void;
 }
 
-export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLineProps) {
+export function StopLine({ stop, number, isNext, isReadOnly, routeDistanceM, ...on }: StopLineProps) {
   const styles = useStyles();
   const units = useUnits();
   const { place, detour } = stop;
   const visited = stop.outcome === 'visited';
+  const unvisitedLabel = isReadOnly ? 'Not visited' : 'Mark visited';
   const position = joinFacts(
     formatMarker(place.alongRouteM, routeDistanceM, units),
     formatOffRoute(place.offRouteM, units),
@@ -35,70 +37,77 @@ export function StopLine({ stop, number, isNext, routeDistanceM, ...on }: StopLi
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
     actionName === 'remove' ? on.onRemove() : on.onMove(actionName === 'earlier' ? -1 : 1);
 
-  return (
-    <SwipeRow actionLabel="Remove" itemName={place.name} onAction={on.onRemove}>
-      <View style={[styles.card, isNext && styles.next]}>
-        <View style={styles.row}>
-          <Pressable
-            role="button"
-            aria-label={`Stop ${number}, ${place.name}, ${position}${isNext ? ', next stop' : ''}`}
-            accessibilityActions={SPOKEN_ACTIONS}
-            onAccessibilityAction={act}
-            onPress={on.onOpen}
-            style={({ pressed }) => [styles.main, pressed && styles.pressed]}
-          >
-            <View style={[styles.tile, visited && styles.visitedTile]}>
-              <Type variant="asideBold" color={visited ? 'inkSoft' : 'onClay'} maxFontSizeMultiplier={1.2}>
-                {number}
+  const card = (
+    <View style={[styles.card, isNext && styles.next]}>
+      <View style={styles.row}>
+        <Pressable
+          role="button"
+          aria-label={`Stop ${number}, ${place.name}, ${position}${isNext ? ', next stop' : ''}`}
+          accessibilityActions={isReadOnly ? [] : SPOKEN_ACTIONS}
+          onAccessibilityAction={act}
+          onPress={on.onOpen}
+          style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+        >
+          <View style={[styles.tile, visited && styles.visitedTile]}>
+            <Type variant="asideBold" color={visited ? 'inkSoft' : 'onClay'} maxFontSizeMultiplier={1.2}>
+              {number}
+            </Type>
+          </View>
+          <View style={styles.fill}>
+            {isNext && (
+              <Type variant="tag" color="clayInk">
+                Next stop
               </Type>
-            </View>
-            <View style={styles.fill}>
-              {isNext && (
-                <Type variant="tag" color="clayInk">
-                  Next stop
-                </Type>
-              )}
-              <Type variant="rowHead" color={visited ? 'inkSoft' : 'ink'}>
-                {place.name}
-              </Type>
-              <Type variant="caption" color="inkSoft">
-                {detour ? `${position}\n${formatDetour(detour, units)}` : position}
-              </Type>
-            </View>
-          </Pressable>
+            )}
+            <Type variant="rowHead" color={visited ? 'inkSoft' : 'ink'}>
+              {place.name}
+            </Type>
+            <Type variant="caption" color="inkSoft">
+              {detour ? `${position}\n${formatDetour(detour, units)}` : position}
+            </Type>
+          </View>
+        </Pressable>
+        {!isReadOnly && (
           <Sortable.Handle>
             <View testID={`Drag ${place.name}`} style={styles.grip}>
               <Icon name="reorder-three-outline" size={24} />
             </View>
           </Sortable.Handle>
-        </View>
-        <View style={[styles.row, styles.buttons]}>
-          <Pressable
-            role="checkbox"
-            aria-checked={visited}
-            aria-label={`Visited ${place.name}`}
-            onPress={on.onToggleVisited}
-            style={({ pressed }) => [styles.visited, pressed && styles.pressed]}
-          >
-            <Icon
-              name={visited ? 'checkmark-circle' : 'ellipse-outline'}
-              size={28}
-              color={visited ? 'clayInk' : 'inkSoft'}
-            />
-            <Type variant="aside" color={visited ? 'clayInk' : 'inkSoft'}>
-              {visited ? 'Visited' : 'Mark visited'}
-            </Type>
-          </Pressable>
-          <ActionButton
-            kind="outlined"
-            size="small"
-            icon="navigate-outline"
-            label="Navigate"
-            aria-label={`Navigate to ${place.name}`}
-            onPress={on.onNavigate}
-          />
-        </View>
+        )}
       </View>
+      <View style={[styles.row, styles.buttons]}>
+        <Pressable
+          role="checkbox"
+          aria-checked={visited}
+          aria-label={`Visited ${place.name}`}
+          disabled={isReadOnly}
+          onPress={on.onToggleVisited}
+          style={({ pressed }) => [styles.visited, pressed && styles.pressed]}
+        >
+          <Icon
+            name={visited ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            color={visited ? 'clayInk' : 'inkSoft'}
+          />
+          <Type variant="aside" color={visited ? 'clayInk' : 'inkSoft'}>
+            {visited ? 'Visited' : unvisitedLabel}
+          </Type>
+        </Pressable>
+        <ActionButton
+          kind="outlined"
+          size="small"
+          icon="navigate-outline"
+          label="Navigate"
+          aria-label={`Navigate to ${place.name}`}
+          onPress={on.onNavigate}
+        />
+      </View>
+    </View>
+  );
+  if (isReadOnly) return card;
+  return (
+    <SwipeRow actionLabel="Remove" itemName={place.name} onAction={on.onRemove}>
+      {card}
     </SwipeRow>
   );
 }

@@ -28,7 +28,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
 
   function add(result: SearchResult) {
     const place = measurePlace(result, line, quest.routeDistanceM);
-    if (!quest.stops.some((stop) => stop.place.id === place.id)) void quests.toggleStop(quest.id, place);
+    void quests.addStop(quest.id, place);
     onClose();
   }
 

@@ -1,5 +1,30 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useApp } from '@/components/AppContext';
 import { ActionButton, BarText, IconButton, themedStyles, Type, useAnnouncement } from '@/components/ui';
+import { selectQuest } from '@/lib/quest/quests';
+
+/**
+ * Offers to undo the Quest's latest removal or bulk change, and then the one before. It stays until it is
+ * answered, since someone on the road may not look back for a while.
+ */
+export function StopUndo({ questId }: { questId: string }) {
+  const { quests } = useApp();
+  const step = useStore(quests.store, (state) => {
+    const latest = state.undoSteps.at(-1);
+    return latest?.questId === questId && selectQuest(questId)(state)?.status !== 'completed' && latest;
+  });
+  return (
+    step && (
+      <UndoToast
+        message={step.message}
+        onUndo={() => void quests.undo(questId)}
+        onDismiss={quests.dismissUndo}
+      />
+    )
+  );
+}
 
 interface UndoToastProps {
   message: string;
@@ -7,8 +32,7 @@ interface UndoToastProps {
   onDismiss: () => void;
 }
 
-/** Stays until it is answered, since someone on the road may not look back for a while. */
-export function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
+function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
   const styles = useStyles();
   useAnnouncement(message);
   return (

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useApp } from '@/components/AppContext';
+import { ActionButton, Dialog, IconButton, themedStyles } from '@/components/ui';
+import { haptics } from '@/lib/device/haptics';
+import type { MeasuredPlace } from '@/lib/discovery/types';
+import type { SearchResult } from '@/lib/places/types';
+import { selectActive, selectQuest } from '@/lib/quest/quests';
+import type { AddOutcome } from '@/lib/quest/stopActions';
+import { findStopAt } from '@/lib/quest/stops';
+import { MAX_STOPS } from '@/lib/quest/types';
+
+const REFUSALS = {
+  full: `A Quest holds up to ${MAX_STOPS} stops. Remove one to add another.`,
+  closed: 'This Quest is completed or deleted.',
+  noRoute: 'The Quest’s route could not be read. Open the Quest, then try again.',
+};
+
+/** Says why a place was not added. Draws nothing when it was. */
+export function AddRefusal({ outcome, onClose }: { outcome: AddOutcome; onClose: () => void }) {
+  if (outcome === 'added') return null;
+  return <Dialog visible title="Not added" message={REFUSALS[outcome]} cancelLabel="OK" onClose={onClose} />;
+}
+
+interface AddStopButtonProps {
+  /** The Quest whose route `place` is measured against. Without it, the active Quest, and the place is measured. */
+  questId?: string;
+  place: MeasuredPlace | SearchResult;
+  /** An icon alone. */
+  compact?: boolean;
+  /** Small in a row, regular on the place's own page. */
+  size?: 'small' | 'regular';
+}
+
+/** Adds the place or removes its stop, so its screen needs `StopUndo`. Hidden without a Quest that can change. */
+export function AddStopButton({ questId, place, compact = false, size = 'small' }: AddStopButtonProps) {
+  const styles = useStyles();
+  const { quests } = useApp();
+  const [outcome, setOutcome] = useState<AddOutcome>('added');
+  const { id, stopId } = useStore(
+    quests.store,
+    useShallow((state) => {
+      const quest = questId === undefined ? selectActive(state) : selectQuest(questId)(state);
+      if (!quest || quest.status === 'completed') return {};
+      return { id: quest.id, stopId: findStopAt(quest.stops, place.id)?.id };
+    }),
+  );
+  if (id === undefined) return null;
+
+  const toggle = () => {
+    haptics.tap();
+    if (stopId) return void quests.removeStop(id, stopId);
+    const isMeasured = questId !== undefined && 'alongRouteM' in place;
+    void (isMeasured ? quests.addStop(id, place) : quests.measureAndAddStop(id, place)).then(setOutcome);
+  };
+  const verb = stopId ? 'Added' : 'Add';
+  const where = questId === undefined ? ' to Quest' : '';
+  const spokenLabel = `${verb} ${place.name}${where}`;
+  const icon = stopId ? 'checkmark' : 'add';
+  const isInRow = size === 'small';
+  const kind = stopId ? 'plain' : 'outlined';
+
+  return (
+    <View style={stopId !== undefined && styles.added}>
+      {compact ? (
+        <IconButton
+          kind={kind}
+          icon={icon}
+          color={stopId ? 'clayInk' : 'ink'}
+          label={spokenLabel}
+          onPress={toggle}
+        />
+      ) : (
+        <ActionButton
+          kind={kind}
+          size={size}
+          icon={stopId || !isInRow ? icon : undefined}
+          label={stopId ? verb : verb + where}
+          aria-label={isInRow ? spokenLabel : undefined}
+          onPress={toggle}
+          style={isInRow && styles.inRow}
+        />
+      )}
+      <AddRefusal outcome={outcome} onClose={() => setOutcome('added')} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  // One width for both labels, so that adding a stop never rewraps the row.
+  inRow: { minWidth: 82, paddingHorizontal: space.xs, gap: space.xxs },
+  added: { borderRadius: radius.button, backgroundColor: colors.clayWash },
+}));
