@@ -5,7 +5,8 @@ import type { Route } from '@/lib/places/types';
 import { MAX_VIAS, type RoadOptions } from '@/lib/roads/types';
 import { isAbort } from '@/lib/time/abort';
 
-import { completeServerRoutes, fastestFirst, withScenery, type RouteServices } from './serverRoutes';
+import { completeServerRoutes, fastestFirst, withScenery } from './serverRoutes';
+import type { RouteServices } from './shapedRoute';
 
 export interface Routers extends RouteServices {
   servers: Pick<ServerChoice, 'current'>;
