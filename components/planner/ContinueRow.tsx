@@ -1,33 +1,41 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, themedStyles, Type, useUnits } from '@/components/ui';
+import { Icon, RouteOutline, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
-import { selectActive } from '@/lib/quest/quests';
+import { decodePath } from '@/lib/geo/polyline';
+import type { Quest } from '@/lib/quest/types';
 
+/** The latest Quest that is still to be driven, saved or not. */
 export function ContinueRow() {
+  const quest = useStore(useApp().quests.store, ({ all }) => all.find(({ status }) => status === 'active' || status === 'saved'));
+  return quest && <QuestRow quest={quest} />;
+}
+
+function QuestRow({ quest }: { quest: Quest }) {
   const styles = useStyles();
   const units = useUnits();
-  const quest = useStore(useApp().quests.store, selectActive);
-  if (!quest) return null;
-
+  const lines = useMemo(() => [decodePath(quest.outline)], [quest.outline]);
   const hasStops = quest.stops.length > 0;
   const facts = joinFacts(
     formatWholeDistance(quest.routeDistanceM, units),
     formatDriveTime(quest.routeDurationS),
     hasStops ? countOf(quest.stops.length, 'stop') : 'No stops yet',
   );
+  const press = useSingleTap(() => router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`));
   return (
     <Pressable
       role="button"
       aria-label={`Continue ${quest.name}, ${facts}`}
-      onPress={() => router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`)}
+      onPress={press}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
+      <RouteOutline lines={lines} width={56} strokeWidth={2} hasEnds />
       <View style={styles.words}>
         <Type variant="kicker" color="clayInk">
           Continue
@@ -48,9 +56,9 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    gap: space.sm,
+    padding: space.sm,
+    paddingRight: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.clayWash,
   },

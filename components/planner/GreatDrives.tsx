@@ -1,32 +1,61 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { themedStyles, Pill, Type } from '@/components/ui';
-import { GREAT_DRIVES } from '@/lib/planner/greatDrives';
+import { themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { joinFacts } from '@/lib/format/text';
+import { formatWholeDistance } from '@/lib/format/units';
+import { GREAT_DRIVES, type GreatDrive } from '@/lib/planner/greatDrives';
+
+import { DrivePicture } from './DrivePicture';
+
+/** Leaves the next card showing at the edge of common phones. */
+const CARD_WIDTH = 164;
+const WIDEST_SCALE = 1.5;
 
 export function GreatDrives() {
   const styles = useStyles();
-  const { planner } = useApp();
   return (
-    <View style={styles.section}>
-      <Type variant="kicker" color="inkSoft">
-        Great drives
-      </Type>
-      <View style={styles.trips}>
-        {GREAT_DRIVES.map(({ name, ...trip }) => {
-          const fillIn = () => {
-            planner.fill(trip);
-            router.navigate('/routes');
-          };
-          return <Pill key={name} kind="action" label={name} onPress={fillIn} />;
-        })}
-      </View>
-    </View>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.rail} contentContainerStyle={styles.cards}>
+      {GREAT_DRIVES.map((drive) => (
+        <DriveCard key={drive.name} drive={drive} />
+      ))}
+    </ScrollView>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  section: { gap: space.sm, marginTop: space.xs },
-  trips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+function DriveCard({ drive }: { drive: GreatDrive }) {
+  const styles = useStyles();
+  const { planner } = useApp();
+  const { name, region, start, vias, destination } = drive;
+  const width = CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), WIDEST_SCALE);
+  const facts = joinFacts(formatWholeDistance(drive.distanceM, useUnits()), region);
+  const press = useSingleTap(() => {
+    planner.fill({ start, vias, destination });
+    router.navigate('/routes');
+  });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name}, ${facts}`}
+      onPress={press}
+      style={({ pressed }) => [styles.card, { width }, pressed && styles.pressed]}
+    >
+      <DrivePicture drive={drive} width={width} />
+      <View style={styles.words}>
+        <Type variant="asideBold">{name}</Type>
+        <Type variant="caption" color="inkSoft">
+          {facts}
+        </Type>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  rail: { flexGrow: 0, marginHorizontal: -space.lg },
+  cards: { gap: space.sm, paddingHorizontal: space.lg },
+  card: { overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
+  pressed: { backgroundColor: colors.cardPressed },
+  words: { paddingHorizontal: 10, paddingVertical: space.sm },
 }));

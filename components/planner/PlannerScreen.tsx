@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -35,20 +36,28 @@ export function PlannerScreen() {
       <FreeBadge />
       <TripFields isLead />
       <ContinueRow />
-      <GreatDrives />
-      <View style={styles.section}>
-        <Type variant="kicker" color="inkSoft">
-          What to look for
-        </Type>
+      <Section title="Great drives">
+        <GreatDrives />
+      </Section>
+      <Section title="What to look for">
         <CategoryPills value={categories} onChange={planner.setCategories} />
-      </View>
-      <View style={styles.section}>
-        <Type variant="kicker" color="inkSoft">
-          Distance from the route
-        </Type>
+      </Section>
+      <Section title="Distance from the route">
         <RangePicker label="Distance from the route" value={rangeMiles} onChange={planner.setRange} />
-      </View>
+      </Section>
     </Screen>
+  );
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <Type variant="kicker" color="inkSoft" role="heading">
+        {title}
+      </Type>
+      {children}
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { pickPlace } from '@/components/planner/pickPlace';
-import { FailureNotice, Notice, useServers, useUnits } from '@/components/ui';
+import { FailureNotice, Notice, PauseNotice, useServers, useUnits } from '@/components/ui';
 import { describeAvoided, describeEndGaps, describeViaGaps } from '@/lib/format/route';
 import { countOf } from '@/lib/format/text';
 import type { RouteFailure } from '@/lib/planner/findRoutes';
@@ -21,7 +21,7 @@ export function RouteNotices() {
   const missing = whatIsMissing(state);
   const route = routes[chosenRoute];
   if (missing) return <Notice compact kind="caution" title={missing} />;
-  if (isRouting) return null;
+  if (isRouting) return <PauseNotice server="osrm" />;
   if (!route) return failure && <RoutingFailure failure={failure} />;
   if (goesNowhere(route)) {
     const message = 'Both places are nearest to the same point of a road. Choose one farther away.';
@@ -75,7 +75,7 @@ function RoutingFailure({ failure, outcome }: { failure: RouteFailure; outcome?:
     );
   }
   if (failure !== 'noRoute' || compact)
-    return <FailureNotice kind={failure} message={outcome} compact={compact} onRetry={planner.retry} />;
+    return <FailureNotice server="osrm" kind={failure} message={outcome} compact={compact} onRetry={planner.retry} />;
   const advice = 'For an island, plan one drive to the ferry or airport and another on the far side.';
   return (
     <Notice

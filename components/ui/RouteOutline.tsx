@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import type { Position } from '@/lib/geo/point';
-import { outlinePath } from './outlinePath';
+import { endsOf, outlinePath } from './outlinePath';
 import { useTokens } from './theme';
 
 interface RouteOutlineProps {
@@ -10,24 +10,21 @@ interface RouteOutlineProps {
   height?: number;
   stroke?: string;
   strokeWidth?: number;
+  /** Puts a dot at each end. */
+  hasEnds?: boolean;
 }
 
-export function RouteOutline({ lines, width, height = width, stroke, strokeWidth = 2.5 }: RouteOutlineProps) {
+export function RouteOutline({ lines, width, height = width, stroke, strokeWidth = 2.5, hasEnds = false }: RouteOutlineProps) {
   const { colors } = useTokens();
-  const path = useMemo(
-    () => outlinePath(lines, width, height, 7 + strokeWidth),
-    [lines, width, height, strokeWidth],
-  );
+  const dotWidth = hasEnds ? strokeWidth * 3.2 : 0;
+  const margin = 7 + Math.max(strokeWidth, dotWidth);
+  const path = useMemo(() => outlinePath(lines, width, height, margin), [lines, width, height, margin]);
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Path
-        d={path}
-        fill="none"
-        stroke={stroke ?? colors.clayInk}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <G fill="none" stroke={stroke ?? colors.clayInk} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={path} strokeWidth={strokeWidth} />
+        {hasEnds && <Path d={endsOf(path)} strokeWidth={dotWidth} />}
+      </G>
     </Svg>
   );
 }

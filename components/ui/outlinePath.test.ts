@@ -1,4 +1,4 @@
-import { outlinePath } from './outlinePath';
+import { endsOf, outlinePath } from './outlinePath';
 
 test('a line is centred and fills the box, north up', () => {
   expect(
@@ -36,4 +36,8 @@ test('a loop keeps its far end', () => {
       10,
     ),
   ).toBe('M10.0 50.0L90.0 50.0L10.0 50.0h0');
+});
+
+test('the ends of each line become dots', () => {
+  expect(endsOf('M1 1L2 2L3 3L4 4h0M5 5h0')).toBe('M1 1h0M4 4h0M5 5h0');
 });

@@ -40,3 +40,6 @@ export function outlinePath(
     )
     .join('');
 }
+
+/** The first and last point of each line in an `outlinePath`, as dots. */
+export const endsOf = (path: string) => path.replace(/(L[^Lh]+)*L/g, 'h0M');

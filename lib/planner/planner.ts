@@ -1,3 +1,4 @@
+import { minIndex } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
 
 import type { RangeMiles } from '@/lib/discovery/types';
@@ -89,7 +90,9 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
         return;
       }
       routed = request;
-      store.setState({ ...NO_ROUTES, routes, failure, answered: requestKey(request, day) });
+      // A server's fastest route can cross a pass that is usually closed.
+      const chosenRoute = Math.max(0, minIndex(routes, ({ closures }) => closures.length));
+      store.setState({ ...NO_ROUTES, routes, chosenRoute, failure, answered: requestKey(request, day) });
     } catch (error) {
       if (!isAbort(error)) throw error;
     }
