@@ -18,7 +18,7 @@ export function GreatDrives() {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.rail} contentContainerStyle={styles.cards}>
       {GREAT_DRIVES.map((drive) => (
-        <DriveCard key={drive.name} drive={drive} />
+        <DriveCard key={drive.title} drive={drive} />
       ))}
     </ScrollView>
   );
@@ -27,23 +27,23 @@ export function GreatDrives() {
 function DriveCard({ drive }: { drive: GreatDrive }) {
   const styles = useStyles();
   const { planner } = useApp();
-  const { name, region, start, vias, destination } = drive;
+  const { title, region } = drive;
   const width = CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), WIDEST_SCALE);
   const facts = joinFacts(formatWholeDistance(drive.distanceM, useUnits()), region);
   const press = useSingleTap(() => {
-    planner.fill({ start, vias, destination });
+    planner.fill(drive);
     router.navigate('/routes');
   });
   return (
     <Pressable
       role="button"
-      aria-label={`${name}, ${facts}`}
+      aria-label={`${title}, ${facts}`}
       onPress={press}
       style={({ pressed }) => [styles.card, { width }, pressed && styles.pressed]}
     >
       <DrivePicture drive={drive} width={width} />
       <View style={styles.words}>
-        <Type variant="asideBold">{name}</Type>
+        <Type variant="asideBold">{title}</Type>
         <Type variant="caption" color="inkSoft">
           {facts}
         </Type>

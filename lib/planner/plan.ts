@@ -28,4 +28,6 @@ export interface PlanSource
     Partial<Pick<Plan, 'vias' | 'categories' | 'rangeMiles' | 'startDate' | 'stops' | 'name'>> {
   /** Offered in place of the routers' routes, until the trip changes. */
   route?: Route;
+  /** Route Choice opens on the scenic route, not the fastest. */
+  prefersScenic?: boolean;
 }

@@ -1,7 +1,17 @@
+import { max } from 'd3-array';
+
+import { toLatLon } from '@/lib/geo/point';
+import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
+import { ServiceFailure } from '@/lib/places/failure';
+import type { Route, Spot } from '@/lib/places/types';
 import { locateHere } from '@/lib/position/currentLocation';
-import type { Spot } from '@/lib/places/types';
-import { createFakePlaces, eastward, routeAlong } from '@/testing/fakePlaces';
+import { systemClock } from '@/lib/time/clock';
+import { DENVER, MOAB, ON_THE_ATLAS } from '@/testing/atlas';
+import { createFakePlaces, eastward, feature, routeAlong, WATERFALL } from '@/testing/fakePlaces';
 import { createTestPhone } from '@/testing/testApp';
+
+import { GREAT_DRIVES } from './greatDrives';
+import type { PlanSource } from './plan';
 
 const spot = (label: string, lon = -121): Spot => ({ label, lat: 44, lon });
 const [HERE, LATER, EAST] = [spot('Current location'), spot('Current location', -120.5), spot('East', -120)];
@@ -47,4 +57,92 @@ test('Find routes asks again, since the servers may have changed', async () => {
   await planner.findRoutes();
   expect(planner.store.getState().routes).toEqual([{ ...other, kind: 'fastest' }]);
   planner.reset();
+});
+
+test('a slow earlier answer never replaces a newer trip', async () => {
+  const { planner, places } = plannedFromHere();
+  let answer = (_routes: Route[]) => {};
+  places.routes = () => new Promise((resolve) => (answer = resolve));
+  const slow = planner.findRoutes();
+  planner.swap();
+  answer([routeAlong(eastward())]);
+  await slow;
+  expect(planner.store.getState()).toMatchObject({ routes: [], isRouting: false, start: EAST });
+});
+
+describe('on the atlas', () => {
+  const DURANGO = { label: 'Durango', lat: 37.275, lon: -107.88 };
+  const HONOLULU = { label: 'Honolulu', lat: 21.307, lon: -157.858 };
+
+  async function planned(source: PlanSource = { start: DENVER, destination: MOAB }) {
+    const time = { now: new Date(2027, 6, 31, 23).getTime() };
+    const clock = { ...systemClock, now: () => time.now };
+    const { planner } = createTestPhone(createFakePlaces([]).places, { ...ON_THE_ATLAS, clock }).boot();
+    planner.fill(source);
+    await planner.updateRoutes();
+    return { planner, time };
+  }
+
+  test('there is no plan from the moment a via is added until its routes are in', async () => {
+    const { planner } = await planned();
+    planner.addVia(DURANGO);
+    expect(planner.plan()).toBeNull();
+    const routing = planner.updateRoutes();
+    expect(planner.plan()).toBeNull();
+    await routing;
+    const { vias, routes } = planner.plan()!;
+    expect(vias).toEqual([DURANGO]);
+    for (const route of routes) expect(lineOf(route).locate(DURANGO).offM).toBeLessThan(1000);
+  });
+
+  test('a via with no route is taken back, and leaves the routes and the choice', async () => {
+    const { planner } = await planned();
+    planner.chooseRoute(1);
+    const before = planner.plan();
+    planner.addVia(HONOLULU);
+    await planner.updateRoutes();
+    expect(planner.plan()).toEqual({ ...before, chosenRoute: 1, vias: [] });
+    expect(planner.store.getState().refused).toMatchObject({ failure: 'noRoute', request: { vias: [HONOLULU] } });
+  });
+
+  test('a route of no length cannot start', async () => {
+    const { planner } = await planned({ start: HERE, destination: EAST, route: routeAlong(eastward(0)) });
+    expect([planner.store.getState().routes.length, planner.plan()]).toEqual([1, null]);
+  });
+
+  test('the start date is today, also after midnight, when a new month needs new routes', async () => {
+    const { planner, time } = await planned({ start: DENVER, destination: MOAB, startDate: '2026-02-01' });
+    expect(planner.plan()?.startDate).toBe('2027-07-31');
+    time.now += 2 * 3_600_000;
+    expect(planner.plan()).toBeNull();
+    await planner.updateRoutes();
+    expect(planner.plan()?.startDate).toBe('2027-08-01');
+    planner.setStartDate('2027-08-20');
+    expect(planner.plan()?.startDate).toBe('2027-08-20');
+  });
+
+  test('a file keeps its own route until the trip changes, and its stops until an end does', async () => {
+    const route: Route = { ...routeAlong(eastward()), source: 'file' };
+    const stops = [{ place: feature('Lone Falls', WATERFALL, 44, -120.5) }];
+    const { planner } = await planned({ start: HERE, destination: EAST, route, stops, name: 'From a friend' });
+    expect(planner.plan()).toMatchObject({ routes: [route], stops, name: 'From a friend' });
+    planner.swap();
+    await planner.updateRoutes();
+    expect([planner.plan()?.routes[0]?.source, planner.plan()?.stops]).toEqual(['atlas', stops]);
+    planner.setDestination(MOAB);
+    expect(planner.store.getState()).toMatchObject({ stops: [], name: null });
+  });
+
+  test.each(GREAT_DRIVES)('$title has the outline and length on its card, in winter and summer', async (drive) => {
+    for (const startDate of ['2028-01-15', '2028-07-15']) {
+      const { routes, chosenRoute } = (await planned({ ...drive, startDate })).planner.plan()!;
+      const route = routes[chosenRoute]!;
+      const [line, outline] = [lineOf(route), lineOf({ geometry: drive.outline })];
+      const furthestM = (from: RouteLine, to: RouteLine) => max(from.path, (at) => to.locate(toLatLon(at)).offM)!;
+      expect(Math.max(furthestM(line, outline), furthestM(outline, line))).toBeLessThan(0.03 * line.lengthM);
+      expect(Math.abs(drive.distanceM / route.distanceM - 1)).toBeLessThan(0.02);
+      expect([...route.closures, ...route.avoidedClosures]).toEqual([]);
+      expect(Math.max(0, ...route.viaGapsM)).toBeLessThan(1000);
+    }
+  });
 });

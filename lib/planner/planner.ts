@@ -1,4 +1,3 @@
-import { minIndex } from 'd3-array';
 import { createStore } from 'zustand/vanilla';
 
 import type { RangeMiles } from '@/lib/discovery/types';
@@ -12,6 +11,7 @@ import type { Clock } from '@/lib/time/clock';
 import { describeRoute, findRoutes, type Routers } from './findRoutes';
 import type { PlanSource } from './plan';
 import {
+  firstChoice,
   planOf,
   requestKey,
   requestOf,
@@ -39,7 +39,7 @@ const NO_ROUTES = {
   failure: null,
   refused: null,
 };
-const NOTHING_CARRIED = { stops: [], name: null };
+const NOTHING_CARRIED = { stops: [], name: null, prefersScenic: false };
 const BLANK: PlannerState = {
   ...NO_ROUTES,
   ...NOTHING_CARRIED,
@@ -90,8 +90,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
         return;
       }
       routed = request;
-      // A server's fastest route can cross a pass that is usually closed.
-      const chosenRoute = Math.max(0, minIndex(routes, ({ closures }) => closures.length));
+      const chosenRoute = firstChoice(routes, state().prefersScenic);
       store.setState({ ...NO_ROUTES, routes, chosenRoute, failure, answered: requestKey(request, day) });
     } catch (error) {
       if (!isAbort(error)) throw error;
@@ -116,20 +115,12 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
       edit(state().refused?.request ?? null);
       return route();
     },
-    fill({
-      start,
-      vias = [],
-      destination,
-      route: ownRoute,
-      stops = [],
-      name = null,
-      ...choices
-    }: PlanSource) {
-      const form = toForm({ start, vias, destination });
-      const { categories = state().categories, rangeMiles = state().rangeMiles } = choices;
-      const { startDate = state().startDate } = choices;
-      given = ownRoute ? { route: ownRoute, trip: JSON.stringify(toTrip(form)) } : null;
-      edit({ ...NO_ROUTES, ...form, stops, name, categories, rangeMiles, startDate });
+    fill(source: PlanSource) {
+      const { vias = [], stops = [], name = null, prefersScenic = false } = source;
+      const { categories = state().categories, rangeMiles = state().rangeMiles, startDate = state().startDate } = source;
+      const form = toForm({ ...source, vias });
+      given = source.route ? { route: source.route, trip: JSON.stringify(toTrip(form)) } : null;
+      edit({ ...NO_ROUTES, ...form, stops, name, prefersScenic, categories, rangeMiles, startDate });
     },
     setStart: (start: PickedSpot) => setEnd({ start }),
     setDestination: (destination: PickedSpot) => setEnd({ destination }),

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { Scope } from '@/lib/discovery/types';
 import { monthOf } from '@/lib/format/time';
 import { lineOf } from '@/lib/geo/routeLine';
@@ -19,6 +21,7 @@ export interface RouteRequest extends TripForm {
 export interface PlannerState extends RouteRequest, Scope, Pick<Plan, 'stops' | 'name'> {
   routes: Route[];
   chosenRoute: number;
+  prefersScenic: boolean;
   isRouting: boolean;
   /** The `requestKey` that the routes and the failure answer. */
   answered: string | null;
@@ -42,6 +45,12 @@ export function startDay({ startDate }: Pick<RouteRequest, 'startDate'>, today: 
 export function requestKey(request: RouteRequest, today: string): string | null {
   const trip = toTrip(request);
   return trip && JSON.stringify([trip, monthOf(startDay(request, today))]);
+}
+
+/** The route that is chosen at first. A server's fastest can cross a pass that is usually closed. */
+export function firstChoice(routes: readonly Route[], prefersScenic: boolean): number {
+  const [best] = sort(routes, ({ closures }) => closures.length, ({ isScenic }) => prefersScenic && !isScenic);
+  return best ? routes.indexOf(best) : 0;
 }
 
 /** Both ends can lie nearest to one point of a road. */
