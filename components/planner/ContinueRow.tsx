@@ -13,7 +13,9 @@ import type { Quest } from '@/lib/quest/types';
 
 /** The latest Quest that is still to be driven, saved or not. */
 export function ContinueRow() {
-  const quest = useStore(useApp().quests.store, ({ all }) => all.find(({ status }) => status === 'active' || status === 'saved'));
+  const quest = useStore(useApp().quests.store, ({ all }) =>
+    all.find(({ status }) => status === 'active' || status === 'saved'),
+  );
   return quest && <QuestRow quest={quest} />;
 }
 
@@ -27,7 +29,9 @@ function QuestRow({ quest }: { quest: Quest }) {
     formatDriveTime(quest.routeDurationS),
     hasStops ? countOf(quest.stops.length, 'stop') : 'No stops yet',
   );
-  const press = useSingleTap(() => router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`));
+  const press = useSingleTap(() =>
+    router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`),
+  );
   return (
     <Pressable
       role="button"

@@ -12,7 +12,10 @@ const HEIGHT = 96;
 const SCENES: Record<GreatDrive['terrain'], { sky: string; skylines: string[] }> = {
   peaks: {
     sky: '#56688C',
-    skylines: ['M0 62L18 44L29 53L52 26L70 48L80 41L100 60L126 32L142 49L160 40', 'M0 76L22 64L46 78L78 60L108 80L134 66L160 78'],
+    skylines: [
+      'M0 62L18 44L29 53L52 26L70 48L80 41L100 60L126 32L142 49L160 40',
+      'M0 76L22 64L46 78L78 60L108 80L134 66L160 78',
+    ],
   },
   mesas: {
     sky: '#B9623A',

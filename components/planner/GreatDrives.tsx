@@ -16,7 +16,12 @@ const WIDEST_SCALE = 1.5;
 export function GreatDrives() {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.rail} contentContainerStyle={styles.cards}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.cards}
+    >
       {GREAT_DRIVES.map((drive) => (
         <DriveCard key={drive.title} drive={drive} />
       ))}
@@ -55,7 +60,13 @@ function DriveCard({ drive }: { drive: GreatDrive }) {
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   rail: { flexGrow: 0, marginHorizontal: -space.lg },
   cards: { gap: space.sm, paddingHorizontal: space.lg },
-  card: { overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
   pressed: { backgroundColor: colors.cardPressed },
   words: { paddingHorizontal: 10, paddingVertical: space.sm },
 }));

@@ -13,7 +13,6 @@ import { GreatDrives } from './GreatDrives';
 import { TripFields } from './TripFields';
 
 export function PlannerScreen() {
-  const styles = useStyles();
   const { planner } = useApp();
   const categories = useStore(planner.store, (plan) => plan.categories);
   const rangeMiles = useStore(planner.store, (plan) => plan.rangeMiles);

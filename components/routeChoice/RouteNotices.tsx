@@ -75,7 +75,15 @@ function RoutingFailure({ failure, outcome }: { failure: RouteFailure; outcome?:
     );
   }
   if (failure !== 'noRoute' || compact)
-    return <FailureNotice server="osrm" kind={failure} message={outcome} compact={compact} onRetry={planner.retry} />;
+    return (
+      <FailureNotice
+        server="osrm"
+        kind={failure}
+        message={outcome}
+        compact={compact}
+        onRetry={planner.retry}
+      />
+    );
   const advice = 'For an island, plan one drive to the ferry or airport and another on the far side.';
   return (
     <Notice

@@ -14,7 +14,14 @@ interface RouteOutlineProps {
   hasEnds?: boolean;
 }
 
-export function RouteOutline({ lines, width, height = width, stroke, strokeWidth = 2.5, hasEnds = false }: RouteOutlineProps) {
+export function RouteOutline({
+  lines,
+  width,
+  height = width,
+  stroke,
+  strokeWidth = 2.5,
+  hasEnds = false,
+}: RouteOutlineProps) {
   const { colors } = useTokens();
   const dotWidth = hasEnds ? strokeWidth * 3.2 : 0;
   const margin = 7 + Math.max(strokeWidth, dotWidth);

@@ -14,8 +14,14 @@ import { FAKE_SERVERS } from '@/testing/fakePlaces';
 import { findRoutes } from './findRoutes';
 
 const [JANUARY, JULY] = [{ month: 1 }, { month: 7 }];
-const COAST = [{ lat: 37.775, lon: -122.419 }, { lat: 35.283, lon: -120.66 }];
-const OVER_TIOGA = [{ lat: 37.839, lon: -120.232 }, { lat: 37.957, lon: -119.121 }];
+const COAST = [
+  { lat: 37.775, lon: -122.419 },
+  { lat: 35.283, lon: -120.66 },
+];
+const OVER_TIOGA = [
+  { lat: 37.839, lon: -120.232 },
+  { lat: 37.957, lon: -119.121 },
+];
 const BIG_SUR = { lat: 36.27, lon: -121.808 };
 const DURANGO = { lat: 37.275, lon: -107.88 };
 /** The server's clock differs from the atlas's, which shows whose time a card has. */
@@ -23,7 +29,9 @@ const PACE = 1.2;
 
 /** Answers as OSRM does: the fastest road from each point to the next, in any season, and nothing on scenery. */
 const router: PlaceService['routes'] = async (points) => {
-  const legs = await Promise.all(pairs(points).map(async (ends) => (await bundledRoads.routes(ends, JULY))[0]!));
+  const legs = await Promise.all(
+    pairs(points).map(async (ends) => (await bundledRoads.routes(ends, JULY))[0]!),
+  );
   return [
     plainRoute({
       source: 'osm',
@@ -56,14 +64,23 @@ test('a server that cannot be reached gives the routes of the atlas together wit
 
 test('the atlas neither overrules a server that finds no road, nor helps one that is to be used alone', async () => {
   const alone = { ...JULY, sources: 'servers' as const };
-  expect(await findRoutes(using(failing('noRoute')), COAST, JULY)).toEqual({ routes: [], failure: 'noRoute' });
-  expect(await findRoutes(using(failing('offline')), COAST, alone)).toEqual({ routes: [], failure: 'offline' });
+  expect(await findRoutes(using(failing('noRoute')), COAST, JULY)).toEqual({
+    routes: [],
+    failure: 'noRoute',
+  });
+  expect(await findRoutes(using(failing('offline')), COAST, alone)).toEqual({
+    routes: [],
+    failure: 'offline',
+  });
   expect((await findRoutes(using(router), COAST, alone)).routes).toHaveLength(1);
 });
 
 test('roads that cannot be read are a failure, beside whatever the server gave', async () => {
   const routers = { ...using(router), roads: createRoads(() => Promise.reject(new Error('No such file'))) };
-  expect(await findRoutes(routers, COAST, JULY)).toMatchObject({ routes: [{ source: 'osm' }], failure: 'noAtlas' });
+  expect(await findRoutes(routers, COAST, JULY)).toMatchObject({
+    routes: [{ source: 'osm' }],
+    failure: 'noAtlas',
+  });
 });
 
 test('the scenic route goes through the server, and has its time', async () => {
@@ -81,18 +98,30 @@ test('a shaped route that doubles back is refused', async () => {
     const [route] = await router(points);
     const { path } = lineOf(route!);
     const turn = path.length >> 1;
-    const spurred = [...path.slice(0, turn), ...path.slice(turn - 60, turn).reverse(), ...path.slice(turn - 60)];
+    const spurred = [
+      ...path.slice(0, turn),
+      ...path.slice(turn - 60, turn).reverse(),
+      ...path.slice(turn - 60),
+    ];
     return [points.length > 2 ? { ...route!, geometry: encodePath(spurred) } : route!];
   };
-  expect((await findRoutes(using(withSpur), COAST, JULY)).routes.map(({ kind }) => kind)).toEqual(['fastest']);
+  expect((await findRoutes(using(withSpur), COAST, JULY)).routes.map(({ kind }) => kind)).toEqual([
+    'fastest',
+  ]);
 });
 
 test('a failed shaping leaves the routes of the server, without repeats and the fastest first', async () => {
   const [inland] = await router(COAST);
   const [coastal] = await router([COAST[0]!, BIG_SUR, COAST[1]!]);
-  const server = jest.fn<Promise<Route[]>, []>(failing('busy')).mockResolvedValueOnce([coastal!, inland!, { ...inland! }]);
+  const server = jest
+    .fn<Promise<Route[]>, []>(failing('busy'))
+    .mockResolvedValueOnce([coastal!, inland!, { ...inland! }]);
   const { routes, failure } = await findRoutes(using(server), COAST, JULY);
-  expect([failure, ...routes.map(({ durationS }) => durationS)]).toEqual([null, inland!.durationS, coastal!.durationS]);
+  expect([failure, ...routes.map(({ durationS }) => durationS)]).toEqual([
+    null,
+    inland!.durationS,
+    coastal!.durationS,
+  ]);
 });
 
 test('a server route over a closed pass says so, and the way round is offered', async () => {

@@ -117,7 +117,11 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
     },
     fill(source: PlanSource) {
       const { vias = [], stops = [], name = null, prefersScenic = false } = source;
-      const { categories = state().categories, rangeMiles = state().rangeMiles, startDate = state().startDate } = source;
+      const {
+        categories = state().categories,
+        rangeMiles = state().rangeMiles,
+        startDate = state().startDate,
+      } = source;
       const form = toForm({ ...source, vias });
       given = source.route ? { route: source.route, trip: JSON.stringify(toTrip(form)) } : null;
       edit({ ...NO_ROUTES, ...form, stops, name, prefersScenic, categories, rangeMiles, startDate });

@@ -49,7 +49,11 @@ export function requestKey(request: RouteRequest, today: string): string | null 
 
 /** The route that is chosen at first. A server's fastest can cross a pass that is usually closed. */
 export function firstChoice(routes: readonly Route[], prefersScenic: boolean): number {
-  const [best] = sort(routes, ({ closures }) => closures.length, ({ isScenic }) => prefersScenic && !isScenic);
+  const [best] = sort(
+    routes,
+    ({ closures }) => closures.length,
+    ({ isScenic }) => prefersScenic && !isScenic,
+  );
   return best ? routes.indexOf(best) : 0;
 }
 

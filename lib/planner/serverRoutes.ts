@@ -33,7 +33,11 @@ export const fastestFirst = (routes: readonly Route[]): Route[] =>
     kind: index === 0 ? 'fastest' : route.isScenic ? 'scenic' : 'other',
   }));
 
-export async function withScenery({ roads }: RouteServices, route: Route, options: RoadOptions): Promise<Route> {
+export async function withScenery(
+  { roads }: RouteServices,
+  route: Route,
+  options: RoadOptions,
+): Promise<Route> {
   return { ...route, ...(await roads.describe(route.geometry, options)) };
 }
 
@@ -48,7 +52,10 @@ async function twinOf(route: RoadRoute, offers: readonly Offer[], { signal }: Ro
 function retracedShare(route: Route): number {
   const line = lineOf(route);
   const samplesM = range(0.005, 1, 0.01).map((share) => share * line.lengthM);
-  return samplesM.filter((alongM) => line.locate(line.pointAt(alongM)).alongM < alongM - 1000).length / samplesM.length;
+  return (
+    samplesM.filter((alongM) => line.locate(line.pointAt(alongM)).alongM < alongM - 1000).length /
+    samplesM.length
+  );
 }
 
 /** The atlas's routes that a server would not think of. Through vias it gives one route only. */
@@ -69,10 +76,14 @@ async function gatherOffers(
   }
   for (const route of served) await offer(route);
 
-  const models = (await services.roads.routes(points, options)).filter((model) => isWorthAsking(model, points));
+  const models = (await services.roads.routes(points, options)).filter((model) =>
+    isWorthAsking(model, points),
+  );
   for (const model of models) {
     try {
-      const route = (await twinOf(model, offers, options))?.route ?? (await shapedRoute(services, points, model, options));
+      const route =
+        (await twinOf(model, offers, options))?.route ??
+        (await shapedRoute(services, points, model, options));
       if (route) (await offer(route)).model ??= model;
     } catch (error) {
       // The server's own routes stand. One that has stopped answering is not asked for more.
@@ -86,7 +97,9 @@ async function gatherOffers(
 function preferLoop(offers: Offer[]): Offer[] {
   const [own, ...others] = offers;
   const loop = others.find(({ model }) => model?.kind === 'fastest');
-  return own && loop && retracedShare(own.route) - retracedShare(loop.route) >= LESS_RETRACED ? others : offers;
+  return own && loop && retracedShare(own.route) - retracedShare(loop.route) >= LESS_RETRACED
+    ? others
+    : offers;
 }
 
 /** A server's routes with what the atlas adds: scenic miles, closures, a scenic route, and choices through vias. */
@@ -100,7 +113,14 @@ export async function completeServerRoutes(
   const offers = isSamePlace(points[0]!, points.at(-1)!) ? preferLoop(gathered) : gathered;
   const [quickest, ...slower] = sort(offers, ({ route }) => route.durationS);
   if (!quickest) return [];
-  const kept = [quickest, ...sort(slower, ({ model }) => !model?.isScenic, ({ model }) => !model)].slice(0, MAX_ROUTES);
+  const kept = [
+    quickest,
+    ...sort(
+      slower,
+      ({ model }) => !model?.isScenic,
+      ({ model }) => !model,
+    ),
+  ].slice(0, MAX_ROUTES);
 
   const routes: Route[] = [];
   for (const { route: plain, model } of kept) {
@@ -109,7 +129,8 @@ export async function completeServerRoutes(
     const [fastest] = routes;
     const isWorthTheTime =
       !fastest ||
-      (route.scenicM > fastest.scenicM && route.durationS <= SCENIC_BUDGET.factor * fastest.durationS + SCENIC_BUDGET.extraS);
+      (route.scenicM > fastest.scenicM &&
+        route.durationS <= SCENIC_BUDGET.factor * fastest.durationS + SCENIC_BUDGET.extraS);
     routes.push({
       ...route,
       isScenic: Boolean(model?.isScenic && route.scenicM >= SCENERY_KEPT * model.scenicM && isWorthTheTime),

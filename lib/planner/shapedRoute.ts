@@ -15,6 +15,8 @@ export interface RouteServices {
 
 /** Shared between the legs of a route. */
 const SHAPING_POINTS = 12;
+/** A server knows no seasons, so it is steered as in a month when no road is closed. */
+const SNOWLESS_MONTH = 8;
 /** A server's route that keeps less of the wanted one is some other route. */
 const LEAST_FOLLOWED = 0.7;
 /** Routers round the gap between a via and its road. */
@@ -50,7 +52,8 @@ export async function shapedRoute(
   if (!wantedLegs) return null;
   const max = Math.ceil(SHAPING_POINTS / wantedLegs.length);
   const shaping: LatLon[][] = [];
-  for (const leg of wantedLegs) shaping.push(await roads.shapingPoints(leg, { ...options, max }));
+  for (const leg of wantedLegs)
+    shaping.push(await roads.shapingPoints(leg, { ...options, month: SNOWLESS_MONTH, max }));
   const asked = points.flatMap((point, leg) => [point, ...(shaping[leg] ?? [])]);
   if (asked.length === points.length) return null;
 

@@ -20,7 +20,10 @@ const at = (label: string, lon: number, lat = 40) => ({ label, lat, lon });
 const [A, B, C, Z] = [at('A', -110), at('B', -108), at('C', -106), at('Z', -100)];
 const ONE_WAY: TripForm = { start: A, vias: [], destination: Z, isRoundTrip: false, viasHome: [] };
 const ROUND = withRoundTrip(ONE_WAY, true);
-const order = (form: TripForm | null) => pointsOf(toTrip(form!)!).map(({ label }) => label).join('');
+const order = (form: TripForm | null) =>
+  pointsOf(toTrip(form!)!)
+    .map(({ label }) => label)
+    .join('');
 
 test('vias fall into driving order, can be moved and removed, and survive a swap', () => {
   const form = [C, B].reduce(withVia, ONE_WAY);
@@ -49,7 +52,10 @@ test('the same start and destination need a via somewhere else', () => {
 });
 
 test('only namesakes show their states', () => {
-  const [start, destination] = [{ ...at('Portland', -122), region: 'OR' }, { ...at('Portland', -70), region: 'ME' }];
+  const [start, destination] = [
+    { ...at('Portland', -122), region: 'OR' },
+    { ...at('Portland', -70), region: 'ME' },
+  ];
   const trip = toTrip({ ...ONE_WAY, start, vias: [{ ...B, region: 'WY' }], destination })!;
   expect(pointsOf(trip).map(({ label }) => label)).toEqual(['Portland, OR', 'B', 'Portland, ME']);
 });
@@ -57,7 +63,14 @@ test('only namesakes show their states', () => {
 test('no edits give a router too many vias, and every trip comes back whole from "Plan again"', () => {
   const via = fc.tuple(fc.integer({ min: -120, max: -80 }), fc.integer({ min: 30, max: 48 }));
   const edit = fc.oneof(
-    { weight: 4, arbitrary: via.map(([lon, lat]) => (form: TripForm) => withVia(form, at('V', lon, lat))) },
+    {
+      weight: 4,
+      arbitrary: via.map(
+        ([lon, lat]) =>
+          (form: TripForm) =>
+            withVia(form, at('V', lon, lat)),
+      ),
+    },
     fc.boolean().map((isOn) => (form: TripForm) => withRoundTrip(form, isOn)),
     fc.constant(swapped),
   );
