@@ -7,7 +7,11 @@ import { succeeds } from '@/lib/storage/records';
 
 const FIELDS = {
   title: { schema: titleSchema, input: { label: 'Title', maxLength: TITLE_LIMIT, selectTextOnFocus: true } },
-  notes: { schema: notesSchema, input: { label: 'Notes', maxLength: NOTES_LIMIT, multiline: true } },
+  // iOS scrolls the page to keep the caret in view only if the field does not scroll by itself.
+  notes: {
+    schema: notesSchema,
+    input: { label: 'Notes', maxLength: NOTES_LIMIT, multiline: true, scrollEnabled: false },
+  },
 };
 
 /** Saves as the user types, so that leaving the screen loses nothing. */

@@ -15,7 +15,7 @@ interface SavedHikeProps {
   children: (hike: Hike, stats: TrackStats) => ReactNode;
 }
 
-/** Loads the hike that the address names, and stands in for its screen until there is one to show. */
+/** Loads the route's hike, and shows the loading, locked or missing state in place of its children. */
 export function SavedHike({ title, children }: SavedHikeProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { hikes } = useApp();

@@ -12,7 +12,7 @@ const SLOWEST_PACE_M_PER_S = 0.4;
 const STEADY_STEPS = 4;
 
 /** Distance is settled up to the anchor, which follows a walker and stays behind at a rest. */
-export interface Progress {
+interface Progress {
   anchor: Fix;
   toAnchorM: number;
 }

@@ -9,7 +9,7 @@ import type { Fix, Span, TrackPoint } from './types';
 
 const POINTS_PER_SLICE = 200;
 
-/** The one measure of a track, behind the live screen, the summary and the command line. */
+/** Measures points given in any order. */
 export function measureTrack(points: readonly TrackPoint[]): TrackStats {
   const stats = createTrackStats();
   for (const point of [...points].sort(byTime)) stats.add(point);
