@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { MapButton } from '@/components/map/MapButton';
+import { Dialog, SettingLine, useUnits } from '@/components/ui';
+import { Outcome } from '@/components/unlock/Outcome';
+import { shareFile } from '@/lib/device/shareFile';
+import { shareText } from '@/lib/device/shareText';
+import { gpxFile } from '@/lib/sharing/gpx';
+import { questToGpx } from '@/lib/sharing/questGpx';
+import { questToText, type SharedSchedule } from '@/lib/sharing/questText';
+
+import type { QuestProps } from '../QuestGate';
+
+/** A map button that sends the Quest as a message or as a GPX file. */
+export function ShareQuest({ quest, open, schedule }: QuestProps & { schedule?: SharedSchedule }) {
+  const units = useUnits();
+  const [isOpen, setIsOpen] = useState(false);
+  const route = open.routes[quest.routeIndex]!;
+  // The dialog stays up meanwhile: iOS cannot present a share sheet while a modal is closing.
+  const { mutate, reset, data, isError } = useMutation({
+    async mutationFn(form: 'text' | 'gpx') {
+      if (form === 'text') return shareText(questToText(quest, route, units, schedule));
+      await shareFile(gpxFile(quest.name, questToGpx(quest, route)));
+      return 'shown';
+    },
+    onSuccess: (outcome) => outcome === 'shown' && setIsOpen(false),
+  });
+
+  function show() {
+    reset();
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <MapButton icon="share-outline" label="Share" onPress={show} />
+      <Dialog visible={isOpen} title="Share this Quest" cancelLabel="Close" onClose={() => setIsOpen(false)}>
+        <SettingLine
+          icon="chatbubble-outline"
+          title="Itinerary"
+          detail="A message with your stops, notes and map links"
+          onPress={() => mutate('text')}
+        />
+        <SettingLine
+          icon="document-outline"
+          title="GPX file"
+          detail="The whole route with your stops and notes, for this app or another"
+          onPress={() => mutate('gpx')}
+        />
+        {data === 'copied' && <Outcome message="Itinerary copied. Paste it into a message." />}
+        {(isError || data === 'failed') && <Outcome isFailure message="It could not be shared. Try again." />}
+      </Dialog>
+    </>
+  );
+}
