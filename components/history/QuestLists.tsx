@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { Notice, useUnits } from '@/components/ui';
-import { countOf } from '@/lib/format/text';
 import { formatDate } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
+import { describeStops } from '@/lib/quest/stops';
 import type { Quest } from '@/lib/quest/types';
 
 import { HistoryScreen } from './HistoryScreen';
@@ -42,7 +42,7 @@ function QuestList({ status }: { status: keyof typeof LISTS }) {
         name: quest.name,
         facts: [
           formatDate(listedDate(quest)),
-          quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'No stops',
+          describeStops(quest),
           formatWholeDistance(quest.routeDistanceM, units),
         ],
         outline: [quest.outline],

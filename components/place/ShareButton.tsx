@@ -1,8 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { Share } from 'react-native';
 import { MapButton } from '@/components/map/MapButton';
 import { Dialog } from '@/components/ui';
+import { shareText } from '@/lib/device/shareText';
 import { shareLink } from '@/lib/directions/links';
 import type { LatLon } from '@/lib/geo/point';
 
@@ -15,14 +14,8 @@ export function ShareButton({ place }: { place: LatLon & { name: string } }) {
   const [outcome, setOutcome] = useState<keyof typeof OUTCOMES | null>(null);
 
   async function share() {
-    const message = `${place.name}\n${shareLink(place)}`;
-    try {
-      await Share.share({ message });
-    } catch (error) {
-      // A browser rejects both when the user closes its share sheet and when it has none.
-      if (error instanceof Error && error.name === 'AbortError') return;
-      setOutcome((await setStringAsync(message)) ? 'copied' : 'failed');
-    }
+    const result = await shareText(`${place.name}\n${shareLink(place)}`);
+    if (result !== 'shown') setOutcome(result);
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { MeasuredPlace } from '@/lib/discovery/types';
+import { countOf } from '@/lib/format/text';
 import { isOutdoors } from '@/lib/places/place';
 
 import { measuredPlaceSchema, type Detour, type Quest, type Stop } from './types';
@@ -29,6 +30,15 @@ export const sortByRoute = (stops: readonly Stop[]) =>
 
 export const isInRouteOrder = (stops: readonly Stop[]) =>
   sortByRoute(stops).every((stop, index) => stop === stops[index]);
+
+/** "3 stops". Once completed it counts those visited, or those not skipped if none was ticked off. */
+export function describeStops({ status, stops }: Pick<Quest, 'status' | 'stops'>): string {
+  if (stops.length === 0) return 'No stops';
+  if (status !== 'completed') return countOf(stops.length, 'stop');
+  const count = (wanted: Stop['outcome']) => stops.filter(({ outcome }) => outcome === wanted).length;
+  if (count('visited') > 0) return `${countOf(count('visited'), 'stop')} visited`;
+  return count(null) > 0 ? countOf(count(null), 'stop') : 'No stops visited';
+}
 
 /** The drive with its detours. One that the router has not given is estimated from its straight line. */
 export function approximateTotal(quest: Quest): Detour {

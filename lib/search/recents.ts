@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sourceOfId } from '@/lib/places/formatOne';
 import { placeSchema } from '@/lib/places/placeSchema';
 import type { SearchResult } from '@/lib/places/types';
 import type { RecordKey } from '@/lib/storage/recordKey';
@@ -13,7 +14,7 @@ const formatOne = z.array(
   z.looseObject({ id: z.string() }).transform((old) => ({
     ...old,
     category: null,
-    source: old.id.startsWith('town/') ? 'towns' : 'osm',
+    source: sourceOfId(old.id),
   })),
 );
 

@@ -19,6 +19,7 @@ import { approximateTotal, isInRouteOrder } from '@/lib/quest/stops';
 import type { Quest } from '@/lib/quest/types';
 import { PlanAgainButton } from '../PlanAgainButton';
 import { QuestGate, type QuestProps } from '../QuestGate';
+import { ShareQuest } from '../share/ShareQuest';
 import { StopUndo } from '../StopUndo';
 import { Itinerary } from './Itinerary';
 import { NavigateAll } from './NavigateAll';
@@ -68,6 +69,7 @@ function QuestDetail({ quest, open }: QuestProps) {
     <MapPage
       scrollRef={scrollRef}
       shown={[...open.routes, ...pins]}
+      corner={<ShareQuest quest={quest} open={open} />}
       toast={<StopUndo questId={id} />}
       map={
         <OutdoorMap

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MapButton } from '@/components/map/MapButton';
-import { Dialog, SettingLine, useUnits } from '@/components/ui';
+import { Dialog, useUnits } from '@/components/ui';
 import { Outcome } from '@/components/unlock/Outcome';
 import { shareFile } from '@/lib/device/shareFile';
 import { shareText } from '@/lib/device/shareText';
@@ -35,19 +35,15 @@ export function ShareQuest({ quest, open, schedule }: QuestProps & { schedule?: 
   return (
     <>
       <MapButton icon="share-outline" label="Share" onPress={show} />
-      <Dialog visible={isOpen} title="Share this Quest" cancelLabel="Close" onClose={() => setIsOpen(false)}>
-        <SettingLine
-          icon="chatbubble-outline"
-          title="Itinerary"
-          detail="A message with your stops, notes and map links"
-          onPress={() => mutate('text')}
-        />
-        <SettingLine
-          icon="document-outline"
-          title="GPX file"
-          detail="The whole route with your stops and notes, for this app or another"
-          onPress={() => mutate('gpx')}
-        />
+      <Dialog
+        visible={isOpen}
+        title="Share this Quest"
+        message="The itinerary is a message with your stops, notes and map links. The GPX file also has the whole route, for this app or another."
+        action={{ label: 'Share itinerary', onPress: () => mutate('text') }}
+        secondaryAction={{ label: 'Share GPX file', onPress: () => mutate('gpx') }}
+        cancelLabel="Close"
+        onClose={() => setIsOpen(false)}
+      >
         {data === 'copied' && <Outcome message="Itinerary copied. Paste it into a message." />}
         {(isError || data === 'failed') && <Outcome isFailure message="It could not be shared. Try again." />}
       </Dialog>
