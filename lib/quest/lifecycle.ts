@@ -14,6 +14,7 @@ const DOUBLE_START_MS = 1000;
 export interface LifecycleDependencies {
   clock: Pick<Clock, 'now'>;
   newId: () => string;
+  removeSharedFiles?: () => void;
   unlock: Pick<Unlock, 'canStartQuest' | 'takeFreeStart' | 'recordFreeStart'>;
 }
 
@@ -21,7 +22,7 @@ export interface LifecycleDependencies {
 export function createLifecycle(
   quests: QuestStore,
   routes: QuestRoutes,
-  { clock, newId, unlock }: LifecycleDependencies,
+  { clock, newId, unlock, removeSharedFiles }: LifecycleDependencies,
 ) {
   const { store, archive, queue, find } = quests;
   /** Each Save or Complete that was asked for. Its Quest is never replaced, even if the write failed. */
@@ -110,12 +111,15 @@ export function createLifecycle(
 
     /** False means that the Quest is still there. */
     remove: (id: string): Promise<boolean> =>
-      queue.add(async () => {
-        const quest = find(id);
-        const isGone = !quest || (await succeeds(archive.remove(quest)));
-        if (isGone) quests.forget(id);
-        return isGone;
-      }),
+      succeeds(
+        queue.add(async () => {
+          const quest = find(id);
+          // An exported copy of it may be among them.
+          removeSharedFiles?.();
+          if (quest) await archive.remove(quest);
+          quests.forget(id);
+        }),
+      ),
 
     async deleteAll() {
       routes.close();
