@@ -101,7 +101,7 @@ test('units reach the lists, and Delete all data keeps only the unlock and the c
   await page.goto('/settings');
   await button(page, /^Delete all data/).click();
   await button(page, 'Delete everything').click();
-  await expect(text(page, 'Your data is deleted.')).toBeVisible();
+  await expect(text(page, 'Your data is deleted')).toBeInViewport();
   await page.goto('/saved');
   await expect(text(page, 'No saved Quests yet')).toBeVisible();
   expect(await page.evaluate(() => localStorage.getItem('appState'))).toContain('"freeQuestStartsUsed":3');

@@ -13,7 +13,11 @@ const WORDS = {
   asking: QUESTION,
   deleting: QUESTION,
   deleted: { title: 'Your data is deleted', cancelLabel: 'OK' },
-  failed: { title: 'Some data could not be deleted', message: 'It is still on this device.', cancelLabel: 'Close' },
+  failed: {
+    title: 'Some data could not be deleted',
+    message: 'It is still on this device.',
+    cancelLabel: 'Close',
+  },
 };
 
 export function DeleteAllData() {

@@ -22,42 +22,49 @@ async function launchOffline(changed = {}) {
 }
 
 const essentials = (places) =>
-  Object.fromEntries(places.map(({ id, name, category, state, tags }) => [id, { name, category, state, tags }]));
+  Object.fromEntries(
+    places.map(({ id, name, category, state, tags }) => [id, { name, category, state, tags }]),
+  );
 
 test.each([
   ['Gorge weekend 🏞', 4, 127, 'Approximate sample data'],
   ['Westerby → Easterby', 6, 6, '© OpenStreetMap contributors'],
   ['Portland → Cannon Beach', 2, 66, 'Approximate sample data'],
-])('%s opens whole with no network, before and after it is rewritten', async (name, stopCount, placeCount, credit) => {
-  const { stops, ...fields } = valuesUnder('quest/').find((quest) => quest.name === name);
-  const { id } = fields;
-  const [{ discoveries }] = valuesUnder(`quest-part/${id}/findings`);
-  const { phone } = await launchOffline();
-  expect([stops.length, discoveries.length]).toEqual([stopCount, placeCount]);
+])(
+  '%s opens whole with no network, before and after it is rewritten',
+  async (name, stopCount, placeCount, credit) => {
+    const { stops, ...fields } = valuesUnder('quest/').find((quest) => quest.name === name);
+    const { id } = fields;
+    const [{ discoveries }] = valuesUnder(`quest-part/${id}/findings`);
+    const { phone } = await launchOffline();
+    expect([stops.length, discoveries.length]).toEqual([stopCount, placeCount]);
 
-  for (let launch = 0; launch < 2; launch++) {
-    const app = await phone.launch();
-    expect(await app.quests.open(id)).toBe(true);
-    await phone.settle(app);
-    const quest = selectQuest(id)(app.quests.store.getState());
-    const { routes } = app.quests.store.getState().open;
-    const shown = app.questSearch.store.getState().findings.discoveries;
-    expect(quest).toMatchObject(fields);
-    expect(quest.stops).toMatchObject(
-      stops.map(({ visited, place, ...stop }) => ({
-        ...stop,
-        outcome: visited ? 'visited' : null,
-        place: { ...place, category: Object.keys(place.tags).length > 0 ? place.category : null },
-      })),
-    );
-    expect(routes).toMatchObject(valuesUnder(`quest-part/${id}/route-`));
-    expect(essentials(shown)).toEqual(essentials(discoveries));
-    expect(creditsFor([...routes, ...shown])).toEqual([credit]);
-    expect(app.records.store.getState().unreadableKeys).toEqual([]);
-    await (quest.status === 'active' ? app.quests.update(id, { startDate: '2027-06-01' }) : app.quests.save(id, name));
-    expect(phone.stored.get(`quest/${id}`)).toMatch(/^\{"format":2/);
-  }
-});
+    for (let launch = 0; launch < 2; launch++) {
+      const app = await phone.launch();
+      expect(await app.quests.open(id)).toBe(true);
+      await phone.settle(app);
+      const quest = selectQuest(id)(app.quests.store.getState());
+      const { routes } = app.quests.store.getState().open;
+      const shown = app.questSearch.store.getState().findings.discoveries;
+      expect(quest).toMatchObject(fields);
+      expect(quest.stops).toMatchObject(
+        stops.map(({ visited, place, ...stop }) => ({
+          ...stop,
+          outcome: visited ? 'visited' : null,
+          place: { ...place, category: Object.keys(place.tags).length > 0 ? place.category : null },
+        })),
+      );
+      expect(routes).toMatchObject(valuesUnder(`quest-part/${id}/route-`));
+      expect(essentials(shown)).toEqual(essentials(discoveries));
+      expect(creditsFor([...routes, ...shown])).toEqual([credit]);
+      expect(app.records.store.getState().unreadableKeys).toEqual([]);
+      await (quest.status === 'active'
+        ? app.quests.update(id, { startDate: '2027-06-01' })
+        : app.quests.save(id, name));
+      expect(phone.stored.get(`quest/${id}`)).toMatch(/^\{"format":2/);
+    }
+  },
+);
 
 test('the hikes open with their card and every track point', async () => {
   const { app } = await launchOffline();
@@ -80,8 +87,13 @@ test('the settings and recent places open, and a launch rewrites nothing', async
 });
 
 test('a recent place of the sample is not credited to OpenStreetMap', async () => {
-  const { app } = await launchOffline({ recentPlaces: written.recentPlaces.replace('node/9000000000', 'node/900000000001') });
-  expect(creditsFor(await app.records.read(RECENTS_KEY))).toEqual(['Built-in atlas', 'Approximate sample data']);
+  const { app } = await launchOffline({
+    recentPlaces: written.recentPlaces.replace('node/9000000000', 'node/900000000001'),
+  });
+  expect(creditsFor(await app.records.read(RECENTS_KEY))).toEqual([
+    'Built-in atlas',
+    'Approximate sample data',
+  ]);
 });
 
 test('a round trip, whose via was not stored, gets its far end back', async () => {
@@ -89,5 +101,7 @@ test('a round trip, whose via was not stored, gets its far end back', async () =
   const { app } = await launchOffline({
     [`quest/${old.id}`]: JSON.stringify({ format: 1, value: { ...old, destination: old.start } }),
   });
-  expect(selectQuest(old.id)(app.quests.store.getState()).vias).toEqual([{ ...old.destination, label: 'Turning point' }]);
+  expect(selectQuest(old.id)(app.quests.store.getState()).vias).toEqual([
+    { ...old.destination, label: 'Turning point' },
+  ]);
 });

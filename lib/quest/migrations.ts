@@ -14,7 +14,12 @@ import { CATEGORIES } from '@/lib/places/types';
 import { isLoop } from '@/lib/planner/trip';
 
 const place = z
-  .looseObject({ id: z.string(), name: z.string(), category: z.enum(CATEGORIES), tags: z.record(z.string(), z.string()) })
+  .looseObject({
+    id: z.string(),
+    name: z.string(),
+    category: z.enum(CATEGORIES),
+    tags: z.record(z.string(), z.string()),
+  })
   .transform((old) => ({
     ...old,
     source: sourceOfId(old.id),
@@ -33,11 +38,22 @@ const stop = z.looseObject({ place, visited: z.boolean() }).transform(({ visited
 });
 
 const quest = z
-  .looseObject({ createdAt: z.number(), start: spotSchema, destination: spotSchema, outline: z.string(), stops: z.array(stop) })
+  .looseObject({
+    createdAt: z.number(),
+    start: spotSchema,
+    destination: spotSchema,
+    outline: z.string(),
+    stops: z.array(stop),
+  })
   .transform((old) => {
     // No via was stored, and a round trip cannot be planned again without one.
-    const farEnd = isLoop(old) && greatest(decodePath(old.outline).map(toLatLon), (point) => distanceM(old.start, point));
-    return { ...old, vias: farEnd ? [{ ...farEnd, label: 'Turning point' }] : [], startDate: formatDay(old.createdAt) };
+    const farEnd =
+      isLoop(old) && greatest(decodePath(old.outline).map(toLatLon), (point) => distanceM(old.start, point));
+    return {
+      ...old,
+      vias: farEnd ? [{ ...farEnd, label: 'Turning point' }] : [],
+      startDate: formatDay(old.createdAt),
+    };
   });
 
 const findings = z.looseObject({ discoveries: z.array(place) });

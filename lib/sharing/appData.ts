@@ -50,7 +50,10 @@ export const readStopData = readerOf(
     stayS: z.number().min(0).max(MAX_STAY_S).optional(),
     place: placeSchema
       .omit({ name: true, lat: true, lon: true })
-      .extend(z.object({ state: z.string().nullable(), score: z.number(), alongRouteM: z.number() }).partial().shape),
+      .extend(
+        z.object({ state: z.string().nullable(), score: z.number(), alongRouteM: z.number() }).partial()
+          .shape,
+      ),
   }),
   2500,
 );

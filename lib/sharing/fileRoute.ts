@@ -32,7 +32,8 @@ export function drivenLines({ lines }: GeoFile): FileShape[] {
 export function joinLines(shapes: readonly FileShape[]): FilePoint[] {
   const [first, ...others] = shapes.map(({ points }) => points);
   if (!first) throw new FileRefusal('The file holds no route or track.');
-  if (shapes.length > MAX_LINES) throw new FileRefusal(`The file holds over ${MAX_LINES} lines. Export one route.`);
+  if (shapes.length > MAX_LINES)
+    throw new FileRefusal(`The file holds over ${MAX_LINES} lines. Export one route.`);
   const chain = [first];
   const left = new Set(others);
   while (left.size > 0) {
@@ -54,9 +55,19 @@ function speedOf(steps: readonly { metres: number; seconds: number }[]): number 
 }
 
 export function routeThrough(points: Line): Route {
-  const steps = pairs(points, (from, to) => ({ metres: distanceM(from, to), seconds: (to.t - from.t) / 1000 }));
-  if (sum(steps, ({ metres }) => metres) > MAX_ROUTE_M) throw new FileRefusal('The route is longer than 10,000 km.');
-  const route = plainRoute({ source: 'file', geometry: encodePath(points.map(toPosition)), distanceM: 0, durationS: 0 });
+  const steps = pairs(points, (from, to) => ({
+    metres: distanceM(from, to),
+    seconds: (to.t - from.t) / 1000,
+  }));
+  if (sum(steps, ({ metres }) => metres) > MAX_ROUTE_M)
+    throw new FileRefusal('The route is longer than 10,000 km.');
+  const path = points.filter((_, index) => steps[index - 1]?.metres !== 0).map(toPosition);
+  const route = plainRoute({
+    source: 'file',
+    geometry: encodePath(path),
+    distanceM: 0,
+    durationS: 0,
+  });
   route.distanceM = lineOf(route).lengthM;
   route.durationS = route.distanceM / speedOf(steps);
   if (route.distanceM === 0) throw new FileRefusal('The line has no length.');

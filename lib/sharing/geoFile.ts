@@ -1,9 +1,9 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { wrapLon, type LatLon } from '@/lib/geo/point';
 
 import { checkFileSize, FileRefusal } from './fileRefusal';
+import { fileText } from './fileText';
 import { readXmlFile } from './xmlFile';
 
 const ZIP_MARK = 'PK\u0003\u0004';
@@ -24,7 +24,10 @@ const propertiesSchema = z
     cmt: words,
     ord_data: words,
     _gpxType: words,
-    coordinateProperties: z.object({ times: z.array(z.unknown()) }).optional().catch(undefined),
+    coordinateProperties: z
+      .object({ times: z.array(z.unknown()) })
+      .optional()
+      .catch(undefined),
   })
   .catch({})
   .transform((raw) => ({
@@ -86,7 +89,8 @@ function shapesIn(json: unknown, inherited: unknown, depth: number): FileShape[]
   };
   if (data.type === 'Point') return [shapeOf([data.coordinates])];
   if (data.type === 'LineString') return [lineOf(data.coordinates)];
-  if (data.type === 'MultiLineString') return (isRecording ? [data.coordinates.flat()] : data.coordinates).map(lineOf);
+  if (data.type === 'MultiLineString')
+    return (isRecording ? [data.coordinates.flat()] : data.coordinates).map(lineOf);
   return [data.geometry, ...data.features, ...data.geometries].flatMap((inner) =>
     shapesIn(inner, data.type === 'Feature' ? data.properties : inherited, depth + 1),
   );
@@ -96,23 +100,20 @@ function readJsonFile(text: string) {
   try {
     return { json: JSON.parse(text) as unknown, title: '', routePointNames: [] };
   } catch (cause) {
-    const message = text.startsWith('{') ? 'damaged or cut short. Export it again' : 'not GPX, KML or GeoJSON';
+    const message = text.startsWith('{')
+      ? 'damaged or cut short. Export it again'
+      : 'not GPX, KML or GeoJSON';
     throw new FileRefusal(`The file is ${message}.`, { cause });
   }
-}
-
-/** By its byte order mark, or else the encoding that its XML declares, or else as UTF-8. */
-function decode(bytes: Uint8Array): string {
-  const declared = /^<\?xml[^>]*encoding=["']((?:iso-8859|windows)-\d+)/i.exec(legacyHookDecode(bytes.subarray(0, 100)));
-  return legacyHookDecode(bytes, normalizeEncoding(declared?.[1] ?? '') ?? 'utf-8');
 }
 
 /** The lines and waypoints of a GPX, KML or GeoJSON file, told apart by content. Throws a `FileRefusal`. */
 export function readGeoFile(bytes: Uint8Array): GeoFile {
   checkFileSize(bytes.length);
-  const text = decode(bytes).trim();
+  const text = fileText(bytes).trim();
   if (text === '') throw new FileRefusal('The file is empty.');
-  if (text.startsWith(ZIP_MARK)) throw new FileRefusal('The file is a KMZ or other zip. Unzip it, or export KML or GPX.');
+  if (text.startsWith(ZIP_MARK))
+    throw new FileRefusal('The file is a KMZ or other zip. Unzip it, or export KML or GPX.');
   const { json, ...names } = text.startsWith('<') ? readXmlFile(text) : readJsonFile(text);
   const shapes = shapesIn(json, undefined, 0);
   return {

@@ -34,7 +34,8 @@ const tidy = (text: string, length: number) => shorten(text.replace(/\s+/g, ' ')
 
 function thinned(points: FilePoint[]): FilePoint[] {
   let kept = points.map((point) => ({ ...point, x: point.lon, y: point.lat }));
-  for (let degrees = 0.00005; kept.length > MAX_ROUTE_POINTS; degrees *= 2) kept = simplify(kept, degrees) as typeof kept;
+  for (let degrees = 0.00005; kept.length > MAX_ROUTE_POINTS; degrees *= 2)
+    kept = simplify(kept, degrees) as typeof kept;
   return kept;
 }
 
@@ -59,17 +60,29 @@ function spotAt(states: StateAtlas, { lat, lon }: LatLon, name = ''): Spot {
 
 function toStops(states: StateAtlas, waypoints: readonly FileShape[]): PlannedStop[] {
   if (waypoints.length > MAX_STOPS)
-    throw new FileRefusal(`The file has ${countOf(waypoints.length, 'stop')}, and a Quest holds up to ${MAX_STOPS}.`);
+    throw new FileRefusal(
+      `The file has ${countOf(waypoints.length, 'stop')}, and a Quest holds up to ${MAX_STOPS}.`,
+    );
   const ids = new Set<string>();
   return waypoints.map(({ points, name, note, appData }, position) => {
     const { lat, lon } = points[0]!;
     const own = readStopData(appData);
-    const plain = { id: `point/${lat},${lon}`, kind: 'Waypoint', category: null, source: 'user', tags: {} } as const;
+    const plain = {
+      id: `point/${lat},${lon}`,
+      kind: 'Waypoint',
+      category: null,
+      source: 'user',
+      tags: {},
+    } as const;
     const label = tidy(name, MAX_LABEL) || `Stop ${position + 1}`;
     const place = { ...plain, state: states.stateAt({ lat, lon }), ...own?.place, name: label, lat, lon };
     const id = ids.has(place.id) ? `${plain.id}/${position}` : place.id;
     ids.add(id);
-    return { place: { ...place, id }, stayS: own?.stayS, note: shorten(note.trim(), MAX_STOP_NOTE) || undefined };
+    return {
+      place: { ...place, id },
+      stayS: own?.stayS,
+      note: shorten(note.trim(), MAX_STOP_NOTE) || undefined,
+    };
   });
 }
 
@@ -80,7 +93,8 @@ export async function importQuest(bytes: Uint8Array): Promise<PlanSource> {
   const points = thinned(joinLines(lines));
   const route = routeThrough(points);
   const states = await loadStateAtlas();
-  const name = tidy((lines.length === 1 && lines[0]?.name) || file.title, MAX_QUEST_NAME) || null;
+  const [lineName, ...otherNames] = new Set(lines.map((line) => line.name));
+  const name = tidy((otherNames.length === 0 && lineName) || file.title, MAX_QUEST_NAME) || null;
 
   const own = readTripData(lines[0]?.appData);
   if (own && Math.abs(own.lengthM - route.distanceM) <= SAME_LENGTH_M) {
@@ -100,7 +114,9 @@ export async function importQuest(bytes: Uint8Array): Promise<PlanSource> {
   const pointNames = lines.length === 1 && lines[0]?.isRoutePoints ? file.routePointNames : [];
   const waypoints = new Set(file.waypoints);
   function endAt(at: number): Spot {
-    const marker = [...waypoints].find((each) => !each.note && distanceM(each.points[0]!, points[at]!) <= AT_END_M);
+    const marker = [...waypoints].find(
+      (each) => !each.note && distanceM(each.points[0]!, points[at]!) <= AT_END_M,
+    );
     if (marker) waypoints.delete(marker);
     return spotAt(states, points[at]!, marker?.name || pointNames[at]);
   }

@@ -30,15 +30,25 @@ export interface SharedSchedule extends Drive {
 const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
 
 /** The Quest as a message that reads well anywhere. It never links to where the sender's phone was. */
-export function questToText(quest: Quest, route: Route, units: UnitSystem, schedule?: SharedSchedule): string {
+export function questToText(
+  quest: Quest,
+  route: Route,
+  units: UnitSystem,
+  schedule?: SharedSchedule,
+): string {
   const { name, start, vias, destination, stops } = quest;
   const describeDrive = ({ distanceM, durationS }: Drive) =>
     joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS));
   const legTo = (position: number) => {
     const leg = schedule?.legs[position];
-    return leg && lines(leg.heading, joinFacts(`Drive ${describeDrive(leg)}`, leg.arrival && `arrive ${leg.arrival}`));
+    return (
+      leg &&
+      lines(leg.heading, joinFacts(`Drive ${describeDrive(leg)}`, leg.arrival && `arrive ${leg.arrival}`))
+    );
   };
-  const total = describeDrive(schedule ?? { distanceM: quest.routeDistanceM, durationS: quest.routeDurationS });
+  const total = describeDrive(
+    schedule ?? { distanceM: quest.routeDistanceM, durationS: quest.routeDurationS },
+  );
   const hasStops = stops.length > 0;
 
   const stopBlocks = stops.map(({ place, access, note, stayS: ownStayS }, position) => {

@@ -21,7 +21,9 @@ function checkGpxPoints(document: Document) {
   for (const point of ['trkpt', 'rtept', 'wpt'].flatMap((tag) => all(document, tag))) {
     const degrees = ['lat', 'lon'].map((axis) => point.getAttribute(axis)?.trim() ?? '');
     if (degrees.some((text) => text === '' || !Number.isFinite(Number(text))))
-      throw new FileRefusal(`A point is at “${degrees.join(' ').slice(0, 40)}”, which is not in degrees like 44.5 -121.3.`);
+      throw new FileRefusal(
+        `A point is at “${degrees.join(' ').slice(0, 40)}”, which is not in degrees like 44.5 -121.3.`,
+      );
   }
 }
 
@@ -29,9 +31,13 @@ function checkGpxPoints(document: Document) {
 function tidyKmlCoordinates(document: Document) {
   for (const list of all(document, 'coordinates')) {
     const text = (list.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').trim();
-    const isSound = (numbers: string[]) => numbers.length >= 2 && numbers.length <= 3 && !numbers.map(Number).includes(NaN);
+    const isSound = (numbers: string[]) =>
+      numbers.length >= 2 && numbers.length <= 3 && !numbers.map(Number).includes(NaN);
     const damaged = text.split(' ').find((position) => !isSound(position.split(',')));
-    if (damaged) throw new FileRefusal(`A point is at “${damaged.slice(0, 40)}”, which is not in degrees like -121.3,44.5.`);
+    if (damaged)
+      throw new FileRefusal(
+        `A point is at “${damaged.slice(0, 40)}”, which is not in degrees like -121.3,44.5.`,
+      );
     list.textContent = text;
   }
 }
