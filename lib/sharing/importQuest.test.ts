@@ -36,7 +36,7 @@ const geoJson = (type, coordinates) =>
   JSON.stringify({ type: 'Feature', properties: { name: 'Désert' }, geometry: { type, coordinates } });
 
 const ROUND_TRIP = {
-  ...routeAlong([...eastward(), ...eastward().reverse()]),
+  ...routeAlong([...eastward(), ...eastward().reverse().slice(1)]),
   roads: ['US 20'],
   hasToll: true,
 };

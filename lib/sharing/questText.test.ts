@@ -24,10 +24,10 @@ Start: West
 1. Lone Falls
 Waterfall · Oregon · mile 10
 Bring towels
-https://www.google.com/maps/search/?api=1&query=44.01,-120.8
+https://www.google.com/maps/search/?api=1&query=44.010000,-120.800000
 
 Destination: East
-https://www.google.com/maps/search/?api=1&query=44,-120
+https://www.google.com/maps/search/?api=1&query=44.000000,-120.000000
 
 Check access, closures and conditions with official sources before you go.
 Outdoor Route Discovery · © OpenStreetMap contributors`);
