@@ -9,10 +9,9 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',
   Camera: 'Camera',
   GeoJSONSource: 'GeoJSONSource',
-  RasterSource: 'RasterSource',
-  Images: 'Images',
-  Layer: 'Layer',
-  Marker: 'Marker',
+}));
+jest.mock('./components/map/phoneFiles', () => ({
+  preparePhoneFiles: async () => ({ folder: 'file:///cache/map/', archives: [] }),
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

@@ -1,24 +1,22 @@
 import {
   Camera,
   GeoJSONSource,
-  Layer,
   Map as MapView,
-  Marker,
-  RasterSource,
   TransformRequestManager,
   type CameraRef,
+  type MapRef,
 } from '@maplibre/maplibre-react-native';
-import type { FeatureCollection } from 'geojson';
-import { memo, useEffect, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { toLatLon } from '@/lib/geo/point';
-import type { Scheme } from '@/lib/theme';
 import { GOOGLE_TILES_URL } from '@/lib/tiles/googleTiles';
 
-import type { MapCanvasProps } from './canvas';
-import { blankStyle, LAYERS, SOURCE_IDS, type SourceId } from './layers';
-import { TILE_HEADERS, TILE_KEY, TILE_SIZE } from './tileSettings';
+import { boxAround, type MapCanvasProps } from './canvas';
+import { preparePhoneFiles } from './phoneFiles';
+import { SOURCE_IDS } from './style/mapStyle';
+import { TILE_HEADERS, TILE_KEY } from './tileSettings';
+import { useMapStyle } from './useMapStyle';
 
 // The renderer fetches tiles itself, so it needs the key's headers too, for that host alone.
 if (TILE_KEY) {
@@ -27,37 +25,23 @@ if (TILE_KEY) {
     TransformRequestManager.addHeader({ id: name, match, name, value });
 }
 
-interface SourceProps {
-  id: SourceId;
-  data: FeatureCollection;
-  scheme: Scheme;
-}
-
-// Memoised because the library turns `data` into a string at every render.
-const Source = memo(function Source({ id, data, scheme }: SourceProps) {
-  return (
-    <GeoJSONSource id={id} data={data}>
-      {LAYERS[scheme]
-        .filter(({ source }) => source === id)
-        .map((layer) => (
-          <Layer key={layer.id} {...layer} />
-        ))}
-    </GeoJSONSource>
-  );
-});
-
-export function MapCanvas({ scheme, tileUrl, sources, pins, view, moveMs, ...on }: MapCanvasProps) {
+export function MapCanvas({ scheme, tileUrl, sources, firstView, view, moveMs, ...on }: MapCanvasProps) {
+  const style = useMapStyle(preparePhoneFiles, scheme, tileUrl);
+  const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
-  const [firstView] = useState(view);
+  const [atMount] = useState({ firstView, view });
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) camera.current?.easeTo({ ...view, duration: moveMs });
-  }, [isReady, view, moveMs]);
+    if (isReady)
+      camera.current?.easeTo({ ...(view === atMount.view ? atMount.firstView : view), duration: moveMs });
+  }, [isReady, view, atMount, moveMs]);
 
+  if (!style) return null;
   return (
     <MapView
-      mapStyle={blankStyle(scheme)}
+      ref={map}
+      mapStyle={style}
       // A surface view ignores clipping and screen transitions.
       androidView="texture"
       logo={false}
@@ -66,29 +50,23 @@ export function MapCanvas({ scheme, tileUrl, sources, pins, view, moveMs, ...on 
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setIsReady(true)}
-      // A marker takes the taps that land on it, and its event bubbles up to this one.
-      onPress={({ nativeEvent }) => on.onPress(toLatLon(nativeEvent.lngLat))}
+      onPress={({ nativeEvent: { lngLat, point } }) =>
+        on.onPress(
+          toLatLon(lngLat),
+          async (layers, reach) =>
+            (await map.current?.queryRenderedFeatures(boxAround(point, reach), { layers })) ?? [],
+        )
+      }
       onLongPress={({ nativeEvent }) => on.onLongPress(toLatLon(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction, animated } }) =>
         // Android also counts an animation that the app starts as the user's doing.
         on.onSettle({ center, zoom }, userInteraction && !(Platform.OS === 'android' && animated))
       }
     >
-      <Camera ref={camera} initialViewState={firstView} />
-      {tileUrl !== undefined && (
-        <RasterSource key={tileUrl} tiles={[tileUrl]} tileSize={TILE_SIZE}>
-          <Layer type="raster" afterId="blank" />
-        </RasterSource>
-      )}
+      <Camera ref={camera} initialViewState={atMount.firstView} />
+      {/* The style must not declare these: the library would adopt its source and drop the first `data`. */}
       {SOURCE_IDS.map((id) => (
-        <Source key={id} id={id} data={sources[id]} scheme={scheme} />
-      ))}
-      {pins.map(({ id, position, zIndex, view: pinView }) => (
-        <Marker key={id} id={id} lngLat={position} style={{ zIndex }}>
-          <View collapsable={false} aria-hidden>
-            {pinView}
-          </View>
-        </Marker>
+        <GeoJSONSource key={id} id={id} data={sources[id]} />
       ))}
     </MapView>
   );

@@ -14,10 +14,10 @@ import { Platform, Pressable, useWindowDimensions, View, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BarText, themedStyles } from '@/components/ui';
+import { BarText, SIDE_PANEL, themedStyles, useHasSidePanel } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 
-import { SNAP_POINTS, trayHeights, type SnapPoint } from './snapPoints';
+import { ROOM_FOR_MAP_CONTROLS, SNAP_POINTS, trayHeights, type SnapPoint } from './snapPoints';
 
 const FIRST_INDEX = SNAP_POINTS.indexOf('mid');
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
@@ -47,8 +47,28 @@ function Handle() {
   return use(HandleContent);
 }
 
-/** Rises over the bottom of its parent. */
-export function MapTray({ header, children, midHeight, onHeightChange, ref }: MapTrayProps) {
+/** Rises over the bottom of its parent, or stands at its side in a wide window. */
+export function MapTray(props: MapTrayProps) {
+  return useHasSidePanel() ? <SidePanel {...props} /> : <Sheet {...props} />;
+}
+
+function SidePanel({ header, children, onHeightChange }: MapTrayProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    onHeightChange?.(0);
+  }, [onHeightChange]);
+  return (
+    <View style={[styles.panel, { top: top + ROOM_FOR_MAP_CONTROLS }]}>
+      <View style={styles.header}>
+        <BarText>{header}</BarText>
+      </View>
+      <View style={styles.panelBody}>{children}</View>
+    </View>
+  );
+}
+
+function Sheet({ header, children, midHeight, onHeightChange, ref }: MapTrayProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -141,16 +161,28 @@ const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
     // The hairline parts the tray from a dark map, where no shadow shows.
     boxShadow: `0 -1px 0 ${colors.rule}, ${shadow.tabs}`,
   },
+  panel: {
+    ...SIDE_PANEL,
+    position: 'absolute',
+    bottom: 0,
+    overflow: CLIP,
+    paddingTop: space.lg,
+    backgroundColor: colors.cardLifted,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    boxShadow: `0 0 0 1px ${colors.rule}, ${shadow.bar}`,
+  },
+  panelBody: { flex: 1 },
   // Reaches above the tray's edge, to be a full target without taking room from the list.
   gripTarget: {
     height: size.target,
-    marginTop: space.xl - size.target,
-    paddingTop: size.target - space.xl,
+    marginTop: space.lg - size.target,
+    paddingTop: size.target - space.lg,
     alignItems: 'center',
     justifyContent: 'center',
   },
   grip: { width: 42, height: 4, borderRadius: radius.pill, backgroundColor: colors.ruleBold },
   gripPressed: { backgroundColor: colors.inkSoft },
   column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
-  header: { paddingHorizontal: space.tray, paddingBottom: space.md, gap: space.sm },
+  header: { paddingHorizontal: space.tray, paddingBottom: space.xs, gap: space.sm },
 }));

@@ -1,10 +1,12 @@
+import { extent } from 'd3-array';
 import fc from 'fast-check';
 
 import type { Position } from '@/lib/geo/point';
 
 import { fitCamera, type CameraView, type Frame } from './camera';
+import { ringOutline } from './ring';
 
-const PHONE: Frame = { width: 390, height: 844, topInset: 47, bottomInset: 490 };
+const PHONE: Frame = { width: 390, height: 844, topInset: 47, bottomInset: 490, leftInset: 0 };
 
 function onScreen([lon, lat]: Position, { center, zoom }: CameraView, frame: Frame) {
   const world = 512 * 2 ** zoom;
@@ -23,7 +25,7 @@ test('every position lands between the status bar and the tray', () => {
   );
   fc.assert(
     fc.property(fc.array(position, { minLength: 1 }), (positions) => {
-      const view = fitCamera(positions, PHONE);
+      const view = fitCamera(positions, PHONE, 14);
       return positions
         .map((each) => onScreen(each, view, PHONE))
         .every(
@@ -38,7 +40,27 @@ test('every position lands between the status bar and the tray', () => {
 test.each<[Position[]]>([[[]], [[[-120, 44]]]])(
   'a short strip still gets a usable view of %j',
   (positions) => {
-    const { center, zoom } = fitCamera(positions, { width: 320, height: 90, topInset: 47, bottomInset: 60 });
+    const { center, zoom } = fitCamera(
+      positions,
+      { width: 320, height: 90, topInset: 47, bottomInset: 60, leftInset: 0 },
+      14,
+    );
     expect([...center, zoom].every(Number.isFinite)).toBe(true);
   },
 );
+
+test.each([
+  ['above the tray', PHONE, [55, 346], 195],
+  [
+    'beside the panel',
+    { width: 1280, height: 800, topInset: 64, bottomInset: 0, leftInset: 412 },
+    [72, 792],
+    846,
+  ],
+])('a ring fills the map %s', (_, frame, topAndBottom, middle) => {
+  const ring = { centre: { lat: 61, lon: -150 }, radiusM: 8000 };
+  const view = fitCamera(ring, frame, 9);
+  const points = ringOutline(ring).map((position) => onScreen(position, view, frame));
+  expect(extent(points, ({ y }) => Math.round(y))).toEqual(topAndBottom);
+  expect(points[0]!.x).toBeCloseTo(middle);
+});

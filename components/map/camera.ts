@@ -1,5 +1,9 @@
 import { boundsOf } from '@/lib/geo/bounds';
-import { METRES_PER_DEGREE, RADIANS, wrapLon, type Bounds, type Position } from '@/lib/geo/point';
+import { wrapLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
+import { project, unproject } from '@/lib/tiles/mercator';
+
+import { ringOutline } from './ring';
+import type { MapRing, Path } from './types';
 
 export interface CameraView {
   center: Position;
@@ -9,69 +13,71 @@ export interface CameraView {
 export interface Frame {
   width: number;
   height: number;
-  /** The heights hidden by the status bar and by a tray. */
+  /** What is hidden by the controls, by a tray and by the side panel. */
   topInset: number;
   bottomInset: number;
+  leftInset: number;
 }
 
-export type ZoomRange = readonly [least: number, most: number];
-
-const WORLD_SIZE_AT_ZOOM_0 = 512;
-const MERCATOR_LIMIT = 85;
-const CLOSEST_ZOOM = 14;
-const MARGIN = { top: 80, side: 50, bottom: 48 };
+/** Room for a pin, and for its name beneath it. */
+const PIN_MARGIN = { top: 22, side: 44, bottom: 50 };
+const RING_MARGIN = { top: 8, side: 8, bottom: 8 };
+/** On a large map the pins' margins grow to this share of each side. */
+const MARGIN_SHARE = 0.09;
 const UNITED_STATES: Position[] = [
   [-124.7, 25],
   [-67, 49],
 ];
 
-const clampLat = (lat: number) => Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat));
-/** In widths of the world, north of the equator. */
-export const worldY = (lat: number) => Math.asinh(Math.tan(clampLat(lat) * RADIANS)) / (2 * Math.PI);
-export const latAt = (y: number) => Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS;
-
-export const worldSizeAt = (zoom: number) => WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
-
-/** The ground that one point of the screen covers. */
-export const metresPerPoint = (lat: number, zoom: number) =>
-  (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS)) / worldSizeAt(zoom);
+/** The uncovered part, from the frame's top left corner. In a short strip, the controls lie over it. */
+function visibleBox({ width, height, topInset, bottomInset, leftInset }: Frame) {
+  const bottom = Math.max(height - bottomInset, height / 4);
+  return { left: leftInset, right: width, top: Math.min(topInset, bottom / 2), bottom };
+}
 
 /**
- * The view that shows every position in the uncovered part of the frame. The renderers' own fitting is not
- * used: it gives up when the padding outgrows a small map, and keeps that padding for later moves on phones.
+ * The view that shows the target in the uncovered part of the frame. The renderers' own fitting is not used:
+ * it gives up when the padding outgrows a small map, and keeps that padding for later moves on phones.
  */
-export function fitCamera(
-  positions: readonly Position[],
-  frame: Frame,
-  [leastZoom, mostZoom]: ZoomRange = [-Infinity, CLOSEST_ZOOM],
-): CameraView {
-  const [west, south, east, north] = boundsOf(positions.length > 0 ? positions : UNITED_STATES);
-  const uncovered = Math.max(frame.height - frame.topInset - frame.bottomInset, frame.height / 4);
-  const marginShare = Math.min(1, uncovered / 2 / (MARGIN.top + MARGIN.bottom));
-  // A pin's name hangs beneath it, so the bottom margin is the last to shrink.
-  const height = uncovered - MARGIN.top * marginShare - Math.min(MARGIN.bottom, uncovered / 3);
-  const width = Math.max(frame.width - 2 * MARGIN.side, frame.width / 2);
-  const fittingSize = Math.min((width * 360) / (east - west), height / (worldY(north) - worldY(south)));
-  const worldSize = Math.max(worldSizeAt(leastZoom), Math.min(fittingSize, worldSizeAt(mostZoom)));
-  const aboveCentre = frame.height / 2 - (frame.topInset + MARGIN.top * marginShare + height / 2);
-  return {
-    center: [(west + east) / 2, latAt((worldY(north) + worldY(south)) / 2 - aboveCentre / worldSize)],
-    zoom: Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0),
-  };
+export function fitCamera(target: Path | MapRing, frame: Frame, closestZoom: number): CameraView {
+  const isRing = 'radiusM' in target;
+  const [west, south, east, north] = boundsOf(
+    isRing ? ringOutline(target) : target.length > 0 ? target : UNITED_STATES,
+  );
+  const [from, to] = [project([west, north], 0), project([east, south], 0)];
+
+  const box = visibleBox(frame);
+  const wanted = isRing ? RING_MARGIN : PIN_MARGIN;
+  const margin = (least: number, span: number) =>
+    Math.min(Math.max(least, isRing ? 0 : span * MARGIN_SHARE), span * 0.3);
+  const side = margin(wanted.side, box.right - box.left);
+  const top = box.top + margin(wanted.top, (box.bottom - box.top) / 2);
+  const bottom = box.bottom - margin(wanted.bottom, box.bottom - box.top);
+
+  const scale = Math.min(
+    (box.right - box.left - 2 * side) / (to.x - from.x),
+    (bottom - top) / (to.y - from.y),
+    isRing ? Infinity : 2 ** closestZoom,
+  );
+  const x = (from.x + to.x) / 2 + (frame.width - box.left - box.right) / 2 / scale;
+  const y = (from.y + to.y) / 2 + (frame.height - top - bottom) / 2 / scale;
+  return { center: unproject({ x, y }, 0), zoom: Math.log2(scale) };
 }
 
-export function visibleBounds(
-  { center: [lon, lat], zoom }: CameraView,
-  width: number,
-  height: number,
-): Bounds {
-  const worldSize = worldSizeAt(zoom);
-  const halfLon = Math.min(179.9, (180 * width) / worldSize);
-  const halfY = height / 2 / worldSize;
-  return [
-    wrapLon(lon - halfLon),
-    latAt(worldY(lat) - halfY),
-    wrapLon(lon + halfLon),
-    latAt(worldY(lat) + halfY),
-  ];
+function groundAt(x: number, y: number, { center, zoom }: CameraView, { width, height }: Frame): Position {
+  const middle = project(center, zoom);
+  return unproject({ x: middle.x + x - width / 2, y: middle.y + y - height / 2 }, zoom);
 }
+
+/** The camera's own centre may lie under the tray. */
+export function visibleCentre(view: CameraView, frame: Frame): LatLon {
+  const { left, right, top, bottom } = visibleBox(frame);
+  const [lon, lat] = groundAt((left + right) / 2, (top + bottom) / 2, view, frame);
+  return { lat, lon: wrapLon(lon) };
+}
+
+/** Of the whole frame. Longitudes can run past ±180. */
+export const boundsInView = (view: CameraView, frame: Frame): Bounds => [
+  ...groundAt(0, frame.height, view, frame),
+  ...groundAt(frame.width, 0, view, frame),
+];

@@ -2,9 +2,9 @@ export const SNAP_POINTS = ['low', 'mid', 'tall'] as const;
 export type SnapPoint = (typeof SNAP_POINTS)[number];
 
 /** Back, or a search box, stays in reach above the tallest tray. */
-const ROOM_FOR_MAP_CONTROLS = 72;
+export const ROOM_FOR_MAP_CONTROLS = 72;
 /** A tray that covers more than this leaves no map worth fitting to. */
-export const MAX_MID_SHARE = 0.66;
+export const MAX_MID_SHARE = 0.7;
 
 /** The tray's heights inside a parent of this height, in the order of `SNAP_POINTS`. */
 export function trayHeights(

@@ -1,28 +1,23 @@
 import { useMemo, useState } from 'react';
 
-import type { Position } from '@/lib/geo/point';
-
-import { fitCamera, type CameraView, type Frame, type ZoomRange } from './camera';
+import { fitCamera, type CameraView, type Frame } from './camera';
 import { MAX_MID_SHARE } from './snapPoints';
-
-interface Takeover {
-  /** A new `fitTo` ends the takeover. */
-  of: readonly Position[];
-  positions: readonly Position[];
-  zooms?: ZoomRange;
-  covered: number;
-}
+import type { MapRing, Path } from './types';
 
 /** Fits the camera around the tray, until the user moves the map. `view` is null before the map has a size. */
-export function useCamera(fitTo: readonly Position[], { width, height, topInset, bottomInset }: Frame) {
-  const [takeover, setTakeover] = useState<Takeover>();
+export function useCamera(target: Path | MapRing, frame: Frame, closestZoom: number) {
+  // The frame as it was when the user took over. A new target hands the camera back.
+  const [takeover, setTakeover] = useState<{ target: Path | MapRing; frame: Frame }>();
   const [settled, setSettled] = useState<{ after: CameraView | null; view: CameraView }>();
-  const coveredNow = Math.min(bottomInset, height * MAX_MID_SHARE);
-  const goal = takeover?.of === fitTo ? takeover : { of: fitTo, positions: fitTo, covered: coveredNow };
-  const { positions, zooms, covered }: Takeover = goal;
+  const fitted = takeover?.target === target ? takeover.frame : frame;
+  const { width, height, topInset, leftInset } = fitted;
+  const bottomInset = Math.min(fitted.bottomInset, height * MAX_MID_SHARE);
   const view = useMemo(
-    () => (width > 0 ? fitCamera(positions, { width, height, topInset, bottomInset: covered }, zooms) : null),
-    [positions, zooms, width, height, topInset, covered],
+    () =>
+      width > 0 && height > 0
+        ? fitCamera(target, { width, height, topInset, bottomInset, leftInset }, closestZoom)
+        : null,
+    [target, width, height, topInset, bottomInset, leftInset, closestZoom],
   );
 
   return {
@@ -31,10 +26,7 @@ export function useCamera(fitTo: readonly Position[], { width, height, topInset,
     current: settled?.after === view ? settled.view : view,
     settle(at: CameraView, isByUser: boolean) {
       setSettled({ after: view, view: at });
-      if (isByUser) setTakeover(goal);
-    },
-    zoomTo(next: readonly Position[], within: ZoomRange) {
-      setTakeover({ of: fitTo, positions: next, zooms: within, covered: coveredNow });
+      if (isByUser) setTakeover({ target, frame: fitted });
     },
   };
 }

@@ -1,72 +1,59 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
-import { loadStateAtlas, type StateOutlines } from '@/lib/geo/states';
-import { CATEGORY_COLORS } from '@/lib/theme';
+import { distanceM, toPosition } from '@/lib/geo/point';
 
-import { MARK_COLORS, type SourceId } from './layers';
-import type { Mark } from './marks';
-import type { MapPlace, OutdoorMapProps } from './types';
+import {
+  collect,
+  gapTo,
+  lines,
+  pinPoints,
+  placePoints,
+  point,
+  ringArea,
+  routeLabelPoints,
+  routeLines,
+} from './features';
+import type { SourceId } from './style/mapStyle';
+import type { OutdoorMapProps } from './types';
 
 export type Sources = Record<SourceId, FeatureCollection>;
 
-const collect = (features: Feature[] = []): FeatureCollection => ({ type: 'FeatureCollection', features });
-const NOTHING = collect();
-
-const dot = (point: LatLon, properties: Feature['properties']): Feature => ({
-  type: 'Feature',
-  geometry: { type: 'Point', coordinates: toPosition(point) },
-  properties,
-});
-
-const placeDot = (place: MapPlace, radius: number, ring: number) =>
-  dot(place, { color: CATEGORY_COLORS[place.category], radius, ring });
-
-function markDot(mark: Mark): Feature {
-  const count = mark.places.length;
-  if (count === 1) return placeDot(mark.places[0]!, 6.5, 2);
-  return dot(mark, {
-    color: MARK_COLORS.disc,
-    radius: count < 10 ? 10 : count < 100 ? 12 : count < 1000 ? 15 : 18,
-    ring: 2,
-  });
-}
-
-function lines(paths: readonly (readonly Position[])[] = [], chosen?: number): FeatureCollection {
-  return collect(
-    paths.flatMap((path, index): Feature[] => {
-      const properties = { index, isChosen: chosen === undefined || index === chosen };
-      return path.length < 2
-        ? []
-        : [{ type: 'Feature', geometry: { type: 'LineString', coordinates: [...path] }, properties }];
-    }),
-  );
-}
+/** Nearer than this share of the ring's radius, the user's own dot marks its centre. */
+const AT_CENTRE = 0.03;
 
 /** Each source keeps its identity until its own data changes, since a new one is sent whole to the renderer. */
-export function useSources(
-  { routes, chosenRoute = 0, track, places, you, outlinedState }: OutdoorMapProps,
-  marks: readonly Mark[] | undefined,
-  hasTiles: boolean,
-): Sources {
-  const [states, setStates] = useState<StateOutlines>();
-  useEffect(() => {
-    void loadStateAtlas().then((atlas) => setStates(atlas.outlines()));
-  }, []);
+export function useSources(props: OutdoorMapProps, stateOutline: Feature | undefined, zoom: number): Sources {
+  const { routes, routeLabels, chosenRoute = 0, drive, gaps, track, ring, you } = props;
+  const { places, selectedPlaceId, stops, start, destination, vias } = props;
+  const road = drive ?? routes?.[chosenRoute];
+  const boldRoute = drive ? null : chosenRoute;
+  const selectedPlace = selectedPlaceId ? places?.find(({ id }) => id === selectedPlaceId) : undefined;
+  const centre =
+    ring && !(you && distanceM(you, ring.centre) < AT_CENTRE * ring.radiusM) ? ring.centre : undefined;
+  // In steps, so that a pan or a slight zoom moves no stop.
+  const spreadZoom = stops?.length ? Math.floor(zoom * 8) / 8 : 0;
 
   return {
-    land: states && !hasTiles ? states : NOTHING,
-    outlinedState: useMemo(
-      () => collect(states?.features.filter(({ properties }) => properties.name === outlinedState)),
-      [states, outlinedState],
+    outlinedState: useMemo(() => collect(stateOutline && [stateOutline]), [stateOutline]),
+    ring: useMemo(() => ringArea(ring), [ring]),
+    gaps: useMemo(
+      () => lines([gapTo(start, road?.[0]), gapTo(destination, road?.at(-1)), ...(gaps ?? [])]),
+      [start, destination, road, gaps],
     ),
-    routes: useMemo(() => lines(routes, chosenRoute), [routes, chosenRoute]),
+    routes: useMemo(() => routeLines(routes, boldRoute), [routes, boldRoute]),
+    drive: useMemo(() => lines(drive && [drive]), [drive]),
     track: useMemo(() => lines(track), [track]),
-    places: useMemo(
-      () => collect(marks?.map(markDot) ?? places?.map((place) => placeDot(place, 3.5, 1.25))),
-      [marks, places],
+    routeLabels: useMemo(
+      () => routeLabelPoints(routes, routeLabels, chosenRoute),
+      [routes, routeLabels, chosenRoute],
     ),
-    you: useMemo(() => (you ? collect([dot(you, {})]) : NOTHING), [you]),
+    places: useMemo(() => placePoints(places, stops), [places, stops]),
+    pins: useMemo(
+      () =>
+        pinPoints({ start, destination, vias, stops, selectedPlaceId, selectedPlace, centre }, spreadZoom),
+      [start, destination, vias, stops, selectedPlaceId, selectedPlace, centre, spreadZoom],
+    ),
+    you: useMemo(() => collect(you ? [point(toPosition(you))] : []), [you]),
   };
 }

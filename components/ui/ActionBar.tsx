@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Credited } from '@/lib/places/credits';
 import type { ColorName } from '@/lib/theme';
 import { DataCredit } from './DataCredit';
+import { SIDE_PANEL, useHasSidePanel } from './sidePanel';
 import { BAR_TEXT_SCALE, BarText } from './textScale';
 import { themedStyles, useTokens } from './theme';
 import { Type } from './Type';
@@ -35,8 +36,9 @@ export function ActionBar({ title, summary, ground = 'cardLifted', shown, childr
   const styles = useStyles();
   const { colors } = useTokens();
   const insets = useSafeAreaInsets();
+  const isInSidePanel = useHasSidePanel() && ground === 'cardLifted';
   return (
-    <View style={[styles.anchor, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.anchor, isInSidePanel && SIDE_PANEL, { paddingBottom: insets.bottom }]}>
       <View style={[styles.skirt, { backgroundColor: colors[ground] }]} />
       <BarText>
         <View style={styles.bar}>

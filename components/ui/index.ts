@@ -26,6 +26,7 @@ export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { SegmentPicker } from './SegmentPicker';
 export { SettingLine } from './SettingLine';
+export { SIDE_PANEL, useHasSidePanel } from './sidePanel';
 export { StatTiles } from './StatTiles';
 export { SwipeRow } from './SwipeRow';
 export { TextField } from './TextField';

@@ -1,4 +1,5 @@
 import { CATEGORY_COLORS, themeFor, type ColorName } from '.';
+import { CATEGORY_INKS, MAP_COLORS, PIN_COLORS } from './mapColors';
 
 const WCAG_AA = 4.5;
 
@@ -42,5 +43,20 @@ describe.each([themeFor('light', 'ios'), themeFor('dark', 'ios')])('the $scheme 
 
   test.each(Object.entries(CATEGORY_COLORS))('the %s icon stands out on its tile', (_, fill) => {
     expect(contrast(colors.onClay, fill)).toBeGreaterThanOrEqual(WCAG_AA);
+  });
+});
+
+describe.each(['light', 'dark'] as const)('the %s map', (scheme) => {
+  const { halo, land, water, city, town, state, landform, park, waterName, ...rest } = MAP_COLORS[scheme];
+
+  test('every name is readable on its halo, and every number on its shield', () => {
+    const inks = [city, town, state, landform, park, waterName, ...Object.values(CATEGORY_INKS[scheme])];
+    expect(inks.filter((ink) => contrast(ink, halo) < WCAG_AA)).toEqual([]);
+    expect(contrast(town, rest.shield)).toBeGreaterThanOrEqual(WCAG_AA);
+    expect(contrast(PIN_COLORS.ring, rest.interstate)).toBeGreaterThanOrEqual(WCAG_AA);
+  });
+
+  test('a route that is not chosen stands out from land and water', () => {
+    expect([land, water].filter((ground) => contrast(rest.otherRouteEdge, ground) < 3)).toEqual([]);
   });
 });

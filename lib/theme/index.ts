@@ -14,7 +14,7 @@ export interface Theme {
   radius: typeof radius;
   size: typeof size & { target: number };
   /** Values for `boxShadow`. */
-  shadow: Record<'mapButton' | 'pin' | 'bar' | 'tabs', string>;
+  shadow: Record<'mapButton' | 'bar' | 'tabs', string>;
 }
 
 export function themeFor(scheme: Scheme, platform: string): Theme {
@@ -27,7 +27,6 @@ export function themeFor(scheme: Scheme, platform: string): Theme {
     size: { ...size, target: platform === 'android' ? 48 : 44 },
     shadow: {
       mapButton: '0 4px 8px rgba(0, 0, 0, 0.22)',
-      pin: '0 2px 4px rgba(0, 0, 0, 0.35)',
       bar: `0 10px 22px rgba(0, 0, 0, ${isDark ? 0.34 : 0.2})`,
       tabs: `0 -5px 22px rgba(0, 0, 0, ${isDark ? 0.28 : 0.08})`,
     },

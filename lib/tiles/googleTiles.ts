@@ -11,7 +11,6 @@ const TIMEOUT_MS = 15_000;
 const RENEW_EARLY_MS = 3_600_000;
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 300_000;
-const MAX_ZOOM = 22;
 
 const MAP_STYLE = {
   mapType: 'roadmap',
@@ -54,6 +53,8 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
   let token: Token | undefined;
   let reading: Promise<Token | undefined> | undefined;
   let renewal: Promise<Token> | undefined;
+  let latest: BaseMap | null = null;
+  let probes = Math.floor(clock.now());
   let pauseMs = 0;
   let pausedUntil = 0;
 
@@ -76,14 +77,7 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
     await (reading ??= readStored());
     const { session } =
       token && token.expiry * 1000 - RENEW_EARLY_MS > clock.now() ? token : await (renewal ??= renew());
-    const params = {
-      session,
-      west,
-      south,
-      east,
-      north,
-      zoom: Math.max(0, Math.min(MAX_ZOOM, Math.round(zoom))),
-    };
+    const params = { session, west, south, east, north, zoom };
     const { data } = await http.get('/tile/v1/viewport', { params });
     return {
       tileUrl: `${url}/v1/2dtiles/{z}/{x}/{y}?session=${encodeURIComponent(session)}&key=${encodeURIComponent(key)}`,
@@ -91,14 +85,31 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
     };
   }
 
+  /** Tries a tile on the equator, which says nothing of the user; another each time, so that no cache answers. */
+  const servesTiles = ({ tileUrl }: BaseMap) =>
+    axios
+      .get(tileUrl.replace('{z}/{x}/{y}', `10/${probes++ % 1024}/512`), {
+        timeout: TIMEOUT_MS,
+        headers,
+        responseType: 'arraybuffer',
+      })
+      .then(
+        () => true,
+        () => false,
+      );
+
   return {
-    /** Null while the service cannot be used; each failure in a row doubles the time it is left alone. */
-    async baseMapFor(viewport: Viewport): Promise<BaseMap | null> {
-      if (clock.now() < pausedUntil) return null;
+    latest: () => latest,
+    /**
+     * After a failure the last base map stays for as long as its tiles still come, and `retryInMs` says when to
+     * ask again. Each failure in a row doubles that time.
+     */
+    async baseMapFor(viewport: Viewport): Promise<{ baseMap: BaseMap | null; retryInMs?: number }> {
+      if (clock.now() < pausedUntil) return { baseMap: latest, retryInMs: pausedUntil - clock.now() };
       try {
-        const baseMap = await ask(viewport);
+        latest = await ask(viewport);
         pauseMs = 0;
-        return baseMap;
+        return { baseMap: latest };
       } catch (error) {
         if (!isAxiosError(error) && !(error instanceof ZodError)) throw error;
         // An expired token has no documented status, so any refusal earns a new one, unless it says "busy".
@@ -106,8 +117,11 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
         if (status && status < 500 && status !== 429) token = undefined;
         pauseMs = Math.min(LONGEST_PAUSE_MS, pauseMs * 2 || FIRST_PAUSE_MS);
         pausedUntil = clock.now() + pauseMs;
-        return null;
+        if (latest && !(await servesTiles(latest))) latest = null;
+        return { baseMap: latest, retryInMs: pauseMs };
       }
     },
   };
 }
+
+export type GoogleTiles = ReturnType<typeof createGoogleTiles>;

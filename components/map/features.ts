@@ -1,0 +1,145 @@
+import { sort } from 'd3-array';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import { boundsOf } from '@/lib/geo/bounds';
+import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
+import { mapLabel } from '@/lib/tiles/glyphs';
+
+import { routeLabelSpots, spreadStops } from './placement';
+import { ringOutline } from './ring';
+import type { MapPlace, MapRing, OutdoorMapProps, Path } from './types';
+
+/** A shorter gap lies under its pin. */
+const LEAST_GAP_M = 100;
+
+type Properties = Record<string, string | number>;
+
+export const collect = (features: Feature[] = []): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features,
+});
+
+export const point = (coordinates: Position, properties: Properties = {}): Feature => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates },
+  properties,
+});
+
+const line = (path: Path, properties: Properties = {}): Feature[] =>
+  path.length < 2
+    ? []
+    : [{ type: 'Feature', geometry: { type: 'LineString', coordinates: [...path] }, properties }];
+
+export const lines = (paths: readonly Path[] = []) => collect(paths.flatMap((path) => line(path)));
+
+const roleOf = (index: number, chosen: number | null) => ({ role: index === chosen ? 'chosen' : 'other' });
+
+export const routeLines = (routes: readonly Path[] = [], chosen: number | null) =>
+  collect(routes.flatMap((path, index) => line(path, roleOf(index, chosen))));
+
+export const routeLabelPoints = (
+  routes: readonly Path[] = [],
+  labels: readonly string[] | undefined,
+  chosen: number,
+) =>
+  collect(
+    labels &&
+      routeLabelSpots(routes).flatMap((spot, index) =>
+        spot && labels[index]
+          ? [point(spot, { ...roleOf(index, chosen), name: mapLabel(labels[index]) })]
+          : [],
+      ),
+  );
+
+/** The line from a pin to the end of the road, if they lie apart. */
+export const gapTo = (pin: LatLon | undefined, roadEnd: Position | undefined): Path =>
+  pin && roadEnd && distanceM(pin, toLatLon(roadEnd)) > LEAST_GAP_M ? [toPosition(pin), roadEnd] : [];
+
+export const ringArea = (ring: MapRing | null | undefined) =>
+  collect(
+    ring
+      ? [{ type: 'Feature', geometry: { type: 'Polygon', coordinates: [ringOutline(ring)] }, properties: {} }]
+      : [],
+  );
+
+export function placePoints(places: readonly MapPlace[] = [], stops: OutdoorMapProps['stops'] = []) {
+  const stopIds = new Set(stops.map(({ id }) => id));
+  const ranked = sort(
+    places.filter(({ id }) => !stopIds.has(id)),
+    ({ score = 0 }) => -score,
+  );
+  return collect(
+    ranked.map((place, rank) =>
+      point(toPosition(place), {
+        id: place.id,
+        category: place.category,
+        name: mapLabel(place.name ?? ''),
+        rank,
+      }),
+    ),
+  );
+}
+
+type PinProps = Pick<OutdoorMapProps, 'start' | 'destination' | 'vias' | 'stops' | 'selectedPlaceId'> & {
+  selectedPlace: MapPlace | undefined;
+  centre: LatLon | undefined;
+};
+
+/** What always shows, whatever it covers. A stop that has to step aside keeps a line to its true position. */
+export function pinPoints(
+  { start, destination, vias = [], stops = [], selectedPlaceId, selectedPlace, centre }: PinProps,
+  zoom: number,
+) {
+  const fixed = [
+    ...(centre ? [{ ...centre, label: '', kind: 'via', mark: '' }] : []),
+    ...vias.map((via) => ({ ...via, kind: 'via', mark: '' })),
+    ...(destination ? [{ ...destination, kind: 'end', mark: 'B' }] : []),
+    ...(start ? [{ ...start, kind: 'end', mark: 'A' }] : []),
+  ];
+  const [west, , east] = boundsOf([...fixed, ...stops].map(toPosition));
+  const halfOf = ({ lon }: LatLon) => (lon < (west + east) / 2 ? 'left' : 'right');
+  const features = fixed.map(({ kind, mark, label, ...at }) =>
+    // The map itself shows the state.
+    point(toPosition(at), {
+      kind,
+      icon: kind,
+      mark,
+      half: halfOf(at),
+      name: mapLabel(label.replace(/, [A-Z]{2}$/, '')),
+    }),
+  );
+
+  const spots = spreadStops(stops.map(toPosition), fixed.map(toPosition), zoom);
+  stops.forEach((stop, index) => {
+    const [spot, position] = [spots[index]!, toPosition(stop)];
+    const look =
+      stop.id === selectedPlaceId
+        ? { kind: 'selectedStop', icon: 'stop-selected' }
+        : { kind: 'stop', icon: 'stop' };
+    features.push(
+      point(spot, {
+        ...look,
+        id: stop.id,
+        mark: String(index + 1),
+        half: halfOf(stop),
+        name: mapLabel(stop.name),
+      }),
+      point(position, { kind: 'foot' }),
+      ...line(String(spot) === String(position) ? [] : [spot, position], { kind: 'leader' }),
+    );
+  });
+
+  if (selectedPlace && !stops.some(({ id }) => id === selectedPlace.id)) {
+    const { id, category, name = '' } = selectedPlace;
+    features.push(
+      point(toPosition(selectedPlace), {
+        kind: 'selectedPlace',
+        icon: `${category}-selected`,
+        id,
+        mark: '',
+        name: mapLabel(name),
+      }),
+    );
+  }
+  return collect(features);
+}

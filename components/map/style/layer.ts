@@ -1,0 +1,54 @@
+import type { LayerSpecification, LineLayerSpecification } from '@maplibre/maplibre-react-native';
+
+import type { MapFont } from '@/lib/tiles/glyphs';
+
+export type Layer = LayerSpecification;
+export type Expression = Extract<NonNullable<LineLayerSpecification['paint']>['line-width'], unknown[]>;
+
+/** A value that slides between those given for some zooms. */
+export const byZoom = (stops: Record<number, number | Expression>) =>
+  [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    ...Object.entries(stops)
+      .map(([zoom, value]) => [Number(zoom), value] as const)
+      .sort(([a], [b]) => a - b)
+      .flat(),
+  ] as Expression;
+
+export const where = (property: string, ...values: string[]): Expression => [
+  'match',
+  ['get', property],
+  values,
+  true,
+  false,
+];
+
+export const line = (
+  id: string,
+  from: Pick<LineLayerSpecification, 'source' | 'source-layer' | 'filter' | 'minzoom'>,
+  color: string,
+  width: number | Expression,
+  paint?: LineLayerSpecification['paint'],
+): Layer => ({
+  id,
+  type: 'line',
+  ...from,
+  layout: { 'line-cap': 'round', 'line-join': 'round' },
+  paint: { 'line-color': color, 'line-width': width, ...paint },
+});
+
+export const text = (property: string, font: MapFont, size: number | Expression) => ({
+  'text-field': ['get', property] as Expression,
+  'text-font': [font],
+  'text-size': size,
+  'text-line-height': 1.05,
+  'text-max-width': 7,
+});
+
+export const ink = (color: string | Expression, halo: string) => ({
+  'text-color': color,
+  'text-halo-color': halo,
+  'text-halo-width': 1.3,
+});
