@@ -121,8 +121,7 @@ const UNLOCKED = { safetyAcknowledged: true, isUnlocked: true };
 test('a new user goes from the safety notice to Navigate', async () => {
   launch({ safetyAcknowledged: false, isUnlocked: false });
   await press('I understand');
-  await press(/^Portland.*Cannon Beach$/);
-  await press('Find routes');
+  await press(/^Big Sur Coast/);
   await press('Start Quest');
   await press(/^Add /);
   await press('Open the Quest, 1 stop');

@@ -5,7 +5,7 @@ import { button, expect, launch, test, text } from './support/app';
 const searchBox = (page: Page) => page.getByRole('textbox', { name: 'Search places' });
 
 async function pick(page: Page, field: string, typed: string, row: RegExp) {
-  await button(page, new RegExp(`^${field}:`)).click();
+  await button(page, new RegExp(`^${field}(:|$)`)).click();
   await searchBox(page).fill(typed);
   await button(page, row).click();
 }
@@ -13,11 +13,11 @@ async function pick(page: Page, field: string, typed: string, row: RegExp) {
 test.beforeEach(({ page }) => launch(page, '/'));
 
 test('the same place twice says why it cannot be routed, until it is a round trip', async ({ page }) => {
-  await pick(page, 'Start', 'portland or', /^Portland, City · Oregon/);
-  await pick(page, 'Destination', '', /^Portland, City · Oregon/);
+  await pick(page, 'Start', 'portland or', /^Portland, City.*Oregon/);
+  await pick(page, 'Destination', '', /^Portland, City.*Oregon/);
   await expect(text(page, 'The start and the destination are the same place.')).toBeVisible();
   await expect(button(page, 'Find routes')).toBeDisabled();
-  await pick(page, 'Go via', 'boise', /^Boise.*Idaho/);
+  await pick(page, 'Add a via', 'boise', /^Boise, City.*Idaho/);
   await expect(button(page, 'Find routes')).toBeEnabled();
 });
 
@@ -32,9 +32,10 @@ test('pasted coordinates are taken, impossible ones are refused, and the ends sw
 });
 
 test('the last category refuses to turn off', async ({ page }) => {
-  const pills = page.getByRole('checkbox', { checked: true });
+  const categories = page.getByRole('group', { name: 'Categories' });
+  const pills = categories.getByRole('checkbox', { checked: true });
   await expect(pills).toHaveCount(7);
-  for (const pill of await page.getByRole('checkbox').all()) await pill.click();
+  for (const pill of await categories.getByRole('checkbox').all()) await pill.click();
   await expect(pills).toHaveCount(1);
   await expect(text(page, 'Keep at least one category on.')).toBeVisible();
 });
@@ -53,7 +54,7 @@ test.describe('with location allowed', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 45.52, longitude: -122.68 } });
 
   test('the drive starts where the phone is when Find routes is pressed', async ({ page, context }) => {
-    await button(page, /^Portland.*Boise$/).click();
+    await pick(page, 'Destination', 'boise', /^Boise, City.*Idaho/);
     await button(page, /^Start:/).click();
     await button(page, /^Current location/).click();
     await expect(button(page, 'Start: Current location')).toBeVisible();

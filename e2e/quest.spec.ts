@@ -6,18 +6,19 @@ import {
   openQuest,
   planPlainsDrive,
   planAtlasDrive,
+  routeCards,
   startPlainsStandIn,
   startQuest,
 } from './support/quest';
 
-test.describe('on the sample', () => {
+test.describe('on the atlas', () => {
   test('from first launch to Navigate, and the Quest survives a restart', async ({ page, openedLinks }) => {
     await page.goto('/');
     await button(page, 'I understand').click();
     await expect(button(page, 'Find routes')).toBeDisabled();
     await planAtlasDrive(page);
 
-    const routes = page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
+    const routes = routeCards(page);
     await expect(routes).toHaveCount(3);
     await routes.nth(1).click();
     await expect(routes.nth(1)).toBeChecked();
@@ -31,7 +32,7 @@ test.describe('on the sample', () => {
     await expect.poll(() => openedLinks).toEqual([expect.stringContaining('travelmode=driving')]);
 
     await page.goto('/');
-    await button(page, /^Continue Portland → Boise/).click();
+    await button(page, /^Continue Denver → Moab/).click();
     await expect(button(page, `Navigate to ${name}`)).toBeVisible();
   });
 

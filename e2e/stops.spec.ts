@@ -67,7 +67,7 @@ test('Navigate all leaves out a visited stop, and the Quest is saved and complet
 
   await button(page, 'Save Quest').click();
   const field = page.getByRole('textbox', { name: 'Quest name' });
-  await expect(field).toHaveValue('Portland → Boise');
+  await expect(field).toHaveValue('Denver → Moab');
   await field.fill(' ');
   await button(page, 'Save').click();
   await expect(text(page, 'Enter a name.')).toBeVisible();
@@ -83,14 +83,13 @@ test('Navigate all leaves out a visited stop, and the Quest is saved and complet
 test('"Save it first" keeps the active Quest and its stops when another starts', async ({ page }) => {
   await openQuestWithTwoStops(page, true);
   await page.goto('/');
-  await button(page, /^Portland.*Cannon Beach$/).click();
-  await button(page, 'Find routes').click();
+  await button(page, /^Big Sur Coast/).click();
   await button(page, 'Start Quest').click();
   await expectAccessibleDialog(page, 'Replace your active Quest?');
   await button(page, 'Save it first').click();
   await expect(button(page, 'Open the Quest, 0 stops')).toBeEnabled();
   await page.goto('/saved');
-  await expect(button(page, /^Portland → Boise.*2 stops/)).toBeVisible();
+  await expect(button(page, /^Denver → Moab.*2 stops/)).toBeVisible();
 });
 
 test('odd names stay text up to the maps app, which takes a long Quest in legs or says that it did not open', async ({

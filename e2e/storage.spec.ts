@@ -47,16 +47,18 @@ test('a Quest that has lost its route opens again with its stops', async ({ page
   await launch(page, '/');
   await planAtlasDrive(page);
   await startQuest(page);
-  await button(page, 'Add Mitchell Point').click();
+  const add = button(page, /^Add /).first();
+  const navigate = (await add.getAttribute('aria-label'))!.replace('Add', 'Navigate to');
+  await add.click();
   await openQuest(page);
-  await expect(button(page, 'Navigate to Mitchell Point')).toBeVisible();
+  await expect(button(page, navigate)).toBeVisible();
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key.endsWith('/route-0')) localStorage.setItem(key, '{');
   });
   await page.reload();
   await button(page, 'Find the route again').click();
-  await expect(button(page, 'Navigate to Mitchell Point')).toBeVisible();
-  await expect(text(page, /417\smi/)).toBeVisible();
+  await expect(button(page, navigate)).toBeVisible();
+  await expect(text(page, /35\d\smi/)).toBeVisible();
 });
 
 test('a screen that fails to draw offers a way back and a retry, and loses nothing', async ({ page }) => {

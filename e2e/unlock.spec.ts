@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { button, expect, launch, test, text } from './support/app';
 import { discoveryRows, planAtlasDrive, startQuest } from './support/quest';
 
-async function startSampleQuest(page: Page) {
+async function startAtlasQuest(page: Page) {
   await planAtlasDrive(page);
   await button(page, 'Start Quest').click();
 }
@@ -12,7 +12,7 @@ const upgrade = (page: Page) => page.getByRole('heading', { name: 'Upgrade' });
 
 test('after buying, the start that was refused carries on', async ({ page }) => {
   await launch(page, '/', { freeQuestStartsUsed: 5 });
-  await startSampleQuest(page);
+  await startAtlasQuest(page);
   await button(page, 'Buy').click();
   await expect(discoveryRows(page).first()).toBeVisible();
 });
@@ -42,7 +42,7 @@ test('the last start warns of Explore, asks before it replaces stops, and locks 
 
 test('after buying, saving a Quest carries on', async ({ page }) => {
   await launch(page, '/');
-  await startSampleQuest(page);
+  await startAtlasQuest(page);
   await button(page, /^Open the Quest/).click();
   await button(page, 'Save Quest').click();
   await expect(upgrade(page)).toBeVisible();

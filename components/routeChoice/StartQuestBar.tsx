@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionBar, ActionButton, Dialog, useIsCramped, useUnits } from '@/components/ui';
+import { ActionBar, ActionButton, Dialog, Notice, useIsCramped, useUnits } from '@/components/ui';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
@@ -25,6 +25,7 @@ export function StartQuestBar({ route, highlights }: { route: Route; highlights:
   const active = useStore(quests.store, selectActive);
   const isRouting = useStore(planner.store, (state) => state.isRouting);
   const isReady = useStore(planner.store, () => planner.plan() !== null);
+  const [saveFailed, setSaveFailed] = useState(false);
   const [replaced, setReplaced] = useState<Quest | null>(null);
 
   function start() {
@@ -38,8 +39,9 @@ export function StartQuestBar({ route, highlights }: { route: Route; highlights:
   }
 
   async function saveThenStart({ id, name }: Quest) {
-    setReplaced(null);
-    if (await quests.save(id, name)) start();
+    const isSaved = await quests.save(id, name);
+    setSaveFailed(!isSaved);
+    if (isSaved) start();
   }
 
   const startUnlessStopsAreLost = () => (active?.stops.length ? setReplaced(active) : start());
@@ -72,8 +74,10 @@ export function StartQuestBar({ route, highlights }: { route: Route; highlights:
             isUnlocked ? { label: 'Save it first', onPress: () => void saveThenStart(replaced) } : replace
           }
           secondaryAction={isUnlocked ? replace : undefined}
-          onClose={() => setReplaced(null)}
-        />
+          onClose={() => { setReplaced(null); setSaveFailed(false); }}
+        >
+          {saveFailed && <Notice compact kind="error" title="It could not be saved" message="Nothing has changed. Free some space on this device and try again." />}
+        </Dialog>
       )}
     </>
   );

@@ -27,19 +27,20 @@ export async function searchFor(page: Page, name: string) {
   await box.press('Enter');
 }
 
+/** Opens the picker with a button, and takes its first match. */
+export async function pickPlace(page: Page, opener: string | RegExp, name: string) {
+  await button(page, opener).click();
+  await searchFor(page, name);
+  await button(page, new RegExp(`^${name},`)).first().click();
+}
+
 export async function planDrive(page: Page, from: string, to: string) {
-  for (const [field, town] of [
-    ['Start', from],
-    ['Destination', to],
-  ] as const) {
-    await button(page, new RegExp(`^${field}:`)).click();
-    await searchFor(page, town);
-    await button(page, new RegExp(`^${town},`))
-      .first()
-      .click();
-  }
+  await pickPlace(page, /^Start:/, from);
+  await pickPlace(page, /^Destination:/, to);
   await button(page, 'Find routes').click();
 }
+
+export const routeCards = (page: Page) => page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
 
 export const planPlainsDrive = (page: Page) => planDrive(page, 'Westerby', 'Easterby');
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { button, expect, launch, text } from './app';
-import { discoveryRows, openQuest, searchFor, startQuest } from './quest';
+import { discoveryRows, openQuest, planAtlasDrive, searchFor, startQuest } from './quest';
 
 type Visit = (screen: string) => Promise<void>;
 type Step = [press: string | RegExp, thenShown: string | RegExp, screen?: string];
@@ -14,12 +14,11 @@ async function follow(page: Page, visit: Visit, steps: Step[]) {
   }
 }
 
-/** Walks through the main screens on the sample, and calls `visit` on each. */
+/** Walks through the main screens on the atlas, and calls `visit` on each. */
 export async function tour(page: Page, visit: Visit) {
   await launch(page, '/', { isUnlocked: true });
-  await button(page, /^Portland.*Boise$/).click();
-  await visit('planner');
-  await button(page, 'Find routes').click();
+  await follow(page, visit, [[/^Start date/, 'Next month', 'start date'], ['Cancel', 'Find routes', 'planner']]);
+  await planAtlasDrive(page);
   await expect(button(page, 'Start Quest')).toBeEnabled();
   await visit('routes');
   await startQuest(page);
