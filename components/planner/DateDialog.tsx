@@ -82,7 +82,7 @@ export function DateDialog({ value, today, onChange, onClose }: DateDialogProps)
           onPress={() => setMonthsLater(monthsLater + 1)}
         />
       </View>
-      <View role="radiogroup" aria-label="Day" style={styles.days}>
+      <View role="radiogroup" aria-label="Day" style={[styles.days, hasWeeks ? styles.weeks : styles.flow]}>
         {hasWeeks &&
           WEEKDAYS.map((weekday) => (
             <Type
@@ -103,17 +103,13 @@ export function DateDialog({ value, today, onChange, onClose }: DateDialogProps)
   );
 }
 
-const useStyles = themedStyles(({ space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   month: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   monthName: { flex: 1 },
-  days: {
-    // Every month is as tall as the longest, so that the arrows stay under the finger.
-    minHeight: 7 * size.target,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    marginHorizontal: -space.lg,
-  },
+  days: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
+  // Every month is as tall as the longest, so that the arrows stay under the finger.
+  weeks: { minHeight: 6 * size.target + space.xxl, marginHorizontal: -space.lg },
+  flow: { minHeight: 7 * (size.target + space.xs), gap: space.xs },
   weekday: { textAlign: 'center', paddingVertical: space.sm },
   day: {
     minHeight: size.target,
@@ -122,6 +118,6 @@ const useStyles = themedStyles(({ space, radius, size }) => ({
     borderRadius: radius.button,
   },
   inWeek: { width: '14.28%', minWidth: 0 },
-  inFlow: { width: '20%' },
+  inFlow: { minWidth: size.target, paddingHorizontal: space.sm, backgroundColor: colors.inset },
   past: { textDecorationLine: 'line-through' },
 }));

@@ -6,7 +6,7 @@ import { RouteOutline, useTokens } from '@/components/ui';
 import { decodePath } from '@/lib/geo/polyline';
 import type { GreatDrive } from '@/lib/planner/greatDrives';
 
-const HEIGHT = 96;
+const HEIGHT = 88;
 
 /** A sky and two skylines, far then near, on a 160 by 96 canvas. The same in light and dark. */
 const SCENES: Record<GreatDrive['terrain'], { sky: string; skylines: string[] }> = {

@@ -13,6 +13,7 @@ import { GreatDrives } from './GreatDrives';
 import { TripFields } from './TripFields';
 
 export function PlannerScreen() {
+  const styles = useStyles();
   const { planner } = useApp();
   const categories = useStore(planner.store, (plan) => plan.categories);
   const rangeMiles = useStore(planner.store, (plan) => plan.rangeMiles);
@@ -32,34 +33,39 @@ export function PlannerScreen() {
       }
       footer={<FindRoutes />}
     >
-      <FreeBadge />
       <TripFields isLead />
       <ContinueRow />
-      <Section title="Great drives">
+      <Section title="Great drives" beside={<FreeBadge />}>
         <GreatDrives />
       </Section>
       <Section title="What to look for">
         <CategoryPills value={categories} onChange={planner.setCategories} />
       </Section>
-      <Section title="Distance from the route">
-        <RangePicker label="Distance from the route" value={rangeMiles} onChange={planner.setRange} />
-      </Section>
+      <Section
+        title="Distance from the route"
+        beside={<RangePicker label="Distance from the route" value={rangeMiles} onChange={planner.setRange} style={styles.range} />}
+      />
     </Screen>
   );
 }
 
-function Section({ title, children }: { title: string; children: ReactNode }) {
+function Section({ title, beside, children }: { title: string; beside?: ReactNode; children?: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Type variant="kicker" color="inkSoft" role="heading">
-        {title}
-      </Type>
+      <View style={styles.heading}>
+        <Type variant="kicker" color="inkSoft" role="heading">
+          {title}
+        </Type>
+        {beside}
+      </View>
       {children}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  section: { gap: space.sm, marginTop: space.xs },
+  section: { gap: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  range: { flexGrow: 1, minWidth: 180, maxWidth: 400 },
 }));

@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
 import { IconButton, themedStyles, Type } from '@/components/ui';
 import { allVias, labelIn, withViaMoved, type PickedSpot, type TripForm } from '@/lib/planner/trip';
 
+/** With less room, the buttons go under the name. */
+const LEAST_LABEL_WIDTH = 96;
 const MOVES = [
   { step: -1, icon: 'chevron-up', word: 'earlier' },
   { step: 1, icon: 'chevron-down', word: 'later' },
@@ -12,13 +14,14 @@ const MOVES = [
 export function ViaRow({ via, form }: { via: PickedSpot; form: TripForm }) {
   const styles = useStyles();
   const { planner } = useApp();
+  const { fontScale } = useWindowDimensions();
   const label = labelIn(form, via);
   const canMove = form.isRoundTrip || allVias(form).length > 1;
   return (
     <View style={styles.row}>
       <View style={styles.dot} />
       <View style={styles.content}>
-        <Type variant="asideBold" aria-label={`Via ${label}`} numberOfLines={2} style={styles.label}>
+        <Type variant="asideBold" aria-label={`Via ${label}`} numberOfLines={2} style={[styles.label, { minWidth: LEAST_LABEL_WIDTH * fontScale }]}>
           {label}
         </Type>
         <View style={styles.buttons}>
@@ -68,6 +71,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.rule,
   },
-  label: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  label: { flex: 1, paddingVertical: space.sm },
   buttons: { flexDirection: 'row' },
 }));

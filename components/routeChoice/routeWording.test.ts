@@ -1,20 +1,12 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
 import type { Discovery } from '@/lib/discovery/types';
-import { describeEndGaps } from '@/lib/format/route';
+import { routeWarnings } from '@/lib/format/route';
+import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
 
-import { describePace, describeWay, nameHighlights, routeWithMostToSee } from './routeWording';
+import { describePace, describeScenery, describeWay, nameHighlights, routeWithMostToSee } from './routeWording';
 
-const route = (facts: Partial<Route>): Route => ({
-  geometry: '',
-  distanceM: 1000,
-  durationS: 3600,
-  roads: [],
-  hasFerry: false,
-  startGapM: 0,
-  destinationGapM: 0,
-  ...facts,
-});
+const route = (facts: Partial<Route>) => plainRoute({ source: 'osm', geometry: '', distanceM: 1000, durationS: 3600, ...facts });
 const place = (name: string): Discovery => ({
   id: name,
   name,
@@ -40,9 +32,37 @@ test('a lone route is not called the fastest', () => {
   expect(describePace(only, [only])).toBeNull();
 });
 
-test('a road that ends far from the destination says so', () => {
-  expect(describeEndGaps(route({ startGapM: 40, destinationGapM: 9000 }), 'imperial')).toEqual([
+test('the scenic card says why, also when it is the fastest', () => {
+  const scenery = { isScenic: true, scenicM: 305_800, scenicRoads: ['Top of the Rockies', 'Dinosaur Diamond'] };
+  const routes = [route({ kind: 'fastest' }), route({ ...scenery, kind: 'scenic', durationS: 9600 }), route({ ...scenery, kind: 'fastest' })];
+  expect(routes.map((each) => describeScenery(each, routes, 'imperial')?.replaceAll('\u00a0', ' '))).toEqual([
+    undefined,
+    '+1:40 · 190 mi of scenic road · Top of the Rockies',
+    'The fastest way is the scenic one · 190 mi of scenic road · Top of the Rockies',
+  ]);
+});
+
+test('warnings tell of seasons, of points far from the road, and of what a driver must be ready for', () => {
+  const facts = {
+    closures: [{ name: 'Tioga Road', fromMonth: 11, toMonth: 5 }],
+    avoidedClosures: [{ name: 'Sonora Pass', fromMonth: 1, toMonth: 1 }],
+    startGapM: 40,
+    viaGapsM: [10, 16_093],
+    destinationGapM: 9000,
+    hasFerry: true,
+    entersCanada: true,
+  };
+  const vias = ['Near', 'Far'].map((label) => ({ label, lat: 0, lon: 0 }));
+  expect(routeWarnings(route(facts), vias, 'imperial')).toEqual([
+    'Tioga Road is usually closed November to May, and this route uses it',
+    'Sonora Pass is usually closed in January, so this route avoids it',
+    'The nearest road passes 10.0 mi from Far',
     'The road ends 5.6 mi from your destination',
+    'Ferry',
+    'Enters Canada',
+  ]);
+  expect(routeWarnings(route({ source: 'atlas', startGapM: 4000, destinationGapM: 9000 }), [], 'metric')).toEqual([
+    'The first 4.0 km and the last 9.0 km are off the built-in roads: dashed, and estimated',
   ]);
 });
 
