@@ -29,7 +29,10 @@ async function startIn(page: Page, month: string) {
   await day.click();
 }
 
-test('with no server and no signal, Denver to Moab leads to real places in two states', async ({ page, openedLinks }) => {
+test('with no server and no signal, Denver to Moab leads to real places in two states', async ({
+  page,
+  openedLinks,
+}) => {
   const hosts = new Set<string>();
   page.on('request', (request) => hosts.add(new URL(request.url()).hostname || '127.0.0.1'));
   await page.goto('/');
@@ -48,7 +51,9 @@ test('with no server and no signal, Denver to Moab leads to real places in two s
   expect([...hosts]).toEqual(['127.0.0.1']);
 });
 
-test('vias and a round trip change the routes and reach the Quest, and a failed via changes nothing', async ({ page }) => {
+test('vias and a round trip change the routes and reach the Quest, and a failed via changes nothing', async ({
+  page,
+}) => {
   await launch(page, '/');
   await planAtlasDrive(page);
   await pickPlace(page, 'Go via…', 'Durango');
@@ -88,7 +93,9 @@ test('an island has no driving route, and a way on', async ({ page }) => {
   expect(await fastestMiles(page)).toBeLessThan(35);
 });
 
-test('the atlas stands in for a failed route server, and failed highlights have their own Retry', async ({ page }) => {
+test('the atlas stands in for a failed route server, and failed highlights have their own Retry', async ({
+  page,
+}) => {
   const down = new Set(['osrm', 'overpass']);
   const standIn = await startPlainsStandIn({
     routes: [SHORT_OF_EASTERBY],

@@ -43,7 +43,14 @@ export function PlannerScreen() {
       </Section>
       <Section
         title="Distance from the route"
-        beside={<RangePicker label="Distance from the route" value={rangeMiles} onChange={planner.setRange} style={styles.range} />}
+        beside={
+          <RangePicker
+            label="Distance from the route"
+            value={rangeMiles}
+            onChange={planner.setRange}
+            style={styles.range}
+          />
+        }
       />
     </Screen>
   );
@@ -66,6 +73,12 @@ function Section({ title, beside, children }: { title: string; beside?: ReactNod
 
 const useStyles = themedStyles(({ space }) => ({
   section: { gap: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   range: { flexGrow: 1, minWidth: 180, maxWidth: 400 },
 }));

@@ -21,7 +21,12 @@ export function ViaRow({ via, form }: { via: PickedSpot; form: TripForm }) {
     <View style={styles.row}>
       <View style={styles.dot} />
       <View style={styles.content}>
-        <Type variant="asideBold" aria-label={`Via ${label}`} numberOfLines={2} style={[styles.label, { minWidth: LEAST_LABEL_WIDTH * fontScale }]}>
+        <Type
+          variant="asideBold"
+          aria-label={`Via ${label}`}
+          numberOfLines={2}
+          style={[styles.label, { minWidth: LEAST_LABEL_WIDTH * fontScale }]}
+        >
           {label}
         </Type>
         <View style={styles.buttons}>

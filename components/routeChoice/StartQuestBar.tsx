@@ -74,9 +74,19 @@ export function StartQuestBar({ route, highlights }: { route: Route; highlights:
             isUnlocked ? { label: 'Save it first', onPress: () => void saveThenStart(replaced) } : replace
           }
           secondaryAction={isUnlocked ? replace : undefined}
-          onClose={() => { setReplaced(null); setSaveFailed(false); }}
+          onClose={() => {
+            setReplaced(null);
+            setSaveFailed(false);
+          }}
         >
-          {saveFailed && <Notice compact kind="error" title="It could not be saved" message="Nothing has changed. Free some space on this device and try again." />}
+          {saveFailed && (
+            <Notice
+              compact
+              kind="error"
+              title="It could not be saved"
+              message="Nothing has changed. Free some space on this device and try again."
+            />
+          )}
         </Dialog>
       )}
     </>

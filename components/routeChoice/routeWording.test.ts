@@ -4,9 +4,16 @@ import { routeWarnings } from '@/lib/format/route';
 import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
 
-import { describePace, describeScenery, describeWay, nameHighlights, routeWithMostToSee } from './routeWording';
+import {
+  describePace,
+  describeScenery,
+  describeWay,
+  nameHighlights,
+  routeWithMostToSee,
+} from './routeWording';
 
-const route = (facts: Partial<Route>) => plainRoute({ source: 'osm', geometry: '', distanceM: 1000, durationS: 3600, ...facts });
+const route = (facts: Partial<Route>) =>
+  plainRoute({ source: 'osm', geometry: '', distanceM: 1000, durationS: 3600, ...facts });
 const place = (name: string): Discovery => ({
   id: name,
   name,
@@ -33,8 +40,16 @@ test('a lone route is not called the fastest', () => {
 });
 
 test('the scenic card says why, also when it is the fastest', () => {
-  const scenery = { isScenic: true, scenicM: 305_800, scenicRoads: ['Top of the Rockies', 'Dinosaur Diamond'] };
-  const routes = [route({ kind: 'fastest' }), route({ ...scenery, kind: 'scenic', durationS: 9600 }), route({ ...scenery, kind: 'fastest' })];
+  const scenery = {
+    isScenic: true,
+    scenicM: 305_800,
+    scenicRoads: ['Top of the Rockies', 'Dinosaur Diamond'],
+  };
+  const routes = [
+    route({ kind: 'fastest' }),
+    route({ ...scenery, kind: 'scenic', durationS: 9600 }),
+    route({ ...scenery, kind: 'fastest' }),
+  ];
   expect(routes.map((each) => describeScenery(each, routes, 'imperial')?.replaceAll('\u00a0', ' '))).toEqual([
     undefined,
     '+1:40 · 190 mi of scenic road · Top of the Rockies',
@@ -61,9 +76,9 @@ test('warnings tell of seasons, of points far from the road, and of what a drive
     'Ferry',
     'Enters Canada',
   ]);
-  expect(routeWarnings(route({ source: 'atlas', startGapM: 4000, destinationGapM: 9000 }), [], 'metric')).toEqual([
-    'The first 4.0 km and the last 9.0 km are off the built-in roads: dashed, and estimated',
-  ]);
+  expect(
+    routeWarnings(route({ source: 'atlas', startGapM: 4000, destinationGapM: 9000 }), [], 'metric'),
+  ).toEqual(['The first 4.0 km and the last 9.0 km are off the built-in roads: dashed, and estimated']);
 });
 
 test('missing facts are left out of the way', () => {

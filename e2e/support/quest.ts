@@ -31,7 +31,9 @@ export async function searchFor(page: Page, name: string) {
 export async function pickPlace(page: Page, opener: string | RegExp, name: string) {
   await button(page, opener).click();
   await searchFor(page, name);
-  await button(page, new RegExp(`^${name},`)).first().click();
+  await button(page, new RegExp(`^${name},`))
+    .first()
+    .click();
 }
 
 export async function planDrive(page: Page, from: string, to: string) {

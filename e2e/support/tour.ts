@@ -17,7 +17,10 @@ async function follow(page: Page, visit: Visit, steps: Step[]) {
 /** Walks through the main screens on the atlas, and calls `visit` on each. */
 export async function tour(page: Page, visit: Visit) {
   await launch(page, '/', { isUnlocked: true });
-  await follow(page, visit, [[/^Start date/, 'Next month', 'start date'], ['Cancel', 'Find routes', 'planner']]);
+  await follow(page, visit, [
+    [/^Start date/, 'Next month', 'start date'],
+    ['Cancel', 'Find routes', 'planner'],
+  ]);
   await planAtlasDrive(page);
   await expect(button(page, 'Start Quest')).toBeEnabled();
   await visit('routes');
