@@ -12,21 +12,34 @@ export function AboutScreen() {
       <SettingGroup title="Privacy">
         <Type color="inkSoft">
           There is no account, no analytics and no ads. Your Quests and hikes stay on this device and out of
-          cloud backups. Only coordinates and search text go to the map and data services, which also see your
-          internet address. The app store handles the purchase.
+          cloud backups. The built-in atlas sends nothing. Where map and data services are set, only
+          coordinates and search text go to them, and they see your internet address. The app store handles
+          the purchase.
+        </Type>
+      </SettingGroup>
+      <SettingGroup title="The built-in atlas">
+        <Type color="inkSoft">
+          The choice of places, their ratings and their descriptions are model-written, as are the lists of
+          scenic and seasonal roads. Nobody has checked them on the ground. The roads are good for planning;
+          your maps app guides the drive.
+        </Type>
+        <Type variant="aside" color="inkSoft">
+          Positions, heights and elevations are from the US Geological Survey, the National Park Service, the
+          US Forest Service, the California Coastal Commission, the World Waterfall Database, Wikidata and
+          Wikipedia. Roads and the map are made with Natural Earth.
         </Type>
       </SettingGroup>
       <SettingGroup title="Something missing or wrong?">
         <LinkLine
           title="Fix the map"
-          detail="Anyone can correct a place or a road"
+          detail="Anyone can correct OpenStreetMap"
           url="https://www.openstreetmap.org/fixthemap"
         />
       </SettingGroup>
       <SettingGroup title="Credits">
         <LinkLine
           title="© OpenStreetMap contributors"
-          detail="Routes, places and search · Open Database License"
+          detail="Routes, places and search from servers · Open Database License"
           url="https://www.openstreetmap.org/copyright"
         />
         <LinkLine
