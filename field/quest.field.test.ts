@@ -9,7 +9,7 @@ import { createOsmService } from '@/lib/places/osm/service';
 import { readRouteFile } from '@/scripts/cli/routeFile';
 import { environmentFor } from '@/testing/environment';
 import { createFastClock } from '@/testing/fakePlaces';
-import { findAlong, groundOf, within } from '@/testing/findAlong';
+import { findAlong, repositoryOf, within } from '@/testing/findAlong';
 import { readGnis } from '@/testing/gnis';
 import { FAULTS, startStandIn } from '@/testing/standIn';
 
@@ -25,7 +25,7 @@ async function serve(name, options) {
   const { locate } = createRouteLine(pathOf(name));
   standIn = await startStandIn({ elements: gnis.filter((node) => locate(node).offM < 80_000), ...options });
   const clock = createFastClock();
-  return groundOf(createOsmService({ servers: standIn.servers, clock, canSetUserAgent: true }), clock);
+  return repositoryOf(createOsmService({ servers: standIn.servers, clock, canSetUserAgent: true }), clock);
 }
 
 /** Tries every segment, on a plane that is true to scale around the place. */
@@ -47,7 +47,7 @@ function bruteForce(path, lengths, place) {
 }
 
 test('Virginia: the quest tool is within 0.5% of brute force, and lists what the app lists', async () => {
-  const ground = await serve('virginia');
+  const repository = await serve('virginia');
   const { stdout } = await promisify(execFile)(
     'npm',
     ['run', '-s', 'quest', '--', '--route', routeFile('virginia'), '--json'],
@@ -63,7 +63,7 @@ test('Virginia: the quest tool is within 0.5% of brute force, and lists what the
     expect(Math.abs(place.offRouteM - offM)).toBeLessThanOrEqual(offM * 0.005);
     expect(Math.abs(place.alongRouteM - alongM)).toBeLessThanOrEqual(alongM * 0.005);
   }
-  const { seen } = await findAlong(ground, path);
+  const { seen } = await findAlong(repository, path);
   expect([seen.found, seen.discoveries.map(({ id }) => id).sort()]).toEqual([
     found,
     discoveries.map(({ id }) => id).sort(),
@@ -71,10 +71,10 @@ test('Virginia: the quest tool is within 0.5% of brute force, and lists what the
 });
 
 test('coast to coast: the 300 keep the waterfalls, arches, states and twentieths, and little is received twice', async () => {
-  const ground = await serve('san-francisco-to-washington');
+  const repository = await serve('san-francisco-to-washington');
   const path = pathOf('san-francisco-to-washington');
-  const { seen: best } = await findAlong(ground, path, { scope: within(25) });
-  const { seen: all } = await findAlong(ground, path, { scope: within(25), cap: Infinity });
+  const { seen: best } = await findAlong(repository, path, { scope: within(25) });
+  const { seen: all } = await findAlong(repository, path, { scope: within(25), cap: Infinity });
   const { distanceM: routeM } = readRouteFile(routeFile('san-francisco-to-washington'));
   const count = ({ discoveries }, key, value) => discoveries.filter(({ tags }) => tags[key] === value).length;
   const setOf = ({ discoveries }, key) => new Set(discoveries.map(key));
@@ -97,10 +97,10 @@ test('with three requests in four failing, every place arrives or lies in a name
   const { seen: whole } = await findAlong(await serve('virginia'), path, { cap: Infinity });
   await standIn.close();
   const faults = [...Object.values(FAULTS), 'drop'];
-  const ground = await serve('virginia', {
+  const repository = await serve('virginia', {
     fault: (_, index) => (index % 4 === 3 ? null : (faults[index % 7] ?? FAULTS.tooBusy)),
   });
-  const { seen } = await findAlong(ground, path, { cap: Infinity });
+  const { seen } = await findAlong(repository, path, { cap: Infinity });
   const arrived = new Set(seen.discoveries.map(({ id }) => id));
   // A cell belongs whole to one chunk, so a gap's edge is blurred by a cell's width.
   const isNamed = ({ alongRouteM }) =>

@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
 
 import { sortPlaces, stateOf } from '@/lib/discovery/filter';
-import { NO_FINDINGS, NOT_RUNNING } from '@/lib/discovery/search';
 import { compassDirection, searchAround } from '@/lib/explore/nearby';
 import { countOf } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
@@ -27,12 +26,10 @@ runTool(async () => {
   });
   if (values.at === undefined) throw new Error(USAGE);
   const scope = readScope(values);
-  const { places, ground, credit } = connect();
+  const { places, guide, repository, credit } = connect();
   const centre = await readSpot(places, values.at);
 
-  let [findings, progress] = [NO_FINDINGS, NOT_RUNNING];
-  await searchAround(centre, { ground, scope, onChange: (...latest) => ([findings, progress] = latest) })
-    .done;
+  const { findings, progress } = await searchAround(centre, { guide, repository, scope }).settled();
   // A list with a ring missing would pass for the whole answer.
   if (progress.failure)
     throw new Error('No connection — try again. The place server did not answer for the whole area.');

@@ -1,10 +1,9 @@
 import { parseArgs } from 'node:util';
 
-import { checkBorders, withStateAnswers } from '@/lib/discovery/borders';
 import { sortPlaces, stateOf } from '@/lib/discovery/filter';
-import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
-import { NO_FINDINGS, NOT_RUNNING, QUEST_CAP, searchPlaces } from '@/lib/discovery/search';
-import type { Findings, Scope } from '@/lib/discovery/types';
+import { previewRoutes } from '@/lib/discovery/preview';
+import { findPlaces } from '@/lib/discovery/search';
+import type { Scope } from '@/lib/discovery/types';
 import { routeWarnings, formatStretches, markerAt } from '@/lib/format/route';
 import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
@@ -51,15 +50,8 @@ async function findRoutes(
   return routes;
 }
 
-async function listRoutes({ ground }: Services, routes: Route[], scope: Scope) {
-  let previews: RoutePreview[] = [];
-  await previewRoutes({
-    ground,
-    routes,
-    scope,
-    signal: new AbortController().signal,
-    onChange: (next) => (previews = next),
-  });
+async function listRoutes({ guide }: Services, routes: Route[], scope: Scope) {
+  const previews = await previewRoutes({ guide, routes, scope });
   for (const [index, route] of routes.entries()) {
     const { states = [], highlights } = previews[index] ?? {};
     const named = highlights?.slice(0, 3).map(({ name }) => name) ?? [];
@@ -75,37 +67,30 @@ async function listRoutes({ ground }: Services, routes: Route[], scope: Scope) {
   }
 }
 
-async function discover({ ground, places }: Services, route: Route, scope: Scope): Promise<Findings> {
-  let [findings, progress] = [NO_FINDINGS, NOT_RUNNING];
-  await searchPlaces({
-    ground,
+async function discover({ guide, repository }: Services, route: Route, scope: Scope) {
+  let chunksDone = 0;
+  const { findings, progress } = await findPlaces({
+    guide,
+    repository,
     scope,
     line: lineOf(route),
     routeDistanceM: route.distanceM,
-    cap: QUEST_CAP,
-    onChange(nextFindings, next) {
-      if (next.chunksDone > progress.chunksDone)
-        note(`Searched ${next.chunksDone} of ${next.chunksTotal} stretches`);
-      [findings, progress] = [nextFindings, next];
+    onChange(_findings, next) {
+      if (next.chunksDone > chunksDone) note(`Searched ${next.chunksDone} of ${next.chunksTotal} stretches`);
+      chunksDone = next.chunksDone;
     },
-  }).done;
-  if (progress.oldestAnswerAt === null) {
+  });
+  if (progress.failure && progress.oldestAnswerAt === null) {
     const cause =
       { offline: 'could not be reached', refused: 'refused the request' }[progress.failure as string] ??
       'is busy';
     throw new Error(`No connection — try again. The place server ${cause}.`);
   }
-  const answers: Record<string, string | null> = {};
-  const { discoveries } = findings;
-  const atlas = await loadStateAtlas();
-  await checkBorders({
-    places,
-    atlas,
-    discoveries,
-    answers: () => answers,
-    onAnswer: (id, state) => (answers[id] = state),
-  });
-  return { ...findings, discoveries: sortPlaces(withStateAnswers(discoveries, answers), 'closest') };
+  return {
+    ...findings,
+    unsearched: progress.unsearched,
+    discoveries: sortPlaces(findings.discoveries, 'closest'),
+  };
 }
 
 runTool(async () => {

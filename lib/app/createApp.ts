@@ -1,5 +1,5 @@
 import { createDirections } from '@/lib/directions/directions';
-import { createGround } from '@/lib/discovery/ground';
+import { createPlaceRepository } from '@/lib/discovery/placeRepository';
 import { createExplore } from '@/lib/explore/explore';
 import { createHikes } from '@/lib/hike/hikes';
 import type { Tracker } from '@/lib/hike/types';
@@ -49,17 +49,13 @@ export function createApp(ports: Ports) {
   const { places, serverPauses, forgetAnswers, onForget } = followServers(servers, ports.createPlaceService);
   const position = createPosition(ports);
   const shared = { ...ports, position, records, servers, places };
-  const ground = createGround({
-    ...shared,
-    files: ports.cacheFiles,
-    source: () => servers.current()?.overpassUrl ?? '',
-  });
+  const repository = createPlaceRepository(shared);
   const unlock = createUnlock({ ...shared, settings });
   const planner = createPlanner(shared);
   const quests = createQuests({ ...shared, unlock });
-  const questSearch = createQuestSearch({ ...shared, ground, quests });
+  const questSearch = createQuestSearch({ ...shared, repository, quests });
   const hikes = createHikes(shared);
-  const explore = createExplore({ ...shared, ground });
+  const explore = createExplore({ ...shared, repository });
   const directions = createDirections(shared);
   let loading: Promise<void> | undefined;
   const unloaded = [settings, unlock, quests, hikes];
@@ -81,7 +77,7 @@ export function createApp(ports: Ports) {
     unlock,
     places,
     serverPauses,
-    ground,
+    repository,
     planner,
     quests,
     questSearch,
@@ -101,7 +97,7 @@ export function createApp(ports: Ports) {
       planner.reset();
       explore.reset();
       forgetAnswers();
-      await Promise.all([quests.deleteAll(), hikes.deleteAll(), ground.clear()]);
+      await Promise.all([quests.deleteAll(), hikes.deleteAll(), repository.clear()]);
       for (const key of await records.keys('')) if (key !== SETTINGS_KEY) await records.remove(key);
       ports.removeSharedFiles?.();
     },

@@ -1,7 +1,9 @@
-import type { StateAtlas } from '@/lib/geo/states';
-import type { PlaceService } from '@/lib/places/types';
+import { loadStateAtlas } from '@/lib/geo/states';
 import { unlessUnavailable } from '@/lib/places/unavailable';
+import { stopIfAborted } from '@/lib/time/abort';
+import { forEachInSlices } from '@/lib/time/clock';
 
+import type { PlaceRepository } from './placeRepository';
 import type { Discovery } from './types';
 
 const MAX_QUESTIONS = 12;
@@ -9,35 +11,39 @@ const OUTSIDE_US_M = 1e6;
 
 export type StateAnswers = Readonly<Record<string, string | null>>;
 
-export const withStateAnswers = (places: readonly Discovery[], answers: StateAnswers) =>
-  places.map((place) => {
-    const state = answers[place.id];
-    return state && state !== place.state ? { ...place, state } : place;
-  });
-
-interface Options {
-  places: PlaceService;
-  atlas: Pick<StateAtlas, 'borderDistanceM'>;
-  discoveries: readonly Discovery[];
-  answers(): StateAnswers;
-  onAnswer(id: string, state: string | null): void;
-  signal?: AbortSignal;
+/** Where the search server's answers are kept, so that no place is asked about twice. */
+export interface StateAnswerStore {
+  read(): StateAnswers;
+  write(answers: StateAnswers): void;
 }
 
-/** Asks the service about the places that the bundled boundaries are least sure of. */
-export async function checkBorders({ places, atlas, discoveries, answers, onAnswer, signal }: Options) {
-  const doubtful = discoveries
-    .map((place) => ({
-      place,
-      borderM: Math.min(atlas.borderDistanceM(place), place.state ? Infinity : OUTSIDE_US_M),
-    }))
-    .filter(({ borderM }) => borderM < Infinity)
-    .sort((a, b) => a.borderM - b.borderM || b.place.score - a.place.score);
-  for (const { place } of doubtful) {
-    if (signal?.aborted || Object.keys(answers()).length >= MAX_QUESTIONS) return;
-    if (place.id in answers()) continue;
-    const state = await unlessUnavailable(places.reverseState(place.lat, place.lon));
-    if (state === undefined) return;
-    onAnswer(place.id, state);
+interface Options {
+  repository: Pick<PlaceRepository, 'reverseState'>;
+  answers: StateAnswerStore;
+  onState(id: string, state: string): Promise<void>;
+  signal: AbortSignal;
+}
+
+/** Asks the search server about the places that the bundled borders are least sure of. The guide knows its own. */
+export async function checkBorders(
+  places: readonly Discovery[],
+  { repository, answers, onState, signal }: Options,
+) {
+  const mapped = places.filter(({ source }) => source === 'osm');
+  if (mapped.length === 0) return;
+  const atlas = await loadStateAtlas();
+  const doubtful: { place: Discovery; borderM: number }[] = [];
+  await forEachInSlices(mapped, (place) => {
+    const borderM = Math.min(atlas.borderDistanceM(place), place.state ? Infinity : OUTSIDE_US_M);
+    if (borderM < Infinity) doubtful.push({ place, borderM });
+  });
+  for (const { place } of doubtful.sort((a, b) => a.borderM - b.borderM || b.place.score - a.place.score)) {
+    stopIfAborted(signal);
+    if (Object.keys(answers.read()).length >= MAX_QUESTIONS) return;
+    if (place.id in answers.read()) continue;
+    const state = await unlessUnavailable(repository.reverseState(place, signal));
+    if (state === undefined || signal.aborted) return;
+    answers.write({ ...answers.read(), [place.id]: state });
+    if (state) await onState(place.id, state);
   }
 }

@@ -2,26 +2,26 @@ import { distanceM, toLatLon, type LatLon, type Position } from '@/lib/geo/point
 import type { RouteLine, RoutePosition } from '@/lib/geo/routeLine';
 import type { Feature } from '@/lib/places/types';
 
-export type Pin = LatLon & RoutePosition;
+export type ProjectedPoint = LatLon & RoutePosition;
 
 const FINEST_STEP_M = 40;
 const RELATIVE_STEP = 0.01;
 const FIRST_LOOKS = 12;
 
-function pinAt(route: RouteLine, point: LatLon): Pin {
+function project(route: RouteLine, point: LatLon): ProjectedPoint {
   const { offM, alongM } = route.locate(point);
   return { lat: point.lat, lon: point.lon, offM, alongM };
 }
 
 /** Walks the lines, skipping as far as the last look proves that nothing is nearer. Within 20 m or 0.5%. */
-function nearestOnLines(route: RouteLine, lines: readonly Position[][]): Pin | undefined {
+function nearestOnLines(route: RouteLine, lines: readonly Position[][]): ProjectedPoint | undefined {
   const vertices = lines.flat();
-  let best: Pin | undefined;
+  let best: ProjectedPoint | undefined;
   function look(point: LatLon): number {
-    const pin = pinAt(route, point);
-    if (!best || pin.offM < best.offM) best = pin;
+    const seen = project(route, point);
+    if (!best || seen.offM < best.offM) best = seen;
     if (best.offM < FINEST_STEP_M / 2) return Infinity;
-    return Math.max(pin.offM - best.offM, FINEST_STEP_M, best.offM * RELATIVE_STEP);
+    return Math.max(seen.offM - best.offM, FINEST_STEP_M, best.offM * RELATIVE_STEP);
   }
 
   const stride = Math.ceil(vertices.length / FIRST_LOOKS);
@@ -47,5 +47,5 @@ function nearestOnLines(route: RouteLine, lines: readonly Position[][]): Pin | u
 }
 
 /** The point on the feature that is nearest to the route. */
-export const pinFeature = (route: RouteLine, feature: Feature): Pin =>
-  (feature.lines && nearestOnLines(route, feature.lines)) ?? pinAt(route, feature);
+export const projectFeature = (route: RouteLine, feature: Feature): ProjectedPoint =>
+  (feature.lines && nearestOnLines(route, feature.lines)) ?? project(route, feature);

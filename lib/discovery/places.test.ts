@@ -2,18 +2,19 @@ import fc from 'fast-check';
 
 import { createRouteLine } from '@/lib/geo/routeLine';
 import { createFakePlaces, eastward, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
-import { findAlong, groundOf, within } from '@/testing/findAlong';
+import { findAlong, guideOf, guidePlace, repositoryOf, within } from '@/testing/findAlong';
 
-import { checkBorders, withStateAnswers } from './borders';
-import { applyFilter, countByState } from './filter';
-import { createPool } from './pool';
+import { createCandidateIndex } from './candidateIndex';
+import { NO_FILTER } from './filter';
+import { findPlaces } from './search';
+import { selectPlaces } from './select';
 
 const MILE = 1609.34;
 const PATH = { highway: 'path' };
 const TRAILHEAD = { highway: 'trailhead' };
 
 const listed = async (features, options = {}) =>
-  (await findAlong(groundOf(createFakePlaces(features).places), eastward(), options)).seen.discoveries;
+  (await findAlong(repositoryOf(createFakePlaces(features).places), eastward(), options)).seen.discoveries;
 
 function shape(name, tags, line) {
   const [lons, lats] = [line.map(([lon]) => lon), line.map(([, lat]) => lat)];
@@ -91,49 +92,64 @@ test('an unnamed waterfall is labelled by its neighbour', async () => {
   ]);
 });
 
-test('a place over a border takes its own state, and the service corrects at most 12, nearest first', async () => {
-  const atlas = {
-    stateAt: ({ lat }) => (lat > 44.005 ? 'Northmark' : 'Southmark'),
-    borderDistanceM: ({ lat }) => Math.abs(lat - 44.005) * 111_200,
-  };
+test('near a border the search server corrects at most 12 states, nearest first, and the filter follows', async () => {
+  // Oregon and California meet at latitude 42.
   const falls = Array.from({ length: 20 }, (_, n) =>
-    feature(`Falls ${n}`, WATERFALL, 44.006 + n / 1000, -120.5),
+    feature(`Falls ${n}`, WATERFALL, 42.001 + n / 1000, -120.5),
   );
-  const discoveries = await listed(falls, { loadAtlas: async () => atlas });
-  expect(countByState(discoveries)).toEqual([{ state: 'Northmark', count: 20 }]);
+  const { places } = createFakePlaces(falls);
+  places.reverseState = async () => 'California';
+  const { findings } = await findPlaces({
+    repository: repositoryOf(places),
+    line: createRouteLine(eastward(1, 41.95)),
+    scope: within(15),
+    filter: { ...NO_FILTER, state: 'California' },
+  });
+  expect(new Set(findings.discoveries.map(({ id }) => id))).toEqual(
+    new Set(falls.slice(0, 12).map(({ id }) => id)),
+  );
+  expect(findings.counts.states).toContainEqual({ state: 'Oregon', count: 8 });
+});
 
-  const answers = {};
-  const places = { reverseState: async () => 'Southmark' };
-  await checkBorders({
-    places,
-    atlas,
-    discoveries,
-    answers: () => answers,
-    onAnswer: (id, state) => (answers[id] = state),
-  });
-  const corrected = applyFilter(withStateAnswers(discoveries, answers), {
-    segment: null,
-    state: 'Southmark',
-  });
-  expect(corrected.map(({ id }) => id).sort()).toEqual(
-    falls
-      .slice(0, 12)
-      .map(({ id }) => id)
-      .sort(),
+test('a place of both the guide and the map is one row, with the guide’s id, name and point and the facts of both', async () => {
+  const known = guidePlace('Mount Fern Falls', 'waterfall', 44.01, -120.5, { tier: 3, figureM: 189 });
+  const rows = await listed(
+    [
+      feature('Mt. Fern Waterfall', { ...WATERFALL, fee: 'yes' }, 44.015, -120.5),
+      feature('Mount Fern Falls', WATERFALL, 44.01, -120.2),
+    ],
+    { guide: guideOf([known]) },
   );
+  expect(rows.sort((a, b) => a.lon - b.lon)).toMatchObject([
+    { ...known, source: 'guide+osm', tags: { fee: 'yes' } },
+    { source: 'osm', lon: -120.2 },
+  ]);
+});
+
+test('two namesakes of the guide stay two, even with a mapped one between them', async () => {
+  const guide = guideOf(
+    [-120.51, -120.49].map((lon) => ({ ...guidePlace('Twin Lake', 'lake', 44.01, lon), id: `guide/${lon}` })),
+  );
+  const rows = await listed([feature('Twin Lake', LAKE, 44.01, -120.5)], { guide });
+  expect(rows.map(({ source }) => source).sort()).toEqual(['guide', 'guide+osm']);
+});
+
+test('a park of the guide whose middle is out of range is listed at its way in', async () => {
+  const driveTo = { lat: 44.01, lon: -120.5, kind: 'visitor-centre', name: null };
+  const rows = await listed([], {
+    guide: guideOf([guidePlace('Vast Park', 'park', 44.3, -120.5, { driveTo })]),
+  });
+  expect(rows).toMatchObject([{ lat: 44.01, offRouteM: expect.closeTo(1112, -1) }]);
 });
 
 test('the choice keeps waterfalls, states and stops, whatever the order of arrival', async () => {
   const line = createRouteLine(eastward());
-  const atlas = { stateAt: ({ lon }) => (lon < -120.9 ? 'West' : lon < -120.2 ? 'Middle' : 'East') };
+  const stateAt = ({ lon }) => (lon < -120.9 ? 'West' : lon < -120.2 ? 'Middle' : 'East');
   const spot = fc.tuple(fc.integer({ min: 0, max: 1000 }), fc.integer({ min: -300, max: 300 }));
   async function choose(features, cap, kept = []) {
-    const pool = createPool(line, line.lengthM, atlas);
-    for (const one of features) {
-      pool.add(one);
-      await pool.settle();
-    }
-    return pool.choose(within(25), cap, kept).discoveries;
+    const index = createCandidateIndex(line);
+    for (const one of features) await index.add([{ ...one, state: stateAt(one) }]);
+    return selectPlaces(index, { scope: within(25), filter: NO_FILTER }, cap, ids(kept)).discoveries;
   }
   const ids = (places) => places.map(({ id }) => id).sort();
 

@@ -1,58 +1,70 @@
 import { lineOf } from '@/lib/geo/routeLine';
 import { stateRuns } from '@/lib/geo/stateRuns';
-import { loadStateAtlas } from '@/lib/geo/states';
-import { kindOf } from '@/lib/places/osm/kinds';
-import type { Route } from '@/lib/places/types';
-import { unlessUnavailable } from '@/lib/places/unavailable';
+import type { Guide } from '@/lib/places/atlas/guide';
+import { isHighlight } from '@/lib/places/osm/roles';
+import type { Feature, Route } from '@/lib/places/types';
+import { stopIfAborted } from '@/lib/time/abort';
 import { forEachInSlices } from '@/lib/time/clock';
 
-import { sortPlaces } from './filter';
-import type { Ground } from './ground';
-import { highlightCells } from './plan';
-import { createPool } from './pool';
+import { createCandidateIndex } from './candidateIndex';
+import { highlightCells } from './chunks';
+import { NO_FILTER, sortPlaces } from './filter';
+import type { PlaceRepository } from './placeRepository';
+import { selectPlaces } from './select';
+import { guidePlacesNear } from './sources/guideSource';
 import type { Discovery, Scope } from './types';
 
 export interface RoutePreview {
   /** The states crossed, in driving order. */
   states: string[];
-  /** Best first. */
-  highlights: Discovery[] | null;
+  /** The guide's places and the server's rare kinds, best first. */
+  highlights: Discovery[];
 }
 
 interface Options {
-  ground: Ground;
+  guide?: Guide;
+  repository?: PlaceRepository;
   routes: readonly Route[];
   scope: Scope;
-  signal: AbortSignal;
-  onChange(previews: RoutePreview[]): void;
+  signal?: AbortSignal;
 }
 
-/** Reports the routes' states at once, then their highlights, which one request fetches for all. */
-export async function previewRoutes({ ground, routes, scope, signal, onChange }: Options): Promise<void> {
-  const atlas = await loadStateAtlas();
+/** One request for all the routes, which the Quest's own search then finds in the cache. */
+async function serverHighlights({
+  repository,
+  routes,
+  scope,
+  signal = new AbortController().signal,
+}: Options) {
+  const highlights: Feature[] = [];
+  if (!repository?.server()) return highlights;
   const cells = new Set<number>();
+  for (const route of routes)
+    await forEachInSlices(await highlightCells(lineOf(route), scope.rangeMiles), (cell) => cells.add(cell));
+  for (const { features } of await repository.obtain(
+    { cells: [...cells], layers: ['highlights'] },
+    new Set(),
+    signal,
+  )) {
+    await forEachInSlices(features, (feature) => isHighlight(feature) && highlights.push(feature));
+  }
+  return highlights;
+}
+
+/** What each route passes. With the guide alone it cannot fail; with a repository it rejects as the server does. */
+export async function previewRoutes(options: Options): Promise<RoutePreview[]> {
+  const { guide, routes, scope, signal } = options;
+  const mapped = await serverHighlights(options);
   const previews: RoutePreview[] = [];
   for (const route of routes) {
-    for (const cell of await highlightCells(lineOf(route), scope.rangeMiles)) cells.add(cell);
+    stopIfAborted(signal);
+    const line = lineOf(route);
+    const index = createCandidateIndex(line, route.distanceM);
+    await index.add([...(guide ? await guidePlacesNear(guide, line) : []), ...mapped]);
     previews.push({
-      states: [...new Set((await stateRuns(lineOf(route))).map(({ state }) => state))],
-      highlights: null,
+      states: [...new Set((await stateRuns(line)).map(({ state }) => state))],
+      highlights: sortPlaces(selectPlaces(index, { scope, filter: NO_FILTER }, Infinity).discoveries, 'best'),
     });
   }
-  if (signal.aborted) return;
-  onChange([...previews]);
-
-  const parcels = await unlessUnavailable(ground.obtain([...cells], ['highlights'], new Set(), signal));
-  if (!parcels) return;
-  const features = parcels
-    .flatMap((parcel) => parcel.features)
-    .filter(({ tags }) => kindOf(tags)?.isHighlight);
-  for (const [index, route] of routes.entries()) {
-    const pool = createPool(lineOf(route), route.distanceM, atlas);
-    await forEachInSlices(features, pool.add);
-    await pool.settle();
-    const highlights = sortPlaces(pool.choose(scope, Infinity, []).discoveries, 'best');
-    previews[index] = { states: previews[index]?.states ?? [], highlights };
-  }
-  if (!signal.aborted) onChange(previews);
+  return previews;
 }

@@ -1,26 +1,42 @@
 import { cellAt, cellBounds } from '@/lib/geo/grid';
-import { ServiceFailure } from '@/lib/places/failure';
+import { createRouteLine } from '@/lib/geo/routeLine';
+import { ServiceFailure, ServiceTimeout } from '@/lib/places/failure';
 import { createMemoryStore } from '@/lib/storage/keyValue';
-import { createFakePlaces, createFastClock, eastward, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
-import { findAlong, groundOf, within } from '@/testing/findAlong';
+import {
+  createFakePlaces,
+  createFastClock,
+  eastward,
+  feature,
+  LAKE,
+  routeAlong,
+  WATERFALL,
+} from '@/testing/fakePlaces';
+import { findAlong, guideOf, guidePlace, repositoryOf, within } from '@/testing/findAlong';
+
+import { createPlaceRepository } from './placeRepository';
+import { previewRoutes } from './preview';
+import { NOT_RUNNING, searchPlaces } from './search';
 
 const NINETY_MILES = eastward(1.81);
 const LAKES = [-120.8, -120.1, -119.4].map((lon, n) => feature(`Lake ${n + 1}`, LAKE, 44.02, lon));
+const begin = (repository, options) =>
+  searchPlaces({ repository, line: createRouteLine(NINETY_MILES), scope: within(15), ...options });
 const names = ({ discoveries }) => discoveries.map(({ name }) => name).sort();
 const isInSecondChunk = (cell) => cellBounds(cell)[0] > -120.36 && cellBounds(cell)[0] < -119.76;
 
 test('highlights of the whole route come first, and no ground is asked for twice', async () => {
   const { places, requests } = createFakePlaces([...LAKES, feature('End Falls', WATERFALL, 44, -119.2)]);
-  const ground = groundOf(places);
+  const repository = repositoryOf(places);
   const lists = [];
-  const { search } = await findAlong(ground, NINETY_MILES, {
+  const { search } = await findAlong(repository, NINETY_MILES, {
     scope: within(5),
     onChange: (found) => lists.push(names(found)),
   });
   expect(lists.find(({ length }) => length > 0)).toEqual(['End Falls']);
-  await search.setScope(within(25));
-  await findAlong(ground, eastward(1.5, 44.2));
-  await findAlong(ground, [[-120.1, 44.3]], { scope: within(25) });
+  search.setScope(within(25));
+  await search.settled();
+  await findAlong(repository, eastward(1.5, 44.2));
+  await findAlong(repository, [[-120.1, 44.3]], { scope: within(25) });
   const asked = requests.flatMap(({ cells, layers }) =>
     cells.flatMap((cell) => layers.map((layer) => `${layer}${cell}`)),
   );
@@ -32,12 +48,12 @@ test('narrowing answers at once, with no request', async () => {
     feature('Near', LAKE, 44.05, -120.5),
     feature('Far', LAKE, 44.3, -120.5),
   ]);
-  const { seen, search } = await findAlong(groundOf(places), eastward(), { scope: within(25) });
+  const { seen, search } = await findAlong(repositoryOf(places), eastward(), { scope: within(25) });
   expect(names(seen)).toEqual(['Far', 'Near']);
   requests.length = 0;
-  const narrowing = search.setScope(within(5));
+  search.setScope(within(5));
   expect([names(seen), seen.unsearched]).toEqual([['Near'], []]);
-  await narrowing;
+  await search.settled();
   expect(requests).toEqual([]);
 });
 
@@ -47,7 +63,7 @@ test('a chunk that keeps timing out is split, then named, and a retry asks only 
     if (layers.includes('lake') && cells.some(isInSecondChunk))
       throw new ServiceFailure('tooHeavy', 'Timed out');
   };
-  const { seen, search } = await findAlong(groundOf(places), NINETY_MILES);
+  const { seen, search } = await findAlong(repositoryOf(places), NINETY_MILES);
   expect([names(seen), seen.unsearched, seen.progress.failure]).toEqual([
     ['Lake 1', 'Lake 3'],
     [[50_000, 100_000]],
@@ -56,7 +72,8 @@ test('a chunk that keeps timing out is split, then named, and a retry asks only 
 
   delete control.fault;
   requests.length = 0;
-  await search.retry();
+  search.retry();
+  await search.settled();
   expect([names(seen), seen.unsearched]).toEqual([['Lake 1', 'Lake 2', 'Lake 3'], []]);
   expect(requests.map(({ cells }) => cells.every(isInSecondChunk))).toEqual([true]);
 });
@@ -71,7 +88,7 @@ test('with three requests in four throttled, everything arrives and each pause i
     failedAt = ++count % 4 ? clock.now() : null;
     if (failedAt) throw new ServiceFailure('busy', 'Throttled', 30_000);
   };
-  const { seen } = await findAlong(groundOf(places, clock), NINETY_MILES);
+  const { seen } = await findAlong(repositoryOf(places, clock), NINETY_MILES);
   expect([names(seen), seen.unsearched]).toEqual([['Falls', 'Lake 1', 'Lake 2', 'Lake 3'], []]);
   expect(Math.min(...waits)).toBeGreaterThanOrEqual(30_000);
 });
@@ -85,7 +102,7 @@ test.each([
   control.fault = () => {
     throw new ServiceFailure(kind, kind);
   };
-  const { seen } = await findAlong(groundOf(places), NINETY_MILES);
+  const { seen } = await findAlong(repositoryOf(places), NINETY_MILES);
   expect(requests).toHaveLength(tries);
   expect(seen.progress).toMatchObject({ isRunning: false, failure: kind, oldestAnswerAt: null });
   expect(seen.unsearched).toEqual([[0, expect.closeTo(144_775, -2)]]);
@@ -96,7 +113,7 @@ test('the cache outlives a restart, expires, and a damaged file is asked for aga
   const { places, requests } = createFakePlaces(LAKES);
   async function requestsAfterRestart() {
     requests.length = 0;
-    const { seen } = await findAlong(groundOf(places, clock, createMemoryStore(values)), NINETY_MILES);
+    const { seen } = await findAlong(repositoryOf(places, clock, createMemoryStore(values)), NINETY_MILES);
     expect(names(seen)).toEqual(['Lake 1', 'Lake 2', 'Lake 3']);
     return requests.length;
   }
@@ -111,9 +128,9 @@ test('the cache outlives a restart, expires, and a damaged file is asked for aga
 
 test('a favoured stretch is searched first', async () => {
   const { places, requests } = createFakePlaces(LAKES);
-  const { search } = await findAlong(groundOf(places), NINETY_MILES, { isHeldOnly: true });
-  search.favour([110_000, 140_000]);
-  await search.retry();
+  const search = begin(repositoryOf(places));
+  search.searchFirst([110_000, 140_000]);
+  await search.settled();
   expect(requests[1].cells).toContain(cellAt(LAKES[2]));
 });
 
@@ -123,7 +140,7 @@ test('places on both sides of the antimeridian are found', async () => {
     feature('East', LAKE, 66.02, -179.8),
   ]);
   const { seen } = await findAlong(
-    groundOf(places),
+    repositoryOf(places),
     [
       [179.7, 66],
       [-179.7, 66],
@@ -141,9 +158,10 @@ test('a park that holds the whole search is found, and is still listed from the 
   places.parksAround = async ({ lat, lon }) => [
     feature('Vast Park', { boundary: 'national_park' }, lat, lon),
   ];
-  const ground = groundOf(places);
-  for (const isHeldOnly of [false, true]) {
-    const { seen } = await findAlong(ground, eastward(0.1), { isHeldOnly });
+  const repository = repositoryOf(places);
+  for (let visit = 0; visit < 2; visit++) {
+    const { seen } = await findAlong(repository, eastward(0.1));
+    places.parksAround = async () => [];
     expect(seen.discoveries).toMatchObject([{ name: 'Vast Park', offRouteM: expect.closeTo(0) }]);
   }
 });
@@ -151,13 +169,127 @@ test('a park that holds the whole search is found, and is still listed from the 
 test('a failed lookup of enclosing parks is a named gap, and a retry asks only for it', async () => {
   const { places, requests } = createFakePlaces(LAKES);
   places.parksAround = () => Promise.reject(new ServiceFailure('busy', 'Busy'));
-  const { seen, search } = await findAlong(groundOf(places), NINETY_MILES);
+  const { seen, search } = await findAlong(repositoryOf(places), NINETY_MILES);
   expect([names(seen).length, seen.unsearched, seen.progress.failure]).toEqual([3, [[0, 1609.34]], 'busy']);
 
   places.parksAround = async ({ lat, lon }) => [
     feature('Vast Park', { boundary: 'national_park' }, lat, lon),
   ];
   requests.length = 0;
-  await search.retry();
+  search.retry();
+  await search.settled();
   expect([names(seen).at(-1), seen.unsearched, requests]).toEqual(['Vast Park', [], []]);
+});
+
+const GUIDE = guideOf([guidePlace('Lake 2', 'lake', 44.021, -120.1, { tier: 2, line: 'Clear and cold' })]);
+const failWith = (failure) => () => {
+  throw failure;
+};
+
+test('with no place server the guide is the whole answer: no request, gap, failure or spinner', async () => {
+  const { places, requests } = createFakePlaces(LAKES);
+  const servers = { current: () => ({ osrmUrl: 'https://osrm.invalid' }), onChange: () => undefined };
+  const repository = createPlaceRepository({
+    places,
+    servers,
+    clock: createFastClock(),
+    cacheFiles: createMemoryStore(),
+  });
+  const shown = [];
+  await begin(repository, {
+    guide: GUIDE,
+    onChange: (found, progress) => shown.push([names(found), progress]),
+  }).settled();
+  expect([shown, requests]).toEqual([[[['Lake 2'], NOT_RUNNING]], []]);
+});
+
+test('guide places show before any request, and stay when the server cannot be reached', async () => {
+  const { places, requests, control } = createFakePlaces(LAKES);
+  control.fault = failWith(new ServiceFailure('offline', 'No answer'));
+  const shown = [];
+  const onChange = (found) => shown.push([names(found), requests.length]);
+  const { findings, progress } = await begin(repositoryOf(places), { guide: GUIDE, onChange }).settled();
+  expect([shown[0], names(findings), progress.failure]).toEqual([[['Lake 2'], 0], ['Lake 2'], 'offline']);
+});
+
+test('chunks that keep dropping their connection block no others, on a retry either', async () => {
+  const { places, control } = createFakePlaces([...LAKES, feature('Last Lake', LAKE, 44.02, -117.1)]);
+  const dropping =
+    (isBad) =>
+    ({ cells }) =>
+      cells.some(isBad) && failWith(new ServiceFailure('offline', 'Dropped'))();
+  control.fault = dropping(isInSecondChunk);
+  const one = await findAlong(repositoryOf(places), NINETY_MILES);
+  expect([names(one.seen), one.seen.unsearched]).toEqual([['Lake 1', 'Lake 3'], [[50_000, 100_000]]]);
+
+  // So many in a row look like no network at all, so only the retry gets past them.
+  control.fault = dropping((cell) => cellBounds(cell)[0] < -118.6);
+  const { seen, search } = await findAlong(repositoryOf(places), eastward(4));
+  search.retry();
+  await search.settled();
+  expect([names(seen), seen.unsearched]).toEqual([['Last Lake'], [[0, 200_000]]]);
+});
+
+test('a silent server is named after 15 s, each pause says when it ends, and three time-outs end the search', async () => {
+  const clock = createFastClock(0);
+  const { places } = createFakePlaces(LAKES);
+  places.placesAlong = () => clock.sleep(15_000).then(failWith(new ServiceTimeout('tooHeavy', 30_000)));
+  const pauses = [];
+  const onChange = (_, { hasTimedOut, pausedUntil }) =>
+    pausedUntil && pauses.push([clock.now(), hasTimedOut, pausedUntil]);
+  const { progress } = await begin(repositoryOf(places, clock), { onChange }).settled();
+  expect(pauses).toEqual([
+    [15_000, true, 45_000],
+    [60_000, true, 90_000],
+  ]);
+  expect([clock.now(), progress]).toMatchObject([
+    105_000,
+    { isRunning: false, hasTimedOut: true, pausedUntil: null },
+  ]);
+});
+
+test.each([
+  ['cancelling', (search) => search.cancel()],
+  ['deleting all data', (_search, repository) => repository.clear()],
+])('%s stops the request, keeps nothing of it and lets the next search through', async (_, stop) => {
+  const files = new Map();
+  const { places } = createFakePlaces(LAKES);
+  const repository = repositoryOf(places, createFastClock(), createMemoryStore(files));
+  const { placesAlong } = places;
+  const asked = new Promise((tell) => {
+    places.placesAlong = (_chunk, _layers, signal) => new Promise((answer) => tell({ signal, answer }));
+  });
+  const search = begin(repository);
+  const { signal, answer } = await asked;
+  await stop(search, repository);
+  expect(signal.aborted).toBe(true);
+
+  places.placesAlong = placesAlong;
+  expect(names((await findAlong(repository, [[-120.1, 44]])).seen)).toEqual(['Lake 2']);
+  answer([feature('Late Falls', WATERFALL, 44, -120.5)]);
+  expect(names((await search.settled()).findings)).toEqual([]);
+  expect([...files.values()].join()).not.toContain('Late Falls');
+});
+
+test('around a point, `nearby` answers for fresh ground and is not asked where some is cached', async () => {
+  const { places } = createFakePlaces(LAKES);
+  const nearby = jest.spyOn(places, 'nearby');
+  const repository = repositoryOf(places);
+  for (const lon of [-120.1, -120.05]) {
+    const { seen } = await findAlong(repository, [[lon, 44]], { scope: within(5) });
+    expect(names(seen)).toEqual(['Lake 2']);
+  }
+  expect(nearby.mock.calls).toEqual([[44, -120.1, 5 * 1609.34, expect.anything()]]);
+});
+
+test('a preview has the guide at once, adds the highlights of the server, and tells its failure from none', async () => {
+  const { places, control } = createFakePlaces([...LAKES, feature('Falls', WATERFALL, 44, -120)]);
+  const options = { guide: GUIDE, routes: [routeAlong(NINETY_MILES)], scope: within(15) };
+  const withServer = () => previewRoutes({ ...options, repository: repositoryOf(places) });
+  expect(await previewRoutes(options)).toMatchObject([
+    { states: ['Oregon'], highlights: [{ name: 'Lake 2' }] },
+  ]);
+  expect(await withServer()).toMatchObject([{ highlights: [{ name: 'Lake 2' }, { name: 'Falls' }] }]);
+  control.fault = failWith(new ServiceFailure('busy', 'Busy'));
+  await expect(withServer()).rejects.toMatchObject({ kind: 'busy' });
 });

@@ -1,216 +1,219 @@
-import { METRES_PER_MILE, toLatLon } from '@/lib/geo/point';
-import type { RouteLine } from '@/lib/geo/routeLine';
-import { loadStateAtlas, type StateAtlas } from '@/lib/geo/states';
-import { ServiceFailure } from '@/lib/places/failure';
-import type { Layer } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import type { Guide } from '@/lib/places/atlas/guide';
+import { isAbort, stopIfAborted } from '@/lib/time/abort';
+import { systemClock } from '@/lib/time/clock';
 
-import { lacking, type Ground } from './ground';
-import type { Parcel, ParcelLabel } from './parcelCache';
-import { halve, highlightCells, joinStretches, planChunks, type PlannedChunk } from './plan';
-import { createPool } from './pool';
-import { createRetryPolicy, type Attempt } from './retries';
-import type { Discovery, Findings, Scope, SearchProgress, Stretch } from './types';
+import { checkBorders, type StateAnswerStore } from './borders';
+import type { Coverage } from './coverage';
+import { isWithin, NO_FILTER, stretchOf } from './filter';
+import { createKnowledge, type KnowledgeOptions } from './knowledge';
+import type { PlaceRepository } from './placeRepository';
+import { createCacheSource } from './sources/cacheSource';
+import { createGuideSource } from './sources/guideSource';
+import { createServerSource } from './sources/serverSource';
+import type { Source, SourceRequest } from './sources/types';
+import type { Filter, Findings, Query, Scope, SearchProgress, Stretch } from './types';
 
-export const QUEST_CAP = 300;
-export const NO_FINDINGS: Findings = { discoveries: [], found: 0, unsearched: [] };
 export const NOT_RUNNING: SearchProgress = {
   isRunning: false,
+  isAskingServer: false,
   chunksDone: 0,
   chunksTotal: 0,
+  unsearched: [],
   failure: null,
+  hasTimedOut: false,
+  pausedUntil: null,
   oldestAnswerAt: null,
 };
 
-export interface SearchOptions {
-  ground: Ground;
-  line: RouteLine;
-  scope: Scope;
-  cap: number;
-  onChange(findings: Findings, progress: SearchProgress): void;
-  routeDistanceM?: number;
-  /** Places that stay listed whatever else is found. */
-  kept?: () => readonly Discovery[];
-  /** Begins with what the phone holds and asks for nothing until `retry` or `setScope`. */
-  isHeldOnly?: boolean;
-  loadAtlas?: () => Promise<Pick<StateAtlas, 'stateAt'>>;
+export interface StoredSource extends Source {
+  /** Whether it holds all that this server would add to the list. */
+  answers(query: Query, server: string): boolean;
 }
 
-type Job = Attempt & { chunk: PlannedChunk; cells: number[] };
+/** Leave a source out to search without it. */
+export interface SearchOptions extends KnowledgeOptions {
+  stored?: StoredSource;
+  guide?: Guide;
+  /** The cache and the server. They add nothing while no place server is set. */
+  repository?: PlaceRepository;
+  scope: Scope;
+  filter?: Filter;
+  /** With this, the search server is asked for the state of places near a border. */
+  stateAnswers?: StateAnswerStore;
+  onChange?(findings: Findings, progress: SearchProgress): void;
+}
 
-/** Waterfalls are all highlights, so they need no layer of their own. */
-const layersFor = ({ categories }: Scope): Layer[] => [
-  'highlights',
-  ...categories.filter((name) => name !== 'waterfall'),
-];
+function ignoreAbort(error: unknown) {
+  if (!isAbort(error)) throw error;
+}
 
-/** Finds places along a line, or around it if it is one point: highlights first, then chunk by chunk. */
+/** One search of a line, over its sources in order. Call `stop` when it is no longer wanted. */
 export function searchPlaces(options: SearchOptions) {
-  const {
-    ground,
-    line,
-    cap,
-    onChange,
-    kept,
-    routeDistanceM = line.lengthM,
-    loadAtlas = loadStateAtlas,
-  } = options;
-  const poolReady = loadAtlas().then((atlas) => createPool(line, routeDistanceM, atlas));
-  const start = toLatLon(line.path[0]!);
-  /** Stands for the parks that enclose the start, so that a failure to find them is a gap like any other. */
-  const enclosure: PlannedChunk = { stretch: [0, Math.min(METRES_PER_MILE, line.lengthM)], cells: [] };
-  const known = new Set<ParcelLabel>();
-  let pool: Awaited<typeof poolReady> | undefined;
-  let scope = options.scope;
-  let progress = NOT_RUNNING;
-  let open: Set<PlannedChunk> | undefined;
-  let favoured: Stretch | undefined;
+  const { line, stored, guide, repository, stateAnswers, onChange } = options;
+  const life = new AbortController();
+  const knowledge = createKnowledge(options, life.signal);
+  const local = [stored, guide && createGuideSource(guide)].filter((source) => source !== undefined);
+  const remote = repository ? [createCacheSource(repository), createServerSource(repository)] : [];
+  const wholeLine = (): Stretch[] => (repository?.server() ? [[0, line.lengthM]] : []);
+  let query: Query = { scope: options.scope, filter: options.filter ?? NO_FILTER };
+  let progress: SearchProgress = { ...NOT_RUNNING, unsearched: wholeLine() };
+  let covered = new Set<Coverage>();
+  let focus: Stretch | null = null;
   let run = new AbortController();
-  let absorbing = Promise.resolve();
+  let reading = Promise.resolve();
+  let running = Promise.resolve();
+  let detouring = Promise.resolve();
+  let isShowing = false;
 
-  function report(change: Partial<SearchProgress> = {}) {
+  const isAnswered = () => stored?.answers(query, repository?.server() ?? '') ?? false;
+  const current = () => ({
+    findings: knowledge.findings(query),
+    progress: isAnswered() ? { ...progress, unsearched: [], failure: null } : progress,
+  });
+
+  function show(change: Partial<SearchProgress> = {}) {
     progress = { ...progress, ...change };
-    const whole: Stretch = [0, line.lengthM];
-    const unsearched = open ? joinStretches([...open].map(({ stretch }) => stretch)) : [whole];
-    onChange({ ...(pool?.choose(scope, cap, kept?.() ?? []) ?? NO_FINDINGS), unsearched }, progress);
+    if (life.signal.aborted || !isShowing) return;
+    const now = current();
+    onChange?.(now.findings, now.progress);
+    detouring = detouring.then(showDetours, showDetours).catch(ignoreAbort);
   }
 
-  function absorb(parcels: readonly Parcel[]): Promise<void> {
-    return (absorbing = absorbing.then(async () => {
-      const target = (pool = await poolReady);
-      for (const { label, features } of parcels.filter((parcel) => !known.has(parcel.label))) {
-        await forEachInSlices(features, target.add);
-        known.add(label);
-        progress = {
-          ...progress,
-          oldestAnswerAt: Math.min(progress.oldestAnswerAt ?? Infinity, label.fetchedAt),
-        };
-      }
-      await target.settle();
-    }));
+  async function showDetours() {
+    const listed = () => [...current().findings.discoveries, ...current().findings.sideTrips];
+    if (!options.drive || listed().every(({ detour }) => detour !== undefined)) return;
+    // The rows are drawn first.
+    await systemClock.sleep(0);
+    stopIfAborted(life.signal);
+    if (await knowledge.learnDetours(listed())) show();
   }
 
-  async function search(signal: AbortSignal, isHeldOnly: boolean) {
-    const layers = layersFor(scope);
-    const policy = createRetryPolicy();
-    const tell = (change?: Partial<SearchProgress>) => signal.aborted || report(change);
-    const isCovered = async (cells: number[], wanted = layers) =>
-      (await lacking(cells, wanted, [...known])).size === 0;
+  function requestFor(signal: AbortSignal): SourceRequest {
+    return {
+      line,
+      signal,
+      covered,
+      isAnswered,
+      scope: query.scope,
+      focus: () => focus,
+      report: (change) => void (signal.aborted || show(change)),
+      async give(answers) {
+        for (const { features, coverage } of answers) {
+          stopIfAborted(signal);
+          if (coverage && covered.has(coverage)) continue;
+          await knowledge.add(features);
+          if (coverage && coverage.server === repository?.server()) covered.add(coverage);
+          if (coverage)
+            progress = {
+              ...progress,
+              oldestAnswerAt: Math.min(progress.oldestAnswerAt ?? Infinity, coverage.fetchedAt),
+            };
+        }
+        stopIfAborted(signal);
+      },
+    };
+  }
 
-    async function ask(answer: Promise<Parcel[]>, attempt: Attempt) {
-      try {
-        await absorb(await answer);
-        policy.succeeded();
-        return 'done';
-      } catch (error) {
-        if (!(error instanceof ServiceFailure)) throw error;
-        tell({ failure: error.kind });
-        return policy.failed(error, attempt);
-      }
-    }
-
+  /** Only `stop` cuts these short: a cancelled search still lists what the phone has. */
+  async function readLocal() {
     // The tap that started the search is answered first.
-    await ground.clock.sleep(0);
-    const wide = await highlightCells(line, scope.rangeMiles);
-    await absorb(await ground.held(wide, layers, known));
-    if (known.size > 0) tell();
-    const planning = planChunks(line, scope.rangeMiles);
-    let outcome: Awaited<ReturnType<typeof ask>> = 'done';
-    // Around a point the near ring comes first. If the highlights fail, the chunks bring them along.
-    if (!isHeldOnly && line.lengthM > 0 && !(await isCovered(wide, ['highlights']))) {
-      for (let tries = 1; tries <= 2 && !signal.aborted; tries++) {
-        if (outcome !== 'done') await ground.clock.sleep(outcome.pauseMs);
-        outcome = await ask(ground.obtain(wide, ['highlights'], known, signal), { tries, splits: 0 });
-        if (outcome === 'done') tell({ failure: null });
-        if (outcome === 'done' || outcome.step !== 'retry') break;
-      }
-    }
+    await systemClock.sleep(0);
+    for (const source of local) await source.gather(requestFor(life.signal));
+    isShowing = true;
+  }
 
-    const chunks = await planning;
-    const remaining = new Set<PlannedChunk>();
-    if (scope.categories.includes('park')) {
-      const parks = await ground.parksAround(start, true);
-      if (parks.length > 0) await absorb(parks);
-      else remaining.add(enclosure);
+  async function gather(signal: AbortSignal) {
+    await (reading = reading.then(readLocal, readLocal));
+    const request = requestFor(signal);
+    for (const source of repository?.server() ? remote : []) {
+      show();
+      stopIfAborted(signal);
+      await source.gather(request);
     }
-    for (const chunk of chunks) if (!(await isCovered(chunk.cells))) remaining.add(chunk);
-    if (signal.aborted) return;
-    open = remaining;
-    const counts = () => ({
-      chunksTotal: chunks.length,
-      chunksDone: chunks.filter((chunk) => !remaining.has(chunk)).length,
+    show(signal.aborted ? {} : { isRunning: false, isAskingServer: false });
+    if (!repository || !stateAnswers) return;
+    const onState = (id: string, state: string) => knowledge.setState(id, state).then(() => show());
+    await checkBorders(current().findings.discoveries, {
+      repository,
+      answers: stateAnswers,
+      onState,
+      signal,
     });
-    tell(counts());
+  }
 
-    const jobs: Job[] = isHeldOnly
-      ? []
-      : [...chunks, enclosure]
-          .filter((chunk) => remaining.has(chunk))
-          .map((chunk) => ({ chunk, cells: chunk.cells, tries: 0, splits: 0 }));
-    const isFavoured = ({ chunk: { stretch }, splits }: Job) =>
-      splits === 0 && favoured !== undefined && stretch[1] > favoured[0] && stretch[0] < favoured[1];
-    let lastFailure = progress.failure;
-    while (jobs.length > 0 && !signal.aborted && (outcome === 'done' || outcome.step !== 'giveUp')) {
-      if (outcome !== 'done') await ground.clock.sleep(outcome.pauseMs);
-      const job = jobs.splice(Math.max(0, jobs.findIndex(isFavoured)), 1)[0]!;
-      job.tries++;
-      const answer =
-        job.chunk === enclosure
-          ? ground.parksAround(start, false)
-          : ground.obtain(job.cells, layers, known, signal);
-      outcome = await ask(answer, job);
-      if (outcome === 'done') {
-        if (await isCovered(job.chunk.cells)) remaining.delete(job.chunk);
-        tell({ ...counts(), failure: null });
-        continue;
-      }
-      lastFailure = progress.failure;
-      if (outcome.step === 'retry') jobs.unshift(job);
-      if (outcome.step === 'split') {
-        jobs.push(...halve(job.cells).map((cells) => ({ ...job, cells, tries: 0, splits: job.splits + 1 })));
-      }
+  async function settled() {
+    for (let [ran, detoured]: unknown[] = []; ran !== running || detoured !== detouring;) {
+      await (ran = running);
+      await (detoured = detouring);
     }
-
-    tell({ isRunning: false, failure: remaining.size > 0 ? lastFailure : null });
+    return current();
   }
 
-  let done: Promise<void>;
-  function restart(isHeldOnly = false) {
+  function restart(change?: Partial<SearchProgress>) {
     run.abort();
+    if (life.signal.aborted) return;
     run = new AbortController();
-    progress = { ...progress, isRunning: true, failure: null };
-    return (done = search(run.signal, isHeldOnly));
+    running = gather(run.signal).catch(ignoreAbort);
+    show({ ...change, isRunning: true, failure: null, pausedUntil: null });
   }
-  restart(options.isHeldOnly);
+
+  for (const [id, state] of Object.entries(stateAnswers?.read() ?? {}))
+    if (state) void knowledge.setState(id, state);
+  const stopFollowing = repository?.onServerChange(() => {
+    // The places found stay, but one server's answers cover no ground for another.
+    covered = new Set();
+    restart({ ...NOT_RUNNING, unsearched: wholeLine() });
+  });
+  restart();
 
   return {
-    get done() {
-      return done;
+    /** Resolves with the result once the sources, the border checks and the detours are done. */
+    settled,
+    best: knowledge.best,
+    /** The best places in scope whatever the filter, each with its detour. */
+    candidates: () => reading.then(() => knowledge.bestWithDetours(query.scope)),
+    /** Asks again for just the ground that is missing. */
+    retry: () => restart(),
+    /** What is known answers at once; only new ground or categories are asked for. */
+    setScope(scope: Scope) {
+      const isNarrower = isWithin(scope, query.scope);
+      query = { ...query, scope };
+      restart(isNarrower ? {} : { unsearched: wholeLine() });
     },
+    setFilter(filter: Filter) {
+      const wasAnswered = isAnswered();
+      query = { ...query, filter };
+      focus =
+        filter.stretch ??
+        (filter.segment && stretchOf(filter.segment, options.routeDistanceM ?? line.lengthM));
+      // A stored list holds the best of everything, which is not the best of one state or category.
+      if (wasAnswered && !isAnswered() && progress.unsearched.length > 0 && !progress.isAskingServer)
+        restart();
+      else show();
+    },
+    /** Asks the server for this stretch before the rest. */
+    searchFirst: (stretch: Stretch) => void (focus = stretch),
+    /** Stops asking. What is known stays, and what is not is named as unsearched. */
     cancel() {
       run.abort();
-      if (progress.isRunning) report({ isRunning: false });
+      show({ isRunning: false, isAskingServer: false, pausedUntil: null });
     },
-    /** Asks again for just the ground that is missing. */
-    retry() {
-      restart();
-      report();
-      return done;
-    },
-    /** What is already found answers at once; only new ground or categories are asked for. */
-    setScope(next: Scope, isHeldOnly = false) {
-      if (!isWithin(next, scope)) open = undefined;
-      scope = next;
-      restart(isHeldOnly);
-      report();
-      return done;
-    },
-    favour(stretch: Stretch) {
-      favoured = stretch;
+    stop() {
+      life.abort();
+      run.abort();
+      stopFollowing?.();
     },
   };
 }
 
-export const isWithin = (inner: Scope, outer: Scope) =>
-  inner.rangeMiles <= outer.rangeMiles &&
-  inner.categories.every((category) => outer.categories.includes(category));
+export type Search = ReturnType<typeof searchPlaces>;
+
+/** A whole search in one call, for the tools. */
+export async function findPlaces(options: SearchOptions) {
+  let answers = {};
+  const search = searchPlaces({
+    stateAnswers: { read: () => answers, write: (next) => (answers = next) },
+    ...options,
+  });
+  return search.settled().finally(search.stop);
+}

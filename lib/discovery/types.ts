@@ -25,25 +25,78 @@ export interface MeasuredPlace extends Place {
 
 export interface Discovery extends MeasuredPlace {
   category: Category;
-  /** What a visit adds by the bundled roads: absent until worked out, null where no road is known. */
+  /**
+   * What a visit adds by the bundled roads, or around a point the drive there. Absent until worked out,
+   * null where no road is known.
+   */
   detour?: RoadDetour | null;
+  /** How many minor places are listed under this one. `Filter.under` shows them. */
+  foldedCount?: number;
 }
 
 export type Stretch = [fromM: number, toM: number];
 
+/** Narrows what is shown of a scope. It never changes what is searched for. */
+export interface Filter {
+  segment: Segment | null;
+  /** Any part of the route, such as one day's drive. */
+  stretch: Stretch | null;
+  /** A state's name, or "Unknown". */
+  state: string | null;
+  categories: readonly Category[] | null;
+  /** Words of the name or the kind, as typed. */
+  name: string;
+  /** A place's id, for that place and those folded under it. */
+  under: string | null;
+}
+
+export interface Query {
+  scope: Scope;
+  filter: Filter;
+}
+
+/** What each choice of a filter would find, with the other filters left as they are. */
+export interface Counts {
+  segments: Record<Segment, number>;
+  categories: Record<Category, number>;
+  /** In driving order, "Unknown" last. */
+  states: { state: string; count: number }[];
+  /** With no filter at all. */
+  inScope: number;
+}
+
+export interface PickedPlace {
+  place: Discovery;
+  reason: string;
+}
+
 export interface Findings {
+  /** The best places that pass the filter, in no order. */
   discoveries: Discovery[];
-  /** How many places were in scope before the best were chosen. */
+  /** Minor places that are listed under another, not in rows of their own. */
+  folded: Discovery[];
+  /** How many pass the filter, whether listed, folded or left out. */
   found: number;
-  unsearched: Stretch[];
+  counts: Counts;
+  picks: PickedPlace[];
+  /** Places worth a trip that lie just beyond the range. */
+  sideTrips: Discovery[];
 }
 
 export interface SearchProgress {
   isRunning: boolean;
+  /** Running, and past what the phone holds: the only time to show a spinner. */
+  isAskingServer: boolean;
   chunksDone: number;
   chunksTotal: number;
+  /** What the place server has yet to answer for. Empty when none is set. */
+  unsearched: Stretch[];
   /** The latest failure: being waited out while running, else the cause of what is unsearched. */
   failure: FailureKind | null;
-  /** When the oldest answer in use was fetched; null before the first. */
+  /** That failure was 15 s of silence. */
+  hasTimedOut: boolean;
+  /** When a search that is waiting out a failure goes on. */
+  pausedUntil: number | null;
+  /** When the oldest server answer in use was fetched; null before the first. */
   oldestAnswerAt: number | null;
 }

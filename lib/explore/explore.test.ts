@@ -1,11 +1,10 @@
-import { createGround } from '@/lib/discovery/ground';
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import { ServiceFailure } from '@/lib/places/failure';
 import type { PlaceService } from '@/lib/places/types';
 import { createPosition } from '@/lib/position/position';
 import type { FixResult, LocationPermission } from '@/lib/position/types';
-import { createMemoryStore } from '@/lib/storage/keyValue';
 import { createFakePlaces, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
+import { guideOf, repositoryOf } from '@/testing/findAlong';
 
 import { createExplore } from './explore';
 import { compassDirection } from './nearby';
@@ -30,8 +29,13 @@ function setUp(fix: FixResult | Promise<FixResult> = FIX, permission: LocationPe
     watch: jest.fn(),
     openSettings: jest.fn(),
   };
-  const ground = createGround({ places, files: createMemoryStore(), clock });
-  const explore = createExplore({ ground, position: createPosition({ location, clock }), clock });
+  const repository = repositoryOf(places, clock);
+  const explore = createExplore({
+    repository,
+    guide: guideOf([]),
+    position: createPosition({ location, clock }),
+    clock,
+  });
   return { explore, location, placesAlong, state: explore.store.getState };
 }
 

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { sortPlaces } from '@/lib/discovery/filter';
-import type { Ground } from '@/lib/discovery/ground';
+import type { PlaceRepository } from '@/lib/discovery/placeRepository';
 import { NOT_RUNNING } from '@/lib/discovery/search';
 import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
 import { distanceM, type LatLon } from '@/lib/geo/point';
+import type { Guide } from '@/lib/places/atlas/guide';
 import { CATEGORIES, type Category, type Spot } from '@/lib/places/types';
 import type { PositionStore } from '@/lib/position/position';
 import type { Clock } from '@/lib/time/clock';
@@ -49,29 +50,31 @@ const BLANK: ExploreState = {
 };
 
 interface Dependencies {
-  ground: Ground;
+  repository: PlaceRepository;
+  guide: Guide;
   position: Pick<PositionStore, 'checkPermission' | 'currentFix'>;
   clock: Clock;
 }
 
-export function createExplore({ ground, position, clock }: Dependencies) {
+export function createExplore({ repository, guide, position, clock }: Dependencies) {
   const store = createStore<ExploreState>(() => BLANK);
   let nearby: ReturnType<typeof searchAround> | undefined;
   let latestMove = 0;
 
   const scope = () => ({ rangeMiles: store.getState().rangeMiles, categories: CATEGORIES });
 
-  function centreOn(centre: NonNullable<ExploreState['centre']>) {
+  async function centreOn(centre: NonNullable<ExploreState['centre']>) {
     latestMove++;
-    nearby?.cancel();
+    nearby?.stop();
     store.setState({ centre, places: [], progress: { ...NOT_RUNNING, isRunning: true } });
     nearby = searchAround(centre, {
-      ground,
+      repository,
+      guide,
       scope: scope(),
-      onChange: ({ discoveries }, progress) =>
-        store.setState({ places: sortPlaces(discoveries, 'closest'), progress }),
+      onChange: ({ discoveries, folded }, progress) =>
+        store.setState({ places: sortPlaces([...discoveries, ...folded], 'closest'), progress }),
     });
-    return nearby.done;
+    await nearby.settled();
   }
 
   function isListedAround(point: LatLon) {
@@ -122,15 +125,17 @@ export function createExplore({ ground, position, clock }: Dependencies) {
     },
     async setRange(rangeMiles: RangeMiles) {
       store.setState({ rangeMiles });
-      await nearby?.setScope(scope());
+      nearby?.setScope(scope());
+      await nearby?.settled();
     },
     setCategories: (categories: readonly Category[]) => store.setState({ categories }),
     async retry() {
-      await nearby?.retry();
+      nearby?.retry();
+      await nearby?.settled();
     },
     reset() {
       latestMove++;
-      nearby?.cancel();
+      nearby?.stop();
       nearby = undefined;
       store.setState(BLANK);
     },

@@ -13,7 +13,7 @@ import {
   routeAlong,
   WATERFALL,
 } from '@/testing/fakePlaces';
-import { groundOf, within } from '@/testing/findAlong';
+import { repositoryOf, within } from '@/testing/findAlong';
 import { createPlanner } from '@/lib/planner/planner';
 
 import formatOne from './format1.fixture.json';
@@ -47,7 +47,7 @@ async function launch(values = new Map(), storage = createMemoryStore(values)) {
   const settings = createSettings({ records, builtInServers: null });
   const secureCount = { read: async () => null, write: async () => undefined };
   const unlock = createUnlock({ settings, secureCount, billing: { watch: async () => undefined } });
-  const parts = { records, clock, unlock, places: fake.places, ground: groundOf(fake.places, clock) };
+  const parts = { records, clock, unlock, places: fake.places, repository: repositoryOf(fake.places, clock) };
   const quests = createQuests({ ...parts, newId: () => `id-${++ids}` });
   const questSearch = createQuestSearch({ ...parts, quests });
   const planner = createPlanner({

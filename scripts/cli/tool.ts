@@ -1,4 +1,4 @@
-import { createGround } from '@/lib/discovery/ground';
+import { createPlaceRepository } from '@/lib/discovery/placeRepository';
 import { RANGES, type Scope } from '@/lib/discovery/types';
 import { foldText } from '@/lib/format/text';
 import { bundledGuide } from '@/lib/places/atlas/guide';
@@ -38,7 +38,13 @@ export function connect() {
   const credit = servers
     ? 'Data © OpenStreetMap contributors, openstreetmap.org/copyright'
     : 'Built-in atlas';
-  return { places, credit, ground: createGround({ places, clock, files: createMemoryStore() }) };
+  const repository = createPlaceRepository({
+    places,
+    clock,
+    cacheFiles: createMemoryStore(),
+    servers: { current: () => servers, onChange: () => () => undefined },
+  });
+  return { places, credit, repository, guide: bundledGuide };
 }
 
 function readCategory(text: string): Category {

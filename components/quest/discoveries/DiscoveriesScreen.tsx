@@ -36,7 +36,7 @@ function Discoveries({ quest, open }: QuestProps) {
   const { questSearch } = useApp();
   const { top } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const listing = useListing({ quest, open });
+  const listing = useListing(quest);
   const { rows, filter, progress } = listing;
   const { line } = open;
   const tray = useRef<MapTrayHandle>(null);
@@ -68,7 +68,7 @@ function Discoveries({ quest, open }: QuestProps) {
   function jumpTo(alongM: number) {
     const gapTo = (place: Discovery) => Math.abs(place.alongRouteM - alongM);
     const [nearest] = [...rows].sort((a, b) => gapTo(a) - gapTo(b));
-    questSearch.searchFirst(alongM, alongM);
+    questSearch.searchFirst([alongM, alongM]);
     if (!nearest) return;
     if (listing.sort !== 'route') listing.setSort('route');
     listing.hold();
@@ -102,7 +102,7 @@ function Discoveries({ quest, open }: QuestProps) {
       <View style={[styles.status, { top }]}>
         <View>
           <BarText>
-            {progress.isRunning ? (
+            {progress.isAskingServer ? (
               <SearchStatus progress={progress} onCancel={questSearch.cancel} />
             ) : (
               <FreeBadge />
@@ -134,7 +134,7 @@ function Discoveries({ quest, open }: QuestProps) {
           line={line}
           places={rows}
           stops={quest.stops}
-          unsearched={listing.unsearched}
+          unsearched={progress.unsearched}
           onJump={jumpTo}
         />
         <ActionButton

@@ -24,7 +24,7 @@ export function DiscoveryList({ quest, listing, selected, header }: DiscoveryLis
   const list = useRef<FlashListRef<Discovery>>(null);
   const { rows, newCount, revision, hold } = listing;
   const { progress } = listing;
-  const gaps = gapsWithin(listing.unsearched, listing.filter, quest.routeDistanceM);
+  const gaps = gapsWithin(progress.unsearched, listing.filter, quest.routeDistanceM);
   const stopIds = new Set(quest.stops.map(({ place }) => place.id));
 
   useEffect(() => {

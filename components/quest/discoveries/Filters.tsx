@@ -12,6 +12,7 @@ import {
   useUnits,
 } from '@/components/ui';
 import { NO_FILTER } from '@/lib/discovery/filter';
+import { SEGMENTS } from '@/lib/discovery/types';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
@@ -24,7 +25,9 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
   const styles = useStyles();
   const units = useUnits();
   const [isChoosingCategories, setIsChoosingCategories] = useState(false);
-  const { filter, setFilter, thirds, states } = listing;
+  const { filter, setFilter, counts } = listing;
+  const { states } = counts;
+  const thirds = SEGMENTS.map((segment) => ({ segment, count: counts.segments[segment] }));
   const hasAllCategories = quest.categories.length === CATEGORIES.length;
 
   const isCramped = useIsCramped();

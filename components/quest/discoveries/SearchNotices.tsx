@@ -33,7 +33,7 @@ interface EmptyNoticeProps {
 
 export function EmptyNotice({ quest, listing, gaps, progress }: EmptyNoticeProps) {
   const units = useUnits();
-  switch (whyEmpty(listing.places.length, gaps, progress.isRunning)) {
+  switch (whyEmpty(listing.counts.inScope, gaps, progress.isRunning)) {
     case 'searching':
       return <Placeholder label="Finding places" />;
     case 'notSearched':

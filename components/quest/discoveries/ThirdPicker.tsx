@@ -5,13 +5,12 @@ import type { Segment } from '@/lib/discovery/types';
 import { formatSpan } from '@/lib/format/route';
 import { countOf } from '@/lib/format/text';
 import { formatWholeDistance } from '@/lib/format/units';
-import type { Listing } from './listing';
 
 const TITLE = 'Part of the route';
 const NAMES: Record<Segment, string> = { first: 'First', middle: 'Middle', last: 'Last' };
 
 interface ThirdPickerProps {
-  thirds: Listing['thirds'];
+  thirds: { segment: Segment; count: number }[];
   routeDistanceM: number;
   value: Segment | null;
   onChange: (segment: Segment | null) => void;

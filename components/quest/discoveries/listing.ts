@@ -1,51 +1,41 @@
-import {
-  applyFilter,
-  countByState,
-  sortPlaces,
-  stretchOf,
-  type Filter,
-  type Sort,
-} from '@/lib/discovery/filter';
-import { SEGMENTS, type Discovery, type Findings, type Stretch } from '@/lib/discovery/types';
+import { sortPlaces, stretchOf, type Sort } from '@/lib/discovery/filter';
+import type { Filter, Findings, Stretch } from '@/lib/discovery/types';
 
-/** The places as they stood when the list was touched, with any corrected states. */
-function heldPlaces(held: Findings, latest: Findings): Discovery[] {
-  const states = new Map(latest.discoveries.map(({ id, state }) => [id, state]));
-  return held.discoveries.map((place) => {
-    const state = states.get(place.id);
-    return state === undefined || state === place.state ? place : { ...place, state };
-  });
-}
-
-/** The rows, pins and counts, from one set of places so that they always agree. */
-export function listingOf(latest: Findings, held: Findings | null, filter: Filter, sort: Sort) {
-  const places = held ? heldPlaces(held, latest) : latest.discoveries;
-  const ids = new Set(places.map(({ id }) => id));
-  const inState = applyFilter(places, { ...filter, segment: null });
+/** The places as they stood when the list was touched, each with its latest state and detour. */
+function withLatestFacts(held: Findings, latest: Findings): Findings {
+  const byId = new Map(latest.discoveries.map((place) => [place.id, place]));
+  const refresh = (place: Findings['discoveries'][number]) => {
+    const { state, detour } = byId.get(place.id) ?? place;
+    return state === place.state && detour === place.detour ? place : { ...place, state, detour };
+  };
   return {
-    places,
-    found: (held ?? latest).found,
-    rows: sortPlaces(applyFilter(places, filter), sort),
-    /** Places that match, and wait behind the held list. */
-    newCount: applyFilter(latest.discoveries, filter).filter(({ id }) => !ids.has(id)).length,
-    states: countByState(applyFilter(places, { ...filter, state: null })),
-    thirds: SEGMENTS.map((segment) => ({
-      segment,
-      count: inState.filter((place) => place.segment === segment).length,
-    })),
+    ...held,
+    discoveries: held.discoveries.map(refresh),
+    picks: held.picks.map((pick) => ({ ...pick, place: refresh(pick.place) })),
+    sideTrips: latest.sideTrips,
   };
 }
 
-export type Listing = ReturnType<typeof listingOf>;
+/** The rows, pins, picks and counts, from one set of places so that they always agree. */
+export function listingOf(latest: Findings, held: Findings | null, sort: Sort) {
+  const { discoveries, ...rest } = held ? withLatestFacts(held, latest) : latest;
+  const ids = new Set(discoveries.map(({ id }) => id));
+  return {
+    ...rest,
+    rows: sortPlaces(discoveries, sort),
+    /** Places that wait behind the held list. */
+    newCount: latest.discoveries.filter(({ id }) => !ids.has(id)).length,
+  };
+}
 
-/** What is unsearched inside the chosen third. */
+/** What is unsearched inside the chosen third or stretch. */
 export function gapsWithin(
   unsearched: readonly Stretch[],
-  { segment }: Filter,
+  { segment, stretch }: Filter,
   routeDistanceM: number,
 ): Stretch[] {
-  const [fromM, toM] = segment ? stretchOf(segment, routeDistanceM) : [-Infinity, Infinity];
-  return unsearched.filter((gap) => gap[1] > fromM && gap[0] < toM);
+  const chosen = [stretch, segment && stretchOf(segment, routeDistanceM)];
+  return unsearched.filter((gap) => chosen.every((part) => !part || (gap[1] > part[0] && gap[0] < part[1])));
 }
 
 /** Why no row shows. Ground that is not searched is never reported as empty. */

@@ -1,23 +1,22 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
-import { NO_FILTER, stretchOf, type Filter, type Sort } from '@/lib/discovery/filter';
-import type { Findings, Scope } from '@/lib/discovery/types';
-import type { QuestProps } from '../QuestGate';
+import { NO_FILTER, type Sort } from '@/lib/discovery/filter';
+import type { Filter, Findings, Scope } from '@/lib/discovery/types';
+import type { Quest } from '@/lib/quest/types';
 import { listingOf } from './listing';
 
 /** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
-export function useListing({ quest }: QuestProps) {
+export function useListing({ id, rangeMiles, categories }: Quest) {
   const { quests, questSearch } = useApp();
-  const { findings, progress } = useStore(questSearch.store);
-  const { id, routeDistanceM, rangeMiles, categories } = quest;
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { findings, progress, filter } = useStore(questSearch.store);
   const [sort, setSort] = useState<Sort>('closest');
   const [held, setHeld] = useState<Findings | null>(null);
   const [revision, setRevision] = useState(0);
   // Holding the latest findings changes nothing, so a touch does not make the rows and pins anew.
   const behind = held === findings ? null : held;
-  const listing = useMemo(() => listingOf(findings, behind, filter, sort), [findings, behind, filter, sort]);
+  const listing = useMemo(() => listingOf(findings, behind, sort), [findings, behind, sort]);
+  useEffect(() => () => questSearch.setFilter(NO_FILTER), [questSearch]);
 
   function refresh() {
     setHeld(null);
@@ -27,19 +26,17 @@ export function useListing({ quest }: QuestProps) {
   return {
     ...listing,
     progress,
-    unsearched: findings.unsearched,
     filter,
     sort,
     /** Goes up whenever the list is made anew, and so should start from its top. */
     revision,
     refresh,
     hold() {
-      if (listing.rows.length > 0) setHeld((already) => already ?? findings);
+      if (listing.rows.length > 0 && progress.isAskingServer) setHeld((already) => already ?? findings);
     },
-    setFilter(next: Filter) {
+    setFilter(change: Partial<Filter>) {
       refresh();
-      setFilter(next);
-      if (next.segment) questSearch.searchFirst(...stretchOf(next.segment, routeDistanceM));
+      questSearch.setFilter(change);
     },
     setSort(next: Sort) {
       refresh();
@@ -51,7 +48,6 @@ export function useListing({ quest }: QuestProps) {
     },
     switchRoute(index: number) {
       refresh();
-      setFilter(NO_FILTER);
       quests.switchRoute(id, index);
     },
     retry() {

@@ -1,0 +1,82 @@
+import { foldText } from '@/lib/format/text';
+
+import type { Bucket, Candidate, CandidateIndex } from './candidateIndex';
+import { countByCategory, stateOf, UNKNOWN_STATE } from './filter';
+import type { Counts, Filter } from './types';
+
+export const sizeOf = (buckets: readonly Bucket[]) =>
+  buckets.reduce((sum, { candidates }) => sum + candidates.length, 0);
+
+/** Looks at single places only in the buckets that `isMixed`. The buckets given are left as they are. */
+export const thinOut = (
+  buckets: readonly Bucket[],
+  isMixed: (bucket: Bucket) => boolean,
+  isKept: (candidate: Candidate) => boolean,
+) =>
+  buckets
+    .map((bucket) => (isMixed(bucket) ? { ...bucket, candidates: bucket.candidates.filter(isKept) } : bucket))
+    .filter(({ candidates }) => candidates.length > 0);
+
+export const parentOf = (index: CandidateIndex, { parentId }: Candidate) =>
+  parentId === undefined ? undefined : index.find(parentId);
+
+/** Applies the parts of the filter that have no counts of their own: the stretch, the name and the parent. */
+export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch, name, under }: Filter) {
+  let buckets = all;
+  if (stretch) {
+    const isInside = (alongM: number) => alongM >= stretch[0] && alongM <= stretch[1];
+    buckets = thinOut(
+      buckets.filter((bucket) => bucket.stretch[1] >= stretch[0] && bucket.stretch[0] <= stretch[1]),
+      (bucket) => !bucket.stretch.every(isInside),
+      ({ place }) => isInside(place.alongRouteM),
+    );
+  }
+  if (under !== null) {
+    const parent = index.find(under);
+    buckets = thinOut(
+      buckets.filter((bucket) => parent && (bucket.hasParents || bucket.category === parent.place.category)),
+      () => true,
+      (candidate) => candidate === parent || parentOf(index, candidate) === parent,
+    );
+  }
+  for (const word of foldText(name).split(' ').filter(Boolean)) {
+    const wordStart = ` ${word}`;
+    buckets = thinOut(
+      buckets,
+      () => true,
+      ({ words }) => words.includes(wordStart),
+    );
+  }
+  return buckets;
+}
+
+const inSegment = (bucket: Bucket, { segment }: Filter) => !segment || bucket.segment === segment;
+const inState = (bucket: Bucket, { state }: Filter) => !state || stateOf(bucket) === state;
+const inCategories = (bucket: Bucket, { categories }: Filter) =>
+  !categories || categories.includes(bucket.category);
+
+/** The rest of the filter, which a bucket passes or fails as a whole. */
+export const passes = (bucket: Bucket, filter: Filter) =>
+  inSegment(bucket, filter) && inState(bucket, filter) && inCategories(bucket, filter);
+
+export function countChoices(buckets: readonly Bucket[], filter: Filter): Omit<Counts, 'inScope'> {
+  const segments = { first: 0, middle: 0, last: 0 };
+  const categories = countByCategory([]);
+  const states = new Map<string, { count: number; firstM: number }>();
+  for (const bucket of buckets) {
+    const { length } = bucket.candidates;
+    const isSegment = inSegment(bucket, filter);
+    const isState = inState(bucket, filter);
+    const isCategory = inCategories(bucket, filter);
+    if (isState && isCategory) segments[bucket.segment] += length;
+    if (isState && isSegment) categories[bucket.category] += length;
+    if (!isSegment || !isCategory) continue;
+    const { count = 0, firstM = Infinity } = states.get(stateOf(bucket)) ?? {};
+    states.set(stateOf(bucket), { count: count + length, firstM: Math.min(firstM, bucket.stretch[0]) });
+  }
+  const inOrder = [...states].sort(
+    ([a, inA], [b, inB]) =>
+      Number(a === UNKNOWN_STATE) - Number(b === UNKNOWN_STATE) || inA.firstM - inB.firstM,
+  );
+  return { segments, categories, states: inOrder.map(([state, { count }]) => ({ state, count })) };
+}

@@ -1,0 +1,63 @@
+import type { Candidate, CandidateIndex } from './candidateIndex';
+import { chooseBest } from './choose';
+import { isInScope } from './filter';
+import { countChoices, narrow, parentOf, passes, sizeOf, thinOut } from './matching';
+import type { Discovery, Query } from './types';
+
+/** The last row made of each candidate. An unchanged row stays the same object, and so is not drawn again. */
+const rows = new WeakMap<Candidate, Discovery>();
+
+function rowOf(candidate: Candidate, id: string, foldedCount: number | undefined): Discovery {
+  const row = rows.get(candidate) ?? candidate.place;
+  if (row.id === id && row.foldedCount === foldedCount) return row;
+  rows.set(candidate, { ...candidate.place, id, foldedCount });
+  return rows.get(candidate)!;
+}
+
+/**
+ * Filters first, then folds minor places under those that passed too, and only then chooses the best
+ * `cap`. A kept place is always among them, under the id that it was kept by.
+ */
+export function selectPlaces(
+  index: CandidateIndex,
+  { scope, filter }: Query,
+  cap: number,
+  keptIds: readonly string[] = [],
+) {
+  const inScope = index.buckets().filter((bucket) => isInScope(bucket, scope));
+  const narrowed = narrow(index, inScope, filter);
+  const matching = narrowed.filter((bucket) => passes(bucket, filter));
+
+  const kept = new Map(keptIds.map((id) => [index.find(id), id]));
+  const parents = new Map<Candidate, boolean>();
+  const isMatching = (candidate: Candidate) =>
+    isInScope(candidate.bucket, scope) &&
+    passes(candidate.bucket, filter) &&
+    narrow(index, [{ ...candidate.bucket, candidates: [candidate] }], filter).length > 0;
+  const foldedCounts = new Map<Candidate, number>();
+  const folded: Discovery[] = [];
+
+  function standsAlone(candidate: Candidate): boolean {
+    const parent = parentOf(index, candidate);
+    if (!parent || kept.has(candidate)) return true;
+    if (!parents.has(parent)) parents.set(parent, isMatching(parent));
+    if (!parents.get(parent)) return true;
+    foldedCounts.set(parent, (foldedCounts.get(parent) ?? 0) + 1);
+    folded.push(candidate.place);
+    return false;
+  }
+
+  // Someone who asks for a name, or for what is under a place, is shown every match.
+  const isFolding = filter.under === null && filter.name.trim() === '';
+  const listed = thinOut(matching, ({ hasParents }) => hasParents && isFolding, standsAlone);
+  const chosen =
+    sizeOf(listed) <= cap
+      ? listed.flatMap(({ candidates }) => candidates)
+      : chooseBest(listed, cap, [...kept.keys()].filter((one) => one !== undefined).filter(isMatching));
+  return {
+    discoveries: chosen.map((one) => rowOf(one, kept.get(one) ?? one.place.id, foldedCounts.get(one))),
+    folded,
+    found: sizeOf(matching),
+    counts: { ...countChoices(narrowed, filter), inScope: sizeOf(inScope) },
+  };
+}
