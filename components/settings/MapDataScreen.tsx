@@ -1,12 +1,25 @@
+import Constants from 'expo-constants';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, Dialog, goBack, Screen, TextField, Type } from '@/components/ui';
-import { serversSchema } from '@/lib/places/servers';
+import {
+  ActionButton,
+  Dialog,
+  goBack,
+  Screen,
+  TextField,
+  themedStyles,
+  Type,
+  useServers,
+} from '@/components/ui';
+import { checkServers, hasAnyServer } from '@/lib/places/servers';
 import type { Servers } from '@/lib/places/types';
+
+import { PublicServersDialog } from './PublicServersDialog';
+import { SourceCard } from './SourceCard';
 
 const FIELDS = [
   {
@@ -35,18 +48,22 @@ const FIELDS = [
   },
 ] as const;
 
-const BLANK: Servers = { osrmUrl: '', overpassUrl: '', nominatimUrl: '', contact: '' };
+const BLANK = { osrmUrl: '', overpassUrl: '', nominatimUrl: '', contact: '' };
 
 export function MapDataScreen() {
-  const { settings, explore, planner } = useApp();
+  const { settings, explore } = useApp();
+  const { builtInServers } = settings;
+  const styles = useStyles();
   const navigation = useNavigation();
-  const servers = useStore(settings.store, (state) => state.servers);
-  const [draft, setDraft] = useState(servers ?? BLANK);
+  const servers = useServers();
+  const saved = { ...BLANK, ...servers };
+  const [draft, setDraft] = useState(saved);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isOfferingPublic, setIsOfferingPublic] = useState(false);
   const [isDone, setIsDone] = useState(false);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  const checked = serversSchema.safeParse(draft);
-  const isEdited = FIELDS.some(({ name }) => draft[name] !== (servers ?? BLANK)[name]);
+  const checked = checkServers(draft);
+  const isEdited = FIELDS.some(({ name }) => draft[name] !== saved[name]);
 
   // Also holds back the edge swipe and Android's back button.
   usePreventRemove(isEdited && !isDone, ({ data }) => setHeldExit(data.action));
@@ -55,10 +72,10 @@ export function MapDataScreen() {
   }, [isDone]);
 
   function apply(next: Servers | null) {
-    void settings.update({ servers: next });
+    // A stored null means the built-in servers, so turning those off is stored as servers with no address.
+    void settings.update({ servers: next ?? (builtInServers && { contact: builtInServers.contact }) });
     // What the former servers gave must not stay on screen under the new ones' credit.
     explore.reset();
-    planner.reset();
     setIsDone(true);
   }
 
@@ -67,38 +84,82 @@ export function MapDataScreen() {
     if (heldExit) navigation.dispatch(heldExit);
   }
 
-  const save = () => (checked.success ? apply(checked.data) : setShowsErrors(true));
-  const errorOf = (name: keyof Servers) =>
-    showsErrors ? checked.error?.issues.find(({ path }) => path[0] === name)?.message : null;
+  const save = () => (checked.servers === undefined ? setShowsErrors(true) : apply(checked.servers));
+  const isOnServers = hasAnyServer(servers);
+  // The public servers' policies do not cover an app in a store.
+  const offersPublic = !isOnServers && Constants.expoConfig?.extra?.isStoreBuild === false;
+  const faultyField = showsErrors && FIELDS.find(({ name }) => checked.errors[name]);
+
+  const footer = isEdited && (
+    <>
+      {faultyField && (
+        <Type variant="caption" color="alarmInk">
+          Not saved. Check “{faultyField.label}”.
+        </Type>
+      )}
+      <ActionButton label="Save" onPress={save} />
+    </>
+  );
 
   return (
-    <Screen title="Map data" back footer={<ActionButton label="Save" disabled={!isEdited} onPress={save} />}>
-      <Type color="inkSoft">
-        {servers
-          ? 'Routes, places and search come from these OpenStreetMap servers.'
-          : 'The app is using its built-in atlas. OpenStreetMap servers add to it.'}
-      </Type>
+    <Screen title="Map data" back footer={footer}>
+      <SourceCard
+        icon="map-outline"
+        title="Built-in atlas"
+        status="Always on"
+        gives="US highways, towns and a guide to the best outdoor stops. It needs no signal and sends nothing."
+      />
+      <SourceCard
+        icon="cloud-outline"
+        title="OpenStreetMap servers"
+        status={isOnServers ? 'On' : 'Off'}
+        gives="They add streets, addresses, parking, small trails and parks, and drives outside the US."
+      />
+      {offersPublic && (
+        <ActionButton
+          label="Try the public servers"
+          kind="outlined"
+          onPress={() => setIsOfferingPublic(true)}
+        />
+      )}
+      {isOnServers && (
+        <ActionButton label="Use the atlas alone" kind="outlined" onPress={() => apply(null)} />
+      )}
+      {builtInServers && servers !== builtInServers && (
+        <ActionButton
+          label="Use the built-in servers"
+          kind="outlined"
+          onPress={() => apply(builtInServers)}
+        />
+      )}
+      <View style={styles.heading}>
+        <Type variant="groupHead" role="heading">
+          Server addresses
+        </Type>
+        <Type variant="aside" color="inkSoft">
+          Set any of the three. The atlas stands in for those left empty.
+        </Type>
+      </View>
       {FIELDS.map(({ name, ...field }) => (
         <TextField
           key={name}
           {...field}
+          placeholder={name === 'contact' ? 'Email address or website' : 'https://'}
           value={draft[name]}
-          error={errorOf(name)}
+          error={showsErrors ? checked.errors[name] : null}
           autoCapitalize="none"
           autoCorrect={false}
           onChangeText={(text) => setDraft((current) => ({ ...current, [name]: text }))}
         />
       ))}
       <Type variant="aside" color="inkSoft">
-        Where a base map is shown, Google receives the area on screen.
+        Where Google’s map is shown, Google receives the area on screen.
       </Type>
-      {servers !== settings.builtInServers && (
-        <ActionButton
-          label={settings.builtInServers ? 'Use the built-in servers' : 'Use the atlas alone'}
-          kind="outlined"
-          onPress={() => apply(settings.builtInServers)}
-        />
-      )}
+      <PublicServersDialog
+        visible={isOfferingPublic && !isDone}
+        onAccept={apply}
+        onClose={() => setIsOfferingPublic(false)}
+      />
       <Dialog
         visible={heldExit !== null}
         title="Discard your changes?"
@@ -109,3 +170,5 @@ export function MapDataScreen() {
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({ heading: { gap: space.xxs, marginTop: space.md } }));

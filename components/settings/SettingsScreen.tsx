@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useApp } from '@/components/AppContext';
 import { Screen, SegmentPicker, SettingLine, useServers, useUnits } from '@/components/ui';
+import { hasAnyServer } from '@/lib/places/servers';
 
 import { DeleteAllData } from './DeleteAllData';
 import { PurchaseLines } from './PurchaseLines';
@@ -39,7 +40,7 @@ export function SettingsScreen() {
         <SettingLine
           icon="map-outline"
           title="Map data"
-          detail={servers ? 'Servers in use and what they receive' : 'Built-in atlas'}
+          detail={hasAnyServer(servers) ? 'Servers in use and what they receive' : 'Built-in atlas'}
           onPress={() => router.push('/map-data')}
         />
         <SettingLine

@@ -83,9 +83,11 @@ export async function tourLocked(page: Page, visit: Visit) {
     ['Back', /^Safety notice/],
     [/^Safety notice/, 'I understand', 'safety'],
     ['I understand', /^Map data/],
-    [/^Map data/, 'Save'],
+    [/^Map data/, 'Try the public servers', 'map data'],
+    ['Try the public servers', 'Accept the policies', 'public servers dialog'],
+    ['Cancel', 'Try the public servers'],
   ]);
-  await page.getByRole('textbox', { name: 'Contact' }).fill('x');
+  await page.getByRole('textbox', { name: /^Routes/ }).fill('x');
   await follow(page, visit, [
     ['Save', 'Back', 'map data with errors'],
     ['Back', 'Keep editing', 'discard changes dialog'],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readServers, serversSchema } from './servers';
+import { checkServers, publicServersFor, readServers, serversSchema } from './servers';
 
 const env = {
   EXPO_PUBLIC_OSRM_URL: 'https://example.org/routed-car/',
@@ -36,6 +36,28 @@ test.each([
 test('one server may be set alone', () => {
   const alone = { EXPO_PUBLIC_OSRM_URL: 'https://example.org', EXPO_PUBLIC_CONTACT: 'me@example.org' };
   expect(readServers(alone)).toEqual({ osrmUrl: 'https://example.org', contact: 'me@example.org' });
+});
+
+test('blank fields of the form leave their servers out', () => {
+  const form = { osrmUrl: ' ', overpassUrl: '', nominatimUrl: '', contact: 'me@example.org' };
+  expect(checkServers(form).servers).toBeNull();
+  expect(checkServers({ ...form, osrmUrl: 'https://example.org/route/v1/driving/' }).servers).toStrictEqual({
+    osrmUrl: 'https://example.org',
+    contact: 'me@example.org',
+  });
+  expect(checkServers({ ...form, nominatimUrl: 'example.org', contact: '' })).toEqual({
+    errors: {
+      nominatimUrl: 'Enter an address that starts with https://',
+      contact: 'Enter an email address or a website',
+    },
+  });
+});
+
+test('the public servers need an email address, and can be stored as they are', () => {
+  expect(publicServersFor('nobody')).toBeNull();
+  const servers = publicServersFor(' me@example.org ');
+  expect(Object.keys(servers ?? {})).toEqual(['osrmUrl', 'overpassUrl', 'nominatimUrl', 'contact']);
+  expect(serversSchema.parse(servers)).toEqual(servers);
 });
 
 test('an accepted address leads to the host that was typed, and is accepted again once stored', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import publicServers from './publicServers.json';
 import type { Servers } from './types';
 
 const HTTPS = /^https:\/\/[^\s/\\?#@]+(\/[^\s\\?#]*)?$/i;
@@ -16,11 +17,15 @@ const address = z
   .refine(isUsable, 'Enter an address that starts with https://')
   .overwrite((url) => url.replace(/\/+$/, ''));
 
+/** People paste the address of a whole request, whose last part the app adds itself. */
+const addressBefore = (path: string) =>
+  address.overwrite((url) => url.replace(new RegExp(`([^/:])/+${path}$`), '$1')).optional();
+
 const CONTACT_HINT = 'Enter an email address or a website';
 
 export const serversSchema = z.object({
-  osrmUrl: address.optional(),
-  overpassUrl: address.overwrite((url) => url.replace(/([^/:])\/+interpreter$/, '$1')).optional(),
+  osrmUrl: addressBefore('route/v1(/.*)?'),
+  overpassUrl: addressBefore('interpreter'),
   nominatimUrl: address.optional(),
   // It travels in a header, which takes printable ASCII only.
   contact: z
@@ -36,17 +41,39 @@ const VARIABLES: Record<string, string> = {
   contact: 'EXPO_PUBLIC_CONTACT',
 } satisfies Record<keyof Servers, string>;
 
+export const hasAnyServer = (servers: Partial<Servers> | null) =>
+  Boolean(servers?.osrmUrl || servers?.overpassUrl || servers?.nominatimUrl);
+
+interface CheckedServers {
+  /** Null when no address is given, and undefined when there are errors. */
+  servers?: Servers | null;
+  errors: Partial<Servers>;
+}
+
+/** Checks what was typed or set. A blank field leaves its server out. */
+export function checkServers(typed: Partial<Servers>): CheckedServers {
+  const given = Object.fromEntries(Object.entries(typed).filter(([, text]) => text?.trim()));
+  if (!hasAnyServer(given)) return { servers: null, errors: {} };
+  const { data, error } = serversSchema.safeParse(given);
+  const errors = error?.issues.map(({ path, message }) => [path[0], message]);
+  return { servers: data, errors: Object.fromEntries(errors ?? []) };
+}
+
 /** Null when no address is set. An unsafe address or a missing contact throws. */
 export function readServers(env: Record<string, string | undefined>): Servers | null {
-  const given = Object.fromEntries(
-    Object.entries(VARIABLES).map(([field, name]) => [field, env[name] || undefined]),
-  );
-  if (!given.osrmUrl && !given.overpassUrl && !given.nominatimUrl) return null;
-
-  const result = serversSchema.safeParse(given);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(
-    ({ path, message }) => `${VARIABLES[String(path[0])]}: ${message}`,
-  );
+  const given = Object.entries(VARIABLES).map(([field, name]) => [field, env[name]]);
+  const { servers, errors } = checkServers(Object.fromEntries(given));
+  if (servers !== undefined) return servers;
+  const problems = Object.entries(errors).map(([field, message]) => `${VARIABLES[field]}: ${message}`);
   throw new Error(problems.join('; '));
+}
+
+/** The public servers, for someone who has accepted their policies. Null without an email address. */
+export function publicServersFor(email: string): Servers | null {
+  const contact = email.trim();
+  if (!new RegExp(publicServers.contactPattern).test(contact)) return null;
+  return {
+    ...Object.fromEntries(publicServers.servers.map(({ name, url }) => [`${name}Url`, url])),
+    contact,
+  };
 }
