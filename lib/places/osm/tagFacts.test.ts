@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { tagFacts } from './tagFacts';
+import { mergeTags, usefulTags } from './tags';
 
 it.each([
   ["620'", '620 ft'],
@@ -83,4 +84,32 @@ it('turns any text into words, and into no link but a plain web address', () => 
     }),
     { seed: 3, numRuns: 2000 },
   );
+});
+
+it.each([
+  [{ fee: 'no', 'fee:conditional': 'yes @ (May-Sep)' }, 'Yes from May to September. Otherwise: None'],
+  [
+    { fee: 'no', 'fee:conditional': 'yes @ (May-Sep)', charge: '8 USD' },
+    '8 USD from May to September. Otherwise: None',
+  ],
+  [{ fee: '$5' }, '$5'],
+  [{ fee: 'donation' }, 'Donation'],
+])('keeps the fee of %j', (tags, value) => {
+  expect(tagFacts(usefulTags(tags), 'imperial')).toEqual([{ label: 'Fee', value }]);
+});
+
+it('shows the strictest fact of a place’s parts, in either order', () => {
+  const easy = { tags: { sac_scale: 'hiking', fee: 'no', dog: 'yes', wheelchair: 'yes' } };
+  const hard = { tags: { sac_scale: 'demanding_alpine_hiking', fee: '$5', dog: 'no', wheelchair: 'no' } };
+  for (const parts of [
+    [easy, hard],
+    [hard, easy],
+  ]) {
+    expect(tagFacts(mergeTags(parts), 'imperial').map(({ value }) => value)).toEqual([
+      'Demanding alpine climb',
+      '$5',
+      'Not allowed',
+      'Not accessible',
+    ]);
+  }
 });
