@@ -1,4 +1,4 @@
-import { least, max } from 'd3-array';
+import { ascending, least, max } from 'd3-array';
 
 import { METRES_PER_MILE, type Bounds } from '@/lib/geo/point';
 import { isTrailhead } from '@/lib/places/osm/roles';
@@ -11,7 +11,7 @@ import { RANGES } from './types';
 /** The narrowest range that reaches this far, if any does. */
 export const rangeOf = (offM: number) => RANGES.find((miles) => offM <= miles * METRES_PER_MILE);
 
-const byId = (a: Part, b: Part) => (a.feature.id < b.feature.id ? -1 : 1);
+const byId = (a: Part, b: Part) => ascending(a.feature.id, b.feature.id);
 const isMapped = ({ source }: KnownPlace) => source === 'osm' || source === 'guide+osm';
 
 /** Lowest first: today's guide, a stored copy of it, then by category, with a trail before its trailhead. */
