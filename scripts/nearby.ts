@@ -6,28 +6,21 @@ import { countOf } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 
-import {
-  commandLine,
-  connect,
-  note,
-  printTable,
-  readScope,
-  readSpot,
-  runTool,
-  SCOPE_OPTIONS,
-} from './cli/tool';
+import { commandLine, readScope, readSources, SEARCH_OPTIONS, TEXT } from './cli/options';
+import { connect, noteCredits } from './cli/services';
+import { note, printTable, runTool } from './cli/tool';
 
 const USAGE = 'Usage: nearby --at TEXT [--range 5|15|25] [--categories a,b] [--json]';
 
 runTool(async () => {
   const { values } = parseArgs({
     args: commandLine(),
-    options: { ...SCOPE_OPTIONS, at: { type: 'string' } },
+    options: { ...SEARCH_OPTIONS, at: TEXT },
   });
   if (values.at === undefined) throw new Error(USAGE);
   const scope = readScope(values);
-  const { places, guide, repository, credit } = connect();
-  const centre = await readSpot(places, values.at);
+  const { findSpot, guide, repository } = connect(readSources(values.sources));
+  const centre = await findSpot(values.at);
 
   const { findings, progress } = await searchAround(centre, { guide, repository, scope }).settled();
   // A list with a ring missing would pass for the whole answer.
@@ -36,7 +29,7 @@ runTool(async () => {
 
   const nearest = sortPlaces(findings.discoveries, 'closest');
   note(`${countOf(nearest.length, 'place')} within ${scope.rangeMiles} mi of ${centre.label}`);
-  note(credit);
+  noteCredits(nearest);
   if (values.json) {
     const plain = nearest.map(({ id, name, category, lat, lon, offRouteM, state }) => ({
       id,
