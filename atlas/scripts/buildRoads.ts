@@ -1,4 +1,4 @@
-// Compiles Natural Earth's highways and the two road lists into the app's road graph.
+// Compiles Natural Earth's highways and the road lists into the app's road graph.
 import { writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 
@@ -12,7 +12,7 @@ import { toEdges } from './roads/edges';
 import { joinAtJunctions, splitNear } from './roads/junctions';
 import { toLabelSections, traceLists } from './roads/labels';
 import { measureLandmarks } from './roads/landmarks';
-import { LIST_SNAP_M, readRoadLists } from './roads/lists';
+import { digestOf, LIST_SNAP_M, readRoadLists } from './roads/lists';
 import { toNetworkSections } from './roads/sections';
 import { toRoadLines } from './roads/source';
 import { tidy } from './roads/tidy';
@@ -24,23 +24,27 @@ async function build(folder: string | undefined) {
   const lists = readRoadLists();
   const listEnds = [...lists.scenic, ...lists.seasonal].flatMap(({ points }) => [points[0]!, points.at(-1)!]);
 
-  const joined = tidy(joinAtJunctions(toRoadLines(await layer('roads_north_america'))));
+  const joined = tidy(joinAtJunctions(toRoadLines(await layer('roads_north_america'), lists.added)));
   const lines = splitNear(joined, listEnds.map(toPosition), LIST_SNAP_M);
   const { names, ...network } = toNetworkSections(
     toEdges(lines, createBuiltUpMeasure(await layer('urban_areas'))),
   );
   const water = toWaterSections(
-    { river: await layer('rivers_lake_centerlines'), lake: await layer('lakes'), sea: await layer('ocean') },
+    {
+      rivers: await layer('rivers_lake_centerlines'),
+      lakes: await layer('lakes'),
+      ocean: await layer('ocean'),
+    },
     network.edgeBoxes,
   );
 
+  const ground = { ...network, ...water, listsDigest: digestOf(lists) };
+
   // The app's own router traces the lists and measures the landmarks, on a graph that lacks both.
   const unlisted = toLabelSections(names, { scenic: [], seasonal: [] });
-  const graph = openGraph(packGraph({ ...network, ...water, ...unlisted, landmarks: new Uint16Array() }));
+  const graph = openGraph(packGraph({ ...ground, ...unlisted, landmarks: new Uint16Array() }));
   const labels = toLabelSections(names, await traceLists(graph, lists));
-  const file = new Uint8Array(
-    packGraph({ ...network, ...water, ...labels, landmarks: await measureLandmarks(graph) }),
-  );
+  const file = new Uint8Array(packGraph({ ...ground, ...labels, landmarks: await measureLandmarks(graph) }));
 
   await writeFile(ROADS_FILE, file);
   const megabytes = ({ length }: Uint8Array) => `${(length / 1e6).toFixed(1)} MB`;

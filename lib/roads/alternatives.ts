@@ -29,7 +29,7 @@ export interface Choices {
 /** Two routes that share more of their length than this are the same route. */
 export const MOST_SHARED = 0.7;
 /** An alternative may cost this share more than the best, within these bounds. */
-const SLACK = { share: 0.35, leastS: 480, mostS: 9000 };
+const SLACK = { share: 0.45, leastS: 480, mostS: 9000 };
 /** Where an alternative differs, it costs at most this many times the part that it replaces. */
 const LONGEST_WAY_ROUND = 1.6;
 /** Of the part that differs. */

@@ -1,7 +1,7 @@
 import { least, max } from 'd3-array';
 
 import { distanceM, type LatLon } from '../geo/point';
-import { accessTo, accessTravel, localTravel } from './access';
+import { accessRoads, accessTravel, localTravel } from './access';
 import { wayInTree } from './fastest';
 import type { Graph } from './graph';
 import { search, seedsOf } from './search';
@@ -32,11 +32,11 @@ export async function findDriveTimes(
   });
 
   return mapInSlices(places, signal, (place) => {
-    const { roads } = accessTo(graph, place);
+    const roads = accessRoads(graph, place);
     const drives = roads.flatMap((road) => {
       const way = wayInTree(network, tree, start, road);
       if (!way || (network.weights[road.edge] === Infinity && road.edge !== start.edge)) return [];
-      const access = accessTravel(road.gapM, graph.flags[road.edge]!);
+      const access = accessTravel(road.overlandM, graph.flags[road.edge]!);
       return { ...totalTravel(gapTravel(start.gapM), travelOf(graph, way), access), gapM: road.gapM };
     });
     const gapM = roads[0]?.gapM;

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import type { LatLon } from '../geo/point';
+import { METRES_PER_DEGREE, type LatLon } from '../geo/point';
 import type { SeasonalRoad } from './types';
 
 /**
@@ -41,7 +41,11 @@ const SECTIONS = {
   firstWaterPoint: Uint32Array,
   waterPoints: Uint16Array,
   waterKind: Uint8Array,
+  /** By run: how far along the shores it begins, in km. Separate shores are `SEPARATE_SHORES_KM` apart. */
+  waterKm: Uint32Array,
   waterBoxes: Uint8Array,
+  /** A hash of the road lists that the file was built from. */
+  listsDigest: Uint8Array,
 };
 
 type SectionName = keyof typeof SECTIONS;
@@ -66,7 +70,8 @@ export const Flag = {
   ramp: 128,
   border: 256,
 } as const;
-export const Water = { river: 0, lake: 1, sea: 2 } as const;
+export const Water = { smallRiver: 0, greatRiver: 1, lake: 2, sea: 3 } as const;
+export const SEPARATE_SHORES_KM = 10_000;
 
 /** To the degree, so about 11 m each. */
 export const SHAPE_UNITS = 10_000;
@@ -75,6 +80,7 @@ export const BEST_SCENERY = 100;
 
 /** Both indexes use a grid on which North America fits 16 bits. */
 export const CELLS_PER_DEGREE = 500;
+export const CELL_M = METRES_PER_DEGREE / CELLS_PER_DEGREE;
 export const gridX = (lon: number) => (lon + 180) * CELLS_PER_DEGREE;
 export const gridY = (lat: number) => lat * CELLS_PER_DEGREE;
 

@@ -1,11 +1,12 @@
 import FlatQueue from 'flatqueue';
 
-import { METRES_PER_DEGREE, RADIANS, type Bounds, type LatLon } from '../geo/point';
-import { CELLS_PER_DEGREE, Flag, gridX, gridY, type Graph } from './graph';
+import { RADIANS, type Bounds, type LatLon } from '../geo/point';
+import { CELL_M, Flag, gridX, gridY, type Graph } from './graph';
 import { snapToEdge, type Snap } from './shape';
 
-const CELL_M = METRES_PER_DEGREE / CELLS_PER_DEGREE;
 const FIRST_RADIUS_M = 4000;
+/** Bounds the work for an island off a city, where every road is ruled out. */
+const MOST_TRIED = 100;
 const NO_STOPPING = Flag.ferry | Flag.ramp;
 
 /**
@@ -55,10 +56,11 @@ export function nearestRoad(
 ): Snap | null {
   let best: Snap | null = null;
   let bestM = Infinity;
+  let tried = 0;
   visitRoadsNear(graph, point, withinM, (snap) => {
     const scoreM = snap.gapM + handicapM(snap);
     if (scoreM < bestM) [best, bestM] = [snap, scoreM];
-    return bestM;
+    return ++tried < MOST_TRIED ? bestM : -1;
   });
   return best;
 }

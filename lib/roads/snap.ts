@@ -6,13 +6,13 @@ import { nearestRoad } from './nearby';
 import type { Snap } from './shape';
 import { mapInSlices } from './slices';
 import type { RoadOptions } from './types';
-import { waterBetweenM } from './water';
+import { overlandM } from './water';
 import { isClosed } from './weights';
 
 const FARTHEST_ROAD_M = 60_000;
-/** A bridge that the atlas lacks may span this much. More water than this makes an island. */
-const LONGEST_BRIDGE_M = 3000;
-const WATER_HANDICAP_M = 8000;
+/** An island this near a road may have a bridge that the atlas lacks. */
+const LONGEST_CAUSEWAY_M = 8000;
+const CAUSEWAY_HANDICAP_M = 25_000;
 /** A town at the foot of a closed pass is not on the pass. */
 const CLOSED_HANDICAP_M = 1500;
 
@@ -22,10 +22,10 @@ const componentOf = (graph: Graph, { edge }: Snap) => graph.component[graph.ends
 export function snapPoint(graph: Graph, point: LatLon, month: number, component?: number): Snap | null {
   return nearestRoad(graph, point, FARTHEST_ROAD_M, (snap) => {
     if (component !== undefined && componentOf(graph, snap) !== component) return Infinity;
-    const waterM = waterBetweenM(graph, snap, point);
-    if (waterM > LONGEST_BRIDGE_M) return Infinity;
-    const closedM = isClosed(graph, graph.season[snap.edge]!, month) ? CLOSED_HANDICAP_M : 0;
-    return closedM + (waterM > 0 ? WATER_HANDICAP_M : 0);
+    const byLandM = overlandM(graph, snap, point);
+    const roundM = byLandM > FARTHEST_ROAD_M ? Infinity : Math.max(0, byLandM - snap.gapM);
+    const waterM = snap.gapM <= LONGEST_CAUSEWAY_M ? Math.min(roundM, CAUSEWAY_HANDICAP_M) : roundM;
+    return waterM + (isClosed(graph, graph.season[snap.edge]!, month) ? CLOSED_HANDICAP_M : 0);
   });
 }
 

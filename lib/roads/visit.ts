@@ -1,12 +1,12 @@
 import { least } from 'd3-array';
 
 import type { LatLon } from '../geo/point';
-import { accessTo, accessTravel } from './access';
+import { accessRoads, accessTravel, reachOf } from './access';
 import { Flag } from './graph';
 import type { Snap } from './shape';
 import { MOST_SKIPPED_S, SKIPPED_PER_SECOND, type SideRoads } from './sideRoads';
 import type { Travel } from './travel';
-import { waterBetweenM } from './water';
+import { overlandM } from './water';
 import { alongEdge, branchTo, reversed, sumOver, toEnd, travelOf, type Way } from './way';
 
 /** A drive from the line to the road that a place is reached from. */
@@ -106,24 +106,26 @@ export function addedBy({ access, approaches }: Visit, pace = 1): Travel & { lea
 export function findVisit(sideRoads: SideRoads, place: LatLon, pace = 1): Visit | null {
   const { graph, line, timeline, lineEdges } = sideRoads;
   const { offM, alongM } = line.locate(place);
-  const flags = timeline.flagsAt(alongM);
-  const isBesideLine = !(flags & Flag.ferry) && waterBetweenM(graph, line.pointAt(alongM), place) === 0;
-  const { roads, reachM } = accessTo(graph, place, isBesideLine ? offM : Infinity);
+  const isNearLine = offM <= reachOf(Infinity) && !(timeline.flagsAt(alongM) & Flag.ferry);
+  const lineM = isNearLine ? overlandM(graph, line.pointAt(alongM), place) : Infinity;
+  const roads = accessRoads(graph, place, lineM);
 
-  const fromLine = (gapM: number, atM: number): Visit => ({
+  const fromLine = (atM: number, gapM: number, byLandM: number): Visit => ({
     road: null,
     gapM,
-    access: accessTravel(gapM, timeline.flagsAt(atM)),
+    access: accessTravel(byLandM, timeline.flagsAt(atM)),
     approaches: [approachBy(sideRoads, atM)],
   });
-  const visits = isBesideLine && offM <= reachM ? [fromLine(offM, alongM)] : [];
+  const visits = lineM <= reachOf(roads[0]?.overlandM ?? Infinity) ? [fromLine(alongM, offM, lineM)] : [];
   for (const road of roads) {
     if (lineEdges.has(road.edge)) {
-      if (!isBesideLine) visits.push(fromLine(road.gapM, line.locate(road).alongM));
+      // Water can bar the nearest point of the line and not another.
+      if (reachOf(road.overlandM) < lineM)
+        visits.push(fromLine(line.locate(road).alongM, road.gapM, road.overlandM));
       continue;
     }
     const approaches = approachesTo(sideRoads, road, pace);
-    const access = accessTravel(road.gapM, graph.flags[road.edge]!);
+    const access = accessTravel(road.overlandM, graph.flags[road.edge]!);
     if (approaches.length > 0) visits.push({ road, gapM: road.gapM, access, approaches });
   }
   return least(visits, (visit) => addedBy(visit, pace).durationS) ?? null;

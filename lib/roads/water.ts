@@ -1,17 +1,34 @@
-import { distanceM, type LatLon } from '../geo/point';
-import { gridX, gridY, Water, type Graph } from './graph';
+import { distanceM, RADIANS, type LatLon } from '../geo/point';
+import { CELL_M, CELLS_PER_DEGREE, gridX, gridY, SEPARATE_SHORES_KM, Water, type Graph } from './graph';
 
 /** Rivers and shores are drawn only this well, so a crossing nearer than this to either end proves nothing. */
 const MAP_ERROR_M = 400;
 /** A beach or a lighthouse can seem to lie this far out to sea. */
 const OFFSHORE_M = 1500;
-/** Rivers are lines, so each counts as this wide. */
-const RIVER_WIDTH_M = 200;
+/** What the way round by a bridge that the atlas lacks adds to a straight line. */
+const SMALL_RIVER_M = 2500;
+const GREAT_RIVER_M = 8000;
+/** The way round a bay adds this share of its shore. */
+const SHORE_SHARE = 0.25;
 
 interface Crossing {
   atM: number;
   kind: number;
   entersWater: boolean;
+  shoreKm: number;
+}
+
+/** How far along its shore a point of a run lies. */
+function shoreKmAt({ waterKm, waterPoints, firstWaterPoint }: Graph, run: number, point: number): number {
+  const squeeze = Math.cos((waterPoints[point + 1]! / CELLS_PER_DEGREE) * RADIANS);
+  let cells = 0;
+  for (let at = firstWaterPoint[run]!; at < point; at += 2) {
+    cells += Math.hypot(
+      (waterPoints[at + 2]! - waterPoints[at]!) * squeeze,
+      waterPoints[at + 3]! - waterPoints[at + 1]!,
+    );
+  }
+  return waterKm[run]! + (cells * CELL_M) / 1000;
 }
 
 function crossingsBetween(graph: Graph, from: LatLon, to: LatLon, lengthM: number): Crossing[] {
@@ -32,30 +49,47 @@ function crossingsBetween(graph: Graph, from: LatLon, to: LatLon, lengthM: numbe
       const bLeft = dx * by - dy * bx;
       if (aLeft > 0 === bLeft > 0) continue;
       const t = (ax * by - ay * bx) / (bLeft - aLeft);
-      if (t >= 0 && t <= 1)
-        crossings.push({ atM: t * lengthM, kind: waterKind[run]!, entersWater: bLeft > 0 });
+      if (t >= 0 && t <= 1) {
+        const shoreKm = shoreKmAt(graph, run, at);
+        crossings.push({ atM: t * lengthM, kind: waterKind[run]!, entersWater: bLeft > 0, shoreKm });
+      }
     }
   }
   return crossings.sort((a, b) => a.atM - b.atM);
 }
 
-/** How much water parts a place from a road, in a straight line. A place in a lake is that lake, and is not parted by it. */
-export function waterBetweenM(graph: Graph, road: LatLon, place: LatLon): number {
-  const lengthM = distanceM(road, place);
-  if (lengthM < 2 * MAP_ERROR_M) return 0;
-  let waterM = 0;
+/**
+ * The straight distance from a road to a place, plus an allowance for going round the water between them.
+ * It is beyond any reach for an island or a place at sea. A place in a lake is that lake, and is reached at its shore.
+ */
+export function overlandM(graph: Graph, road: LatLon, place: LatLon): number {
+  const straightM = distanceM(road, place);
+  if (straightM < 2 * MAP_ERROR_M) return straightM;
+  const byBridgeM = GREAT_RIVER_M + straightM;
+  const rivers: Crossing[] = [];
+  let roundM = 0;
   let shore: Crossing | null = null;
-  for (const crossing of crossingsBetween(graph, road, place, lengthM)) {
-    if (crossing.kind === Water.river) {
-      if (crossing.atM > MAP_ERROR_M && crossing.atM < lengthM - MAP_ERROR_M) waterM += RIVER_WIDTH_M;
-    } else if (crossing.entersWater) shore = crossing;
+  for (const crossing of crossingsBetween(graph, road, place, straightM)) {
+    if (crossing.kind <= Water.greatRiver) rivers.push(crossing);
+    else if (crossing.entersWater) shore = crossing;
     else {
-      // With no near shore, it is a coast road that seems to lie in the water.
-      const widthM = crossing.atM - (shore?.atM ?? 0);
-      if (widthM > (shore ? MAP_ERROR_M : OFFSHORE_M)) waterM += widthM;
+      // With no near shore, it is a coast road or a bridge that lies in the water.
+      const isWide = shore ? crossing.atM - shore.atM > MAP_ERROR_M : crossing.atM > OFFSHORE_M;
+      const shoreKm = shore ? Math.abs(crossing.shoreKm - shore.shoreKm) : null;
+      const mayBeBridged = crossing.kind === Water.lake && shoreKm !== null && shoreKm < SEPARATE_SHORES_KM;
+      if (isWide)
+        roundM +=
+          shoreKm === null
+            ? byBridgeM
+            : Math.min(SHORE_SHARE * shoreKm * 1000, mayBeBridged ? byBridgeM : Infinity);
       shore = null;
     }
   }
-  const offshoreM = shore?.kind === Water.sea ? lengthM - shore.atM : 0;
-  return offshoreM > OFFSHORE_M ? waterM + offshoreM : waterM;
+  if (shore?.kind === Water.sea && straightM - shore.atM > OFFSHORE_M) return Infinity;
+  // A line that crosses a river twice has only cut a bend.
+  const isClear = ({ atM }: Crossing) => atM > MAP_ERROR_M && atM < straightM - MAP_ERROR_M;
+  if (rivers.length % 2 === 1 && rivers.every(isClear)) {
+    roundM += rivers[0]!.kind === Water.greatRiver ? byBridgeM : SMALL_RIVER_M;
+  }
+  return (shore?.kind === Water.lake ? shore.atM : straightM) + roundM;
 }

@@ -5,11 +5,10 @@ import simplify from 'simplify-js';
 import { boundsAround, boundsOf } from '@/lib/geo/bounds';
 import { distanceM, METRES_PER_DEGREE, RADIANS, toLatLon, type Position } from '@/lib/geo/point';
 
-import type { RoadLine } from './source';
+import type { Road, RoadLine } from './source';
 
 const SIMPLIFY_M = 40;
-const LOOSE_END_M = 300;
-/** Ferries stop short of their piers, and each state's roads were drawn apart. */
+const LOOSE_END_M = 500;
 const WIDE_GAP_M = 2000;
 /** A cut this near a vertex moves to it, which saves a tiny edge. */
 const SAME_VERTEX_M = 25;
@@ -113,6 +112,13 @@ function createCutter(lines: RoadLine[]) {
   };
 }
 
+/** Ferries stop short of their piers, each state was drawn apart, and some numbered roads lack a piece. */
+function widestGapM(loose: Road, other: Road): number {
+  const isSameRoad = loose.name !== '' && loose.name === other.name;
+  const isDrawnLoosely = loose.kind === 'ferry' || loose.state === 'PR';
+  return isSameRoad || isDrawnLoosely || loose.state !== other.state ? WIDE_GAP_M : LOOSE_END_M;
+}
+
 /** Lines that meet only at their ends: split where they touch or cross, with loose ends tied to a road nearby. */
 export function joinAtJunctions(source: RoadLine[]): RoadLine[] {
   const lines = splitAtSharedVertices(source).map(simplified);
@@ -132,7 +138,7 @@ export function joinAtJunctions(source: RoadLine[]): RoadLine[] {
       const tie = cutter.near(end, WIDE_GAP_M).find(({ segment: { line: other }, point, gapM }) => {
         // A stub is not tied back to the road that it leaves.
         if (other === line || metresBetween(ends[1 - side]!, point) <= gapM) return false;
-        return gapM <= LOOSE_END_M || line.road.kind === 'ferry' || other.road.state !== line.road.state;
+        return gapM <= widestGapM(line.road, other.road);
       });
       tie?.segment.cuts.push(tie.point);
       return tie ? [{ road: line.road, path: [end, tie.point] }] : [];

@@ -9,9 +9,7 @@ import { UINT16_MAX } from './sections';
 /** A landmark helps drives that head towards it or away from it, so they ring the lower 48. */
 const LANDMARKS: LatLon[] = [
   { lat: 48.75, lon: -122.47 }, // Bellingham
-  { lat: 37.77, lon: -122.42 }, // San Francisco
   { lat: 32.72, lon: -117.16 }, // San Diego
-  { lat: 31.76, lon: -106.49 }, // El Paso
   { lat: 25.93, lon: -97.49 }, // Brownsville
   { lat: 25.77, lon: -80.2 }, // Miami
   { lat: 35.91, lon: -75.6 }, // Nags Head

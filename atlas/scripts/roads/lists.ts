@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { pairs } from 'd3-array';
@@ -36,6 +37,10 @@ const seasonalRow = z
   .tuple([text, text, wholeNumber(12), wholeNumber(12), pointList])
   .transform(([name, states, fromMonth, toMonth, points]) => ({ name, states, fromMonth, toMonth, points }));
 
+const addedRow = z
+  .tuple([text, z.string(), z.enum(['road', 'ferry']), pointList])
+  .transform(([, name, kind, points]) => ({ name, isFerry: kind === 'ferry', points }));
+
 function readList<Row>(path: string, schema: z.ZodType<Row>): Row[] {
   return readFileSync(path, 'utf8')
     .split('\n')
@@ -50,9 +55,14 @@ function readList<Row>(path: string, schema: z.ZodType<Row>): Row[] {
 export const readRoadLists = () => ({
   scenic: readList('atlas/scenic-roads.txt', scenicRow),
   seasonal: readList('atlas/seasonal-roads.txt', seasonalRow),
+  added: readList('atlas/added-roads.txt', addedRow),
 });
 
 export type RoadLists = ReturnType<typeof readRoadLists>;
+
+/** Stored in the graph, so that a test can tell when the lists have changed since it was built. */
+export const digestOf = (lists: RoadLists) =>
+  Uint8Array.from(createHash('sha256').update(JSON.stringify(lists)).digest());
 
 export const numberOf = (graph: Graph, edge: number) => textOf(graph, graph.roadName[edge]!) || 'unnumbered';
 

@@ -16,7 +16,7 @@ export const offsetsOf = (lists: { length: number }[]) =>
 
 /** A packed index of paths that are given in grid cells. */
 export function boxesOf(paths: Position[][]): Uint8Array {
-  const index = new Flatbush(paths.length, 8, Uint16Array);
+  const index = new Flatbush(paths.length, 10, Uint16Array);
   for (const [west, south, east, north] of paths.map(boundsOf)) {
     index.add(Math.floor(west), Math.floor(south), Math.ceil(east), Math.ceil(north));
   }

@@ -1,16 +1,18 @@
 import type { Feature, Geometry } from 'geojson';
 
-import { distanceM, toLatLon, type LatLon, type Position } from '@/lib/geo/point';
+import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import { STATE_NAMES } from '@/lib/geo/stateNames';
 
-import { MISSING_LINKS, NO_CARS } from './corrections';
+import type { RoadLists } from './lists';
 
-export type RoadKind = 'interstate' | 'freeway' | 'primary' | 'secondary' | 'minor' | 'unpaved' | 'ferry';
+export type RoadKind =
+  'interstate' | 'freeway' | 'primary' | 'secondary' | 'minor' | 'sketched' | 'unpaved' | 'ferry';
 
 export interface Road {
   /** Empty for a road with no number. */
   name: string;
   kind: RoadKind;
+  /** A US postal code, or a province's name. Empty for an added road. */
   state: string;
   isDivided: boolean;
   isToll: boolean;
@@ -38,6 +40,18 @@ const STATE_CODES = new Map<string | null, string>([
   ...Object.entries(STATE_NAMES).map(([code, name]) => [name, code] as const),
   ['Puerto Rico', 'PR'],
 ]);
+/** Ferries that end at these harbours carry no cars. */
+const NO_CARS: LatLon[] = [
+  { lat: 33.67, lon: -118.26 }, // Santa Catalina Island
+  { lat: 37.98, lon: -75.86 }, // Smith and Tangier Islands
+  { lat: 48.14, lon: -88.48 }, // Isle Royale, from Michigan
+  { lat: 47.91, lon: -89.55 }, // Isle Royale, from Minnesota
+  { lat: 45.02, lon: -85.76 }, // The Manitou Islands
+  { lat: 45.12, lon: -85.98 },
+  { lat: 45.87, lon: -84.72 }, // Mackinac Island
+  { lat: 48.31, lon: -123.23 }, // Seattle to Victoria
+  { lat: 48.3, lon: -120.65 }, // Stehekin
+];
 const SAME_HARBOUR_M = 3000;
 
 export const isFreeway = ({ kind }: Road) => kind === 'interstate' || kind === 'freeway';
@@ -54,7 +68,7 @@ export function linesOf(geometry: Geometry): Position[][] {
 function nameOf({ prefix, number, state }: Fields): string {
   if (!number || !/\d/.test(number)) return '';
   const signed = number.replace(/^BUS(.+)/, '$1 Business').replace(/^ALT(.+)/, '$1 Alt');
-  if (prefix === 'I') return `I-${signed}`;
+  if (prefix === 'I') return signed.startsWith('H') ? `H-${signed.slice(1)}` : `I-${signed}`;
   return !prefix && state === 'Michigan'
     ? `M-${signed}`
     : `${prefix ?? STATE_CODES.get(state) ?? 'Hwy'} ${signed}`;
@@ -64,7 +78,7 @@ const callsAt = (path: Position[], harbour: LatLon) =>
   [path[0]!, path.at(-1)!].some((end) => distanceM(toLatLon(end), harbour) < SAME_HARBOUR_M);
 
 /** The roads of the US and Canada that a car can use. */
-export function toRoadLines(features: Feature[]): RoadLine[] {
+export function toRoadLines(features: Feature[], added: RoadLists['added']): RoadLine[] {
   const lines = features.flatMap(({ properties, geometry }) => {
     const fields = properties as Fields;
     const kind = KINDS[fields.type ?? ''];
@@ -73,7 +87,7 @@ export function toRoadLines(features: Feature[]): RoadLine[] {
     const road: Road = {
       name: kind === 'ferry' ? '' : nameOf(fields),
       kind: kind === 'freeway' && fields.class === 'Interstate' ? 'interstate' : kind,
-      state: fields.state ?? '',
+      state: STATE_CODES.get(fields.state) ?? fields.state ?? '',
       isDivided: fields.divided === 'Divided',
       isToll: fields.type === 'Tollway',
       isInCanada,
@@ -83,9 +97,16 @@ export function toRoadLines(features: Feature[]): RoadLine[] {
   return lines
     .filter(({ road, path }) => road.kind !== 'ferry' || !NO_CARS.some((harbour) => callsAt(path, harbour)))
     .concat(
-      MISSING_LINKS.map(({ name, kind, points }) => ({
-        road: { name, kind, state: '', isDivided: false, isToll: false, isInCanada: false },
-        path: points.map(([lat, lon]) => [lon, lat]),
+      added.map(({ name, isFerry, points }) => ({
+        road: {
+          name,
+          kind: isFerry ? 'ferry' : 'sketched',
+          state: '',
+          isDivided: false,
+          isToll: false,
+          isInCanada: false,
+        },
+        path: points.map(toPosition),
       })),
     );
 }
