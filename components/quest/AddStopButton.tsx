@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, Dialog, IconButton, themedStyles } from '@/components/ui';
+import { ActionButton, Dialog, RowButton, themedStyles } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import type { SearchResult } from '@/lib/places/types';
@@ -29,7 +29,7 @@ interface AddStopButtonProps {
   /** The Quest whose route `place` is measured against. Without it, the active Quest, and the place is measured. */
   questId?: string;
   place: MeasuredPlace | SearchResult;
-  /** An icon alone. */
+  /** An icon over one word. */
   compact?: boolean;
   /** Small in a row, regular on the place's own page. */
   size?: 'small' | 'regular';
@@ -66,11 +66,10 @@ export function AddStopButton({ questId, place, compact = false, size = 'small' 
   return (
     <View style={stopId !== undefined && styles.added}>
       {compact ? (
-        <IconButton
-          kind={kind}
-          icon={icon}
-          color={stopId ? 'clayInk' : 'ink'}
-          label={spokenLabel}
+        <RowButton
+          icon={stopId ? 'checkmark-circle' : 'add-circle-outline'}
+          label={verb}
+          aria-label={spokenLabel}
           onPress={toggle}
         />
       ) : (

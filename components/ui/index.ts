@@ -22,6 +22,7 @@ export { Placeholder } from './Placeholder';
 export { PlaceRow } from './PlaceRow';
 export { RangePicker } from './RangePicker';
 export { RouteOutline } from './RouteOutline';
+export { RowButton } from './RowButton';
 export { Screen } from './Screen';
 export { SearchBox } from './SearchBox';
 export { SegmentPicker } from './SegmentPicker';

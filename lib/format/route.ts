@@ -6,6 +6,7 @@ import type { Route, Spot } from '@/lib/places/types';
 import type { SeasonalRoad } from '@/lib/roads/types';
 
 import { isolate } from './text';
+import { formatMinutes } from './time';
 import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
 
 /** Towns and parks are often mapped this far from a road without the driver minding. */
@@ -42,10 +43,8 @@ export const formatStretches = (stretches: readonly Stretch[], units: UnitSystem
 
 /** "+24 min, 14 mi of driving" */
 export function formatDetour(detour: { distanceM: number; durationS: number }, units: UnitSystem): string {
-  const minutes = Math.round(detour.durationS / 60);
-  if (minutes === 0) return 'On the way';
-  const time = minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-  return `+${time}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
+  if (detour.durationS < 30) return 'On the way';
+  return `+${formatMinutes(detour.durationS)}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
 }
 
 const present = (...sentences: (string | false | undefined)[]) =>

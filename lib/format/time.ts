@@ -6,6 +6,13 @@ export function formatDriveTime(seconds: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
+/** "14 min", "2 h", "1 h 15 min" */
+export function formatMinutes(seconds: number): string {
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 > 0 ? ` ${minutes % 60} min` : ''}`;
+}
+
 /** "Jan 6, 2027" */
 export function formatDate(when: number | string | Date): string {
   return dayjs(when).format('MMM D, YYYY');

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { CategoryTile, themedStyles, Type, useIsCramped, useSingleTap, useUnits } from '@/components/ui';
+import type { Discovery } from '@/lib/discovery/types';
+import { joinFacts } from '@/lib/format/text';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
+
+import { TierMark } from './TierMark';
+import { decidingFact, describeTravel, TIER_WORDS, type Travel } from './wording';
+
+interface OutingRowProps {
+  place: Discovery;
+  travel: Travel;
+  /** The last line: "1.2 mi off route · mile 174 along route", "6.8 mi NE". */
+  where: string;
+  selected?: boolean;
+  onPress: () => void;
+  /** One or two compact buttons at the right. */
+  action?: ReactNode;
+  /** A line of its own beneath the words. */
+  footer?: ReactNode;
+}
+
+/** A found place. It brings the tray's side margins, so its list needs none. */
+export function OutingRow({ place, travel, where, selected, onPress, action, footer }: OutingRowProps) {
+  const styles = useStyles();
+  const isCramped = useIsCramped();
+  const [isPressed, setIsPressed] = useState(false);
+  const press = useSingleTap(onPress);
+  const { name, category, state, guide } = place;
+  const [time, fact] = [describeTravel(place, travel), decidingFact(place, useUnits())];
+  const tier = guide && guide.tier > 1 && TIER_WORDS[guide.tier];
+  const sentence = [name, CATEGORY_LABELS[category].one, tier, time, fact, where, state];
+  return (
+    <View style={[styles.row, selected && styles.selected, isPressed && styles.pressed]}>
+      <View style={styles.line}>
+        <Pressable
+          role="button"
+          aria-label={[...new Set(sentence.filter(Boolean))].join(', ')}
+          onPress={press}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
+          style={styles.main}
+        >
+          <CategoryTile category={category} size={isCramped ? 28 : 36} />
+          <View style={styles.words}>
+            <View style={styles.title}>
+              <Type variant="rowHead" numberOfLines={isCramped ? 4 : 2} style={styles.name}>
+                {name}
+              </Type>
+              <TierMark tier={guide?.tier} />
+            </View>
+            <Type variant="caption" color="inkSoft">
+              {time && (
+                <Type variant="caption" style={styles.time}>
+                  {time}
+                </Type>
+              )}
+              {joinFacts(time, fact, state?.replace(/ /g, '\u00a0')).slice(time?.length)}
+            </Type>
+            <Type variant="caption" color="inkSoft">
+              {where}
+            </Type>
+          </View>
+        </Pressable>
+        {action}
+      </View>
+      {footer}
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  row: { paddingLeft: space.tray, paddingRight: space.md },
+  selected: { backgroundColor: colors.clayWash },
+  pressed: { backgroundColor: colors.cardPressed },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 5 },
+  words: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+  time: { fontWeight: '700' },
+  rule: { height: 1, marginRight: space.sm, backgroundColor: colors.rule },
+}));
