@@ -1,6 +1,7 @@
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import { lineOf } from '@/lib/geo/routeLine';
+import { createParking } from '@/lib/places/parking';
 import { CATEGORIES, type Route } from '@/lib/places/types';
 import type { Plan } from '@/lib/planner/plan';
 import { createQuests, selectQuest } from '@/lib/quest/quests';
@@ -74,7 +75,17 @@ export function createQuestDevice(values = new Map<string, string>()) {
     const { places } = createFakePlaces([]);
     const { servers } = settings;
     const newId = () => crypto.randomUUID();
-    const quests = createQuests({ records, clock, unlock, places, servers, roads: bundledRoads, newId });
+    const parking = createParking({ places, clock });
+    const quests = createQuests({
+      parking,
+      records,
+      clock,
+      unlock,
+      places,
+      servers,
+      roads: bundledRoads,
+      newId,
+    });
     await settings.load();
     await quests.load();
     const find = (id: string) => selectQuest(id)(quests.store.getState());

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { useHandoff } from '@/components/place/useHandoff';
+import { usePlaceDirections } from '@/components/place/usePlaceDirections';
 import { LongList, themedStyles } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 
@@ -14,9 +14,9 @@ import { NearbyStatus } from './NearbyStatus';
 
 export function NearbyList({ places, selectedId }: { places: Discovery[]; selectedId: string | null }) {
   const styles = useStyles();
-  const { explore, directions } = useApp();
+  const { explore } = useApp();
   const centre = useStore(explore.store, (state) => state.centre);
-  const { handOff, isOpening, failureDialog } = useHandoff();
+  const { open, busyId, dialog } = usePlaceDirections();
   const list = useRef<FlashListRef<Discovery>>(null);
 
   const reveal = useEffectEvent((id: string | null) => {
@@ -25,14 +25,13 @@ export function NearbyList({ places, selectedId }: { places: Discovery[]; select
   });
   useEffect(() => reveal(selectedId), [selectedId]);
 
-  const openDirections = (place: Discovery) => void handOff(directions.openPlace(place));
   const renderPlace = ({ item: place }: { item: Discovery }) => (
     <NearbyRow
       place={place}
       centre={centre}
       isSelected={place.id === selectedId}
-      isOpening={isOpening}
-      onDirections={openDirections}
+      isOpening={place.id === busyId}
+      onDirections={open}
     />
   );
 
@@ -53,7 +52,7 @@ export function NearbyList({ places, selectedId }: { places: Discovery[]; select
           </View>
         }
       />
-      {failureDialog}
+      {dialog}
     </>
   );
 }

@@ -2,9 +2,9 @@ import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import type { AccessPoint } from '@/lib/places/types';
-import type { Target } from '@/lib/quest/stopTarget';
+import type { TargetChoice } from '@/lib/quest/stopTarget';
 import { InfoCard } from './InfoCard';
-import type { Answer } from './useAnswer';
+import type { ParkingLookup } from '@/lib/places/parking';
 
 const THE_PLACE = 'the place itself';
 const KINDS = {
@@ -15,11 +15,12 @@ const KINDS = {
 };
 
 const WITHOUT_ACCESS = {
-  waiting: {
+  finding: {
     title: 'Looking for parking',
     message: 'Directions lead to a trailhead or parking if one is mapped.',
   },
-  unavailable: { title: 'Parking could not be checked', message: 'Directions lead to the place itself.' },
+  noServer: { title: 'Directions lead to the place itself', message: 'Look for parking as you arrive.' },
+  failed: { title: 'Parking could not be checked', message: 'Directions lead to the place itself.' },
   known: {
     title: 'No parking mapped',
     message: 'Directions lead to the place itself, which may be far from a road.',
@@ -28,17 +29,17 @@ const WITHOUT_ACCESS = {
 
 interface AccessCardProps {
   place: LatLon;
-  access: Answer<AccessPoint | null>;
+  lookup: ParkingLookup | undefined;
   /** The parking that a stop's Navigate passes over. */
   declined: AccessPoint | undefined;
-  onChoose: (target: Target, parking: AccessPoint) => void;
+  onChoose: (target: TargetChoice, parking: AccessPoint) => void;
 }
 
-export function AccessCard({ place, access, declined, onChoose }: AccessCardProps) {
+export function AccessCard({ place, lookup, declined, onChoose }: AccessCardProps) {
   const styles = useStyles();
   const units = useUnits();
-  const parking = declined ?? (access.kind === 'known' ? access.value : null);
-  if (!parking) return <InfoCard icon="car-outline" {...WITHOUT_ACCESS[access.kind]} />;
+  const parking = declined ?? (lookup?.status === 'known' ? lookup.access : null);
+  if (!parking) return <InfoCard icon="car-outline" {...WITHOUT_ACCESS[lookup?.status ?? 'finding']} />;
   const name = parking.name ?? `the ${parking.kind}`;
   const gap = formatDistance(distanceM(place, parking), units);
   const [chosen, other] = declined ? [THE_PLACE, name] : [name, THE_PLACE];

@@ -66,6 +66,7 @@ const useStyles = themedStyles(({ colors, space, size }) => ({
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
 }));

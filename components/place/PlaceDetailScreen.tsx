@@ -1,4 +1,3 @@
-import { useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
@@ -18,10 +17,9 @@ import { haptics } from '@/lib/device/haptics';
 import { stateOf } from '@/lib/discovery/filter';
 import { isOutdoors } from '@/lib/places/place';
 import type { AccessPoint } from '@/lib/places/types';
-import type { Target } from '@/lib/quest/stopTarget';
+import type { TargetChoice } from '@/lib/quest/stopTarget';
 import { AccessCard } from './AccessCard';
 import { distancesOf, kickerOf } from './describePlace';
-import { DetourCard } from './DetourCard';
 import { FactList } from './FactList';
 import { InfoCard } from './InfoCard';
 import { MapPage } from './MapPage';
@@ -29,8 +27,8 @@ import { OnwardButtons } from './OnwardButtons';
 import { shownPlace, type ShownPlace } from './openPlaceDetail';
 import { PlaceMap } from './PlaceMap';
 import { ShareButton } from './ShareButton';
-import { useAnswer } from './useAnswer';
-import { useHandoff } from './useHandoff';
+import { usePlaceDirections } from './usePlaceDirections';
+import { useTarget } from './useTarget';
 
 export function PlaceDetailScreen() {
   const shown = useStore(shownPlace);
@@ -50,28 +48,17 @@ function PlaceDetail(shown: ShownPlace) {
   const { place, questId } = shown;
   const styles = useStyles();
   const units = useUnits();
-  const { directions, quests } = useApp();
-  const { handOff, isOpening, failureDialog } = useHandoff();
+  const { quests } = useApp();
+  const { open, openPlaceItself, busyId, dialog } = usePlaceDirections(questId);
   const quest = useStore(quests.store, ({ all }) => all.find(({ id }) => id === questId));
   const stop = quest?.stops.find((each) => each.place.id === place.id);
   const onRoute = quest && 'offRouteM' in place ? place : undefined;
-  const pin = useMemo(() => ({ ...place, category: place.category ?? 'landmark' }), [place]);
-  const access = useAnswer(
-    useCallback(() => directions.accessFor(pin), [directions, pin]),
-    isOutdoors(place) ? stop?.access : null,
-  );
-  const target = access.kind === 'known' ? (access.value ?? place) : undefined;
+  const { lookup, target } = useTarget(place, quest, stop);
   const state = { label: 'State', value: stateOf(place) };
 
-  // A stop that was added with no connection gets its parking and detour now, and keeps them.
-  const stopId = stop?.id;
-  useEffect(() => {
-    if (questId && stopId) void quests.lookUpStop(questId, stopId);
-  }, [quests, questId, stopId]);
-
   /** A stop keeps the choice for Navigate. Any other place has nowhere to keep it, so the drive starts. */
-  function choose(choice: Target, parking: AccessPoint) {
-    if (!quest || !stop || quest.status === 'completed') return void handOff(directions.open(place));
+  function choose(choice: TargetChoice, parking: AccessPoint) {
+    if (!quest || !stop || quest.status === 'completed') return openPlaceItself(place);
     haptics.tick();
     void quests.setTarget(quest.id, stop.id, choice, parking);
   }
@@ -82,8 +69,8 @@ function PlaceDetail(shown: ShownPlace) {
       <ActionButton
         label="Directions"
         icon="navigate-outline"
-        busy={isOpening}
-        onPress={() => void handOff(target ? directions.open(target) : directions.openPlace(pin))}
+        busy={busyId !== undefined}
+        onPress={() => open(place)}
         style={styles.fill}
       />
     </>
@@ -105,16 +92,8 @@ function PlaceDetail(shown: ShownPlace) {
         </Type>
       </View>
       <StatTiles stats={[...distancesOf(shown, quest, units), ...(onRoute ? [] : [state])]} />
-      {onRoute && (
-        <DetourCard
-          key={stop?.declinedAccess ? 'place' : 'access'}
-          place={onRoute}
-          isToPlaceItself={!isOutdoors(place) || stop?.access === null}
-          stored={stop?.detour}
-        />
-      )}
       {isOutdoors(place) && (
-        <AccessCard place={place} access={access} declined={stop?.declinedAccess} onChoose={choose} />
+        <AccessCard place={place} lookup={lookup} declined={stop?.declinedAccess} onChoose={choose} />
       )}
       <FactList place={place} leading={onRoute ? [state] : []} />
       <InfoCard
@@ -123,8 +102,8 @@ function PlaceDetail(shown: ShownPlace) {
         title="Before you go"
         message="Check access, closures, weather, fees, hours, difficulty and conditions with official sources."
       />
-      {!quest && <OnwardButtons place={place} target={target ?? place} />}
-      {failureDialog}
+      {!quest && <OnwardButtons place={place} target={target} />}
+      {dialog}
     </MapPage>
   );
 }

@@ -4,6 +4,7 @@ import { createExplore } from '@/lib/explore/explore';
 import { createHikes } from '@/lib/hike/hikes';
 import type { Tracker } from '@/lib/hike/types';
 import type { Guide } from '@/lib/places/atlas/guide';
+import { createParking } from '@/lib/places/parking';
 import { followServers, type CreatePlaceService } from '@/lib/places/serverChoice';
 import type { Servers } from '@/lib/places/types';
 import { createPlanner } from '@/lib/planner/planner';
@@ -52,7 +53,9 @@ export function createApp(ports: Ports) {
   const repository = createPlaceRepository(shared);
   const unlock = createUnlock({ ...shared, settings });
   const planner = createPlanner(shared);
-  const quests = createQuests({ ...shared, unlock });
+  const parking = createParking(shared);
+  onForget(parking.forget);
+  const quests = createQuests({ ...shared, unlock, parking });
   const questSearch = createQuestSearch({ ...shared, repository, quests });
   const hikes = createHikes(shared);
   const explore = createExplore({ ...shared, repository });
@@ -83,6 +86,7 @@ export function createApp(ports: Ports) {
     questSearch,
     hikes,
     explore,
+    parking,
     directions,
     onForget,
     /** Loads once. After a failure, the next call tries again. */

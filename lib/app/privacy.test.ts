@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import type { ClientRequest } from 'node:http';
 import { join } from 'node:path';
 
-import { remainingLegs } from '@/lib/directions/links';
+import { askDetour } from '@/lib/quest/detour';
 import { createOsmService } from '@/lib/places/osm/service';
 import type { PlaceService } from '@/lib/places/types';
 import { version } from '@/package.json';
@@ -55,11 +55,11 @@ async function useEveryFeature(app: App, phone: TestPhone) {
   await quests.save(id, 'Secret weekend');
   const place = questSearch.store.getState().findings.discoveries[0]!;
   await quests.addStop(id, place);
-  expect(await quests.detourTo(place)).toBeDefined();
+  expect(await askDetour(app.places, quests.store.getState().open!.line, place, place)).toBeDefined();
   questSearch.setScope(id, { rangeMiles: 25, categories: ['waterfall', 'park'] });
   await phone.settle(app);
-  await directions.openPlace(place);
-  await directions.openLeg(remainingLegs([{ ...place, visited: false }], EASTERBY)[0]!);
+  await directions.open([(await app.parking.settle(place)) ?? place]);
+  await directions.open([place, EASTERBY]);
   await quests.complete(id);
 
   planner.addVia(VIA);

@@ -1,46 +1,39 @@
-import type { LatLon } from '@/lib/geo/point';
-import type { PlaceService } from '@/lib/places/types';
-import { unlessUnavailable } from '@/lib/places/unavailable';
-import { systemClock, type Clock } from '@/lib/time/clock';
-import { drivingLinks } from './links';
+import type { Clock } from '@/lib/time/clock';
 
-const LONGEST_WAIT_MS = 2000;
+import { drivingLinks, waypointLimit, type Phone } from './links';
+import type { Target } from './target';
 
-type Place = Parameters<PlaceService['accessTo']>[0];
+/** The maps app takes about this long to come to the front, and a second tap may land meanwhile. */
+const SAME_TAP_MS = 1000;
 
-interface Dependencies {
-  places: Pick<PlaceService, 'accessTo'>;
+interface Dependencies extends Phone {
   /** Rejects when nothing can open the link. */
   openUrl(url: string): Promise<unknown>;
-  platform: string;
-  osVersion?: string | number;
-  clock?: Clock;
+  clock: Clock;
 }
 
-export function createDirections({
-  places,
-  openUrl,
-  platform,
-  osVersion,
-  clock = systemClock,
-}: Dependencies) {
-  /** Null when none is mapped. Rejects when the service cannot be asked. */
-  const accessFor = (place: Place) => places.accessTo(place);
+export function createDirections({ openUrl, platform, osVersion, clock }: Dependencies) {
+  const phone: Phone = { platform, osVersion };
+  let latest: { link?: string; at: number; opening: Promise<boolean> } | undefined;
 
-  async function openLeg(points: readonly LatLon[]): Promise<boolean> {
-    for (const link of drivingLinks(platform, points, osVersion)) {
+  async function openFirst(links: readonly string[]): Promise<boolean> {
+    for (const link of links) {
       const [attempt] = await Promise.allSettled([openUrl(link)]);
       if (attempt.status === 'fulfilled') return true;
     }
+    latest = undefined;
     return false;
   }
 
-  const open = (point: LatLon) => openLeg([point]);
-
-  async function openPlace(place: Place): Promise<boolean> {
-    const access = await Promise.race([unlessUnavailable(accessFor(place)), clock.sleep(LONGEST_WAIT_MS)]);
-    return open(access ?? place);
-  }
-
-  return { accessFor, open, openLeg, openPlace };
+  return {
+    phone,
+    waypointLimit: waypointLimit(phone),
+    /** Opens the maps app for a drive through the points. False when nothing opens. */
+    open(points: readonly Target[]): Promise<boolean> {
+      const links = drivingLinks(phone, points);
+      if (!latest || latest.link !== links[0] || Math.abs(clock.now() - latest.at) >= SAME_TAP_MS)
+        latest = { link: links[0], at: clock.now(), opening: openFirst(links) };
+      return latest.opening;
+    },
+  };
 }

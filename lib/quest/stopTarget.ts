@@ -1,69 +1,45 @@
-import type { MeasuredPlace } from '@/lib/discovery/types';
-import type { LatLon } from '@/lib/geo/point';
-import { isOutdoors } from '@/lib/places/place';
-import type { AccessPoint, PlaceService } from '@/lib/places/types';
-import { unlessUnavailable } from '@/lib/places/unavailable';
+import { ownAccess, type Parking } from '@/lib/places/parking';
+import type { AccessPoint, Place } from '@/lib/places/types';
 
-import { askDetour } from './detour';
 import type { QuestStore } from './questStore';
 import type { StopActions } from './stopActions';
 
-export type Target = 'access' | 'place';
+export type TargetChoice = 'access' | 'place';
 
 export interface TargetDependencies {
-  places: PlaceService;
+  parking: Parking;
 }
 
-/** Where Navigate leads for each stop, and the detour to it. */
+/** Stores where Navigate leads for each stop. */
 export function createStopTargets(
-  { store, findEditable }: QuestStore,
+  { findEditable }: QuestStore,
   { changeStop }: StopActions,
-  { places }: TargetDependencies,
+  { parking }: TargetDependencies,
 ) {
-  const findStop = (id: string, stopId: string) => findEditable(id)?.stops.find((stop) => stop.id === stopId);
-
-  const accessTo = async (place: MeasuredPlace) =>
-    isOutdoors(place) ? unlessUnavailable(places.accessTo(place)) : null;
-
-  /** The real detour to a place of the open Quest, by default to its parking; undefined when it cannot be had. */
-  async function detourTo(place: MeasuredPlace, target?: LatLon) {
-    const line = store.getState().open?.line;
-    if (!line) return undefined;
-    const end = target ?? (await accessTo(place)) ?? place;
-    return unlessUnavailable(askDetour(places, line, place, end));
+  function findUnsettled(id: string, stopId: string) {
+    const stop = findEditable(id)?.stops.find((each) => each.id === stopId);
+    return stop && stop.access === undefined && ownAccess(stop.place) === undefined ? stop : undefined;
   }
 
-  /** Stores whichever of its parking and its detour the stop still lacks. */
-  async function lookUpStop(id: string, stopId: string) {
-    const asked = findStop(id, stopId);
-    if (asked && asked.access === undefined) {
-      const access = await accessTo(asked.place);
+  const storing =
+    (ask: (place: Place) => Promise<AccessPoint | null | undefined>) =>
+    async (id: string, stopId: string) => {
+      const stop = findUnsettled(id, stopId);
+      const access = stop && (await ask(stop.place));
       // The user may have chosen a target in the meantime.
-      if (access !== undefined && findStop(id, stopId)?.access === undefined)
-        await changeStop(id, stopId, { access });
-    }
-    const stop = findStop(id, stopId);
-    if (!stop || stop.detour || store.getState().open?.id !== id) return;
-    const detour = await detourTo(stop.place, stop.access ?? stop.place);
-    // Another route replaces the stop's place, and another target its access.
-    const latest = findStop(id, stopId);
-    if (detour && latest?.place === stop.place && latest.access === stop.access)
-      await changeStop(id, stopId, { detour });
-  }
+      if (access !== undefined && findUnsettled(id, stopId)) await changeStop(id, stopId, { access });
+    };
 
   return {
-    detourTo,
-    lookUpStop,
+    /** Stores the stop's parking if it still lacks it. */
+    lookUpStop: storing(parking.find),
+    /** The same just before a link is made: the wait is short, and a failure is not tried again. */
+    settleStop: storing(parking.settle),
     /** Chooses whether Navigate leads to the stop's parking, `access`, or to the place itself. */
-    setTarget(id: string, stopId: string, target: Target, access: AccessPoint) {
-      const isToParking = target === 'access';
-      const changed = changeStop(id, stopId, {
-        access: isToParking ? access : null,
-        declinedAccess: isToParking ? undefined : access,
-        detour: undefined,
-      });
-      void lookUpStop(id, stopId);
-      return changed;
-    },
+    setTarget: (id: string, stopId: string, choice: TargetChoice, access: AccessPoint) =>
+      changeStop(id, stopId, {
+        access: choice === 'access' ? access : null,
+        declinedAccess: choice === 'access' ? undefined : access,
+      }),
   };
 }

@@ -70,7 +70,7 @@ test("reads back any point from the app's own links and from its plus code", () 
   fc.assert(
     fc.property(degrees(89), degrees(179), fc.constantFrom('ios', 'android'), (lat, lon, os) => {
       const code = encode({ latitude: lat, longitude: lon })!;
-      for (const text of [shareLink({ lat, lon }), ...drivingLinks(os, [{ lat, lon }]), code])
+      for (const text of [shareLink({ lat, lon }), ...drivingLinks({ platform: os }, [{ lat, lon }]), code])
         expect(readQuery(text)).toEqual(at(lat, lon));
     }),
     { seed: 4, numRuns: 200 },

@@ -1,4 +1,5 @@
 import { shareLink } from '@/lib/directions/links';
+import { targetOf } from '@/lib/directions/target';
 import { formatMarker } from '@/lib/format/route';
 import { countOf, isolate, joinFacts } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
@@ -59,7 +60,7 @@ export function questToText(
       `${position + 1}. ${isolate(place.name)}`,
       joinFacts(place.kind, place.state, marker, Boolean(stayS) && `stay ${formatDriveTime(stayS ?? 0)}`),
       note,
-      shareLink(access ?? place),
+      shareLink(targetOf({ place, access })),
     );
   });
 

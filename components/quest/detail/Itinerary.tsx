@@ -4,9 +4,10 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
+import type { QuestDirections } from '@/components/place/useQuestDirections';
 import { themedStyles, useTokens } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
-import { isOutdoors } from '@/lib/places/place';
+import { DESTINATION } from '@/lib/directions/run';
 import type { Quest, Stop } from '@/lib/quest/types';
 import { EndLine } from './EndLine';
 import { StopLine } from './StopLine';
@@ -14,13 +15,13 @@ import { StopLine } from './StopLine';
 interface ItineraryProps {
   quest: Quest;
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  onHandOff: (opening: Promise<boolean>) => void;
+  nav: QuestDirections;
 }
 
-export function Itinerary({ quest, scrollRef, onHandOff }: ItineraryProps) {
+export function Itinerary({ quest, scrollRef, nav }: ItineraryProps) {
   const styles = useStyles();
   const { space, size } = useTokens();
-  const { directions, quests } = useApp();
+  const { quests } = useApp();
   const { id, stops } = quest;
   const next = quest.status === 'completed' ? undefined : stops.find(({ outcome }) => !outcome);
 
@@ -28,12 +29,6 @@ export function Itinerary({ quest, scrollRef, onHandOff }: ItineraryProps) {
     if (to !== from && to >= 0 && to < stops.length)
       void quests.setStops(id, stops.toSpliced(from, 1).toSpliced(to, 0, stop));
   };
-  const navigate = ({ access, place }: Stop) =>
-    onHandOff(
-      access === undefined && isOutdoors(place)
-        ? directions.openPlace(place)
-        : directions.open(access ?? place),
-    );
 
   return (
     <View style={styles.list}>
@@ -63,7 +58,7 @@ export function Itinerary({ quest, scrollRef, onHandOff }: ItineraryProps) {
               isReadOnly={quest.status === 'completed'}
               routeDistanceM={quest.routeDistanceM}
               onOpen={() => openPlaceDetail({ place: stop.place, questId: id })}
-              onNavigate={() => navigate(stop)}
+              onNavigate={() => nav.open([stop.id])}
               onToggleVisited={() => {
                 haptics.tick();
                 void quests.changeStop(id, stop.id, { outcome: stop.outcome ? null : 'visited' });
@@ -74,11 +69,7 @@ export function Itinerary({ quest, scrollRef, onHandOff }: ItineraryProps) {
           )}
         />
       )}
-      <EndLine
-        end="Destination"
-        name={quest.destination.label}
-        onNavigate={() => onHandOff(directions.open(quest.destination))}
-      />
+      <EndLine end="Destination" name={quest.destination.label} onNavigate={() => nav.open([DESTINATION])} />
     </View>
   );
 }

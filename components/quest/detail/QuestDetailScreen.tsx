@@ -6,7 +6,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { useApp } from '@/components/AppContext';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { MapPage } from '@/components/place/MapPage';
-import { useHandoff } from '@/components/place/useHandoff';
+import { useQuestDirections } from '@/components/place/useQuestDirections';
 import { ActionButton, Dialog, themedStyles, Pill, Type, useUnits } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
@@ -45,7 +45,7 @@ function QuestDetail({ quest, open }: QuestProps) {
   const units = useUnits();
   const isUnlocked = useIsUnlocked();
   const { quests } = useApp();
-  const { handOff, failureDialog } = useHandoff();
+  const nav = useQuestDirections(quest);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [dialog, setDialog] = useState<'save' | 'complete' | 'search' | null>(null);
   const { id, stops, status } = quest;
@@ -55,7 +55,6 @@ function QuestDetail({ quest, open }: QuestProps) {
   const isCompleted = status === 'completed';
   const upgradeThenSave = useUpgradeThen(() => setDialog('save'), 'saved');
   const closeDialog = () => setDialog(null);
-  const onHandOff = (opening: Promise<boolean>) => void handOff(opening);
 
   async function complete() {
     closeDialog();
@@ -70,7 +69,12 @@ function QuestDetail({ quest, open }: QuestProps) {
       scrollRef={scrollRef}
       shown={[...open.routes, ...pins]}
       corner={<ShareQuest quest={quest} open={open} />}
-      toast={<StopUndo questId={id} />}
+      toast={
+        <>
+          {nav.notice}
+          <StopUndo questId={id} />
+        </>
+      }
       map={
         <OutdoorMap
           label={`Map of ${quest.name}`}
@@ -123,10 +127,10 @@ function QuestDetail({ quest, open }: QuestProps) {
             label="Add stops"
             onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
           />
-          {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} onHandOff={onHandOff} />}
+          {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} nav={nav} />}
         </View>
       )}
-      <Itinerary quest={quest} scrollRef={scrollRef} onHandOff={onHandOff} />
+      <Itinerary quest={quest} scrollRef={scrollRef} nav={nav} />
       {!isCompleted && (
         <View style={styles.pills}>
           <Pill kind="action" icon="search" label="Search for a stop" onPress={() => setDialog('search')} />
@@ -149,7 +153,6 @@ function QuestDetail({ quest, open }: QuestProps) {
         action={{ label: 'Complete Quest', onPress: () => void complete() }}
         onClose={closeDialog}
       />
-      {failureDialog}
     </MapPage>
   );
 }
