@@ -22,7 +22,13 @@ export const nextTurn = () => new Promise<void>((resolve) => setImmediate(resolv
 export function createTestPhone(places: PlaceService, overrides: Partial<Ports> = {}) {
   const stored = new Map<string, string>();
   const cached = new Map<string, string>();
-  const disk = { isFull: false, everWritten: new Set<string>() };
+  const disk = {
+    isFull: false,
+    refusesRemovals: false,
+    /** Whether each of the next reads fails. */
+    readFaults: [] as boolean[],
+    everWritten: new Set<string>(),
+  };
   const fastClock = createFastClock();
   // Each native call takes a millisecond, so that no two Quests share a time.
   const clock = { now: () => fastClock.now() + calls, sleep: fastClock.sleep };
@@ -44,10 +50,11 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
 
     function onDisk(values: Map<string, string>): KeyValueStore {
       const memory = createMemoryStore(values);
+      const fail = () => Promise.reject(new Error('The database is locked'));
       return {
-        getItem: (key) => native(() => memory.getItem(key)),
-        getAllKeys: () => native(memory.getAllKeys),
-        removeItem: (key) => native(() => memory.removeItem(key)),
+        getItem: (key) => native(() => (disk.readFaults.shift() ? fail() : memory.getItem(key))),
+        getAllKeys: () => native(() => (disk.readFaults.shift() ? fail() : memory.getAllKeys())),
+        removeItem: (key) => native(() => (disk.refusesRemovals ? fail() : memory.removeItem(key))),
         setItem: (key, value) =>
           native(() => {
             if (disk.isFull) throw new Error('No space left');

@@ -35,7 +35,7 @@ export const planOf = (overrides: Partial<Plan> = {}): Plan => ({
 /** A waterfall named "Mile 10", just north of the route. */
 export function placeAtMile(mile: number, route: Route = ROUTES[0]): MeasuredPlace {
   const place = feature(`Mile ${mile}`, WATERFALL, 44.01, -121 + mile / MILES_PER_DEGREE, {
-    id: `node/${mile}`,
+    id: `point/${mile}`,
   });
   return measurePlace({ ...place, state: 'Oregon' }, lineOf(route), route.distanceM);
 }

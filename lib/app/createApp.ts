@@ -102,7 +102,7 @@ export function createApp(ports: Ports) {
       explore.reset();
       forgetAnswers();
       await Promise.all([quests.deleteAll(), hikes.deleteAll(), repository.clear()]);
-      for (const key of await records.keys('')) if (key !== SETTINGS_KEY) await records.remove(key);
+      await records.removeAllBut(SETTINGS_KEY);
       ports.removeSharedFiles?.();
     },
   };

@@ -54,7 +54,7 @@ test('a dismissed report stays away, though the record is still damaged', async 
 test('erasing every key also withdraws the report', async () => {
   const { values, records } = setUp({ a: '{' });
   await records.read(key('a'));
-  for (const key of await records.keys('')) await records.remove(key);
+  await records.removeAllBut('settings');
   expect([values.size, records.store.getState().unreadableKeys]).toEqual([0, []]);
 });
 

@@ -119,6 +119,8 @@ export function createRecords(kv: KeyValueStore) {
     if (key.startsWith(UNSEEN_PREFIX)) withdrawReport(key.slice(UNSEEN_PREFIX.length));
   }
 
+  const allKeys = async () => [...new Set([...(await kv.getAllKeys().catch(failRead)), ...unsaved.keys()])];
+
   return {
     store,
     /** Undefined when the record is missing or damaged. Rejects with a `ReadFailure` when the device fails. */
@@ -134,11 +136,13 @@ export function createRecords(kv: KeyValueStore) {
       return queue.add(() => writeNow(write));
     },
     remove: (key: string): Promise<void> => queue.add(() => removeNow(key)),
-    keys: (prefix: string): Promise<string[]> =>
+    /** Removes every other key in one turn, so that no call made before it can leave anything behind. */
+    removeAllBut: (kept: string): Promise<void> =>
       queue.add(async () => {
-        const all = new Set([...(await kv.getAllKeys().catch(failRead)), ...unsaved.keys()]);
-        return [...all].filter((key) => key.startsWith(prefix));
+        for (const key of await allKeys()) if (key !== kept) await removeNow(key);
       }),
+    keys: (prefix: string): Promise<string[]> =>
+      queue.add(async () => (await allKeys()).filter((key) => key.startsWith(prefix))),
     /** What fails again stays listed in `store`. */
     retryUnsaved: (): Promise<void> =>
       queue.add(async () => {
@@ -147,7 +151,7 @@ export function createRecords(kv: KeyValueStore) {
     /** Reports again what an earlier launch set aside and the user has not dismissed. */
     recallUnreadable: (): Promise<void> =>
       queue.add(async () => {
-        for (const key of await kv.getAllKeys().catch(failRead))
+        for (const key of await allKeys())
           if (key.startsWith(UNSEEN_PREFIX)) reportUnreadable(key.slice(UNSEEN_PREFIX.length));
       }),
     /** A mark that cannot be removed only brings its report back at the next launch. */
