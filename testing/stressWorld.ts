@@ -102,8 +102,10 @@ export const ACTIONS = {
   },
   async startTwice({ app, phone }, dice) {
     const id = await startQuest(app);
+    const tappedAt = phone.clock.now();
     for (let waitedMs = 0; waitedMs < dice * 3; waitedMs += 10) await phone.clock.sleep(10);
-    if (id) expect(app.quests.start(app.planner.plan()!)).toBe(id);
+    // A search that waits out a failure moves the same clock, and then this is no double tap.
+    if (id && phone.clock.now() - tappedAt < 500) expect(app.quests.start(app.planner.plan()!)).toBe(id);
   },
   leave: ({ app }) => app.quests.abandonDraft(),
   open: ({ app }, dice) => app.quests.open(pick(questsOf(app), dice)?.id ?? 'none').catch(offerRetry),

@@ -112,8 +112,8 @@ test('only coordinates and search text leave the phone, and only for the configu
     await close();
   }
 
-  // Explore goes through `placesAlong`, and so does `nearby`. A new call fails here until it is used above.
-  expect(calls.filter(({ spy }) => spy.mock.calls.length === 0).map(({ name }) => name)).toEqual(['nearby']);
+  // A new call fails here until it is used above.
+  expect(calls.filter(({ spy }) => spy.mock.calls.length === 0).map(({ name }) => name)).toEqual([]);
   expect(fetched).not.toHaveBeenCalled();
   expect(outgoing).toHaveLength(requests.length);
   for (const request of outgoing) {
@@ -148,8 +148,9 @@ test('no code but the place servers’ client and the map tiles can make a reque
     .filter(
       (file) => /(?<!\.test)\.tsx?$/.test(file) && networking.test(readFileSync(join(root, file), 'utf8')),
     );
-  // The first reads the app's own bundled file from the page's origin.
+  // The first two read the app's own bundled files from the page's origin.
   expect(files.sort()).toEqual([
+    join('components/map/browserFiles.ts'),
     join('lib/device/roadsAsset.web.ts'),
     join('lib/places/osm/http.ts'),
     join('lib/tiles/googleTiles.ts'),
