@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { button, expect, launch, test, text } from './support/app';
+import { drawn } from './support/map';
 import {
-  discoveryRows,
-  openQuest,
+  fastestMiles,
   pickPlace,
   planAtlasDrive,
   planDrive,
@@ -18,9 +18,6 @@ const SHORT_OF_EASTERBY = [
   [-119.1125, 44],
 ];
 
-const fastestMiles = async (page: Page) =>
-  Number(/, (\d+) mi/.exec((await routeCards(page).first().getAttribute('aria-label')) ?? '')?.[1]);
-
 async function startIn(page: Page, month: string) {
   await button(page, /^Start date:/).click();
   const day = page.getByRole('radio', { name: `${month} 15` });
@@ -28,28 +25,6 @@ async function startIn(page: Page, month: string) {
   while (!(await day.isVisible()));
   await day.click();
 }
-
-test('with no server and no signal, Denver to Moab leads to real places in two states', async ({
-  page,
-  openedLinks,
-}) => {
-  const hosts = new Set<string>();
-  page.on('request', (request) => hosts.add(new URL(request.url()).hostname || '127.0.0.1'));
-  await page.goto('/');
-  await button(page, 'I understand').click();
-  await planDrive(page, 'Denver', 'Moab');
-  await expect(routeCards(page).first()).toContainText('I-70');
-  expect(Math.abs((await fastestMiles(page)) - 354)).toBeLessThanOrEqual(4);
-  await startQuest(page);
-  //STATES
-  await button(page, 'Add Arches National Park').click();
-  await openQuest(page);
-  await button(page, 'Navigate to Arches National Park').click();
-  await expect.poll(() => openedLinks).toHaveLength(1);
-  const destination = new URL(openedLinks[0]!).searchParams.get('destination')!.split(',').map(Number);
-  expect(destination).toEqual([expect.closeTo(38.62, 1), expect.closeTo(-109.62, 1)]);
-  expect([...hosts]).toEqual(['127.0.0.1']);
-});
 
 test('vias and a round trip change the routes and reach the Quest, and a failed via changes nothing', async ({
   page,
@@ -81,6 +56,23 @@ test('the start date decides whether a route crosses Tioga Pass', async ({ page 
   await startIn(page, 'February');
   await expect(text(page, 'Tioga Road is usually closed November to May')).toBeInViewport();
   expect(await fastestMiles(page)).toBeGreaterThan(290);
+});
+
+test('the scenic card says why, and the map shows the times and the best places of the chosen route', async ({
+  page,
+}) => {
+  await launch(page, '/');
+  await planDrive(page, 'San Francisco', 'Los Angeles');
+  const scenic = routeCards(page).filter({ hasText: /\+\d:\d\d\s· \d+ mi of scenic road\s· Big Sur/ });
+  await expect(scenic).toContainText(/Bixby Bridge|McWay Falls/);
+  const times = (await routeCards(page).allInnerTexts()).map((card) => /\d+:\d\d/.exec(card)![0]);
+  await expect.poll(() => drawn(page, 'routeLabels')).toEqual(times.sort());
+  expect(await drawn(page, 'dots')).not.toContain('McWay Falls');
+  await scenic.click();
+  await expect.poll(() => drawn(page, 'dots')).toContain('McWay Falls');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(scenic).toBeChecked();
+  await expect.poll(() => drawn(page, 'dots')).toContain('McWay Falls');
 });
 
 test('an island has no driving route, and a way on', async ({ page }) => {

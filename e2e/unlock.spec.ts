@@ -40,6 +40,31 @@ test('the last start warns of Explore, asks before it replaces stops, and locks 
   await expect(text(page, 'Quest History needs the full version')).toBeVisible();
 });
 
+test('when "Save it first" fails it says so, and the active Quest stays', async ({ page }) => {
+  await launch(page, '/', { isUnlocked: true });
+  await planAtlasDrive(page);
+  await startQuest(page);
+  await button(page, /^Add /).first().click();
+  await expect(button(page, 'Open the Quest, 1 stop')).toBeVisible();
+  await page.goto('/');
+  await button(page, /^Big Sur Coast/).click();
+  await button(page, 'Start Quest').click();
+  const mend = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Reflect.deleteProperty(Storage.prototype, 'setItem');
+    return () => Reflect.set(Storage.prototype, 'setItem', setItem);
+  });
+  await button(page, 'Save it first').click();
+  await expect(text(page, 'It could not be saved')).toBeVisible();
+  await expect(page).toHaveURL(/routes$/);
+
+  await mend.evaluate((restore) => restore());
+  await button(page, 'Save it first').click();
+  await expect(discoveryRows(page).first()).toBeVisible();
+  await page.goto('/saved');
+  await expect(button(page, /^Denver → Moab, .*1\sstop/)).toBeVisible();
+});
+
 test('after buying, saving a Quest carries on', async ({ page }) => {
   await launch(page, '/');
   await startAtlasQuest(page);

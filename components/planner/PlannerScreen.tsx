@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
+import { ImportQuest } from '@/components/quest/share/ImportQuest';
 import { CategoryPills, IconButton, themedStyles, RangePicker, Screen, Type } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 
@@ -52,6 +53,7 @@ export function PlannerScreen() {
           />
         }
       />
+      <ImportQuest />
     </Screen>
   );
 }

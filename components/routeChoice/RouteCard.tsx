@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { CategoryIcon, Choice, Icon, themedStyles, Type, useUnits } from '@/components/ui';
+import { CategoryTile, Choice, Icon, SIDE_PANEL, themedStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { describeClosure, routeDemands } from '@/lib/format/route';
@@ -18,6 +18,10 @@ import {
   nameHighlights,
   routeWithMostToSee,
 } from './routeWording';
+
+/** The margins around a card's text, and the mean width of one of its characters. */
+const MARGINS = 66;
+const CHARACTER_WIDTH = 6.8;
 
 interface RouteCardProps {
   route: Route;
@@ -39,7 +43,8 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
   const way = describeWay(route, previews[index]?.states ?? []);
   const demands = joinFacts(...routeDemands(route));
   const closures = route.closures.map(describeClosure);
-  const names = nameHighlights(index, previews);
+  const { width, fontScale } = useWindowDimensions();
+  const lineLength = (Math.min(width, SIDE_PANEL.width) - MARGINS) / (CHARACTER_WIDTH * fontScale);
   const mostToSee = routeWithMostToSee(previews) === index && 'Most to see';
   const totals = countByCategory(previews[index]?.highlights ?? []);
   const found = CATEGORIES.filter((category) => totals[category] > 0);
@@ -55,7 +60,7 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
     way,
     demands,
     ...closures,
-    names,
+    nameHighlights(index, previews),
     ...spokenCounts,
     mostToSee,
   ];
@@ -92,42 +97,36 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
           {scenery}
         </Type>
       )}
-      <View style={styles.line}>
-        {way !== '' && (
-          <Type variant="caption" color="inkSoft" style={styles.shrink}>
-            {way}
-          </Type>
-        )}
+      <Type variant="caption" color="inkSoft">
+        {way}
         {demands !== '' && (
-          <Type variant="caption" color="cautionInk" style={styles.shrink}>
-            {demands}
+          <Type variant="caption" color="cautionInk">
+            {way === '' ? demands : `\u00a0· ${demands}`}
           </Type>
         )}
-      </View>
+        {mostToSee && (
+          <Type variant="caption" color="clayInk">
+            {`\u00a0· ${mostToSee}`}
+          </Type>
+        )}
+      </Type>
       {closures.map((closure) => (
         <RouteNote key={closure}>{closure}</RouteNote>
       ))}
       {found.length > 0 && (
-        <>
-          <Type variant="aside" numberOfLines={isChosen ? 3 : 1}>
-            {names}
-          </Type>
-          <View style={styles.line}>
-            {found.map((category) => (
-              <View key={category} style={styles.count}>
-                <CategoryIcon category={category} size={15} />
-                <Type variant="caption" color="inkSoft">
-                  {totals[category]}
-                </Type>
-              </View>
-            ))}
-            {mostToSee && (
-              <Type variant="caption" color="clayInk">
-                {mostToSee}
+        <Type variant="aside">{nameHighlights(index, previews, (isChosen ? 1.8 : 1) * lineLength)}</Type>
+      )}
+      {isChosen && found.length > 0 && (
+        <View style={[styles.line, styles.counts]}>
+          {found.map((category) => (
+            <View key={category} style={styles.count}>
+              <CategoryTile category={category} size={20} />
+              <Type variant="caption" color="inkSoft">
+                {totals[category]}
               </Type>
-            )}
-          </View>
-        </>
+            </View>
+          ))}
+        </View>
       )}
     </Choice>
   );
@@ -144,7 +143,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
   badge: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,
@@ -152,5 +150,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.clay,
   },
-  count: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  counts: { rowGap: space.xs, paddingVertical: space.xxs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));

@@ -27,7 +27,10 @@ import { useRoutePreviews } from './useRoutePreviews';
 
 // Estimates, since a tray that followed its measured cards would jump as their highlights arrive.
 const TRAY_HEADER = 70;
-const CARD_HEIGHT = 122;
+const CARD_HEIGHT = 92;
+const CHOSEN_CARD_EXTRA = 44;
+/** More would bury the lines that are being compared. */
+const PLACES_ON_MAP = 20;
 
 export function RouteChoiceScreen() {
   const { planner } = useApp();
@@ -48,6 +51,8 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   const { routes, chosenRoute } = state;
   const chosen = routes[chosenRoute];
   const previews = useRoutePreviews(routes, state);
+  const highlights = previews.all[chosenRoute]?.highlights;
+  const best = useMemo(() => highlights?.slice(0, PLACES_ON_MAP), [highlights]);
   const list = useRef<RouteListHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [fitRequest, setFitRequest] = useState({});
@@ -61,8 +66,8 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
     const line = chosen && lineOf(chosen);
     return line && vias.map((via) => [via, line.pointAt(line.locate(via).alongM)].map(toPosition));
   }, [chosen, vias]);
-  const cards = Math.max(routes.length || MAX_ROUTES, 2);
-  const midHeight = TRAY_HEADER + cards * CARD_HEIGHT * useWindowDimensions().fontScale + useBarClearance();
+  const cardsHeight = Math.max(routes.length || MAX_ROUTES, 2) * CARD_HEIGHT + CHOSEN_CARD_EXTRA;
+  const midHeight = TRAY_HEADER + cardsHeight * useWindowDimensions().fontScale + useBarClearance();
 
   function chooseAt(point: LatLon, reachM: number) {
     const index = pressedRoute(routes.map(lineOf), chosenRoute, point, reachM);
@@ -106,7 +111,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
         routes={paths}
         routeLabels={times}
         chosenRoute={chosenRoute}
-        places={previews[chosenRoute]?.highlights ?? undefined}
+        places={best}
         vias={vias}
         gaps={state.isRouting ? undefined : viaGaps}
         start={start}
@@ -120,7 +125,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
       <MapTray header={header} midHeight={midHeight} onHeightChange={setTrayHeight}>
         <RouteList ref={list} previews={previews} />
       </MapTray>
-      {chosen && <StartQuestBar route={chosen} highlights={previews[chosenRoute]?.highlights ?? []} />}
+      {chosen && <StartQuestBar route={chosen} highlights={highlights ?? []} />}
     </View>
   );
 }

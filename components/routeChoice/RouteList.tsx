@@ -4,19 +4,19 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { TripFields } from '@/components/planner/TripFields';
-import { Placeholder, themedStyles, Type, useBarClearance } from '@/components/ui';
-import type { RoutePreview } from '@/lib/discovery/preview';
+import { FailureNotice, Placeholder, themedStyles, Type, useBarClearance } from '@/components/ui';
 import { allVias } from '@/lib/planner/trip';
 
 import { RouteCard } from './RouteCard';
 import { RouteNotices } from './RouteNotices';
+import type { RoutePreviews } from './useRoutePreviews';
 
 export interface RouteListHandle {
   showCard(index: number): void;
 }
 
 interface RouteListProps {
-  previews: readonly RoutePreview[];
+  previews: RoutePreviews;
   ref: Ref<RouteListHandle>;
 }
 
@@ -62,7 +62,7 @@ export function RouteList({ previews, ref }: RouteListProps) {
               <RouteCard
                 route={route}
                 routes={routes}
-                previews={previews}
+                previews={previews.all}
                 isChosen={index === chosenRoute}
                 onPress={() => planner.chooseRoute(index)}
               />
@@ -70,8 +70,17 @@ export function RouteList({ previews, ref }: RouteListProps) {
           ))}
         </View>
       )}
+      {previews.failure && !state.failure && (
+        <FailureNotice
+          compact
+          server="overpass"
+          kind={previews.failure}
+          message="More places may lie along these routes."
+          onRetry={previews.retry}
+        />
+      )}
       {routes.length === 1 && routes[0]?.source !== 'file' && allVias(state).length === 0 && (
-        <Type variant="aside" color="inkSoft">
+        <Type variant="caption" color="inkSoft">
           Only one route was found. For another, use “Go via…” or press and hold the map.
         </Type>
       )}

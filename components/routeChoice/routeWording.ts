@@ -1,3 +1,5 @@
+import { range, sort } from 'd3-array';
+
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf, describeTrip, isolate, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
@@ -61,27 +63,27 @@ export function nameDroppedPin(vias: readonly Spot[], number = 1): string {
   return vias.some(({ label }) => label === name) ? nameDroppedPin(vias, number + 1) : name;
 }
 
-/** The route with more highlights than any other; null on a tie or before all are known. */
+/** The route with more highlights than any other; null on a tie. */
 export function routeWithMostToSee(previews: readonly RoutePreview[]): number | null {
-  if (previews.length < 2 || previews.some(({ highlights }) => !highlights)) return null;
-  const counts = previews.map(({ highlights }) => highlights?.length ?? 0);
+  const counts = previews.map(({ highlights }) => highlights.length);
   const most = Math.max(...counts);
-  return counts.indexOf(most) === counts.lastIndexOf(most) ? counts.indexOf(most) : null;
+  return counts.length > 1 && counts.indexOf(most) === counts.lastIndexOf(most) ? counts.indexOf(most) : null;
 }
 
-/** Routes share their ends, so the places that only this one passes are named first. */
-export function nameHighlights(index: number, previews: readonly RoutePreview[]): string {
+/**
+ * "Bixby Bridge, McWay Falls and 112 more", with as many whole names as fit in `room` characters, and at least one.
+ * Routes share their ends, so a place that every route passes is named last.
+ */
+export function nameHighlights(index: number, previews: readonly RoutePreview[], room = Infinity): string {
   const own = previews[index]?.highlights ?? [];
-  const elsewhere = new Set(
-    previews.flatMap(({ highlights }, other) =>
-      other === index ? [] : (highlights ?? []).map(({ id }) => id),
-    ),
-  );
-  const ordered = [
-    ...own.filter(({ id }) => !elsewhere.has(id)),
-    ...own.filter(({ id }) => elsewhere.has(id)),
-  ];
-  return [...new Set(ordered.map(({ name }) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate).join(', ');
+  const passed = previews.map(({ highlights }) => new Set(highlights.map(({ id }) => id)));
+  const ordered = sort(own, ({ id }) => passed.every((ids) => ids.has(id)));
+  const names = [...new Set(ordered.map(({ name }) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate);
+  const wordings = range(names.length, 0, -1).map((count) => {
+    const rest = own.length - count;
+    return names.slice(0, count).join(', ') + (rest > 0 ? ` and ${rest}\u00a0more` : '');
+  });
+  return wordings.find(({ length }) => length <= room) ?? wordings.at(-1) ?? '';
 }
 
 export function describeCost(freeStartsLeft: number): string {

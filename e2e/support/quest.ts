@@ -44,6 +44,9 @@ export async function planDrive(page: Page, from: string, to: string) {
 
 export const routeCards = (page: Page) => page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
 
+export const fastestMiles = async (page: Page) =>
+  Number(/, (\d+) mi/.exec((await routeCards(page).first().getAttribute('aria-label')) ?? '')?.[1]);
+
 export const planPlainsDrive = (page: Page) => planDrive(page, 'Westerby', 'Easterby');
 
 /** Denver to Moab on the built-in roads, which ends on Route Choice. */

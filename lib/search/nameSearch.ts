@@ -2,7 +2,7 @@ import { max, min, range, sort } from 'd3-array';
 
 import { distanceM, type LatLon } from '@/lib/geo/point';
 
-import { isWholeName, weightOf, type Match, type NameQuery } from './match';
+import { DESIGNATIONS, isWholeName, weightOf, type Match, type NameQuery } from './match';
 import { queriesWithRegion } from './regions';
 import { spellOut } from './spelling';
 
@@ -31,10 +31,13 @@ function withoutIdleCorrections(matches: readonly Match[]): Match[] {
   );
 }
 
+/** "State park" says what a place is, and not which. */
+const namesAPlace = ({ words }: NameQuery) => words.some((word) => !DESIGNATIONS.has(word));
+
 const wholeNames = (match: Matcher, words: readonly string[]) =>
-  [{ words: spellOut(words) }, ...queriesWithRegion(words)].flatMap((query) =>
-    match({ ...query, isStrict: true }),
-  );
+  [{ words: spellOut(words) }, ...queriesWithRegion(words)]
+    .filter(namesAPlace)
+    .flatMap((query) => match({ ...query, isStrict: true }));
 
 const partLengths = (words: readonly string[]) =>
   range(Math.min(LONGEST_NAME_WORDS, words.length - 1), 0, -1);
@@ -50,12 +53,12 @@ function besideNamedPlace(match: Matcher, words: readonly string[]): Match[] {
 
 /** The places that the words may name, best first. */
 export function searchName(match: Matcher, words: readonly string[], near: readonly LatLon[]): Match[] {
-  const finished = spellOut(words);
-  const queries = [{ words: finished }, ...queriesWithRegion(words)];
-  // At the end of the text, "st" may be Saint or the start of Stowe.
-  if (finished.at(-1) !== words.at(-1))
-    queries.push({ words: [...spellOut(words.slice(0, -1)), words.at(-1)!] });
-  let found = queries.flatMap(match);
+  const finished = { words: spellOut(words) };
+  const begun = { words: [...spellOut(words.slice(0, -1)), words.at(-1)!] };
+  // At the end of the text, "st" may be Saint or the start of Stowe. "Sp" alone is only the start of Spokane.
+  const readings =
+    finished.words.at(-1) === words.at(-1) ? [finished] : [...[finished].filter(namesAPlace), begun];
+  let found = [...readings, ...queriesWithRegion(words)].flatMap(match);
   if (found.length === 0) found = queriesWithRegion(words, { readsCodes: false }).flatMap(match);
   if (found.length === 0) found = besideNamedPlace(match, words);
   const matches = ranked(withoutIdleCorrections(found), near);

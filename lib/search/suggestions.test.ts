@@ -86,6 +86,11 @@ test.each(['123 Main St, Moab, UT', '55 N 100 W, Moab, UT 84532', 'Hampton Inn M
   (text) => expect([names(text)[0], suggest(readQuery(text)).fit]).toEqual(['Moab, UT', 'nearby']),
 );
 
+test('"Sp" is the start of a name, and "state park" after an unknown name is no place of its own', () => {
+  expect(names('Sp')[0]).toBe('Spokane, WA');
+  expect(names('zzyzzva state park')).toEqual([]);
+});
+
 test("a state's name lists its great sights", () => {
   expect(names('Utah')).toEqual(
     expect.arrayContaining(['Zion National Park, UT', 'Arches National Park, UT']),
