@@ -129,6 +129,17 @@ test('nearby lists the chosen categories within the range, nearest first', async
   const { places } = JSON.parse((await run('nearby', ...asked)).stdout);
   const distances = places.map(({ distanceM }) => distanceM);
   expect(places[0]).toMatchObject({ name: 'Multnomah Falls', state: 'Oregon' });
+  expect(places[1]).toEqual({
+    id: 'guide/or-wahkeena-falls',
+    name: 'Wahkeena Falls',
+    category: 'waterfall',
+    lat: expect.closeTo(45.574, 2),
+    lon: expect.closeTo(-122.128, 2),
+    distanceM: expect.closeTo(1000, -3),
+    state: 'Oregon',
+    source: 'guide',
+    driveS: expect.closeTo(100, -2.5),
+  });
   expect(new Set(places.map(({ category }) => category))).toEqual(new Set(['waterfall']));
   expect(distances).toEqual([...distances].sort((a, b) => a - b));
   expect(distances.at(-1)).toBeLessThan(8047);

@@ -1,38 +1,34 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
-import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { useWhileVisible } from '@/components/position/useWhileVisible';
 import { useTextSearch } from '@/components/search/useTextSearch';
-import { DataCredit, Type } from '@/components/ui';
+import { Type, useHasSidePanel } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 
 import { ExploreControls } from './ExploreControls';
+import { ExploreMap } from './ExploreMap';
 import { FoundPlaces } from './FoundPlaces';
 import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
-import { useExploreMap } from './useExploreMap';
+import { useExplore } from './useExplore';
 
 export function Explorer() {
   const { explore } = useApp();
-  const { centre, you, categories, places } = useStore(explore.store);
+  const { centre } = useExplore('centre');
+  const hasSidePanel = useHasSidePanel();
   const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [trayHeight, setTrayHeight] = useState(0);
-  const shown = useMemo(
-    () => places.filter(({ category }) => categories.includes(category)),
-    [places, categories],
-  );
   const viewed = pannedTo ?? centre;
   const search = useTextSearch({ near: useMemo(() => (viewed ? [viewed] : []), [viewed]) });
   const { setText } = search;
-  const layers = useExploreMap(shown, search.isSubmitted ? search.results : null);
   const isSearching = search.query.kind !== 'empty';
   const isTyping = isSearching && !search.isSubmitted;
+  const mapsResults = search.isSubmitted || (isSearching && hasSidePanel);
 
   // Permission may have been changed in the system's settings, and the user may have moved.
   useWhileVisible(useCallback(() => void explore.open(), [explore]));
@@ -40,7 +36,6 @@ export function Explorer() {
     () =>
       explore.store.subscribe((next, previous) => {
         if (next.centre === previous.centre) return;
-        setPannedTo(null);
         setSelectedId(null);
         // A position that arrives late must not take away what is being typed.
         if (!next.centre || next.centre.label) setText('');
@@ -58,7 +53,7 @@ export function Explorer() {
 
   const header =
     centre && !isSearching ? (
-      <NearbyHeader count={shown.length} />
+      <NearbyHeader />
     ) : (
       <Type variant="trayHead" role="heading">
         {isSearching ? 'Search results' : 'Explore'}
@@ -66,24 +61,19 @@ export function Explorer() {
     );
   return (
     <View style={styles.fill}>
-      <OutdoorMap
-        {...layers}
-        label="Map of nearby places"
-        selectedPlaceId={selectedId}
-        you={you}
-        bottomInset={trayHeight}
-        onPressPlace={setSelectedId}
-        onUserPan={setPannedTo}
+      <ExploreMap
+        results={mapsResults ? search.results : null}
+        selectedId={selectedId}
+        trayHeight={trayHeight}
+        onSelect={setSelectedId}
+        onPan={setPannedTo}
       />
       <ExploreControls pannedTo={pannedTo} search={search} />
       <MapTray ref={tray} header={header} onHeightChange={setTrayHeight}>
         {isSearching ? (
           <FoundPlaces search={search} selectedId={selectedId} />
         ) : (
-          <>
-            <NearbyList places={shown} selectedId={selectedId} />
-            <DataCredit shown={shown} />
-          </>
+          <NearbyList selectedId={selectedId} />
         )}
       </MapTray>
     </View>

@@ -6,7 +6,7 @@ import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { SearchResults } from '@/components/search/SearchResults';
 import type { TextSearch } from '@/components/search/useTextSearch';
-import { IconButton, themedStyles, PlaceRow, useUnits } from '@/components/ui';
+import { ActionButton, IconButton, PlaceRow, themedStyles, useIsCramped, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM } from '@/lib/geo/point';
 import type { SearchResult } from '@/lib/places/types';
@@ -33,9 +33,11 @@ export function FoundPlaces({ search, selectedId }: { search: TextSearch; select
 
 function FoundRow({ place, isSelected }: { place: SearchResult; isSelected: boolean }) {
   const units = useUnits();
-  const { explore } = useApp();
-  const you = useStore(explore.store, (state) => state.you);
+  const { explore, position } = useApp();
+  const isCramped = useIsCramped();
+  const you = useStore(position.store, ({ fix }) => fix);
   const awayM = you ? distanceM(you, place) : undefined;
+  const label = `Explore around ${place.name}`;
 
   function lookAround() {
     Keyboard.dismiss();
@@ -51,12 +53,17 @@ function FoundRow({ place, isSelected }: { place: SearchResult; isSelected: bool
       selected={isSelected}
       onPress={() => openPlaceDetail({ place, distanceM: awayM })}
       action={
-        <IconButton
-          icon="compass-outline"
-          color="clayInk"
-          label={`Explore around ${place.name}`}
-          onPress={lookAround}
-        />
+        isCramped ? (
+          <IconButton icon="compass-outline" color="clayInk" label={label} onPress={lookAround} />
+        ) : (
+          <ActionButton
+            kind="outlined"
+            size="small"
+            label="Explore"
+            aria-label={label}
+            onPress={lookAround}
+          />
+        )
       }
     />
   );

@@ -1,17 +1,21 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Notice, Placeholder } from '@/components/ui';
+import { Notice, Placeholder, useNow } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui/Notice';
 import type { LocationStatus } from '@/lib/explore/explore';
 
-import { useAges } from './useAges';
+import { useExplore } from './useExplore';
+
+dayjs.extend(relativeTime);
 
 /** What stands between the user and a good position, and the way on. */
 export function LocationNotice() {
   const { explore, position } = useApp();
-  const describeAge = useAges();
-  const { locationStatus, centre, you } = useStore(explore.store);
+  const now = useNow(30_000);
+  const { locationStatus, centre, locatedAt } = useExplore('locationStatus', 'centre', 'locatedAt');
   const canAskAgain = useStore(position.store, ({ permission }) => permission === 'askAgain');
   const tryAgain = { label: 'Try again', onPress: () => void explore.locate() };
   const locateMe = { ...tryAgain, label: 'Use my location' };
@@ -42,7 +46,7 @@ export function LocationNotice() {
       action: tryAgain,
     },
     stale: {
-      title: `Your position is from ${you ? describeAge(you.takenAt) : 'earlier'}`,
+      title: `Your position is from ${locatedAt === null ? 'earlier' : dayjs(Math.min(locatedAt, now)).from(now)}`,
       message: 'Distances are measured from there.',
       action: { ...tryAgain, label: 'Update' },
     },
@@ -56,6 +60,6 @@ export function LocationNotice() {
   const notice = notices[locationStatus];
   if (!notice) return centre ? null : <Placeholder label="Finding your position" />;
   // Around a chosen place, only a failed attempt to locate the user is worth a word.
-  if (centre?.label && (you || locationStatus === 'unasked')) return null;
+  if (centre?.label && locationStatus === 'unasked') return null;
   return <Notice kind="permission" compact={centre !== null} {...notice} />;
 }

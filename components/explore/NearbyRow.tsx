@@ -1,54 +1,65 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { IconButton, themedStyles, PlaceRow, useUnits } from '@/components/ui';
+import { OutingRow } from '@/components/places/OutingRow';
+import { PickCard } from '@/components/places/PickCard';
+import { AddStopButton } from '@/components/quest/AddStopButton';
+import { RowButton, useIsCramped, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
-import type { ExploreState } from '@/lib/explore/explore';
-import { compassDirection } from '@/lib/explore/nearby';
+import type { Centre } from '@/lib/explore/explore';
+import { describeWhere, isHere } from '@/lib/explore/wording';
 import { joinFacts } from '@/lib/format/text';
 import { formatDistance } from '@/lib/format/units';
-
-/** Anything nearer would read "0.0 mi", in a direction that means nothing. */
-const HERE_M = 81;
+import { selectActive } from '@/lib/quest/quests';
+import { findStopAt } from '@/lib/quest/stops';
 
 interface NearbyRowProps {
   place: Discovery;
-  centre: ExploreState['centre'];
-  isSelected: boolean;
+  /** Given for a pick, which is drawn as a card. */
+  reason?: string;
+  centre: Centre;
+  /** False where the atlas has no roads at all, which is said once and not on every row. */
+  hasRoads: boolean;
+  isSelected?: boolean;
   isOpening: boolean;
   onDirections: (place: Discovery) => void;
 }
 
 export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
-  const { place, centre, isSelected, isOpening, onDirections } = props;
-  const styles = useStyles();
+  const { place, reason, centre, hasRoads, isSelected, isOpening, onDirections } = props;
   const units = useUnits();
-  return (
-    <View style={styles.row}>
-      <PlaceRow
-        name={place.name}
-        category={place.category}
-        distance={
-          centre && place.offRouteM >= HERE_M
-            ? `${formatDistance(place.offRouteM, units)} ${compassDirection(centre, place)}`
-            : 'Here'
-        }
-        detail={joinFacts(place.kind, place.state, place.tags.access === 'permit' && 'Permit')}
-        selected={isSelected}
-        onPress={() => openPlaceDetail({ place, measuredFrom: centre?.label })}
-        action={
-          <IconButton
-            icon="navigate-outline"
-            color="clayInk"
-            label={`Directions to ${place.name}`}
-            disabled={isOpening}
-            onPress={() => onDirections(place)}
-          />
-        }
-      />
-    </View>
+  const isCramped = useIsCramped();
+  const { quests } = useApp();
+  const offRouteM = useStore(
+    quests.store,
+    (state) => findStopAt(selectActive(state)?.stops ?? [], place.id)?.place.offRouteM,
   );
+  const shown = hasRoads && !isHere(place) ? place : { ...place, detour: undefined };
+  const where = describeWhere(place, centre, units);
+
+  const shared = {
+    place: shown,
+    travel: 'drive',
+    onPress: () => openPlaceDetail({ place: shown, measuredFrom: centre.label }),
+    action: (
+      <View style={[styles.actions, (isCramped || reason !== undefined) && styles.stacked]}>
+        <AddStopButton compact place={place} />
+        <RowButton
+          icon="navigate-outline"
+          label="Directions"
+          aria-label={`Directions to ${place.name}`}
+          busy={isOpening}
+          onPress={() => onDirections(place)}
+        />
+      </View>
+    ),
+  } as const;
+  if (reason !== undefined) return <PickCard {...shared} reason={reason} where={where} />;
+  const offRoute = offRouteM !== undefined && `${formatDistance(offRouteM, units)} off your route`;
+  return <OutingRow {...shared} where={joinFacts(where, offRoute)} selected={isSelected} />;
 });
 
-const useStyles = themedStyles(({ space }) => ({ row: { paddingTop: space.sm } }));
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' }, stacked: { flexDirection: 'column' } });

@@ -1,51 +1,77 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { FailureNotice, Notice, Placeholder, useUnits } from '@/components/ui';
+import { FailureNotice, Notice, Placeholder, themedStyles, useServers, useUnits } from '@/components/ui';
 import { RANGES } from '@/lib/discovery/types';
+import { describeGap } from '@/lib/explore/wording';
 import { formatRange } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
 
-import { useAges } from './useAges';
+import { useExplore } from './useExplore';
 
-/** Why the list is empty or incomplete, and the way on. */
-export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
+/** Stands above the list, not in it, so that a list with places missing never passes for whole. */
+export function NearbyFailure() {
+  const styles = useStyles();
   const units = useUnits();
   const { explore } = useApp();
-  const describeAge = useAges();
-  const { progress, places, rangeMiles } = useStore(explore.store);
-  const { failure, isRunning, oldestAnswerAt } = progress;
+  const { progress } = useExplore('progress');
+  if (!progress.failure) return null;
+  return (
+    <View style={styles.failure}>
+      <FailureNotice
+        compact
+        kind={progress.failure}
+        message={describeGap(progress, units)}
+        until={progress.pausedUntil}
+        onRetry={() => void explore.retry()}
+      />
+    </View>
+  );
+}
 
-  if (failure) {
-    const held =
-      isEmpty || oldestAnswerAt === null
-        ? undefined
-        : `These places were found ${describeAge(oldestAnswerAt)}. There may be more.`;
-    return (
-      <FailureNotice kind={failure} compact={!isEmpty} message={held} onRetry={() => void explore.retry()} />
-    );
-  }
-  if (!isEmpty) return null;
+/** Why the range lists nothing, and the way on. */
+export function NothingInRange() {
+  const units = useUnits();
+  const { explore } = useApp();
+  const hasServer = Boolean(useServers()?.overpassUrl);
+  const { counts, beyond, rangeMiles } = useExplore('counts', 'beyond', 'rangeMiles');
+  const { isRunning, failure } = useStore(explore.store, ({ progress }) => progress);
+  if (failure) return null;
   if (isRunning) return <Placeholder label="Loading places" />;
-  if (places.length > 0) {
+
+  const range = formatRange(rangeMiles, units);
+  const compact = beyond.length > 0;
+  if (CATEGORIES.some((category) => counts[category] > 0)) {
+    const showAll = { label: 'Show all', onPress: () => void explore.choose({ categories: CATEGORIES }) };
+    return <Notice compact={compact} title={`None of these within ${range}`} action={showAll} />;
+  }
+  if (!hasServer && beyond.length === 0) {
     return (
       <Notice
-        title="Nothing nearby in these categories"
-        action={{ label: 'Show all categories', onPress: () => explore.setCategories(CATEGORIES) }}
+        title="The built-in atlas has nothing near here"
+        message="It covers the United States. For anywhere else, set up a map server."
+        action={{ label: 'Set up map data', onPress: () => router.navigate('/map-data') }}
       />
     );
   }
-  const wider = RANGES.find((range) => range > rangeMiles);
+  const wider = RANGES.find((miles) => miles > rangeMiles);
   return (
     <Notice
-      title={`No outdoor places within ${formatRange(rangeMiles, units)}`}
-      message="Move the map, or search for another place."
+      compact={compact}
+      title={`No places ${hasServer ? 'found' : 'in the atlas'} within ${range}`}
+      message={compact ? undefined : 'Move the map, or search for another place.'}
       action={
         wider && {
           label: `Widen to ${formatRange(wider, units)}`,
-          onPress: () => void explore.setRange(wider),
+          onPress: () => void explore.choose({ rangeMiles: wider }),
         }
       }
     />
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  failure: { paddingHorizontal: space.tray, paddingVertical: space.xs },
+}));

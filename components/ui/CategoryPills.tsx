@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { haptics } from '@/lib/device/haptics';
@@ -23,9 +23,12 @@ interface CategoryPillsProps {
   /** One sideways line across a tray, in place of wrapping. */
   rail?: boolean;
   counts?: Record<Category, number>;
+  /** Another pill, to stand before a filter's own. */
+  leading?: ReactNode;
 }
 
-export function CategoryPills({ value, onChange, filter = false, rail = false, counts }: CategoryPillsProps) {
+export function CategoryPills(props: CategoryPillsProps) {
+  const { value, onChange, filter = false, rail = false, counts, leading } = props;
   const styles = useStyles();
   const [wasRefused, setWasRefused] = useState(false);
   const showsAll = value.length === CATEGORIES.length;
@@ -41,6 +44,7 @@ export function CategoryPills({ value, onChange, filter = false, rail = false, c
 
   const pills = filter ? (
     <>
+      {leading}
       <Pill label="All" aria-label="All categories" selected={showsAll} onPress={showAll} />
       {CATEGORIES.map((category) => (
         <Pill

@@ -4,6 +4,9 @@ import type { Feature } from '@/lib/places/types';
 
 export type ProjectedPoint = LatLon & RoutePosition;
 
+/** A place that is nearer than this reads "0.0 mi". */
+export const HERE_M = 81;
+
 const FINEST_STEP_M = 40;
 const RELATIVE_STEP = 0.01;
 const FIRST_LOOKS = 12;
@@ -46,6 +49,16 @@ function nearestOnLines(route: RouteLine, lines: readonly Position[][]): Project
   return best;
 }
 
-/** The point on the feature that is nearest to the route. */
-export const projectFeature = (route: RouteLine, feature: Feature): ProjectedPoint =>
-  (feature.lines && nearestOnLines(route, feature.lines)) ?? project(route, feature);
+/**
+ * The point on the feature that is nearest to the route. Where that would be the spot that the user stands on,
+ * the feature keeps its own position, since a place's position is shown and shared.
+ */
+export function projectFeature(
+  route: RouteLine,
+  feature: Feature & { holdsStart?: boolean },
+): ProjectedPoint {
+  const { lat, lon, lines, holdsStart } = feature;
+  if (holdsStart) return { lat, lon, offM: 0, alongM: 0 };
+  const nearest = (lines && nearestOnLines(route, lines)) ?? project(route, feature);
+  return route.lengthM === 0 && nearest.offM < HERE_M ? { ...nearest, lat, lon } : nearest;
+}

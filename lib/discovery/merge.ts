@@ -10,6 +10,8 @@ import type { ProjectedPoint } from './measure';
 export interface KnownPlace extends Feature {
   /** The guide's word, which is surer than the bundled borders. */
   state?: string | null;
+  /** Set for a park that the line starts in. */
+  holdsStart?: boolean;
   /** Set for a place that was listed before, and so is already made of all its parts. */
   listedAs?: { name: string; worth: number };
 }

@@ -101,7 +101,9 @@ export function searchPlaces(options: SearchOptions) {
         for (const { features, coverage } of answers) {
           stopIfAborted(signal);
           if (coverage && covered.has(coverage)) continue;
-          await knowledge.add(features);
+          await knowledge.add(
+            coverage?.around ? features.map((park) => ({ ...park, holdsStart: true })) : features,
+          );
           if (coverage && coverage.server === repository?.server()) covered.add(coverage);
           if (coverage)
             progress = {

@@ -47,8 +47,8 @@ export function selectPlaces(
     return false;
   }
 
-  // Someone who asks for a name, or for what is under a place, is shown every match.
-  const isFolding = filter.under === null && filter.name.trim() === '';
+  // Someone who asks for a name, or for what is under a place, is shown every match, as is a list with no cap.
+  const isFolding = cap < Infinity && filter.under === null && filter.name.trim() === '';
   const listed = thinOut(matching, ({ hasParents }) => hasParents && isFolding, standsAlone);
   const chosen =
     sizeOf(listed) <= cap

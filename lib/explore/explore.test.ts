@@ -3,11 +3,11 @@ import { ServiceFailure } from '@/lib/places/failure';
 import type { PlaceService } from '@/lib/places/types';
 import { createPosition } from '@/lib/position/position';
 import type { FixResult, LocationPermission } from '@/lib/position/types';
+import { bundledRoads } from '@/testing/atlas';
 import { createFakePlaces, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 import { guideOf, repositoryOf } from '@/testing/findAlong';
 
-import { createExplore } from './explore';
-import { compassDirection } from './nearby';
+import { createExplore, hasLeft } from './explore';
 
 const CASCADE_LOCKS = { lat: 45.669, lon: -121.89 };
 const BOISE = { lat: 43.615, lon: -116.202, label: 'Boise' };
@@ -33,6 +33,7 @@ function setUp(fix: FixResult | Promise<FixResult> = FIX, permission: LocationPe
   const explore = createExplore({
     repository,
     guide: guideOf([]),
+    roads: bundledRoads,
     position: createPosition({ location, clock }),
     clock,
   });
@@ -52,8 +53,8 @@ test('a narrower range answers at once, and neither it nor the chips make a requ
   const { explore, state, placesAlong } = setUp();
   await explore.open();
   placesAlong.mockClear();
-  explore.setCategories(['waterfall']);
-  const narrowing = explore.setRange(5);
+  void explore.choose({ categories: ['waterfall'] });
+  const narrowing = explore.choose({ rangeMiles: 5 });
   expect(state().places.at(-1)?.offRouteM).toBeLessThanOrEqual(5 * METRES_PER_MILE);
   await narrowing;
   expect(placesAlong).not.toHaveBeenCalled();
@@ -119,7 +120,7 @@ test('offline, it keeps what it holds and reports the failure until a retry work
   await explore.open();
   const held = state().places.length;
   placesAlong.mockRejectedValue(new ServiceFailure('offline', 'No answer'));
-  await explore.setRange(25);
+  await explore.choose({ rangeMiles: 25 });
   expect(state().progress).toMatchObject({
     isRunning: false,
     failure: 'offline',
@@ -131,11 +132,34 @@ test('offline, it keeps what it holds and reports the failure until a retry work
   expect(state().progress.failure).toBeNull();
 });
 
-test.each([
-  [1, 0, 'N'],
-  [1, 1, 'NE'],
-  [-1, -0.01, 'S'],
-  [0, -1, 'W'],
-])('from the origin, %d, %d lies %s', (lat, lon, direction) => {
-  expect(compassDirection({ lat: 0, lon: 0 }, { lat, lon })).toBe(direction);
+test('a fix that arrives after "Delete all data" starts no search', async () => {
+  let deliver!: (fix: FixResult) => void;
+  const { explore, state, placesAlong } = setUp(new Promise((resolve) => (deliver = resolve)));
+  const locating = explore.locate();
+  explore.reset();
+  deliver(FIX);
+  await locating;
+  expect([state().centre, state().locationStatus, placesAlong.mock.calls]).toEqual([null, 'unchecked', []]);
+});
+
+test('of two places chosen in quick succession, only the second is listed', async () => {
+  const { explore, state } = setUp();
+  await Promise.all([
+    explore.lookAround({ ...CASCADE_LOCKS, label: 'The gorge' }),
+    explore.lookAround(BOISE),
+  ]);
+  expect([state().centre, state().places, state().progress.isRunning]).toEqual([BOISE, [], false]);
+});
+
+test('the range, categories and order stay as they are when the centre moves', async () => {
+  const { explore, state } = setUp();
+  await explore.choose({ rangeMiles: 5, categories: ['lake'] });
+  await explore.open();
+  expect(state().places.map(({ name }) => name)).toEqual(['Place 1', 'Place 3', 'Place 5']);
+});
+
+test('the user has left a list that was made around them, but never one around a chosen place', () => {
+  const north = (degrees) => ({ ...CASCADE_LOCKS, lat: CASCADE_LOCKS.lat + degrees });
+  expect([0.005, 0.02].map((degrees) => hasLeft(CASCADE_LOCKS, north(degrees)))).toEqual([false, true]);
+  expect(hasLeft(BOISE, CASCADE_LOCKS)).toBe(false);
 });

@@ -1,21 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 
-import { sortPlaces } from '@/lib/discovery/filter';
+import { HERE_M } from '@/lib/discovery/measure';
 import type { PlaceRepository } from '@/lib/discovery/placeRepository';
 import { NOT_RUNNING } from '@/lib/discovery/search';
-import type { Discovery, RangeMiles, SearchProgress } from '@/lib/discovery/types';
+import type { SearchProgress } from '@/lib/discovery/types';
+import { formatDay, monthOf } from '@/lib/format/time';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import type { Guide } from '@/lib/places/atlas/guide';
-import { CATEGORIES, type Category, type Spot } from '@/lib/places/types';
+import { CATEGORIES, type Spot } from '@/lib/places/types';
 import type { PositionStore } from '@/lib/position/position';
+import type { Roads } from '@/lib/roads/types';
 import type { Clock } from '@/lib/time/clock';
 
-import { searchAround } from './nearby';
+import { NOTHING_NEARBY, searchNearby, type Nearby, type NearbyChoices } from './nearby';
 
 const STALE_FIX_MS = 5 * 60_000;
 const APPROXIMATE_FIX_M = 1000;
-/** Less than the listed distances can show. */
-const UNMOVED_M = 80;
+const MOVED_ON_M = 1500;
 
 export type LocationStatus =
   'unchecked' | 'unasked' | 'locating' | 'denied' | 'off' | 'timeout' | 'stale' | 'approximate' | 'found';
@@ -27,83 +28,83 @@ const WITHOUT_PERMISSION = {
   off: 'off',
 } as const;
 
-export interface ExploreState {
+/** What the places are measured from. It has a label unless it is the user's own position. */
+export type Centre = LatLon & { label?: string };
+
+/** Whether the user has travelled on from the position that the places were listed around. */
+export const hasLeft = (centre: Centre | null, you: LatLon | null) =>
+  centre !== null && you !== null && !centre.label && distanceM(centre, you) > MOVED_ON_M;
+
+export interface ExploreState extends Nearby, NearbyChoices {
   locationStatus: LocationStatus;
-  you: (LatLon & { takenAt: number }) | null;
-  /** What the places are measured from. It has a label unless it is the user's own position. */
-  centre: (LatLon & { label?: string }) | null;
-  rangeMiles: RangeMiles;
-  categories: readonly Category[];
-  /** In range and of every category, so that the chips have counts and never cost a request. Nearest first. */
-  places: Discovery[];
+  /** When the position in use was taken. */
+  locatedAt: number | null;
+  centre: Centre | null;
   progress: SearchProgress;
 }
 
 const BLANK: ExploreState = {
+  ...NOTHING_NEARBY,
   locationStatus: 'unchecked',
-  you: null,
+  locatedAt: null,
   centre: null,
   rangeMiles: 15,
   categories: CATEGORIES,
-  places: [],
+  sort: 'closest',
   progress: NOT_RUNNING,
 };
 
 interface Dependencies {
   repository: PlaceRepository;
   guide: Guide;
+  roads: Roads;
   position: Pick<PositionStore, 'checkPermission' | 'currentFix'>;
   clock: Clock;
 }
 
-export function createExplore({ repository, guide, position, clock }: Dependencies) {
+export function createExplore({ repository, guide, roads, position, clock }: Dependencies) {
   const store = createStore<ExploreState>(() => BLANK);
-  let nearby: ReturnType<typeof searchAround> | undefined;
-  let latestMove = 0;
+  let search: ReturnType<typeof searchNearby> | undefined;
 
-  const scope = () => ({ rangeMiles: store.getState().rangeMiles, categories: CATEGORIES });
-
-  async function centreOn(centre: NonNullable<ExploreState['centre']>) {
-    latestMove++;
-    nearby?.stop();
-    store.setState({ centre, places: [], progress: { ...NOT_RUNNING, isRunning: true } });
-    nearby = searchAround(centre, {
+  async function centreOn(centre: Centre) {
+    search?.stop();
+    store.setState({ ...NOTHING_NEARBY, centre, progress: { ...NOT_RUNNING, isRunning: true } });
+    search = searchNearby(centre, {
       repository,
       guide,
-      scope: scope(),
-      onChange: ({ discoveries, folded }, progress) =>
-        store.setState({ places: sortPlaces([...discoveries, ...folded], 'closest'), progress }),
+      drive: { roads, month: monthOf(formatDay(clock.now())) },
+      choices: store.getState(),
+      onChange: (nearby, progress) => store.setState({ ...nearby, progress }),
     });
-    await nearby.settled();
+    await search.settled();
   }
 
   function isListedAround(point: LatLon) {
     const { centre, progress } = store.getState();
-    return centre !== null && !centre.label && !progress.failure && distanceM(centre, point) < UNMOVED_M;
+    return centre !== null && !centre.label && !progress.failure && distanceM(centre, point) < HERE_M;
   }
 
   /** May show the system's permission prompt. A refresh leaves the list alone unless the user has moved. */
   async function locate({ isRefresh = false } = {}) {
-    const move = ++latestMove;
     store.setState({ locationStatus: 'locating' });
     const fix = await position.currentFix();
-    if (fix.kind !== 'fix') return store.setState({ locationStatus: fix.kind, you: null });
+    // Choosing a place or deleting all data, while the fix was on its way, ends the wait for it.
+    if (store.getState().locationStatus !== 'locating') return;
+    if (fix.kind !== 'fix') return store.setState({ locationStatus: fix.kind, locatedAt: null });
     const precision = fix.accuracyM > APPROXIMATE_FIX_M ? 'approximate' : 'found';
     store.setState({
       locationStatus: fix.ageMs > STALE_FIX_MS ? 'stale' : precision,
-      you: { ...fix.point, takenAt: clock.now() - fix.ageMs },
+      locatedAt: clock.now() - fix.ageMs,
     });
-    // The user may have chosen somewhere else while the fix was on its way.
-    if (move !== latestMove) return;
     if (!isRefresh || !isListedAround(fix.point)) await centreOn(fix.point);
   }
 
   function needsPosition() {
-    const { centre, you, locationStatus } = store.getState();
+    const { centre, locatedAt, locationStatus } = store.getState();
     if (locationStatus === 'locating') return false;
     // Around a chosen place these stand only after the user has asked to be located.
     if (centre?.label) return locationStatus === 'denied' || locationStatus === 'off';
-    return !you || locationStatus === 'approximate' || clock.now() - you.takenAt > STALE_FIX_MS;
+    return locatedAt === null || locationStatus === 'approximate' || clock.now() - locatedAt > STALE_FIX_MS;
   }
 
   return {
@@ -112,31 +113,29 @@ export function createExplore({ repository, guide, position, clock }: Dependenci
     /** Call whenever Explore comes into view. It never prompts, so that the screen can explain first. */
     async open() {
       const permission = await position.checkPermission();
-      if (permission !== 'granted') store.setState({ you: null });
+      if (permission !== 'granted') store.setState({ locatedAt: null });
       if (!needsPosition()) return;
       if (permission === 'granted') return locate({ isRefresh: true });
       store.setState({ locationStatus: WITHOUT_PERMISSION[permission] });
     },
     lookAround({ lat, lon, label }: Spot) {
       // Choosing a place is the way round a missing position, so that is not raised again until asked for.
-      const { you, locationStatus } = store.getState();
-      if (!you && locationStatus !== 'locating') store.setState({ locationStatus: 'unasked' });
+      store.setState({ locationStatus: 'unasked', locatedAt: null });
       return centreOn({ lat, lon, label });
     },
-    async setRange(rangeMiles: RangeMiles) {
-      store.setState({ rangeMiles });
-      nearby?.setScope(scope());
-      await nearby?.settled();
+    /** What is known answers at once. Only a wider range can cost a request. */
+    async choose(choices: Partial<NearbyChoices>) {
+      store.setState(choices);
+      search?.choose(store.getState());
+      await search?.settled();
     },
-    setCategories: (categories: readonly Category[]) => store.setState({ categories }),
     async retry() {
-      nearby?.retry();
-      await nearby?.settled();
+      search?.retry();
+      await search?.settled();
     },
     reset() {
-      latestMove++;
-      nearby?.stop();
-      nearby = undefined;
+      search?.stop();
+      search = undefined;
       store.setState(BLANK);
     },
   };

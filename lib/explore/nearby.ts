@@ -1,28 +1,117 @@
+import { createDetours } from '@/lib/discovery/detours';
+import { countByCategory, NO_FILTER, sortPlaces } from '@/lib/discovery/filter';
 import { searchPlaces, type SearchOptions } from '@/lib/discovery/search';
-import { boundsAround } from '@/lib/geo/bounds';
-import { METRES_PER_MILE, RADIANS, toPosition, type LatLon, type Position } from '@/lib/geo/point';
+import type { Discovery, Findings, PickedPlace, Scope, SearchProgress } from '@/lib/discovery/types';
+import { toPosition, type LatLon } from '@/lib/geo/point';
 import { createRouteLine } from '@/lib/geo/routeLine';
+import { CATEGORIES, type Category } from '@/lib/places/types';
+import { isAbort } from '@/lib/time/abort';
 
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+import { createBeyond } from './beyond';
 
-/** The search of a route that is one point long. Unlike a Quest, it lists every place. */
-export const searchAround = (centre: LatLon, options: Omit<SearchOptions, 'line' | 'cap'>) =>
-  searchPlaces({ ...options, line: createRouteLine([toPosition(centre)]), cap: Infinity });
+/** With fewer places than this, or fewer good ones, the range holds little. */
+const FEW = { places: 5, picks: 3 };
+/** A shorter list is read at a glance, and picks would only repeat it. */
+const LEAST_PLACES_FOR_PICKS = 8;
 
-export function compassDirection(from: LatLon, to: LatLon) {
-  const [fromLat, toLat, east] = [from.lat * RADIANS, to.lat * RADIANS, (to.lon - from.lon) * RADIANS];
-  const bearing = Math.atan2(
-    Math.sin(east) * Math.cos(toLat),
-    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(east),
-  );
-  return COMPASS.at(Math.round(bearing / (Math.PI / 4)))!;
+export interface NearbyChoices extends Scope {
+  sort: 'closest' | 'best';
 }
 
-/** The south-west and north-east corners of the box that holds the range. */
-export function cornersAround(centre: LatLon, rangeMiles: number): Position[] {
-  const [west, south, east, north] = boundsAround(centre, rangeMiles * METRES_PER_MILE);
-  return [
-    [west, south],
-    [east, north],
-  ];
+export interface Nearby {
+  /** Every place in range of the chosen categories, in the chosen order. `detour` is the drive there. */
+  places: Discovery[];
+  picks: PickedPlace[];
+  /** The nearest good places outside the range, when it holds little. */
+  beyond: Discovery[];
+  /** Of all categories, chosen or not. */
+  counts: Record<Category, number>;
+}
+
+export const NOTHING_NEARBY: Nearby = { places: [], picks: [], beyond: [], counts: countByCategory([]) };
+
+interface NearbyOptions extends Pick<SearchOptions, 'guide' | 'repository' | 'drive'> {
+  choices: NearbyChoices;
+  /** By default all, so that the chips have counts and never cost a request. */
+  searchedCategories?: readonly Category[];
+  onChange?(nearby: Nearby, progress: SearchProgress): void;
+}
+
+const filterOf = ({ categories }: Scope) => ({ ...NO_FILTER, categories });
+
+/** The search of a route that is one point long. Unlike a Quest's, it lists every place. */
+export function searchNearby(centre: LatLon, options: NearbyOptions) {
+  const { choices: first, searchedCategories = CATEGORIES, onChange, ...sources } = options;
+  const { guide, drive } = sources;
+  const life = new AbortController();
+  const line = createRouteLine([toPosition(centre)]);
+  const findBeyond = guide && createBeyond(guide, line);
+  const drives = drive && createDetours(drive.roads, line, { month: drive.month, signal: life.signal });
+  let choices = first;
+  let latest: { findings: Findings; progress: SearchProgress } | undefined;
+  let nearby = NOTHING_NEARBY;
+  let timing = Promise.resolve();
+
+  const scopeOf = ({ rangeMiles }: Scope) => ({ rangeMiles, categories: searchedCategories });
+  const withDrives = (places: Discovery[]) => (drives ? places.map(drives.attach) : places);
+
+  function report(change?: Partial<Nearby>) {
+    nearby = { ...nearby, ...change };
+    if (latest && !life.signal.aborted) onChange?.(nearby, latest.progress);
+  }
+
+  async function timeBeyond() {
+    try {
+      if (await drives?.learn(nearby.beyond)) report({ beyond: withDrives(nearby.beyond) });
+    } catch (error) {
+      // The places are of use without their minutes.
+      if (!isAbort(error)) console.warn('No drive times could be worked out', error);
+    }
+  }
+
+  function list({ discoveries, picks, counts }: Findings) {
+    const holdsLittle = discoveries.length < FEW.places || picks.length < FEW.picks;
+    report({
+      places: sortPlaces(discoveries, choices.sort),
+      picks: discoveries.length < LEAST_PLACES_FOR_PICKS ? [] : picks,
+      beyond: holdsLittle && findBeyond ? withDrives(findBeyond(choices, discoveries)) : [],
+      counts: counts.categories,
+    });
+    timing = timing.then(timeBeyond);
+  }
+
+  const search = searchPlaces({
+    ...sources,
+    line,
+    cap: Infinity,
+    scope: scopeOf(choices),
+    filter: filterOf(choices),
+    onChange(findings, progress) {
+      const isNews = findings !== latest?.findings;
+      latest = { findings, progress };
+      if (isNews) list(findings);
+      else report();
+    },
+  });
+
+  return {
+    retry: search.retry,
+    choose(next: NearbyChoices) {
+      const previous = choices;
+      choices = next;
+      if (next.rangeMiles !== previous.rangeMiles) search.setScope(scopeOf(next));
+      if (next.categories !== previous.categories) search.setFilter(filterOf(next));
+      if (next.sort !== previous.sort) report({ places: sortPlaces(nearby.places, next.sort) });
+    },
+    /** Resolves once the sources have answered and the drives are known. */
+    async settled() {
+      const { progress } = await search.settled();
+      await timing;
+      return { ...nearby, progress };
+    },
+    stop() {
+      life.abort();
+      search.stop();
+    },
+  };
 }

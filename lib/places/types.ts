@@ -104,7 +104,7 @@ export interface PlaceService {
   placesAlong(chunk: Chunk, layers: readonly Layer[], signal?: AbortSignal): Promise<Feature[]>;
   /** All features of the grid cells that the circle touches, so some lie beyond it. */
   nearby(lat: number, lon: number, radiusM: number, signal?: AbortSignal): Promise<Feature[]>;
-  /** Parks that enclose the point, each positioned at it. */
+  /** Parks that enclose the point, each at its own middle. */
   parksAround(point: LatLon, signal?: AbortSignal): Promise<Feature[]>;
   /** The best place to leave the car, or null when none is mapped. */
   accessTo(

@@ -16,7 +16,7 @@ const REACH_M = (RANGES.at(-1)! + SIDE_TRIP_MILES) * METRES_PER_MILE;
 const STEP_M = 80_000;
 
 /** A park or lake is positioned at its middle, so it is also measured at its way in. */
-function withWayIn(place: GuidePlace): KnownPlace {
+export function withWayIn(place: GuidePlace): KnownPlace {
   const { driveTo } = place.guide;
   const isLarge = place.category === 'park' || place.category === 'lake';
   return driveTo && isLarge ? { ...place, lines: [[toPosition(place)], [toPosition(driveTo)]] } : place;

@@ -44,8 +44,6 @@ function boundsNear(point: LatLon, [west, south, east, north]: Bounds): Bounds |
 interface Wanted {
   layers: readonly Layer[];
   cells?: ReadonlySet<number>;
-  /** Puts every feature here. */
-  at?: LatLon;
 }
 
 function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): Feature | null {
@@ -55,7 +53,7 @@ function toFeature(element: Element, { lines, middle }: Shape, wanted: Wanted): 
   if (!kind || !wanted.layers.includes(layerOf(kind)) || !(name || kind.mayBeUnnamed)) return null;
 
   const vertices = lines.flat();
-  const point = wanted.at ?? pointAmong(vertices, wanted.cells) ?? middle;
+  const point = pointAmong(vertices, wanted.cells) ?? middle;
   if (!point) return null;
 
   const feature: Feature = {

@@ -23,10 +23,9 @@ export function createOverpass(client: RateLimitedClient): Overpass {
     },
 
     parksAround({ lat, lon }, signal) {
-      const at = { lat, lon };
-      const query = enclosingParksQuery(at);
+      const query = enclosingParksQuery({ lat, lon });
       return client({ ...requestFor(query), signal, cacheKey: query }, async (reply) => {
-        const features = await toFeatures(await readElements(reply), { layers: ['highlights', 'park'], at });
+        const features = await toFeatures(await readElements(reply), { layers: ['highlights', 'park'] });
         return features.filter(({ category }) => category === 'park');
       });
     },

@@ -1,0 +1,78 @@
+import { memo, useEffect, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { usePosition } from '@/components/position/usePosition';
+import { useHasSidePanel, useTokens } from '@/components/ui';
+import { beyondView, resultsView } from '@/lib/explore/views';
+import { METRES_PER_MILE, type LatLon, type Position } from '@/lib/geo/point';
+import { isOutdoors } from '@/lib/places/place';
+import type { SearchResult } from '@/lib/places/types';
+
+import { useExplore } from './useExplore';
+
+/** An empty path fits the whole country. */
+const NOWHERE: Position[] = [];
+
+interface ExploreMapProps {
+  /** A text search's, which replace the nearby places. */
+  results: readonly SearchResult[] | null;
+  selectedId: string | null;
+  trayHeight: number;
+  onSelect: (id: string | null) => void;
+  /** The middle of the visible map once the user has moved it, and null once the app has. */
+  onPan: (centre: LatLon | null) => void;
+}
+
+function useNearbyLayers() {
+  const { centre, rangeMiles, places, beyond } = useExplore('centre', 'rangeMiles', 'places', 'beyond');
+  const ring = useMemo(
+    () => centre && { centre, radiusM: rangeMiles * METRES_PER_MILE },
+    [centre, rangeMiles],
+  );
+  const outside = places.length === 0 && beyond.length > 0 ? beyond : null;
+  return {
+    ring,
+    places: useMemo(() => [...places, ...beyond], [places, beyond]),
+    fitTo: useMemo(
+      () => (ring && outside ? beyondView(ring.centre, ring.radiusM, outside) : (ring ?? NOWHERE)),
+      [ring, outside],
+    ),
+  };
+}
+
+const resultLayers = (results: readonly SearchResult[]) => ({
+  places: results.filter(isOutdoors),
+  vias: results
+    .filter((result) => !isOutdoors(result))
+    .map(({ lat, lon, name }) => ({ lat, lon, label: name })),
+  fitTo: resultsView(results),
+});
+
+/** Has a pin for each row of the tray, and no other. */
+export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
+  const { results, selectedId, trayHeight, onSelect, onPan } = props;
+  const { size, space } = useTokens();
+  const { top } = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
+  const { fix } = usePosition();
+  const nearby = useNearbyLayers();
+  const found = useMemo(() => (results?.length ? resultLayers(results) : null), [results]);
+  const layers = found ?? nearby;
+
+  useEffect(() => onPan(null), [layers.fitTo, onPan]);
+
+  return (
+    <OutdoorMap
+      {...layers}
+      label="Map of nearby places"
+      selectedPlaceId={selectedId}
+      you={fix}
+      topInset={top + space.md + (hasSidePanel ? 0 : size.field)}
+      bottomInset={trayHeight}
+      onPressPlace={onSelect}
+      onPressGround={() => onSelect(null)}
+      onUserPan={onPan}
+    />
+  );
+});
