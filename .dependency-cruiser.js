@@ -1,5 +1,30 @@
 const TEST = '\\.test\\.tsx?$';
 
+/** The folders of lib/, as docs/architecture.md lists them. Each may import only from the rows below its own. */
+const LAYERS = [
+  ['app'],
+  ['device'],
+  ['hike'],
+  ['sharing'],
+  ['directions'],
+  ['quest', 'explore'],
+  ['planner', 'unlock'],
+  ['settings', 'tiles'],
+  ['itinerary'],
+  ['search', 'position'],
+  ['discovery'],
+  ['places'],
+  ['roads'],
+  ['storage'],
+  ['format', 'theme'],
+  ['geo'],
+  ['time'],
+];
+const PURE = LAYERS.slice(LAYERS.findIndex((layer) => layer.includes('itinerary'))).flat();
+
+const inLib = (folders) => `^lib/(${folders.join('|')})/`;
+const outside = (folders) => `^lib/(?!(${folders.join('|')})/)`;
+
 const forbid = (name, from, to) => ({
   name,
   severity: 'error',
@@ -22,17 +47,17 @@ module.exports = {
       '^(app|components|lib)/',
       '^(scripts|testing|e2e|bench|field)/',
     ),
-    forbid('foundations-import-nothing-above', '^lib/(geo|time|storage)/', '^lib/(?!(geo|time|storage)/)'),
-    forbid(
-      'places-do-not-know-their-users',
-      '^lib/(places|discovery)/',
-      '^lib/(app|device|explore|hike|quest|settings|unlock)/',
+    ...LAYERS.flatMap((layer, index) =>
+      layer.map((folder) =>
+        forbid(
+          `${folder}-imports-downwards`,
+          inLib([folder]),
+          outside([folder, ...LAYERS.slice(index + 1).flat()]),
+        ),
+      ),
     ),
-    forbid(
-      'the-core-runs-without-react',
-      '^lib/(geo|format|theme|time|storage|places|discovery)/',
-      'node_modules/(react|@react-native|expo)',
-    ),
+    forbid('every-folder-has-a-layer', '^(app|components|lib)/', outside(LAYERS.flat())),
+    forbid('the-core-runs-without-react', inLib(PURE), 'node_modules/(react|@react-native|expo)'),
   ],
   options: {
     tsPreCompilationDeps: true,

@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { CategoryTile, Choice, Icon, SIDE_PANEL, themedStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
-import { describeClosure, routeDemands } from '@/lib/format/route';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES, type Route } from '@/lib/places/types';
+import { describeClosure, routeDemands } from '@/lib/planner/routeWarnings';
 
 import { RouteNote } from './RouteNote';
 import {

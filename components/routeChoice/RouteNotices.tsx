@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { pickPlace } from '@/components/planner/pickPlace';
 import { FailureNotice, Notice, PauseNotice, useServers, useUnits } from '@/components/ui';
-import { describeAvoided, describeEndGaps, describeViaGaps } from '@/lib/format/route';
 import { countOf } from '@/lib/format/text';
 import type { RouteFailure } from '@/lib/planner/findRoutes';
 import { goesNowhere } from '@/lib/planner/plannerState';
 import { toTrip, whatIsMissing } from '@/lib/planner/trip';
+import { describeAvoided, describeEndGaps, describeViaGaps } from '@/lib/planner/routeWarnings';
 
 import { RouteNote } from './RouteNote';
 import { describeRefusal } from './routeWording';

@@ -1,8 +1,8 @@
 import type { RoutePreview } from '@/lib/discovery/preview';
 import type { Discovery } from '@/lib/discovery/types';
-import { routeWarnings } from '@/lib/format/route';
 import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
+import { routeWarnings } from '@/lib/planner/routeWarnings';
 
 import {
   describePace,

@@ -1,18 +1,9 @@
-import dayjs from 'dayjs';
-
-import type { Stretch } from '@/lib/discovery/types';
 import { METRES_PER_MILE } from '@/lib/geo/point';
-import type { Route, Spot } from '@/lib/places/types';
-import type { SeasonalRoad } from '@/lib/roads/types';
 
-import { isolate } from './text';
 import { formatMinutes } from './time';
 import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
 
-/** Towns and parks are often mapped this far from a road without the driver minding. */
-const NOTABLE_GAP_M = 800;
-/** Most homes are this near a highway. */
-const NOTABLE_ATLAS_GAP_M = 3000;
+type Stretch = readonly [fromM: number, toM: number];
 
 const MARKERS = {
   imperial: { metres: METRES_PER_MILE, one: 'mile', many: 'Miles' },
@@ -46,63 +37,3 @@ export function formatDetour(detour: { distanceM: number; durationS: number }, u
   if (detour.durationS < 30) return 'On the way';
   return `+${formatMinutes(detour.durationS)}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
 }
-
-const present = (...sentences: (string | false | undefined)[]) =>
-  sentences.flatMap((sentence) => sentence || []);
-
-const monthName = (month: number) => dayjs(new Date(2000, month - 1)).format('MMMM');
-
-/** "Tioga Road is usually closed November to May" */
-export function describeClosure({ name, fromMonth, toMonth }: SeasonalRoad): string {
-  const months =
-    fromMonth === toMonth ? `in ${monthName(fromMonth)}` : `${monthName(fromMonth)} to ${monthName(toMonth)}`;
-  return `${name} is usually closed ${months}`;
-}
-
-export const describeAvoided = (route: Route) =>
-  route.avoidedClosures.map((road) => `${describeClosure(road)}, so this route avoids it`);
-
-const isNotable = (gapM: number, { source }: Route) =>
-  gapM > (source === 'atlas' ? NOTABLE_ATLAS_GAP_M : NOTABLE_GAP_M);
-
-/** The atlas has highways only, so on its routes it is the map that ends, not the road. */
-export function describeEndGaps(route: Route, units: UnitSystem): string[] {
-  const [first, last] = [route.startGapM, route.destinationGapM].map(
-    (gapM) => isNotable(gapM, route) && formatDistance(gapM, units),
-  );
-  if (route.source !== 'atlas')
-    return present(
-      first && `The road begins ${first} from your start`,
-      last && `The road ends ${last} from your destination`,
-    );
-  const parts = present(first && `first ${first}`, last && `last ${last}`).join(' and the ');
-  return present(parts && `The ${parts} are off the built-in roads: dashed, and estimated`);
-}
-
-export function describeViaGaps(route: Route, vias: readonly Spot[], units: UnitSystem): string[] {
-  const road = route.source === 'atlas' ? 'built-in road' : 'road';
-  return vias.flatMap(({ label }, index) => {
-    const gapM = route.viaGapsM[index] ?? 0;
-    return present(
-      isNotable(gapM, route) &&
-        `The nearest ${road} passes ${formatDistance(gapM, units)} from ${isolate(label)}`,
-    );
-  });
-}
-
-/** "Ferry", "Tolls" and whatever else a driver must be ready for. */
-export const routeDemands = (route: Route): string[] =>
-  present(
-    route.hasFerry && 'Ferry',
-    route.hasToll && 'Tolls',
-    route.hasUnpaved && 'Unpaved road',
-    route.entersCanada && 'Enters Canada',
-  );
-
-export const routeWarnings = (route: Route, vias: readonly Spot[], units: UnitSystem): string[] => [
-  ...route.closures.map((road) => `${describeClosure(road)}, and this route uses it`),
-  ...describeAvoided(route),
-  ...describeViaGaps(route, vias, units),
-  ...describeEndGaps(route, units),
-  ...routeDemands(route),
-];

@@ -1,12 +1,13 @@
 import { stateOf } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import type { Discovery, Findings } from '@/lib/discovery/types';
-import { markerAt, routeWarnings } from '@/lib/format/route';
+import { markerAt } from '@/lib/format/route';
 import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Route, Spot } from '@/lib/places/types';
+import { routeWarnings } from '@/lib/planner/routeWarnings';
 
 import { printTable } from '../cli/tool';
 
