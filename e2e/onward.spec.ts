@@ -11,7 +11,7 @@ test('another route and other categories cost no start, and the stop stays', asy
   await button(page, 'Route: Route 1').click();
   await page.getByRole('radio', { name: /^Route 3/ }).click();
   await expect(page.getByRole('radio', { name: /^All, 450 mi, [1-9]/ })).toBeVisible();
-  await button(page, 'All categories').click();
+  await button(page, 'What to look for').click();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Parks' }).click();
   await button(page, 'Done').click();
   await expect(button(page, '6 categories')).toBeVisible();

@@ -38,7 +38,7 @@ export function PickCard({ place, reason, travel, where, onPress, action }: Pick
         onPressOut={() => setIsPressed(false)}
         style={styles.main}
       >
-        <View style={styles.title}>
+        <View style={[styles.title, action ? styles.overAction : null]}>
           <CategoryTile category={category} size={22} />
           <Type variant="trayHeadSmall" numberOfLines={isCramped ? 2 : 1} style={styles.name}>
             {name}
@@ -54,7 +54,7 @@ export function PickCard({ place, reason, travel, where, onPress, action }: Pick
           </Type>
         </View>
       </Pressable>
-      {action}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -63,7 +63,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     paddingRight: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.inset,
@@ -71,6 +71,9 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   pressed: { backgroundColor: colors.cardPressed },
   main: { flex: 1, alignSelf: 'stretch', paddingLeft: space.md, paddingVertical: space.sm },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The button stands low, which leaves the card's whole width to the name.
+  overAction: { marginRight: -40 },
+  action: { paddingTop: space.xxl, paddingBottom: space.xs },
   name: { flexShrink: 1 },
   reason: { flexGrow: 1 },
 }));

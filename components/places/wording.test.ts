@@ -24,7 +24,7 @@ test.each([
   ['14,272 ft', guidePlace('Peak', 'summit', 0, 0, { figureM: 4350 })],
   ['Permit', guidePlace('Lake', 'lake', 0, 0, { effort: 'permit' })],
   ['33 ft', feature('Falls', { ...WATERFALL, height: '10', ele: '900' }, 0, 0)],
-  ['Private', feature('Falls', { ...WATERFALL, height: '10', access: 'private' }, 0, 0)],
+  ['Private', { ...feature('Falls', WATERFALL, 0, 0), tags: { height: '10', access: 'private' } }],
   ['Lake', feature('Pond', { ...LAKE, ele: '900' }, 0, 0)],
 ])('the deciding fact is "%s"', (fact, place) => {
   expect(decidingFact(place, 'imperial')).toBe(fact);

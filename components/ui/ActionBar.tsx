@@ -27,12 +27,24 @@ interface ActionBarProps {
   ground?: ColorName;
   /** The places and routes on screen, for their credit. */
   shown: readonly Credited[];
+  /** Leaves more room to the list above it. */
+  slim?: boolean;
+  /** Stands beside the credit. */
+  note?: ReactNode;
   /** The main button, after at most one outlined one. */
   children: ReactNode;
 }
 
 /** Floats over the bottom of its parent, with the data credit beneath it. */
-export function ActionBar({ title, summary, ground = 'cardLifted', shown, children }: ActionBarProps) {
+export function ActionBar({
+  title,
+  summary,
+  ground = 'cardLifted',
+  shown,
+  slim,
+  note,
+  children,
+}: ActionBarProps) {
   const styles = useStyles();
   const { colors } = useTokens();
   const insets = useSafeAreaInsets();
@@ -41,7 +53,7 @@ export function ActionBar({ title, summary, ground = 'cardLifted', shown, childr
     <View style={[styles.anchor, isInSidePanel && SIDE_PANEL, { paddingBottom: insets.bottom }]}>
       <View style={[styles.skirt, { backgroundColor: colors[ground] }]} />
       <BarText>
-        <View style={styles.bar}>
+        <View style={[styles.bar, slim && styles.slim]}>
           {title !== undefined && (
             <View style={styles.words}>
               <Type variant="groupHead">{title}</Type>
@@ -54,7 +66,10 @@ export function ActionBar({ title, summary, ground = 'cardLifted', shown, childr
           )}
           {children}
         </View>
-        <DataCredit shown={shown} />
+        <View style={styles.footnotes}>
+          <DataCredit shown={shown} />
+          {note}
+        </View>
       </BarText>
     </View>
   );
@@ -85,5 +100,7 @@ const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
     backgroundColor: colors.cardLifted,
     boxShadow: shadow.bar,
   },
+  slim: { padding: 6 },
   words: { flex: 1 },
+  footnotes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
 }));

@@ -16,5 +16,5 @@ export function DataCredit({ shown }: { shown: readonly Credited[] }) {
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  credit: { textAlign: 'center', paddingVertical: space.xs },
+  credit: { flexShrink: 1, textAlign: 'center', paddingVertical: space.xs },
 }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Choice } from './Choice';
 import { Dialog } from './Dialog';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Pill } from './Pill';
 import { themedStyles } from './theme';
 import { Type } from './Type';
@@ -10,6 +10,8 @@ import { Type } from './Type';
 interface MenuPillProps<T> {
   title: string;
   label: string;
+  /** Stands in for the chevron, and with an empty label for the words too. */
+  icon?: IconName;
   isNarrowing?: boolean;
   options: readonly { value: T; label: string; detail?: string }[];
   value: T;
@@ -17,7 +19,7 @@ interface MenuPillProps<T> {
 }
 
 /** A pill that opens a short list to choose one thing from. */
-export function MenuPill<T>({ title, label, isNarrowing, options, value, onChange }: MenuPillProps<T>) {
+export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, onChange }: MenuPillProps<T>) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const choose = (next: T) => {
@@ -27,9 +29,10 @@ export function MenuPill<T>({ title, label, isNarrowing, options, value, onChang
   return (
     <>
       <Pill
-        kind="menu"
+        kind={icon ? 'action' : 'menu'}
+        icon={icon}
         label={label}
-        aria-label={`${title}: ${label}`}
+        aria-label={`${title}: ${options.find((option) => option.value === value)?.label ?? label}`}
         selected={isNarrowing}
         onPress={() => setIsOpen(true)}
       />

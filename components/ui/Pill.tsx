@@ -47,11 +47,13 @@ export function Pill({
       onPress={press}
       style={({ pressed }) => [styles.pill, selected && styles.selected, pressed && styles.pressed]}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={16} color={ink} />}
+      {leadingIcon && <Icon name={leadingIcon} size={label ? 16 : 18} color={ink} />}
       {!leadingIcon && category && <CategoryIcon category={category} size={16} color={ink} />}
-      <Type variant="asideBold" color={ink} style={styles.label}>
-        {label}
-      </Type>
+      {label !== '' && (
+        <Type variant="asideBold" color={ink} style={styles.label}>
+          {label}
+        </Type>
+      )}
       {count !== undefined && (
         <Type variant="aside" color={ink}>
           {withCommas(count)}
@@ -65,6 +67,7 @@ export function Pill({
 const useStyles = themedStyles(({ colors, space, size }) => ({
   pill: {
     minHeight: size.target,
+    minWidth: size.target,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

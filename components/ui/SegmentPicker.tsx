@@ -6,7 +6,8 @@ import { Type } from './Type';
 interface SegmentPickerProps<T> {
   /** What is being chosen, for screen readers. */
   label: string;
-  options: readonly { value: T; label: string }[];
+  /** A `detail` is a small second line, which `spokenDetail` says in full. */
+  options: readonly { value: T; label: string; detail?: string; spokenDetail?: string }[];
   value: T;
   onChange: (value: T) => void;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +20,7 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
       {options.map((option) => (
         <Choice
           key={option.label}
-          label={option.label}
+          label={[option.label, option.spokenDetail ?? option.detail].filter(Boolean).join(', ')}
           isChosen={option.value === value}
           onPress={() => option.value !== value && onChange(option.value)}
           style={styles.segment}
@@ -31,6 +32,11 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
           >
             {option.label}
           </Type>
+          {option.detail !== undefined && (
+            <Type variant="tag" color={option.value === value ? 'clayInk' : 'inkSoft'} style={styles.detail}>
+              {option.detail}
+            </Type>
+          )}
         </Choice>
       ))}
     </View>
@@ -48,8 +54,9 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.button - 1,
   },
   label: { textAlign: 'center' },
+  detail: { textAlign: 'center', fontWeight: '500' },
 }));

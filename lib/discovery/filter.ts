@@ -19,6 +19,14 @@ export const NO_FILTER: Filter = {
 export const isFiltering = ({ name, ...choices }: Filter) =>
   name.trim() !== '' || Object.values(choices).some((choice) => choice !== null);
 
+/** While all show, one tap shows a category alone. Turning the last one off shows all again. */
+export function toggleCategory(chosen: Filter['categories'], category: Category): Filter['categories'] {
+  const next = chosen?.includes(category)
+    ? chosen.filter((one) => one !== category)
+    : [...(chosen ?? []), category];
+  return next.length > 0 ? next : null;
+}
+
 export function segmentAt(alongM: number, routeDistanceM: number): Segment {
   if (alongM * 3 < routeDistanceM) return 'first';
   return alongM * 3 <= routeDistanceM * 2 ? 'middle' : 'last';

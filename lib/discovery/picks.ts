@@ -58,7 +58,7 @@ function reasonFor({ guide, kind, category }: Discovery, among: readonly Discove
     : `A leading ${kind.toLowerCase()} of those mapped here`;
 }
 
-/** A few places that are good, easy to reach, unlike each other and spread out, in driving order. */
+/** A few places that are good, easy to reach, unlike each other and spread out. The most appealing comes first. */
 export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
   const contenders = sortPlaces(
     places.filter((place) => rankOf(worthBehind(place)) !== 'ordinary' && !isUnnamed(place)),
@@ -81,5 +81,5 @@ export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
       other.room = Math.min(other.room, distanceM(other.place, best.place) / spacingM);
     }
   }
-  return sortPlaces(picked, 'route').map((place) => ({ place, reason: reasonFor(place, places) }));
+  return picked.map((place) => ({ place, reason: reasonFor(place, places) }));
 }

@@ -1,29 +1,27 @@
-import { router } from 'expo-router';
+import { least } from 'd3-array';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useApp } from '@/components/AppContext';
 import { MapControls } from '@/components/map/MapControls';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { MAX_MID_SHARE } from '@/components/map/snapPoints';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, BarText, themedStyles } from '@/components/ui';
+import { ActionBar, ActionButton, themedStyles } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
-import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
-import { toPosition } from '@/lib/geo/point';
+
 import { QuestGate, type QuestProps } from '../QuestGate';
 import { DiscoveryList } from './DiscoveryList';
 import { Filters } from './Filters';
 import { Heading } from './Heading';
+import { groundToShow } from './listing';
+import { NameFilter } from './NameFilter';
 import { RouteStrip } from './RouteStrip';
-import { SearchStatus } from './SearchStatus';
+import { ScopeBar } from './ScopeBar';
 import { useListing } from './useListing';
-
-/** Under this height, fixed filters would leave no room for rows, so they scroll with the list. */
-const SHORT_SCREEN = 740;
-
-const MID_SHARE = 0.62;
 
 export function DiscoveriesScreen() {
   const { quests } = useApp();
@@ -34,53 +32,55 @@ export function DiscoveriesScreen() {
 function Discoveries({ quest, open }: QuestProps) {
   const styles = useStyles();
   const { questSearch } = useApp();
-  const { top } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  /** Set by the Quest's "Add stops", which waits beneath this screen. */
+  const { adding } = useLocalSearchParams<{ adding?: string }>();
   const listing = useListing(quest);
   const { rows, filter, progress } = listing;
   const { line } = open;
   const tray = useRef<MapTrayHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [selected, setSelected] = useState<{ id: string } | null>(null);
+  const [isFindingByName, setIsFindingByName] = useState(false);
   const routes = useMemo(() => [line.path], [line]);
   const stopPins = useMemo(() => quest.stops.map(({ place }) => place), [quest.stops]);
 
   // The camera follows what the user asks for, not each batch of places that arrives.
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
-  if (camera.revision !== listing.revision) {
-    const isNarrowed = (filter.segment ?? filter.state) !== null && rows.length > 0;
-    setCamera({ revision: listing.revision, fitTo: isNarrowed ? rows.map(toPosition) : line.path });
-  }
+  if (camera.revision !== listing.revision)
+    setCamera({ revision: listing.revision, fitTo: groundToShow(line, filter, rows) });
 
-  function select({ id }: Discovery) {
+  function select(id: string) {
     listing.hold();
     setSelected({ id });
-    tray.current?.moveTo('mid');
   }
 
   function pressPin(id: string) {
     const place = rows.find((row) => row.id === id);
     if (!place) return;
-    if (id === selected?.id) openPlaceDetail({ place, questId: quest.id });
-    else select(place);
+    if (id === selected?.id) return openPlaceDetail({ place, questId: quest.id });
+    select(id);
+    tray.current?.moveTo('mid');
   }
 
   function jumpTo(alongM: number) {
-    const gapTo = (place: Discovery) => Math.abs(place.alongRouteM - alongM);
-    const [nearest] = [...rows].sort((a, b) => gapTo(a) - gapTo(b));
+    const nearest = least(rows, (place) => Math.abs(place.alongRouteM - alongM));
     questSearch.searchFirst([alongM, alongM]);
     if (!nearest) return;
     if (listing.sort !== 'route') listing.setSort('route');
-    listing.hold();
-    setSelected({ id: nearest.id });
+    select(nearest.id);
   }
 
-  const filters = (
-    <BarText>
-      <Filters quest={quest} open={open} listing={listing} />
-    </BarText>
-  );
-  const isShort = height / fontScale < SHORT_SCREEN;
+  function openNameFilter() {
+    setIsFindingByName(true);
+    tray.current?.moveTo('tall');
+  }
+
+  function closeNameFilter() {
+    setIsFindingByName(false);
+    listing.setFilter({ name: '' });
+    tray.current?.moveTo('mid');
+  }
 
   return (
     <View style={styles.page}>
@@ -99,37 +99,30 @@ function Discoveries({ quest, open }: QuestProps) {
         onPressPlace={pressPin}
       />
       <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
-      <View style={[styles.status, { top }]}>
-        <View>
-          <BarText>
-            {progress.isAskingServer ? (
-              <SearchStatus progress={progress} onCancel={questSearch.cancel} />
-            ) : (
-              <FreeBadge />
-            )}
-          </BarText>
-        </View>
-      </View>
+      <ScopeBar quest={quest} open={open} listing={listing} />
       <MapTray
         ref={tray}
-        midHeight={MID_SHARE * height * fontScale}
+        midHeight={MAX_MID_SHARE * height}
         onHeightChange={setTrayHeight}
         header={
           <>
-            <Heading name={quest.name} listing={listing} />
-            {!isShort && filters}
+            <Heading quest={quest} listing={listing} />
+            {isFindingByName ? (
+              <NameFilter
+                value={filter.name}
+                onChange={(name) => listing.setFilter({ name })}
+                onFocus={() => tray.current?.moveTo('tall')}
+                onClose={closeNameFilter}
+              />
+            ) : (
+              <Filters quest={quest} listing={listing} onFindByName={openNameFilter} />
+            )}
           </>
         }
       >
-        <DiscoveryList
-          quest={quest}
-          open={open}
-          listing={listing}
-          selected={selected}
-          header={isShort && filters}
-        />
+        <DiscoveryList quest={quest} listing={listing} selected={selected} />
       </MapTray>
-      <ActionBar shown={[...open.routes, ...rows]}>
+      <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge />}>
         <RouteStrip
           line={line}
           places={rows}
@@ -142,7 +135,8 @@ function Discoveries({ quest, open }: QuestProps) {
           label={quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'Quest'}
           aria-label={`Open the Quest, ${countOf(quest.stops.length, 'stop')}`}
           disabled={quest.status === 'draft'}
-          onPress={() => router.push(`/quest/${quest.id}`)}
+          size="small"
+          onPress={() => (adding && router.canGoBack() ? router.back() : router.push(`/quest/${quest.id}`))}
           style={styles.counter}
         />
       </ActionBar>
@@ -150,17 +144,7 @@ function Discoveries({ quest, open }: QuestProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  status: {
-    position: 'absolute',
-    left: size.target + space.tray,
-    right: size.target + space.tray,
-    minHeight: size.target,
-    marginTop: space.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-  counter: { minWidth: 116 },
+  counter: { minWidth: 104 },
 }));

@@ -1,31 +1,33 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
-import { LongList, themedStyles, Pill, useBarClearance } from '@/components/ui';
+
+import { LongList, Pill, themedStyles, useBarClearance } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
-import type { QuestProps } from '../QuestGate';
+import type { Quest } from '@/lib/quest/types';
+
+import { StopUndo } from '../StopUndo';
 import { DiscoveryRow } from './DiscoveryRow';
-import { gapsWithin } from './listing';
+import { gapsWithin, leadsWithPicks } from './listing';
+import { Picks } from './Picks';
 import { EmptyNotice, GapNotice } from './SearchNotices';
 import type { ListingControls } from './useListing';
 
-interface DiscoveryListProps extends QuestProps {
+interface DiscoveryListProps {
+  quest: Quest;
   listing: ListingControls;
   /** The list scrolls to this place each time it is given anew. */
   selected: { id: string } | null;
-  /** Scrolls with the rows, above them. */
-  header: ReactNode;
 }
 
-export function DiscoveryList({ quest, listing, selected, header }: DiscoveryListProps) {
+export function DiscoveryList({ quest, listing, selected }: DiscoveryListProps) {
   const styles = useStyles();
   const clearance = useBarClearance();
   const list = useRef<FlashListRef<Discovery>>(null);
-  const { rows, newCount, revision, hold } = listing;
-  const { progress } = listing;
-  const gaps = gapsWithin(progress.unsearched, listing.filter, quest.routeDistanceM);
-  const stopIds = new Set(quest.stops.map(({ place }) => place.id));
+  const { rows, picks, sideTrips, filter, progress, newCount, revision, hold } = listing;
+  const gaps = gapsWithin(progress.unsearched, filter, quest.routeDistanceM);
+  const hasPicks = leadsWithPicks(listing, filter);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -40,40 +42,44 @@ export function DiscoveryList({ quest, listing, selected, header }: DiscoveryLis
 
   return (
     <View style={styles.fill}>
+      {/* Outside the list, so that a part of the places never passes for all of them. */}
+      {rows.length > 0 && gaps.length > 0 && !progress.isRunning && (
+        <View style={styles.notice}>
+          <GapNotice gaps={gaps} progress={progress} onRetry={listing.retry} />
+        </View>
+      )}
       <View style={styles.fill} onTouchStart={hold} onPointerDown={hold}>
         <LongList
           ref={list}
           data={rows}
-          contentContainerStyle={{ ...styles.content, paddingBottom: clearance }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom: clearance }}
           onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && hold()}
           renderItem={({ item: place }) => (
             <DiscoveryRow
               place={place}
               questId={quest.id}
               routeDistanceM={quest.routeDistanceM}
-              isStop={stopIds.has(place.id)}
               isSelected={place.id === selected?.id}
+              onUnfold={listing.unfold}
             />
           )}
           ListHeaderComponent={
-            <>
-              {header ? <View style={styles.above}>{header}</View> : null}
-              {rows.length > 0 && gaps.length > 0 && !progress.isRunning && (
-                <View style={styles.above}>
-                  <GapNotice gaps={gaps} failure={progress.failure} onRetry={listing.retry} />
-                </View>
-              )}
-            </>
+            hasPicks ? <Picks key={revision} quest={quest} picks={picks} sideTrips={sideTrips} /> : null
           }
+          ListFooterComponent={hasPicks ? null : <Picks quest={quest} picks={[]} sideTrips={sideTrips} />}
           ListEmptyComponent={
             rows.length > 0 ? null : (
-              <EmptyNotice quest={quest} listing={listing} gaps={gaps} progress={progress} />
+              <View style={styles.notice}>
+                <EmptyNotice quest={quest} listing={listing} gaps={gaps} />
+              </View>
             )
           }
         />
       </View>
-      {newCount > 0 && (
-        <View style={[styles.news, { bottom: clearance - 20 }]}>
+      <View style={[styles.floating, { bottom: clearance - 32 }]}>
+        {newCount > 0 && (
           <Pill
             kind="action"
             selected
@@ -81,15 +87,22 @@ export function DiscoveryList({ quest, listing, selected, header }: DiscoveryLis
             label={`Show ${countOf(newCount, 'new place')}`}
             onPress={listing.refresh}
           />
-        </View>
-      )}
+        )}
+        <StopUndo questId={quest.id} />
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
   fill: { flex: 1 },
-  content: { paddingHorizontal: space.tray },
-  above: { paddingBottom: space.sm },
-  news: { position: 'absolute', alignSelf: 'center' },
+  notice: { paddingHorizontal: space.tray, paddingVertical: space.xs },
+  floating: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
 }));

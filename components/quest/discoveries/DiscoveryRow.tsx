@@ -1,45 +1,50 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { themedStyles, PlaceRow, useIsCramped, useUnits } from '@/components/ui';
+import { OutingRow } from '@/components/places/OutingRow';
+import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { formatMarker, formatOffRoute } from '@/lib/format/route';
-import { joinFacts } from '@/lib/format/text';
+import { countOf, joinFacts } from '@/lib/format/text';
+
 import { AddStopButton } from '../AddStopButton';
 
 interface DiscoveryRowProps {
   place: Discovery;
   questId: string;
   routeDistanceM: number;
-  isStop: boolean;
   isSelected: boolean;
+  onUnfold: (id: string) => void;
 }
 
 export const DiscoveryRow = memo(function DiscoveryRow(props: DiscoveryRowProps) {
-  const { place, questId, routeDistanceM, isSelected } = props;
+  const { place, questId, routeDistanceM, isSelected, onUnfold } = props;
   const styles = useStyles();
   const units = useUnits();
-  const isCramped = useIsCramped();
   const along = `${formatMarker(place.alongRouteM, routeDistanceM, units)} along route`;
+  const folded = place.foldedCount && countOf(place.foldedCount, 'more place');
   return (
-    <View style={styles.row}>
-      <PlaceRow
-        name={place.name}
-        category={place.category}
-        distance={formatOffRoute(place.offRouteM, units)}
-        detail={joinFacts(
-          along,
-          place.state?.replace(/ /g, '\u00a0'),
-          place.tags.access === 'permit' && 'Permit',
-        )}
-        selected={isSelected}
-        onPress={() => openPlaceDetail({ place, questId })}
-        action={<AddStopButton questId={questId} place={place} compact={isCramped} />}
-      />
-    </View>
+    <OutingRow
+      place={place}
+      travel="detour"
+      where={joinFacts(formatOffRoute(place.offRouteM, units), along)}
+      selected={isSelected}
+      onPress={() => openPlaceDetail({ place, questId })}
+      action={<AddStopButton compact questId={questId} place={place} />}
+      footer={
+        folded ? (
+          <ActionButton
+            kind="plain"
+            size="small"
+            label={`${folded} here`}
+            aria-label={`Show ${folded} here: ${place.name}`}
+            onPress={() => onUnfold(place.id)}
+            style={styles.unfold}
+          />
+        ) : null
+      }
+    />
   );
 });
 
-const useStyles = themedStyles(({ space }) => ({
-  row: { paddingBottom: space.sm },
-}));
+const useStyles = themedStyles(() => ({ unfold: { alignSelf: 'flex-start', marginLeft: 36 } }));

@@ -1,100 +1,94 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import {
-  CategoryPills,
-  Dialog,
-  themedStyles,
-  MenuPill,
-  Pill,
-  PillRail,
-  RangePicker,
-  useIsCramped,
-  useUnits,
-} from '@/components/ui';
-import { NO_FILTER } from '@/lib/discovery/filter';
-import { SEGMENTS } from '@/lib/discovery/types';
-import { countOf, joinFacts } from '@/lib/format/text';
-import { formatDriveTime } from '@/lib/format/time';
-import { formatWholeDistance } from '@/lib/format/units';
+
+import { CategoryPills, Dialog, MenuPill, Pill, PillRail } from '@/components/ui';
+import { isFiltering, NO_FILTER, toggleCategory, type Sort } from '@/lib/discovery/filter';
+import { countOf } from '@/lib/format/text';
+import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES } from '@/lib/places/types';
-import type { QuestProps } from '../QuestGate';
-import { ThirdPicker } from './ThirdPicker';
+import type { Quest } from '@/lib/quest/types';
+
 import type { ListingControls } from './useListing';
 
-export function Filters({ quest, open, listing }: QuestProps & { listing: ListingControls }) {
-  const styles = useStyles();
-  const units = useUnits();
+const SORTS: { value: Sort; label: string; short: string }[] = [
+  { value: 'closest', label: 'Closest to the route', short: '' },
+  { value: 'route', label: 'Order along the route', short: 'In order' },
+  { value: 'detour', label: 'Shortest detour', short: 'Detour' },
+  { value: 'best', label: 'Best first', short: 'Best' },
+];
+
+interface FiltersProps {
+  quest: Quest;
+  listing: ListingControls;
+  onFindByName: () => void;
+}
+
+export function Filters({ quest, listing, onFindByName }: FiltersProps) {
   const [isChoosingCategories, setIsChoosingCategories] = useState(false);
-  const { filter, setFilter, counts } = listing;
-  const { states } = counts;
-  const thirds = SEGMENTS.map((segment) => ({ segment, count: counts.segments[segment] }));
+  const { filter, setFilter, counts, sort, rows } = listing;
+  const parent = rows.find(({ id }) => id === filter.under);
   const hasAllCategories = quest.categories.length === CATEGORIES.length;
 
-  const isCramped = useIsCramped();
-  const thirdPicker = (
-    <ThirdPicker
-      thirds={thirds}
-      routeDistanceM={quest.routeDistanceM}
-      value={filter.segment}
-      onChange={(segment) => setFilter({ ...filter, segment })}
-    />
-  );
-
   return (
-    <View style={styles.stack}>
-      {!isCramped && thirdPicker}
+    <>
       <PillRail>
-        {(filter.segment ?? filter.state) !== null && (
+        {parent && (
           <Pill
             kind="action"
+            selected
             icon="close"
-            label="Clear"
-            aria-label="Clear filters"
-            onPress={() => setFilter(NO_FILTER)}
+            label={parent.name}
+            aria-label={`Show more than ${parent.name}`}
+            onPress={() => setFilter({ under: null })}
           />
         )}
-        {isCramped && thirdPicker}
+        <Pill kind="action" icon="search" label="" aria-label="Find by name" onPress={onFindByName} />
+        <MenuPill
+          title="Sort"
+          icon="swap-vertical"
+          label={SORTS.find(({ value }) => value === sort)!.short}
+          options={SORTS}
+          value={sort}
+          onChange={listing.setSort}
+        />
         <MenuPill
           title="State"
-          label={filter.state ?? 'All states'}
+          label={filter.state ?? 'State'}
           isNarrowing={filter.state !== null}
           value={filter.state}
-          onChange={(state) => setFilter({ ...filter, state })}
+          onChange={(state) => setFilter({ state })}
           options={[
             { value: null, label: 'All states' },
-            ...states.map(({ state, count }) => ({
+            ...counts.states.map(({ state, count }) => ({
               value: state,
               label: state,
               detail: countOf(count, 'place'),
             })),
           ]}
         />
-        <RangePicker
-          asMenu
-          label="Distance from the route"
-          value={quest.rangeMiles}
-          onChange={(rangeMiles) => listing.setScope({ rangeMiles })}
-        />
-        <Pill
-          kind="menu"
-          label={
-            hasAllCategories ? 'All categories' : countOf(quest.categories.length, 'category', 'categories')
-          }
-          selected={!hasAllCategories}
-          onPress={() => setIsChoosingCategories(true)}
-        />
-        {open.routes.length > 1 && (
-          <MenuPill
-            title="Route"
-            label={`Route ${quest.routeIndex + 1}`}
-            value={quest.routeIndex}
-            onChange={listing.switchRoute}
-            options={open.routes.map(({ distanceM, durationS }, index) => ({
-              value: index,
-              label: `Route ${index + 1}`,
-              detail: joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS)),
-            }))}
+        {CATEGORIES.map((category) => {
+          const isChosen = filter.categories?.includes(category) ?? false;
+          const count = counts.categories[category];
+          if (count === 0 && !isChosen) return null;
+          return (
+            <Pill
+              key={category}
+              label={CATEGORY_LABELS[category].many}
+              category={category}
+              count={count || undefined}
+              selected={isChosen}
+              onPress={() => setFilter({ categories: toggleCategory(filter.categories, category) })}
+            />
+          );
+        })}
+        {quest.status !== 'completed' && (
+          <Pill
+            kind="menu"
+            label={hasAllCategories ? 'What to look for' : 'More categories'}
+            onPress={() => setIsChoosingCategories(true)}
           />
+        )}
+        {isFiltering(filter) && (
+          <Pill kind="action" icon="close" label="Clear filters" onPress={() => setFilter(NO_FILTER)} />
         )}
       </PillRail>
       <Dialog
@@ -105,10 +99,6 @@ export function Filters({ quest, open, listing }: QuestProps & { listing: Listin
       >
         <CategoryPills value={quest.categories} onChange={(categories) => listing.setScope({ categories })} />
       </Dialog>
-    </View>
+    </>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({
-  stack: { gap: space.sm },
-}));

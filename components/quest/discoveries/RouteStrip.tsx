@@ -9,7 +9,7 @@ import { stateRuns, type StateRun } from '@/lib/geo/stateRuns';
 import type { Stop } from '@/lib/quest/types';
 
 const BARS = 36;
-const BAR_HEIGHT = 24;
+const BAR_HEIGHT = 22;
 const STEPS = 10;
 const SPOKEN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const DIRECTIONS: Record<string, number> = {
@@ -138,7 +138,7 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
 }
 
 const useStyles = themedStyles(({ colors, radius, size }) => ({
-  strip: { flex: 1, height: size.button, marginRight: 4 },
+  strip: { flex: 1, height: size.target, marginLeft: 8, marginRight: 4 },
   drawing: { flex: 1, pointerEvents: 'none' },
   bars: {
     height: BAR_HEIGHT + 4,

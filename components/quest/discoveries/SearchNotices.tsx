@@ -8,53 +8,61 @@ import type { Quest } from '@/lib/quest/types';
 import { whyEmpty } from './listing';
 import type { ListingControls } from './useListing';
 
+/** More are counted, since the notice stays in view above the rows. */
+const MOST_NAMED_GAPS = 3;
+
 interface GapNoticeProps {
   gaps: readonly Stretch[];
-  failure: SearchProgress['failure'];
+  progress: SearchProgress;
   onRetry: () => void;
 }
 
-export function GapNotice({ gaps, failure, onRetry }: GapNoticeProps) {
-  const missing = `${formatStretches(gaps, useUnits())} not searched`;
+export function GapNotice({ gaps, progress: { failure, hasTimedOut }, onRetry }: GapNoticeProps) {
+  const units = useUnits();
+  const where = gaps.length > MOST_NAMED_GAPS ? `${gaps.length} stretches` : formatStretches(gaps, units);
+  const missing = `${where} not searched online`;
   if (!failure)
     return (
       <Notice compact icon="pause-outline" title={missing} action={{ label: 'Resume', onPress: onRetry }} />
     );
-  const message = failure === 'busy' ? `${missing}. The map service is busy.` : missing;
-  return <FailureNotice compact kind={failure} message={message} onRetry={onRetry} />;
+  const cause = hasTimedOut ? 'did not answer in 15 s' : failure === 'busy' && 'is busy';
+  const message = cause ? `${missing}. The map service ${cause}.` : missing;
+  return <FailureNotice compact kind={failure} server="overpass" message={message} onRetry={onRetry} />;
 }
 
 interface EmptyNoticeProps {
   quest: Quest;
   listing: ListingControls;
   gaps: readonly Stretch[];
-  progress: SearchProgress;
 }
 
-export function EmptyNotice({ quest, listing, gaps, progress }: EmptyNoticeProps) {
+export function EmptyNotice({ quest, listing, gaps }: EmptyNoticeProps) {
   const units = useUnits();
+  const { progress, filter } = listing;
   switch (whyEmpty(listing.counts.inScope, gaps, progress.isRunning)) {
     case 'searching':
       return <Placeholder label="Finding places" />;
     case 'notSearched':
-      return <GapNotice gaps={gaps} failure={progress.failure} onRetry={listing.retry} />;
+      return <GapNotice gaps={gaps} progress={progress} onRetry={listing.retry} />;
     case 'filteredOut':
       return (
         <Notice
           compact
           icon="funnel-outline"
-          title="Your filters hide everything"
-          message="There are places elsewhere on this drive."
+          title={filter.name.trim() ? 'No place of that name' : 'Your filters hide everything'}
+          message="There are other places on this drive."
           action={{ label: 'Show all', onPress: () => listing.setFilter(NO_FILTER) }}
         />
       );
     case 'nothingFound': {
+      const title = `Nothing found within ${formatRange(quest.rangeMiles, units)}`;
+      if (quest.status === 'completed') return <Notice compact title={title} />;
       const wider = RANGES.find((range) => range > quest.rangeMiles);
       const hasAllCategories = quest.categories.length === CATEGORIES.length;
       return (
         <Notice
           compact
-          title={`Nothing found within ${formatRange(quest.rangeMiles, units)}`}
+          title={title}
           message={
             wider || !hasAllCategories ? 'Try a wider range or more categories.' : 'Try another route.'
           }

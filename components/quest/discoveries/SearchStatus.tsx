@@ -1,22 +1,27 @@
 import { ActivityIndicator, View } from 'react-native';
 import { IconButton, themedStyles, Type, useTokens } from '@/components/ui';
+import { usePauseSeconds } from '@/components/ui/usePause';
 import type { SearchProgress } from '@/lib/discovery/types';
 
-function phaseOf({ failure, chunksDone, chunksTotal }: SearchProgress): string {
-  if (failure) return failure === 'offline' ? 'No connection, retrying' : 'Service busy, waiting';
+function phaseOf({ failure, hasTimedOut, chunksDone, chunksTotal }: SearchProgress, pauseS: number): string {
+  const next = pauseS > 0 ? `Trying again in ${pauseS} s` : 'Trying again';
+  if (hasTimedOut) return `No answer in 15 s. ${next}`;
+  if (failure) return `${failure === 'offline' ? 'No connection' : 'Service busy'}. ${next}`;
+  if (pauseS > 0) return `Waiting ${pauseS} s for the map service`;
   return chunksTotal > 0 ? `${chunksDone} of ${chunksTotal} stretches` : 'Highlights first';
 }
 
 export function SearchStatus({ progress, onCancel }: { progress: SearchProgress; onCancel: () => void }) {
   const styles = useStyles();
   const { colors } = useTokens();
+  const pauseS = usePauseSeconds({ server: 'overpass', until: progress.pausedUntil });
   return (
     <View style={styles.card}>
       <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
-      <View role="status" style={styles.words}>
+      <View role={pauseS > 0 ? 'timer' : 'status'} style={styles.words}>
         <Type variant="asideBold">Finding places</Type>
         <Type variant="caption" color="inkSoft">
-          {phaseOf(progress)}
+          {phaseOf(progress, pauseS)}
         </Type>
       </View>
       <IconButton kind="plain" icon="stop-circle-outline" label="Stop searching" onPress={onCancel} />
@@ -26,6 +31,7 @@ export function SearchStatus({ progress, onCancel }: { progress: SearchProgress;
 
 const useStyles = themedStyles(({ colors, space, radius, shadow }) => ({
   card: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,10 +1,19 @@
+import { range } from 'd3-array';
+
 import { sortPlaces, stretchOf, type Sort } from '@/lib/discovery/filter';
-import type { Filter, Findings, Stretch } from '@/lib/discovery/types';
+import type { Discovery, Filter, Findings, Stretch } from '@/lib/discovery/types';
+import { withCommas } from '@/lib/format/text';
+import { toPosition, type Position } from '@/lib/geo/point';
+import type { RouteLine } from '@/lib/geo/routeLine';
+
+/** A list this short is read at a glance, and picks would only repeat it. */
+const SHORT_LIST = 6;
+const STRETCH_SAMPLES = 32;
 
 /** The places as they stood when the list was touched, each with its latest state and detour. */
 function withLatestFacts(held: Findings, latest: Findings): Findings {
   const byId = new Map(latest.discoveries.map((place) => [place.id, place]));
-  const refresh = (place: Findings['discoveries'][number]) => {
+  const refresh = (place: Discovery) => {
     const { state, detour } = byId.get(place.id) ?? place;
     return state === place.state && detour === place.detour ? place : { ...place, state, detour };
   };
@@ -42,4 +51,32 @@ export function gapsWithin(
 export function whyEmpty(placeCount: number, gaps: readonly Stretch[], isRunning: boolean) {
   if (gaps.length > 0 || (isRunning && placeCount === 0)) return isRunning ? 'searching' : 'notSearched';
   return placeCount > 0 ? 'filteredOut' : 'nothingFound';
+}
+
+type Listing = ReturnType<typeof listingOf>;
+
+export const leadsWithPicks = ({ rows, picks }: Pick<Listing, 'rows' | 'picks'>, { name, under }: Filter) =>
+  picks.length > 0 && rows.length > SHORT_LIST && name.trim() === '' && under === null;
+
+/** What the count of rows leaves out, if anything: "best of 2,190", "and 12 inside", "of 86". */
+export function tallyOf({ rows, folded, found, counts }: Listing, isFiltered: boolean): string | undefined {
+  if (found > rows.length + folded.length) return `best of ${withCommas(found)}`;
+  if (folded.length > 0) return `and ${withCommas(folded.length)} inside`;
+  return isFiltered && rows.length > 0 ? `of ${withCommas(counts.inScope)}` : undefined;
+}
+
+/** What the map should fit: the chosen part of the drive with its places, or else the whole route. */
+export function groundToShow(
+  line: RouteLine,
+  filter: Filter,
+  rows: readonly Discovery[],
+): readonly Position[] {
+  const places = rows.map(toPosition);
+  // The map adds a state's own stretch of the route.
+  if ((filter.state ?? filter.under) !== null && rows.length > 0) return places;
+  const stretch = filter.stretch ?? (filter.segment && stretchOf(filter.segment, line.lengthM));
+  if (!stretch) return line.path;
+  const [fromM, toM] = stretch;
+  const road = range(STRETCH_SAMPLES + 1).map((step) => fromM + ((toM - fromM) * step) / STRETCH_SAMPLES);
+  return [...road.map((alongM) => toPosition(line.pointAt(alongM))), ...places];
 }

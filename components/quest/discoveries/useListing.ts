@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { NO_FILTER, type Sort } from '@/lib/discovery/filter';
@@ -18,10 +18,18 @@ export function useListing({ id, rangeMiles, categories }: Quest) {
   const listing = useMemo(() => listingOf(findings, behind, sort), [findings, behind, sort]);
   useEffect(() => () => questSearch.setFilter(NO_FILTER), [questSearch]);
 
-  function refresh() {
+  const refresh = useCallback(() => {
     setHeld(null);
     setRevision((count) => count + 1);
-  }
+  }, []);
+  const setFilter = useCallback(
+    (change: Partial<Filter>) => {
+      refresh();
+      questSearch.setFilter(change);
+    },
+    [questSearch, refresh],
+  );
+  const unfold = useCallback((under: string) => setFilter({ under }), [setFilter]);
 
   return {
     ...listing,
@@ -34,16 +42,17 @@ export function useListing({ id, rangeMiles, categories }: Quest) {
     hold() {
       if (listing.rows.length > 0 && progress.isAskingServer) setHeld((already) => already ?? findings);
     },
-    setFilter(change: Partial<Filter>) {
-      refresh();
-      questSearch.setFilter(change);
-    },
+    setFilter,
+    /** Lists just this place and the minor ones folded under it. */
+    unfold,
     setSort(next: Sort) {
       refresh();
       setSort(next);
     },
     setScope(change: Partial<Scope>) {
       refresh();
+      // A category that is no longer searched for would leave an empty list and no pill to undo it.
+      if (change.categories) questSearch.setFilter({ categories: null });
       questSearch.setScope(id, { rangeMiles, categories, ...change });
     },
     switchRoute(index: number) {

@@ -65,7 +65,8 @@ export function createServerSource(repository: PlaceRepository): Source {
     const { line, scope, signal, covered, give, report } = request;
     if (!repository.server()) return;
     const chunks = await planChunks(line, scope.rangeMiles);
-    const jobs = new Set(await planJobs(request, chunks));
+    const planned = await planJobs(request, chunks);
+    const jobs = new Set(planned.filter((job) => job.chunk ?? !failureCounts.has(nameOf(job))));
     const skipped: Job[] = [];
     const progress = () => progressOf(chunks, [...jobs, ...skipped]);
     const isNeeded = progress().unsearched.length > 0 && !request.isAnswered();
@@ -98,12 +99,14 @@ export function createServerSource(repository: PlaceRepository): Source {
       } catch (error) {
         if (!(error instanceof ServiceFailure)) throw error;
         lastFailure = { failure: error.kind, hasTimedOut: error instanceof ServiceTimeout };
-        failureCounts.set(nameOf(job), (failureCounts.get(nameOf(job)) ?? 0) + 1);
         const { step, pauseMs } = policy.failed(error, job);
+        // A busy server is no fault of the chunk, which so keeps its turn until it is skipped.
+        const keepsTurn = error.kind === 'busy' && step === 'retry';
+        if (!keepsTurn) failureCounts.set(nameOf(job), (failureCounts.get(nameOf(job)) ?? 0) + 1);
         if (step === 'giveUp') break;
         if (!chunk) {
           // Without them, each chunk brings its own highlights along.
-          if (step !== 'retry' || job.tries >= HIGHLIGHT_TRIES) jobs.delete(job);
+          if (!keepsTurn || job.tries >= HIGHLIGHT_TRIES) jobs.delete(job);
         } else if (step !== 'retry') {
           jobs.delete(job);
           if (step === 'skip' || !area) skipped.push(job);

@@ -117,7 +117,9 @@ export function createQuestSearch({ quests, repository, guide, roads, clock }: D
     /** Asks the server for this stretch of the route before the rest. */
     searchFirst: (stretch: Stretch) => followed?.search.searchFirst(stretch),
     setScope(id: string, { rangeMiles, categories }: Scope) {
-      if (categories.length > 0) void quests.update(id, { rangeMiles, categories: [...categories] });
+      const isCompleted = selectQuest(id)(quests.store.getState())?.status === 'completed';
+      if (categories.length > 0 && !isCompleted)
+        void quests.update(id, { rangeMiles, categories: [...categories] });
     },
     /** The store has the new findings when this returns. */
     setFilter(change: Partial<Filter>) {

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { openPlaceDetail } from '@/components/place/openPlaceDetail';
+import { PickCard } from '@/components/places/PickCard';
+import { PickRail } from '@/components/places/PickRail';
+import { themedStyles, useUnits } from '@/components/ui';
+import type { Discovery, PickedPlace } from '@/lib/discovery/types';
+import { formatMarker } from '@/lib/format/route';
+import { joinFacts } from '@/lib/format/text';
+import { formatRange, formatWholeDistance } from '@/lib/format/units';
+import type { Quest } from '@/lib/quest/types';
+
+import { AddStopButton } from '../AddStopButton';
+
+interface PicksProps {
+  quest: Quest;
+  picks: readonly PickedPlace[];
+  sideTrips: readonly Discovery[];
+}
+
+/** "Worth the stop", and after it the side trips, which lie beyond the range and so are in no row. */
+export function Picks({ quest, picks, sideTrips }: PicksProps) {
+  const styles = useStyles();
+  const units = useUnits();
+  if (picks.length + sideTrips.length === 0) return null;
+  const groups = [
+    { title: 'Worth the stop', picks },
+    {
+      title: `Side trips beyond ${formatRange(quest.rangeMiles, units)}`,
+      picks: sideTrips.map((place) => ({ place, reason: place.guide?.line ?? place.kind })),
+    },
+  ];
+  return (
+    <View style={styles.rail}>
+      <PickRail
+        groups={groups}
+        renderCard={({ place, reason }) => (
+          <PickCard
+            place={place}
+            reason={reason}
+            travel="detour"
+            where={joinFacts(
+              formatMarker(place.alongRouteM, quest.routeDistanceM, units),
+              sideTrips.includes(place) && `${formatWholeDistance(place.offRouteM, units)} away`,
+            )}
+            onPress={() => openPlaceDetail({ place, questId: quest.id })}
+            action={<AddStopButton compact questId={quest.id} place={place} />}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ rail: { paddingVertical: space.xs } }));
