@@ -1,14 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { spokenStateName } from '@/lib/geo/stateNames';
 import { loadStateAtlas } from '@/lib/geo/states';
 
 function readPlaces() {
   const table = readFileSync(join(process.env.FIELD_DATA ?? '', 'places/gnis-outdoor.tsv'), 'utf8');
   const [, ...rows] = table.trim().split('\n');
   return rows.map((row) => {
-    const [, , kind, state, , lat, lon] = row.split('\t');
-    return { kind, state, lat: Number(lat), lon: Number(lon) };
+    const [, , kind, state = '', , lat, lon] = row.split('\t');
+    return { kind, state: spokenStateName(state), lat: Number(lat), lon: Number(lon) };
   });
 }
 

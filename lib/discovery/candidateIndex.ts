@@ -64,7 +64,7 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
       worth: (!feature.guide && feature.listedAs?.worth) || placeWorth(feature),
     };
     for (const group of merger.add(part)) changed.add(group);
-    neighbours.add(part);
+    neighbours.add(part, feature.lines);
   }
 
   function describe(whole: Part): Discovery {

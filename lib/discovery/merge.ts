@@ -51,7 +51,11 @@ function nameKey({ name, category }: Feature): string {
   const letters = foldText(name)
     .replace(/^the /, '')
     .replace(/^mt /, 'mount ')
+    .replace(/^st /, 'saint ')
+    .replace(/^lake (\w+)$/, '$1 lake')
     .replace(/ (waterfalls?|fall)$/, ' falls')
+    .replace(/ (scenic )?(overlook|outlook|viewpoint|vista)$/, ' overlook')
+    .replace(/ bay( beach)?$/, (ending) => (category === 'beach' ? ' beach' : ending))
     .replaceAll(' ', '');
   return letters || `${name} ${category}`;
 }

@@ -1,7 +1,8 @@
 import { boundsAround } from '@/lib/geo/bounds';
 import { createBoxIndex } from '@/lib/geo/boxIndex';
 import { cellAt, cellBounds } from '@/lib/geo/grid';
-import { distanceM, type Bounds, type LatLon } from '@/lib/geo/point';
+import { distanceM, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
+import { isInsideOutline, isWholeOutline } from '@/lib/geo/ray';
 import { isMinorTrail } from '@/lib/places/osm/roles';
 import type { Place } from '@/lib/places/types';
 import { forEachInSlices } from '@/lib/time/clock';
@@ -16,6 +17,10 @@ const SAME_CASCADE_M = 400;
 const NEARBY_DEGREES = 0.05;
 
 const pointBox = ({ lat, lon }: LatLon): Bounds => [lon, lat, lon, lat];
+const middleOf = ([west, south, east, north]: Bounds) => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
 const areaOf = ([west, south, east, north]: Bounds) => (east - west) * (north - south);
 
 export const labelUnnamed = (kind: string, neighbour?: string) =>
@@ -30,6 +35,8 @@ const isMinor = ({ feature }: Part) => isMinorTrail(feature);
 export function createNeighbours() {
   const named = createBoxIndex<Part>();
   const parks = createBoxIndex<Part>();
+  /** A park whose whole outline is not known is taken to fill its bounds. */
+  const outlines = new WeakMap<Part, Position[][]>();
   const dependants = createBoxIndex<string>();
   const changedCells = new Set<number>();
   const changedParks: Bounds[] = [];
@@ -55,11 +62,17 @@ export function createNeighbours() {
     return undefined;
   }
 
-  function smallestParkAround({ point }: Part) {
+  function smallestParkAround({ point, feature }: Part) {
     let smallest: Part | undefined;
-    parks.forEachIn(pointBox(point), (park) => {
-      if (!smallest || areaOf(park.feature.bounds!) < areaOf(smallest.feature.bounds!)) smallest = park;
-    });
+    // A trail is measured at its end by the road, which is often outside its park.
+    for (const spot of feature.bounds ? [middleOf(feature.bounds), point] : [point]) {
+      parks.forEachIn(pointBox(spot), (park) => {
+        if (smallest && areaOf(park.feature.bounds!) >= areaOf(smallest.feature.bounds!)) return;
+        const outline = outlines.get(park);
+        if (!outline || isInsideOutline(spot, outline)) smallest = park;
+      });
+      if (smallest) break;
+    }
     return smallest;
   }
 
@@ -75,11 +88,12 @@ export function createNeighbours() {
   }
 
   return {
-    add(part: Part) {
-      const { id, name } = part.feature;
+    add(part: Part, lines: Position[][] = []) {
+      const { id, name, category, bounds } = part.feature;
+      if (category === 'park' && isWholeOutline(lines)) outlines.set(part, lines);
       if (name) waiting.push(part);
       if (name && !isMinor(part)) return;
-      dependants.add(pointBox(part.point), id);
+      dependants.add(bounds ?? pointBox(part.point), id);
       hasDependants = true;
     },
 

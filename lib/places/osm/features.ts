@@ -8,6 +8,7 @@ import { isMilitaryGround } from './closures';
 import { idOf, type Element } from './elements';
 import { kindOf, layerOf } from './kinds';
 import { closedArea } from './militaryGround';
+import { isLongDistance } from './outings';
 import { readShapes, type Shape } from './shapes';
 import { usefulTags } from './tags';
 import { isPocketSized } from './worth';
@@ -17,11 +18,15 @@ const BOUNDS_REACH_M = 200_000;
 
 const STAGE =
   /(^|[\s,:(–-]+)(E\d\d|([Ss]tage|[Ss]ection|[Ss]egment|[ÉEée]tapp?[ae]|[Tt]appa|[Vv]ariante?) (\d+|[A-Z]))\b.*/;
+/** "Via Alpina Red R57". E and a number is a whole European path. */
+const STAGE_CODE = / [A-DF-Z]\d{1,3}$/;
 
 /** Of several names joined by semicolons, the first. The stages of a long trail go by the trail's name. */
 function nameIn(tags: Tags): string {
   const name = (tags['name:en'] || tags.name || '').replace(/;.*/s, '').trim();
-  return tags.route || tags.highway === 'path' ? name.replace(STAGE, '') : name;
+  if (!tags.route && tags.highway !== 'path') return name;
+  const whole = name.replace(STAGE, '') || name;
+  return isLongDistance(tags) ? whole.replace(STAGE_CODE, '') : whole;
 }
 
 /** A point on the feature itself, in the ground that was asked for where there is one. */

@@ -54,6 +54,9 @@ test.each<Tags>([
   { route: 'hiking', network: 'rwn', 'network:type': 'node_network', name: '12-34' },
   { highway: 'path', name: 'Kettle Connector' },
   { highway: 'path', name: 'Greene Street' },
+  { route: 'hiking', name: 'Obersattel -fixme' },
+  { leisure: 'park', name: 'Elk County Youth Park' },
+  { man_made: 'tower', 'tower:type': 'observation', name: 'Bird Blind' },
 ])('%j is left out', (tags) => {
   expect(kindOf(tags)).toBeNull();
 });

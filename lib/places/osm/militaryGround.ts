@@ -1,24 +1,16 @@
 import { boundsOf } from '@/lib/geo/bounds';
 import { toPosition, type Position } from '@/lib/geo/point';
-import { crossesEastOf } from '@/lib/geo/ray';
+import { isInsideOutline } from '@/lib/geo/ray';
 import type { Feature } from '@/lib/places/types';
 
 import { isMarkedOpen } from './closures';
 
-/** A test for what lies inside one closed area. The pieces of its outline may come in any order. */
+/** A test for what lies inside one closed area. */
 export function closedArea(outline: Position[][]): (feature: Feature) => boolean {
   const [west, south, east, north] = boundsOf(outline.flat());
 
-  function isInside([lon, lat]: Position): boolean {
-    if (lon < west || lon > east || lat < south || lat > north) return false;
-    let crossings = 0;
-    for (const line of outline) {
-      for (let index = 1; index < line.length; index++) {
-        if (crossesEastOf({ lat, lon }, line[index - 1]!, line[index]!)) crossings++;
-      }
-    }
-    return crossings % 2 === 1;
-  }
+  const isInside = ([lon, lat]: Position) =>
+    lon >= west && lon <= east && lat >= south && lat <= north && isInsideOutline({ lat, lon }, outline);
 
   // A forest or a lake that only borders the area stays.
   return (feature) =>

@@ -26,16 +26,23 @@ const WORKS = [
 
 /** Mappers put the tags of parks, lakes and trails on much else, and only the name tells. */
 const OTHER_USES_BY_NAME: Partial<Record<Category, RegExp>> = {
-  lake: anyWord(...WORKS, '(cooling|ash|sediment|stock|irrigation|fire) (pond|basin|tank)', 'swimming pool'),
+  lake: anyWord(
+    ...WORKS,
+    '(cooling|ash|sediment|stock|irrigation|fire) (pond|basin|tank)',
+    'swimming pool',
+    '^pool$',
+  ),
+  scenic: anyWord('(bird|duck|deer|hunting) (blind|hide|stand)'),
   park: anyWord(
     ...WORKS,
     'ball ?(park|field)|(base|soft|foot|basket|volley|pickle)ball|soccer|tennis|little league|intramural|golf',
-    '(athletic|sports?|practice|playing|community|school) (\\w+ )?(field|complex)|(athletic|sports) park',
+    '(athletic|sports?|practice|playing|community|school) (\\w+ )?(field|complex)|(athletic|sports|youth) park',
     'recreation(al)? (center|complex)|playground|play ?lot|tot lot|(skate|dog|mini|pocket) ?park|swimming pool',
     '(business|industrial|office|trailer|mobile home|rv) park|hoa|homeowners|easement|cemetery|parklet',
     '^(plaza|plaça|piazza)|(plaza|square)$',
   ),
   trail: anyWord(
+    'fixme',
     '(connector|link|cut-?off|access|bailout|parking lot)( trail| path)?$',
     '(street|avenue|alley|sidewalk|driveway|cart path)$',
   ),

@@ -78,3 +78,16 @@ test('what is closed, gone or inside a closed range is not listed', async () => 
   const features = await (await setUp({ elements }))();
   expect(features.map(({ name }) => name).sort()).toEqual(['Fence Butte', 'Visitors Beach']);
 });
+
+test('the stages of a long trail go by its name', async () => {
+  const members = [{ geometry: MIDDLES.slice(0, 2) }];
+  const names = ['Via Alta Red R57', 'Crest Trail: Section 4', 'E5'];
+  const elements = names.map((name, id): OsmElement => ({
+    type: 'relation',
+    id,
+    members,
+    tags: { route: 'hiking', network: 'iwn', name },
+  }));
+  const features = await (await setUp({ elements }))();
+  expect(features.map(({ name }) => name)).toEqual(['Via Alta Red', 'Crest Trail', 'E5']);
+});
