@@ -11,11 +11,11 @@ import { answerOverpass, osmNode } from '@/testing/overpassStandIn';
 import { createOsmService } from './service';
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
-  default: require('@/testing/nativeNetworking').nativeNetworking,
+  default: jest.requireActual('@/testing/nativeNetworking').nativeNetworking,
 }));
 // The build that a phone gets, on React Native's own XMLHttpRequest.
 jest.mock('axios', () => {
-  globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+  globalThis.XMLHttpRequest = jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default;
   return jest.requireActual('axios/dist/browser/axios.cjs');
 });
 
