@@ -105,10 +105,11 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
   }
 
   /** Waits until no screen would show a spinner and the app has left the phone alone. */
-  async function settle({ planner, questSearch, explore }: App) {
+  async function settle({ planner, questSearch, questTotals, explore }: App) {
     const deadline = Date.now() + LONGEST_WAIT_MS;
     for (let quietTurns = 0; quietTurns < QUIET_TURNS;) {
       const callsBefore = calls;
+      await questTotals.settled();
       await new Promise((resolve) => setTimeout(resolve));
       await nextTurn();
       const isBusy =

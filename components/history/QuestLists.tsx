@@ -6,6 +6,7 @@ import { useApp } from '@/components/AppContext';
 import { Notice, useUnits } from '@/components/ui';
 import { formatDate } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
+import { totalsOf } from '@/lib/quest/drivePlan';
 import { describeStops } from '@/lib/quest/stops';
 import type { Quest } from '@/lib/quest/types';
 
@@ -43,7 +44,7 @@ function QuestList({ status }: { status: keyof typeof LISTS }) {
         facts: [
           formatDate(listedDate(quest)),
           describeStops(quest),
-          formatWholeDistance(quest.routeDistanceM, units),
+          formatWholeDistance(totalsOf(quest).distanceM, units),
         ],
         outline: [quest.outline],
       })}

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { Icon, RouteOutline, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { formatDrive } from '@/lib/format/drive';
 import { countOf, joinFacts } from '@/lib/format/text';
-import { formatDriveTime } from '@/lib/format/time';
-import { formatWholeDistance } from '@/lib/format/units';
 import { decodePath } from '@/lib/geo/polyline';
+import { totalsOf } from '@/lib/quest/drivePlan';
 import type { Quest } from '@/lib/quest/types';
 
 /** The latest Quest that is still to be driven, saved or not. */
@@ -25,8 +25,7 @@ function QuestRow({ quest }: { quest: Quest }) {
   const lines = useMemo(() => [decodePath(quest.outline)], [quest.outline]);
   const hasStops = quest.stops.length > 0;
   const facts = joinFacts(
-    formatWholeDistance(quest.routeDistanceM, units),
-    formatDriveTime(quest.routeDurationS),
+    formatDrive(totalsOf(quest), units),
     hasStops ? countOf(quest.stops.length, 'stop') : 'No stops yet',
   );
   const press = useSingleTap(() =>

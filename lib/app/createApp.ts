@@ -11,6 +11,7 @@ import { createPlanner } from '@/lib/planner/planner';
 import { createPosition } from '@/lib/position/position';
 import type { DeviceLocation } from '@/lib/position/types';
 import { createQuests } from '@/lib/quest/quests';
+import { createQuestTotals } from '@/lib/quest/questTotals';
 import { createQuestSearch } from '@/lib/quest/search/questSearch';
 import type { Roads } from '@/lib/roads/types';
 import { createSearch } from '@/lib/search/search';
@@ -57,6 +58,7 @@ export function createApp(ports: Ports) {
   onForget(parking.forget);
   const quests = createQuests({ ...shared, unlock, parking });
   const questSearch = createQuestSearch({ ...shared, repository, quests });
+  const questTotals = createQuestTotals({ quests, roads });
   const hikes = createHikes(shared);
   const explore = createExplore({ ...shared, repository });
   const directions = createDirections(shared);
@@ -84,6 +86,7 @@ export function createApp(ports: Ports) {
     planner,
     quests,
     questSearch,
+    questTotals,
     hikes,
     explore,
     parking,

@@ -4,7 +4,7 @@ import { distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { isLoop } from '@/lib/planner/trip';
 import type { Fix } from '@/lib/position/types';
-import { passesAt } from '@/lib/quest/passes';
+import { passesAt } from '@/lib/itinerary/passes';
 import type { Quest, Stop } from '@/lib/quest/types';
 import type { RoadStop } from '@/lib/roads/types';
 

@@ -39,7 +39,8 @@ export function createArchive(records: Records) {
     const { revision: recordRevision, ...quest } = record;
     for (const revision of sort(changes)) {
       const change = revision > recordRevision && (await records.read(changeKey(id, revision)));
-      if (change) quest.stops = applyStopChange(quest.stops, change);
+      if (change)
+        Object.assign(quest, { stops: applyStopChange(quest.stops, change), totals: change.totals });
     }
     const revision = Math.max(recordRevision, ...changes);
     entries.set(id, { stored: quest, revision, recordRevision, stopsInRecord: record.stops.length });
@@ -87,7 +88,7 @@ export function createArchive(records: Records) {
     },
 
     /**
-     * A change of stops alone is a small record of its own. The Quest is rewritten only once those are as
+     * A change of stops and totals alone is a small record of its own. The Quest is rewritten only once those are as
      * many as its stops, so the bytes written grow in step with the edits. A failure is kept for Retry.
      */
     async write(quest: Quest) {
@@ -96,9 +97,13 @@ export function createArchive(records: Records) {
       if (stored === quest) return;
       entry.stored = null;
       const hasRoom = entry.revision - entry.recordRevision < entry.stopsInRecord;
-      if (!stored || !hasRoom || !shallow({ ...stored, stops: quest.stops }, quest))
+      const { stops, totals } = quest;
+      if (!stored || !hasRoom || !shallow({ ...stored, stops, totals }, { ...quest, totals }))
         return writeWhole(quest, records.write);
-      await records.write(changeKey(quest.id, ++entry.revision), diffStops(stored.stops, quest.stops));
+      await records.write(changeKey(quest.id, ++entry.revision), {
+        ...diffStops(stored.stops, stops),
+        totals,
+      });
       entry.stored = quest;
     },
 

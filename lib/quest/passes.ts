@@ -3,38 +3,13 @@ import { least } from 'd3-array';
 import { segmentAt } from '@/lib/discovery/filter';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { MeasuredPlace } from '@/lib/discovery/types';
-import { distanceM } from '@/lib/geo/point';
 import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
+import { passesAt } from '@/lib/itinerary/passes';
 import type { Place, Route } from '@/lib/places/types';
 
-/** The two sides of a divided highway count as one road. */
-const SAME_ROAD_M = 200;
-const SHORTEST_STEP_M = 50;
-/** A hairpin's legs are one pass. */
-const SEPARATE_PASS_M = 3000;
+import type { Quest, Stop } from './types';
 
-/** Each distance along the route at which it passes the point at `alongM`, in order: two on an out-and-back. */
-export function passesAt(line: RouteLine, alongM: number): number[] {
-  const point = line.pointAt(alongM);
-  const passes = [{ alongM, offM: 0 }];
-  for (let atM = 0; atM < line.lengthM + SHORTEST_STEP_M;) {
-    const here = { alongM: Math.min(atM, line.lengthM), offM: distanceM(point, line.pointAt(atM)) };
-    if (here.offM <= SAME_ROAD_M) {
-      const same = passes.find((pass) => Math.abs(pass.alongM - here.alongM) < SEPARATE_PASS_M);
-      if (!same) passes.push(here);
-      else if (here.offM < same.offM) Object.assign(same, here);
-    }
-    // The route cannot be back at the point sooner than a straight line would.
-    atM += Math.max(SHORTEST_STEP_M, here.offM - SAME_ROAD_M);
-  }
-  return passes.map((pass) => pass.alongM).sort((a, b) => a - b);
-}
-
-export const movedToPass = (
-  place: MeasuredPlace,
-  alongRouteM: number,
-  routeDistanceM: number,
-): MeasuredPlace => ({
+const movedToPass = (place: MeasuredPlace, alongRouteM: number, routeDistanceM: number): MeasuredPlace => ({
   ...place,
   alongRouteM,
   segment: segmentAt(alongRouteM, routeDistanceM),
@@ -58,3 +33,21 @@ export function otherPass(line: RouteLine, { alongRouteM }: MeasuredPlace) {
   const alongM = passes.find((pass) => pass > alongRouteM) ?? passes[0] ?? alongRouteM;
   return alongM === alongRouteM ? null : { alongM, way: alongM > alongRouteM ? 'back' : 'out' };
 }
+
+/** The pass of the place that adds least driving between two others, or an end of the route. */
+export function passBetween(
+  line: RouteLine,
+  place: MeasuredPlace,
+  before?: MeasuredPlace,
+  after?: MeasuredPlace,
+) {
+  const [fromM, toM] = [before?.alongRouteM ?? 0, after?.alongRouteM ?? line.lengthM];
+  const drivenM = (alongM: number) => Math.round(Math.abs(alongM - fromM) + Math.abs(toM - alongM));
+  return least([place.alongRouteM, ...passesAt(line, place.alongRouteM)], drivenM)!;
+}
+
+export const onPass = (stop: Stop, alongM: number, quest: Quest, line: RouteLine): Stop => ({
+  ...stop,
+  place: movedToPass(stop.place, alongM, quest.routeDistanceM),
+  chosenFraction: alongM / line.lengthM,
+});

@@ -34,6 +34,7 @@ export function createQuests(dependencies: Dependencies) {
     ...stops,
     ...targets,
     open: routes.open,
+    routesOf: routes.routesOf,
     switchRoute: routes.switchRoute,
     replaceRoute: routes.replaceRoute,
 

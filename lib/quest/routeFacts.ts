@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { toLatLon, toPosition } from '@/lib/geo/point';
 import { decodePath, encodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
@@ -23,15 +25,34 @@ export function routeFacts(route: Route, routeIndex: number) {
   };
 }
 
-/** A stop on the way back stays on the way back, and stops in route order stay in route order. */
+/**
+ * A stop on the way back stays on the way back, and stops in route order stay in route order. A route that the
+ * Quest has followed before gets back its order, its passes and its overnights.
+ */
 export function movedToRoute(quest: Quest, route: Route, routeIndex: number) {
-  const stops = quest.stops.map(({ detour: _stale, ...stop }) => {
-    const wantedM = (stop.chosenFraction ?? stop.place.alongRouteM / quest.routeDistanceM) * route.distanceM;
-    return { ...stop, place: measureOnPass(stop.place, route, (alongM) => Math.abs(alongM - wantedM)) };
+  const { routeDistanceM, overnights, layouts = [] } = quest;
+  const earlier = layouts.find((layout) => layout.routeDistanceM === route.distanceM);
+  const known = new Map(earlier?.stops.map(({ id, alongRouteM }, rank) => [id, { alongRouteM, rank }]));
+  const moved = quest.stops.map(({ detour: _stale, ...stop }) => {
+    const { id, place, chosenFraction } = stop;
+    const wantedM =
+      (chosenFraction === undefined ? known.get(id)?.alongRouteM : undefined) ??
+      (chosenFraction ?? place.alongRouteM / routeDistanceM) * route.distanceM;
+    return { ...stop, place: measureOnPass(place, route, (alongM) => Math.abs(alongM - wantedM)) };
   });
+  const isSameSet = known.size === moved.length && moved.every(({ id }) => known.has(id));
+  const reordered = isSameSet ? sort(moved, ({ id }) => known.get(id)?.rank) : sortByRoute(moved);
+  const left = {
+    routeDistanceM,
+    overnights,
+    stops: quest.stops.map(({ id, place }) => ({ id, alongRouteM: place.alongRouteM })),
+  };
   return {
     ...routeFacts(route, routeIndex),
-    stops: isInRouteOrder(quest.stops) ? sortByRoute(stops) : stops,
+    stops: isInRouteOrder(quest.stops) ? reordered : moved,
+    overnights: earlier?.overnights,
+    totals: undefined,
+    layouts: [...layouts.filter((layout) => layout !== earlier), left],
   };
 }
 

@@ -5,10 +5,10 @@ import type { MeasuredPlace } from '@/lib/discovery/types';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Place } from '@/lib/places/types';
 
-import { movedToPass, otherPass } from './passes';
+import { onPass, otherPass, passBetween } from './passes';
 import type { QuestRoutes } from './questRoutes';
 import type { QuestStore } from './questStore';
-import { findStopAt, insertByRoute, newStop, sortByRoute } from './stops';
+import { findStopAt, insertByRoute, newStop } from './stops';
 import { MAX_STOPS, stopSchema, type Stop } from './types';
 import { undoStep } from './undo';
 
@@ -28,6 +28,8 @@ interface Dependencies {
 /** Every change shows at once. A boolean result says whether it is stored. */
 export function createStopActions(quests: QuestStore, { newId, routesOf, activate, onAdded }: Dependencies) {
   const { store, findEditable } = quests;
+  /** Stops that were put in by their mile, and that nobody has checked by road or moved since. */
+  const unplacedStopIds = new Set<string>();
   const stopsOf = (id: string) => findEditable(id)?.stops ?? [];
   const stepsOf = (id: string) => store.getState().undoSteps.filter(({ questId }) => questId === id);
 
@@ -64,6 +66,7 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
     if (findStopAt(stops, place.id)) return 'added';
     if (stops.length >= MAX_STOPS) return 'full';
     const stop = takeRemovedStop(id, place.id) ?? newStop(newId(), place);
+    unplacedStopIds.add(stop.id);
     const storing = setStops(id, insertByRoute(stops, stop));
     onAdded(id, stop.id);
     await storing;
@@ -73,6 +76,7 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
   return {
     setStops,
     addStop,
+    unplacedStopIds,
 
     /** For any other place, and for a Quest that is not open. */
     async measureAndAddStop(id: string, place: Place & { state: string | null }): Promise<AddOutcome> {
@@ -99,7 +103,19 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
       return !shallow(stops, stopsOf(id)) && setStops(id, stops);
     },
 
-    sortStops: (id: string) => setStops(id, sortByRoute(stopsOf(id)), 'Sorted by route'),
+    /** On a road that the open Quest drives twice, the stop takes the pass that suits its new neighbours. */
+    async moveStop(id: string, stopId: string, position: number): Promise<boolean> {
+      const { open } = store.getState();
+      const quest = findEditable(id);
+      const stop = quest?.stops.find((each) => each.id === stopId);
+      if (!quest || !stop || open?.id !== id) return false;
+      if (!quest.stops[position] || quest.stops[position] === stop) return false;
+      unplacedStopIds.delete(stopId);
+      const others = quest.stops.filter((other) => other !== stop);
+      const alongM = passBetween(open.line, stop.place, others[position - 1]?.place, others[position]?.place);
+      const moved = alongM === stop.place.alongRouteM ? stop : onPass(stop, alongM, quest, open.line);
+      return setStops(id, others.toSpliced(position, 0, moved));
+    },
 
     /** On a road that the open Quest drives twice, moves the stop between the way out and the way back. */
     async switchPass(id: string, stopId: string): Promise<boolean> {
@@ -108,11 +124,7 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
       const stop = quest?.stops.find((each) => each.id === stopId);
       const pass = stop && open?.id === id && otherPass(open.line, stop.place);
       if (!quest || !pass) return false;
-      const moved = {
-        ...stop,
-        place: movedToPass(stop.place, pass.alongM, quest.routeDistanceM),
-        chosenFraction: pass.alongM / open.line.lengthM,
-      };
+      const moved = onPass(stop, pass.alongM, quest, open.line);
       const others = quest.stops.filter((other) => other !== stop);
       return setStops(id, insertByRoute(others, moved), `Moved ${stop.place.name} to the way ${pass.way}`);
     },

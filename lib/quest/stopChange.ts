@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { stopSchema, type Stop } from './types';
+import { stopSchema, totalsSchema, type Stop } from './types';
 
 /** Replaces one run of a Quest's stops. It goes by ids, so that a damaged change spoils no later one. */
 export const stopChangeSchema = z.object({
@@ -8,6 +8,8 @@ export const stopChangeSchema = z.object({
   afterId: z.string().nullable(),
   removedIds: z.array(z.string()),
   stops: z.array(stopSchema),
+  /** The Quest's, which follow its stops. */
+  totals: totalsSchema.optional(),
 });
 
 export type StopChange = z.infer<typeof stopChangeSchema>;

@@ -2,10 +2,7 @@ import type { MeasuredPlace } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import { isOutdoors } from '@/lib/places/place';
 
-import { measuredPlaceSchema, type Detour, type Quest, type Stop } from './types';
-
-const WINDING = 1.4;
-const SIDE_ROAD_M_PER_S = 14;
+import { measuredPlaceSchema, type Quest, type Stop } from './types';
 
 export const newStop = (id: string, place: MeasuredPlace): Stop => ({
   id,
@@ -38,15 +35,4 @@ export function describeStops({ status, stops }: Pick<Quest, 'status' | 'stops'>
   const count = (wanted: Stop['outcome']) => stops.filter(({ outcome }) => outcome === wanted).length;
   if (count('visited') > 0) return `${countOf(count('visited'), 'stop')} visited`;
   return count(null) > 0 ? countOf(count(null), 'stop') : 'No stops visited';
-}
-
-/** The drive with its detours. One that the router has not given is estimated from its straight line. */
-export function approximateTotal(quest: Quest): Detour {
-  const total = { distanceM: quest.routeDistanceM, durationS: quest.routeDurationS };
-  for (const { detour, place } of quest.stops) {
-    const thereAndBackM = 2 * WINDING * place.offRouteM;
-    total.distanceM += detour?.distanceM ?? thereAndBackM;
-    total.durationS += detour?.durationS ?? thereAndBackM / SIDE_ROAD_M_PER_S;
-  }
-  return total;
 }

@@ -39,6 +39,18 @@ export const stopSchema = z.object({
   detour: z.object({ distanceM: z.number(), durationS: z.number() }).optional(),
 });
 
+export const totalsSchema = z.object({ distanceM: z.number(), durationS: z.number() });
+
+const overnightsSchema = z.array(spotSchema.extend({ alongRouteM: z.number() }));
+
+/** How the Quest lay on a route that it has left, so that going back to that route restores it. */
+const layoutSchema = z.object({
+  /** Tells the route. */
+  routeDistanceM: z.number(),
+  stops: z.array(z.object({ id: z.string(), alongRouteM: z.number() })),
+  overnights: overnightsSchema.optional(),
+});
+
 /** All that a list needs. Routes and findings are large, so they are stored apart. */
 export const questSchema = z.object({
   ...scope,
@@ -56,6 +68,15 @@ export const questSchema = z.object({
   /** A few points of the route as a polyline, for thumbnails. */
   outline: z.string(),
   stops: z.array(stopSchema),
+  /** The drive through the stops. Absent while it is the route's own. */
+  totals: totalsSchema.optional(),
+  /** The time that the user has for stops. */
+  spareS: z.number().positive().optional(),
+  /** When each day's drive starts, in minutes after local midnight. Absent for no clock times. */
+  departureMinute: z.int().min(0).max(1439).optional(),
+  /** Where each day but the last ends. */
+  overnights: overnightsSchema.optional(),
+  layouts: z.array(layoutSchema).optional(),
   /** The service's answers for places near a border, by place id. */
   stateAnswers: z.record(z.string(), z.string().nullable()),
   /** The free-start count with this Quest in it, so that charging twice changes nothing. */

@@ -1,9 +1,10 @@
 import { shareLink } from '@/lib/directions/links';
 import { targetOf } from '@/lib/directions/target';
+import { formatDrive } from '@/lib/format/drive';
 import { formatMarker } from '@/lib/format/route';
 import { countOf, isolate, joinFacts } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
-import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
+import type { UnitSystem } from '@/lib/format/units';
 import { creditsFor } from '@/lib/places/credits';
 import type { Route } from '@/lib/places/types';
 import { CURRENT_LOCATION } from '@/lib/position/currentLocation';
@@ -38,8 +39,7 @@ export function questToText(
   schedule?: SharedSchedule,
 ): string {
   const { name, start, vias, destination, stops } = quest;
-  const describeDrive = ({ distanceM, durationS }: Drive) =>
-    joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS));
+  const describeDrive = (drive: Drive) => formatDrive(drive, units);
   const legTo = (position: number) => {
     const leg = schedule?.legs[position];
     return (

@@ -15,7 +15,8 @@ import { countOf, joinFacts } from '@/lib/format/text';
 import { formatDate, formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
 import { toPosition } from '@/lib/geo/point';
-import { approximateTotal, isInRouteOrder } from '@/lib/quest/stops';
+import { totalsOf } from '@/lib/quest/drivePlan';
+import { isInRouteOrder, sortByRoute } from '@/lib/quest/stops';
 import type { Quest } from '@/lib/quest/types';
 import { PlanAgainButton } from '../PlanAgainButton';
 import { QuestGate, type QuestProps } from '../QuestGate';
@@ -34,7 +35,7 @@ function statusOf({ status, completedAt }: Quest): string {
 }
 
 function summaryOf(quest: Quest, units: UnitSystem): string {
-  const { distanceM, durationS } = approximateTotal(quest);
+  const { distanceM, durationS } = totalsOf(quest);
   const drive = joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS));
   if (quest.stops.length === 0) return joinFacts(drive, 'No stops yet');
   return joinFacts(`About ${drive} with detours`, countOf(quest.stops.length, 'stop'));
@@ -139,7 +140,7 @@ function QuestDetail({ quest, open }: QuestProps) {
               kind="action"
               icon="swap-vertical"
               label="Sort by route"
-              onPress={() => void quests.sortStops(id)}
+              onPress={() => void quests.setStops(id, sortByRoute(stops), 'Sorted by route')}
             />
           )}
         </View>

@@ -1,0 +1,112 @@
+import { min, sort } from 'd3-array';
+
+import type { Discovery, MeasuredPlace } from '@/lib/discovery/types';
+import { worthBehind } from '@/lib/discovery/worth';
+import { distanceM } from '@/lib/geo/point';
+import { warningOf } from '@/lib/places/facts';
+import { gapTravel } from '@/lib/roads/travel';
+import { forEachInSlices } from '@/lib/time/clock';
+
+import { planItinerary } from './itinerary';
+import { legTableOf } from './legs';
+import { doneCount } from './order';
+import { searchSpare, type Prize } from './spareSearch';
+import { stayOf, usualStayS } from './stays';
+import { legSecondsOf } from './tour';
+import type { DrivePlan, Itinerary, ItineraryStop } from './types';
+import { isDriven, stopWaypoint } from './waypoints';
+
+export const MAX_SPARE_S = 48 * 3600;
+
+const FEWEST_CANDIDATES = 48;
+const MOST_CANDIDATES = 140;
+const CANDIDATES_PER_HOUR = 8;
+/** Two places this near each other are one stop. */
+const SAME_STOP_M = 300;
+
+/** One great place outweighs several fair ones, and a long visit gives more than a look from the car. */
+const valueOf = (place: MeasuredPlace) =>
+  Math.max(1, worthBehind(place)) ** 1.5 * Math.sqrt(usualStayS(place) / 3600);
+
+const prizeOf = (stop: ItineraryStop): Prize => ({
+  value: valueOf(stop.place),
+  stayS: stayOf(stop),
+  category: stop.place.category,
+});
+
+/** Nobody takes a boat or gets a permit on the way past. */
+const isDropIn = (place: Discovery) =>
+  place.detour !== null && place.guide?.effort !== 'boat' && !warningOf(place);
+
+/** The places that give most for their time, in the order in which their roads leave the route. */
+async function shortlist(places: readonly Discovery[], stops: readonly ItineraryStop[], freeS: number) {
+  const taken = new Set(stops.map(({ place }) => place.id));
+  const rated: { place: Discovery; promise: number }[] = [];
+  await forEachInSlices(places, (place) => {
+    if (taken.has(place.id) || !isDropIn(place)) return;
+    const nearestStopM = min(stops, (stop) => distanceM(stop.place, place)) ?? Infinity;
+    const aloneS = place.detour?.durationS ?? 2 * gapTravel(place.offRouteM).durationS;
+    const costS = usualStayS(place) + Math.min(aloneS, gapTravel(nearestStopM).durationS);
+    if (costS <= freeS && nearestStopM > SAME_STOP_M)
+      rated.push({ place, promise: valueOf(place) / Math.sqrt(costS) });
+  });
+
+  const count = Math.min(MOST_CANDIDATES, FEWEST_CANDIDATES + (CANDIDATES_PER_HOUR * freeS) / 3600);
+  const listed: Discovery[] = [];
+  await forEachInSlices(
+    sort(rated, ({ promise }) => -promise),
+    ({ place }) => {
+      if (listed.length < count && listed.every((other) => distanceM(other, place) > SAME_STOP_M))
+        listed.push(place);
+    },
+  );
+  return sort(listed, ({ detour, alongRouteM }) => detour?.leavesAtM ?? alongRouteM);
+}
+
+export interface SpareOptions<Stop> {
+  spareS: number;
+  places: readonly Discovery[];
+  createStop(place: Discovery): Stop;
+}
+
+export interface SparePlan<Stop> {
+  /** The stops that were there, in their order, with the added ones among them. */
+  stops: Stop[];
+  added: Stop[];
+  itinerary: Itinerary;
+}
+
+/** Adds the best varied set of places whose extra driving and stays fit the spare time, with the stops' own. */
+export async function fillSpareTime<Stop extends ItineraryStop>(
+  plan: DrivePlan<Stop>,
+  { spareS, places, createStop }: SpareOptions<Stop>,
+): Promise<SparePlan<Stop>> {
+  const before = await planItinerary(plan);
+  const kept = plan.stops.filter(isDriven);
+  const offered = (await shortlist(places, plan.stops, spareS - before.extraS)).map(createStop);
+  const all = kept.concat(offered);
+  const unchanged = { stops: [...plan.stops], added: [], itinerary: before };
+  if (offered.length === 0) return unchanged;
+
+  const problem = {
+    prizes: all.map(prizeOf),
+    keptCount: kept.length,
+    doneCount: doneCount(kept),
+    legSeconds: legSecondsOf(await legTableOf(plan, all.map(stopWaypoint)), all.length),
+    keptS: before.extraS,
+    signal: plan.signal,
+  };
+  for (let limitS = spareS; limitS > before.extraS;) {
+    const { tour, usedS } = await searchSpare({ ...problem, spareS: limitS });
+    const stops = tour.map((point) => all[point]!);
+    plan.stops.forEach((stop, at) => {
+      if (!isDriven(stop)) stops.splice(at > 0 ? stops.indexOf(plan.stops[at - 1]!) + 1 : 0, 0, stop);
+    });
+    const itinerary = await planItinerary({ ...plan, stops });
+    if (itinerary.extraS <= spareS)
+      return { stops, added: stops.filter((stop) => offered.includes(stop)), itinerary };
+    // The search knows nothing of vias and overnights, which a side trip may not cut out.
+    limitS = usedS - Math.max(60, itinerary.extraS - spareS);
+  }
+  return unchanged;
+}
