@@ -69,6 +69,17 @@ test.each([0, 150, 300])('two starts %i ms apart make one Quest and charge once'
   expect([listed(), used(), (await launch()).used()]).toEqual([[[id, 'active']], 1, 1]);
 });
 
+test('wherever a kill cuts a start short, the next launch has both the Quest and its charge, or neither', async () => {
+  const { disk, launch } = createQuestDevice();
+  await (await launch()).start();
+  const outcomes = new Set();
+  for (const values of disk.snapshots) {
+    const { listed, used } = await createQuestDevice(values).launch();
+    outcomes.add(`${listed().length} stored, ${used()} charged`);
+  }
+  expect([...outcomes]).toEqual(['0 stored, 0 charged', '1 stored, 1 charged']);
+});
+
 test('starts count at once, so a sixth is refused while the fifth is still being stored', async () => {
   const { clock, launch } = createQuestDevice();
   const { quests, used } = await launch();
