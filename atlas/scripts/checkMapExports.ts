@@ -1,4 +1,4 @@
-// Checks that both phone exports hold every file that the map's style names. Run it after `npm run export:phones`.
+// Checks that both phone exports hold every file that the map's style names. `npm run export:phones` ends with it.
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';

@@ -14,13 +14,15 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { prepareBrowserFiles } from './browserFiles';
 import { boxAround, type MapCanvasProps } from './canvas';
 import { collect } from './features';
-import { SOURCE_IDS } from './style/mapStyle';
+import { SOURCE_IDS, toleranceOf } from './style/mapStyle';
 import { useMapStyle } from './useMapStyle';
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 const FILL_PARENT = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
-const EMPTY_SOURCES = Object.fromEntries(SOURCE_IDS.map((id) => [id, { type: 'geojson', data: collect() }]));
+const EMPTY_SOURCES = Object.fromEntries(
+  SOURCE_IDS.map((id) => [id, { type: 'geojson', data: collect(), tolerance: toleranceOf(id) }]),
+);
 
 const pointOf = ({ lat, lng }: LngLat) => ({ lat, lon: lng });
 

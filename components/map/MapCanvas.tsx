@@ -6,7 +6,7 @@ import {
   type CameraRef,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { toLatLon } from '@/lib/geo/point';
@@ -14,7 +14,7 @@ import { GOOGLE_TILES_URL } from '@/lib/tiles/googleTiles';
 
 import { boxAround, type MapCanvasProps } from './canvas';
 import { preparePhoneFiles } from './phoneFiles';
-import { SOURCE_IDS } from './style/mapStyle';
+import { SOURCE_IDS, toleranceOf } from './style/mapStyle';
 import { TILE_HEADERS, TILE_KEY } from './tileSettings';
 import { useMapStyle } from './useMapStyle';
 
@@ -27,21 +27,26 @@ if (TILE_KEY) {
 
 export function MapCanvas({ scheme, tileUrl, sources, firstView, view, moveMs, ...on }: MapCanvasProps) {
   const style = useMapStyle(preparePhoneFiles, scheme, tileUrl);
+  // Given an object, the library writes it out again at every render.
+  const styleJson = useMemo(() => style && JSON.stringify(style), [style]);
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
+  /** Since the app last moved the camera. */
+  const isTouched = useRef(false);
   const [atMount] = useState({ firstView, view });
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
+    isTouched.current = false;
     if (isReady)
       camera.current?.easeTo({ ...(view === atMount.view ? atMount.firstView : view), duration: moveMs });
   }, [isReady, view, atMount, moveMs]);
 
-  if (!style) return null;
+  if (!styleJson) return null;
   return (
     <MapView
       ref={map}
-      mapStyle={style}
+      mapStyle={styleJson}
       // A surface view ignores clipping and screen transitions.
       androidView="texture"
       logo={false}
@@ -50,6 +55,7 @@ export function MapCanvas({ scheme, tileUrl, sources, firstView, view, moveMs, .
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setIsReady(true)}
+      onTouchStart={() => (isTouched.current = true)}
       onPress={({ nativeEvent: { lngLat, point } }) =>
         on.onPress(
           toLatLon(lngLat),
@@ -59,14 +65,17 @@ export function MapCanvas({ scheme, tileUrl, sources, firstView, view, moveMs, .
       }
       onLongPress={({ nativeEvent }) => on.onLongPress(toLatLon(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction, animated } }) =>
-        // Android also counts an animation that the app starts as the user's doing.
-        on.onSettle({ center, zoom }, userInteraction && !(Platform.OS === 'android' && animated))
+        // Android reports the app's animations and those of a double tap or a quick pinch alike.
+        on.onSettle(
+          { center, zoom },
+          Platform.OS === 'android' && animated ? isTouched.current : userInteraction,
+        )
       }
     >
       <Camera ref={camera} initialViewState={atMount.firstView} />
       {/* The style must not declare these: the library would adopt its source and drop the first `data`. */}
       {SOURCE_IDS.map((id) => (
-        <GeoJSONSource key={id} id={id} data={sources[id]} />
+        <GeoJSONSource key={id} id={id} data={sources[id]} tolerance={toleranceOf(id)} />
       ))}
     </MapView>
   );

@@ -3,10 +3,11 @@ import type { Feature, LineString } from 'geojson';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import type { Position } from '@/lib/geo/point';
+import { distanceM, toLatLon, type Position } from '@/lib/geo/point';
 
 import { boundsInView, type CameraView } from './camera';
 import { OutdoorMap } from './OutdoorMap';
+import { SOURCE_IDS } from './style/mapStyle';
 import type { MapPlace, OutdoorMapProps } from './types';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
@@ -25,27 +26,61 @@ const featuresOf = (id: string): Feature[] => screen.UNSAFE_getByProps({ id }).p
 const firstView = (): CameraView =>
   screen.UNSAFE_root.find(({ props }) => 'initialViewState' in props).props.initialViewState;
 
+const PLACES = [POND, GREAT, FAR];
+const mapWith = (props: Partial<OutdoorMapProps>) => (
+  <SafeAreaInsetsContext value={NO_INSETS}>
+    <OutdoorMap label="Map" places={PLACES} fitTo={ROUTE} {...props} />
+  </SafeAreaInsetsContext>
+);
+
 async function drawMap(props: Partial<OutdoorMapProps>, underFinger: Record<string, () => Feature[]> = {}) {
   const queryRenderedFeatures = async (_: unknown, { layers }: { layers: string[] }) =>
     layers.flatMap((layer) => underFinger[layer]?.() ?? []);
-  await renderAsync(
-    <SafeAreaInsetsContext value={NO_INSETS}>
-      <OutdoorMap label="Map" places={[POND, GREAT, FAR]} fitTo={ROUTE} {...props} />
-    </SafeAreaInsetsContext>,
-    { createNodeMock: () => ({ queryRenderedFeatures }) },
-  );
+  await renderAsync(mapWith(props), { createNodeMock: () => ({ queryRenderedFeatures }) });
   await fireEventAsync(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: SIZE } });
   const map = screen.UNSAFE_getByProps({ androidView: 'texture' });
   return (event: string, nativeEvent: object) => fireEventAsync(map, event, { nativeEvent });
 }
 
-test('places are ranked by score, and a stop is drawn once, with its number', async () => {
+test('places are ranked by score, and a stop carries its number', async () => {
   await drawMap({ stops: [FAR] });
   expect(featuresOf('places').map(({ properties }) => [properties?.name, properties?.rank])).toEqual([
     ['Great', 0],
-    ['Pond', 1],
+    ['Far', 1],
+    ['Pond', 2],
   ]);
   expect(featuresOf('pins')[0]?.properties).toMatchObject({ kind: 'stop', name: 'Far', mark: '1' });
+});
+
+test.each<[string, Partial<OutdoorMapProps>, string[]]>([
+  ['a new stop', { stops: [FAR] }, ['pins']],
+  ['a selection', { selectedPlaceId: 'Far' }, ['pins']],
+  ['a filter', { places: [FAR] }, ['places']],
+])('%s sends the renderer only what it changes', async (_, change, sent) => {
+  const routes = [ROUTE];
+  const dataOf = (id: string) => screen.UNSAFE_getByProps({ id }).props.data;
+  await drawMap({ routes });
+  const before = SOURCE_IDS.map(dataOf);
+  await screen.rerenderAsync(mapWith({ routes, ...change }));
+  expect(SOURCE_IDS.filter((id, index) => dataOf(id) !== before[index])).toEqual(sent);
+});
+
+const AT_MULTNOMAH: Position[] = [
+  [-122.116, 45.576],
+  [-122.11, 45.57],
+];
+
+test("a hike's map shows the guide's places, and squares as wide as the scale bar", async () => {
+  await drawMap({ places: [], track: [AT_MULTNOMAH], fitTo: AT_MULTNOMAH });
+  expect(featuresOf('sights').map(({ properties }) => properties?.name)).toContain('Multnomah Falls');
+  expect(screen.getByText('500 ft', { includeHiddenElements: true })).toBeTruthy();
+  const [first, second] = featuresOf('grid').map(({ geometry }) => (geometry as LineString).coordinates[0]);
+  expect(distanceM(toLatLon(first as Position), toLatLon(second as Position))).toBeCloseTo(152.4);
+});
+
+test('a map with a list of places draws no others', async () => {
+  await drawMap({ fitTo: AT_MULTNOMAH, onPressPlace: jest.fn() });
+  expect(featuresOf('sights')).toEqual([]);
 });
 
 test('a destination away from the road is joined to it', async () => {
@@ -66,7 +101,7 @@ test('a tap on an icon reaches its place, not the nearer dot that it covers', as
   const onPressPlace = jest.fn();
   const send = await drawMap(
     { onPressPlace },
-    { places: () => featuresOf('places').slice(0, 1), dots: () => featuresOf('places') },
+    { 'places-foot': () => featuresOf('places').slice(0, 1), dots: () => featuresOf('places') },
   );
   await send('press', { lngLat: [POND.lon, 44], point: [50, 400] });
   await send('press', { lngLat: [FAR.lon, 44], point: [340, 400] });
@@ -92,6 +127,19 @@ test("only the user's own move counts as a pan", async () => {
   await send('regionDidChange', { center: [-120, 44], zoom: 7, ...BY_APP });
   await send('regionDidChange', { center: [-181, 44], zoom: 7, ...BY_USER });
   expect(onUserPan.mock.calls).toEqual([[{ lat: expect.closeTo(44, 6), lon: expect.closeTo(179, 6) }]]);
+});
+
+test("a zoom by double tap, which Android reports as an animation, is the user's own move", async () => {
+  const onUserPan = jest.fn();
+  const send = await drawMap({ onUserPan });
+  await send('touchStart', {});
+  await send('regionDidChange', {
+    center: [-120, 44],
+    zoom: 8,
+    animated: true,
+    userInteraction: Platform.OS === 'ios',
+  });
+  expect(onUserPan).toHaveBeenCalledTimes(1);
 });
 
 test('a pan reports the middle of the map above the tray', async () => {

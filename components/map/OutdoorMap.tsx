@@ -17,6 +17,7 @@ import { DOT_LAYERS, ICON_LAYERS } from './style/pinLayers';
 import { TILE_KEY } from './tileSettings';
 import type { OutdoorMapProps } from './types';
 import { useCamera } from './useCamera';
+import { useCloseUp } from './useCloseUp';
 import { useGoogleMap } from './useGoogleMap';
 import { useOutlinedState } from './useOutlinedState';
 import { useSources } from './useSources';
@@ -49,7 +50,10 @@ export function OutdoorMap(props: OutdoorMapProps) {
   const camera = useCamera(state.target, frame, CLOSEST_FIT[TILE_KEY || track ? 'streets' : 'highways']);
   const { view, current } = camera;
   const google = useGoogleMap(current, frame);
-  const sources = useSources(props, state.outline, current?.zoom ?? 0);
+  const sources = {
+    ...useSources(props, state.outline, current?.zoom ?? 0),
+    ...useCloseUp(props, google ? null : current, frame),
+  };
 
   async function press(at: LatLon, findDrawn: FindDrawn) {
     if (!current) return;

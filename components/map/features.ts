@@ -32,6 +32,12 @@ const line = (path: Path, properties: Properties = {}): Feature[] =>
 
 export const lines = (paths: readonly Path[] = []) => collect(paths.flatMap((path) => line(path)));
 
+/** A hike's lines, and a mark where it began. */
+export function trackLines(track: readonly Path[] = []) {
+  const first = track[0]?.[0];
+  return collect([...lines(track).features, ...(first ? [point(first, { kind: 'trailhead' })] : [])]);
+}
+
 const roleOf = (index: number, chosen: number | null) => ({ role: index === chosen ? 'chosen' : 'other' });
 
 export const routeLines = (routes: readonly Path[] = [], chosen: number | null) =>
@@ -62,23 +68,13 @@ export const ringArea = (ring: MapRing | null | undefined) =>
       : [],
   );
 
-export function placePoints(places: readonly MapPlace[] = [], stops: OutdoorMapProps['stops'] = []) {
-  const stopIds = new Set(stops.map(({ id }) => id));
-  const ranked = sort(
-    places.filter(({ id }) => !stopIds.has(id)),
-    ({ score = 0 }) => -score,
-  );
-  return collect(
-    ranked.map((place, rank) =>
-      point(toPosition(place), {
-        id: place.id,
-        category: place.category,
-        name: mapLabel(place.name ?? ''),
-        rank,
-      }),
+/** A place that is also a stop stays in: the stop's disc covers its dot and leaves its icon no room. */
+export const placePoints = (places: readonly MapPlace[] = [], nameAt: 'side' | 'foot' = 'foot') =>
+  collect(
+    sort(places, ({ score = 0 }) => -score).map(({ lon, lat, id, category, name = '' }, rank) =>
+      point([lon, lat], { id, category, name: mapLabel(name), rank, nameAt }),
     ),
   );
-}
 
 type PinProps = Pick<OutdoorMapProps, 'start' | 'destination' | 'vias' | 'stops' | 'selectedPlaceId'> & {
   selectedPlace: MapPlace | undefined;
@@ -109,23 +105,24 @@ export function pinPoints(
     }),
   );
 
-  const spots = spreadStops(stops.map(toPosition), fixed.map(toPosition), zoom);
+  const { spots, areSmall } = spreadStops(stops.map(toPosition), fixed.map(toPosition), zoom);
   stops.forEach((stop, index) => {
     const [spot, position] = [spots[index]!, toPosition(stop)];
+    const isMoved = String(spot) !== String(position);
     const look =
       stop.id === selectedPlaceId
         ? { kind: 'selectedStop', icon: 'stop-selected' }
-        : { kind: 'stop', icon: 'stop' };
+        : { kind: 'stop', icon: areSmall ? 'stop-small' : 'stop' };
     features.push(
       point(spot, {
         ...look,
         id: stop.id,
         mark: String(index + 1),
-        half: halfOf(stop),
+        // Beside a huddle of stops, a name could be anyone's.
+        half: isMoved ? 'none' : halfOf(stop),
         name: mapLabel(stop.name),
       }),
-      point(position, { kind: 'foot' }),
-      ...line(String(spot) === String(position) ? [] : [spot, position], { kind: 'leader' }),
+      ...(isMoved ? [point(position, { kind: 'foot' }), ...line([spot, position], { kind: 'leader' })] : []),
     );
   });
 

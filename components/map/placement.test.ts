@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Position } from '@/lib/geo/point';
 import { pointsBetween, project } from '@/lib/tiles/mercator';
 
-import { routeLabelSpots, spreadStops, STOP_SIZE } from './placement';
+import { PIN_SIZES, routeLabelSpots, runsUpright, spreadStops } from './placement';
 
 const START: Position = [-121, 44];
 const END: Position = [-119, 44];
@@ -15,9 +15,11 @@ test('no stop covers another, or the start', () => {
       fc.array(fc.tuple(near(-121), near(44)), { maxLength: 40, size: 'max' }),
       fc.integer({ min: 2, max: 12 }),
       (stops, zoom) => {
-        const points = [START, ...spreadStops(stops, [START], zoom)].map((spot) => project(spot, zoom));
-        return points.every((a, index) =>
-          points.slice(0, index).every((b) => pointsBetween(a, b) > STOP_SIZE - 0.01),
+        const { spots, areSmall } = spreadStops(stops, [START], zoom);
+        const sizes = [PIN_SIZES.fixed, ...spots.map(() => PIN_SIZES[areSmall ? 'smallStop' : 'stop'])];
+        const points = [START, ...spots].map((spot) => project(spot, zoom));
+        return points.every((a, i) =>
+          points.slice(0, i).every((b, j) => pointsBetween(a, b) > (sizes[i]! + sizes[j]!) / 2 - 0.01),
         );
       },
     ),
@@ -26,9 +28,27 @@ test('no stop covers another, or the start', () => {
 });
 
 test('a stop with room stays put, and one without moves just clear', () => {
-  const spots = spreadStops([START, START, END], [], 7);
+  const { spots } = spreadStops([START, START, END], [], 7);
   expect([spots[0], spots[2]]).toEqual([START, END]);
-  expect(pointsBetween(project(spots[1]!, 7), project(START, 7))).toBeLessThan(STOP_SIZE + 3);
+  expect(pointsBetween(project(spots[1]!, 7), project(START, 7))).toBeLessThan(PIN_SIZES.stop + 3);
+});
+
+test('thirty stops at one spot huddle small, within a thumb of it', () => {
+  const { spots, areSmall } = spreadStops(Array(30).fill(START), [], 7);
+  expect(areSmall).toBe(true);
+  expect(Math.max(...spots.map((spot) => pointsBetween(project(spot, 7), project(START, 7))))).toBeLessThan(
+    70,
+  );
+});
+
+test('a drive down a coast runs upright, and one across the plains does not', () => {
+  expect([
+    runsUpright([
+      [-122.4, 37.8],
+      [-118.2, 34],
+    ]),
+    runsUpright([START, END]),
+  ]).toEqual([true, false]);
 });
 
 test("a route's label lies where it runs alone", () => {

@@ -19,5 +19,6 @@ export function scaleFor(metresPerPoint: number, units: UnitSystem) {
   const most = (MAX_WIDTH * metresPerPoint) / unit.metres;
   const power = 10 ** Math.floor(Math.log10(most));
   const count = power * ([5, 2].find((step) => step * power <= most) ?? 1);
-  return { label: `${withCommas(count)} ${unit.symbol}`, width: (count * unit.metres) / metresPerPoint };
+  const metres = count * unit.metres;
+  return { label: `${withCommas(count)} ${unit.symbol}`, metres, width: metres / metresPerPoint };
 }

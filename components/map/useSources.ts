@@ -1,5 +1,5 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { distanceM, toPosition } from '@/lib/geo/point';
 
@@ -13,7 +13,9 @@ import {
   ringArea,
   routeLabelPoints,
   routeLines,
+  trackLines,
 } from './features';
+import { runsUpright } from './placement';
 import type { SourceId } from './style/mapStyle';
 import type { OutdoorMapProps } from './types';
 
@@ -23,7 +25,11 @@ export type Sources = Record<SourceId, FeatureCollection>;
 const AT_CENTRE = 0.03;
 
 /** Each source keeps its identity until its own data changes, since a new one is sent whole to the renderer. */
-export function useSources(props: OutdoorMapProps, stateOutline: Feature | undefined, zoom: number): Sources {
+export function useSources(
+  props: OutdoorMapProps,
+  stateOutline: Feature | undefined,
+  zoom: number,
+): Omit<Sources, 'grid' | 'sights'> {
   const { routes, routeLabels, chosenRoute = 0, drive, gaps, track, ring, you } = props;
   const { places, selectedPlaceId, stops, start, destination, vias } = props;
   const road = drive ?? routes?.[chosenRoute];
@@ -33,6 +39,10 @@ export function useSources(props: OutdoorMapProps, stateOutline: Feature | undef
     ring && !(you && distanceM(you, ring.centre) < AT_CENTRE * ring.radiusM) ? ring.centre : undefined;
   // In steps, so that a pan or a slight zoom moves no stop.
   const spreadZoom = stops?.length ? Math.floor(zoom * 8) / 8 : 0;
+  // A list answers its tap first, and the map follows.
+  const laterPlaces = useDeferredValue(places);
+  const route = routes?.[chosenRoute];
+  const nameAt = route && runsUpright(route) ? 'side' : 'foot';
 
   return {
     outlinedState: useMemo(() => collect(stateOutline && [stateOutline]), [stateOutline]),
@@ -43,12 +53,12 @@ export function useSources(props: OutdoorMapProps, stateOutline: Feature | undef
     ),
     routes: useMemo(() => routeLines(routes, boldRoute), [routes, boldRoute]),
     drive: useMemo(() => lines(drive && [drive]), [drive]),
-    track: useMemo(() => lines(track), [track]),
+    track: useMemo(() => trackLines(track), [track]),
     routeLabels: useMemo(
       () => routeLabelPoints(routes, routeLabels, chosenRoute),
       [routes, routeLabels, chosenRoute],
     ),
-    places: useMemo(() => placePoints(places, stops), [places, stops]),
+    places: useMemo(() => placePoints(laterPlaces, nameAt), [laterPlaces, nameAt]),
     pins: useMemo(
       () =>
         pinPoints({ start, destination, vias, stops, selectedPlaceId, selectedPlace, centre }, spreadZoom),

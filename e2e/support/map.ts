@@ -12,7 +12,7 @@ const LAYERS = {
   ends: ['ends'],
   routeLabels: ['chosenRouteLabels', 'otherRouteLabels'],
   /** Those with an icon and a name. */
-  places: ['places'],
+  places: ['places-foot', 'places-side'],
   /** Every place in view. */
   dots: ['farDots', 'dots'],
   towns: ['city-names', 'town-names', 'village-names'],
@@ -21,12 +21,17 @@ const LAYERS = {
 /** The renderer, once its camera and its labels have come to rest. */
 async function restingMap(page: Page): Promise<JSHandle<GlMap>> {
   const canvas = page.locator('.maplibregl-canvas').filter({ visible: true }).last();
-  return canvas.evaluateHandle(async (element) => {
-    const { map } = element as unknown as { map: GlMap };
-    map.triggerRepaint();
-    await Promise.race([map.once('idle'), map.once('remove')]);
-    return map;
-  });
+  const isAtRest = () =>
+    canvas.evaluate(async (element) => {
+      const { map } = element as unknown as { map: GlMap };
+      map.triggerRepaint();
+      await Promise.race([map.once('idle'), map.once('remove')]);
+      // The app sends data and moves the camera a render after the tap that asks for it.
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      return element.isConnected && map.loaded() && !map.isMoving();
+    });
+  await expect.poll(isAtRest, { message: 'the map comes to rest', intervals: [0] }).toBe(true);
+  return canvas.evaluateHandle((element) => (element as unknown as { map: GlMap }).map);
 }
 
 const pinsIn = async (page: Page, layers: string[]) =>

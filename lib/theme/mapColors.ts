@@ -9,7 +9,7 @@ const light = {
   freeway: '#F3DDA6',
   freewayEdge: '#C4AB74',
   road: '#FFFFFF',
-  roadEdge: '#BDB9A6',
+  roadEdge: '#B1AC97',
   shield: '#FFFFFF',
   shieldEdge: '#8C918A',
   interstate: '#55739B',
@@ -28,10 +28,10 @@ const light = {
 };
 
 const dark: typeof light = {
-  land: '#272E29',
+  land: '#29322C',
   urban: '#383A39',
-  water: '#122431',
-  shore: '#25455A',
+  water: '#112638',
+  shore: '#2A4F69',
   border: '#77747F',
   freeway: '#80775A',
   freewayEdge: '#6B654F',

@@ -5,9 +5,11 @@ export type MapFont = (typeof MAP_FONTS)[number];
 export const GLYPH_RANGES = ['0-255', '256-511'] as const;
 
 const LONGEST_LABEL = 52;
+const PLAIN = /^[!-~]+( [!-~]+)*$/;
 
 /** A name in the bundled characters. On a phone, one character with no glyph file hides the labels of a whole tile. */
 export function mapLabel(name: string): string {
+  if (name.length <= LONGEST_LABEL && PLAIN.test(name)) return name;
   const label = name
     .normalize()
     .replace(/[ʻʼ‘’]/g, "'")

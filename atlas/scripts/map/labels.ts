@@ -59,7 +59,7 @@ function towns() {
     const weight = population * (code === 'PPL' ? 1 : 2) * (country === 'US' ? 1 : 0.5);
     const minZoom = LEAST_POPULATION.findIndex((needed) => population >= needed);
     const size = population >= 250_000 ? 'city' : population >= 20_000 ? 'town' : 'village';
-    return [{ name, position, minZoom, size, weight }];
+    return [{ name: name.replace(/^City of /, ''), position, minZoom, size, weight }];
   });
   return spaceOut(
     all.sort((a, b) => b.weight - a.weight),

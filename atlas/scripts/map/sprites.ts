@@ -74,12 +74,13 @@ function shields(scheme: Scheme, fit: 'narrow' | 'wide') {
 function drawSprites(): Record<string, Sprite> {
   const sprites: Record<string, Sprite> = {
     stop: disc(30, PIN_COLORS.stop, 2),
+    'stop-small': disc(23, PIN_COLORS.stop, 1.5),
     'stop-selected': disc(42, PIN_COLORS.stop, 3),
     end: disc(28, PIN_COLORS.end, 2),
     via: disc(18, PIN_COLORS.end, 3),
   };
   for (const category of CATEGORIES) {
-    sprites[category] = disc(28, CATEGORY_COLORS[category], 1.5, icon(category, 14, 14));
+    sprites[category] = disc(28, CATEGORY_COLORS[category], 1.5, icon(category, 14, 14.5));
     sprites[`${category}-selected`] = pin(category);
   }
   for (const scheme of ['light', 'dark'] as const) {

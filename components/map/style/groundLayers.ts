@@ -7,10 +7,10 @@ import { byZoom, line, where, type Layer } from './layer';
 const RELIEF = {
   light: { 'raster-brightness-min': 0.6, 'raster-brightness-max': 0.975 },
   dark: {
-    'raster-brightness-min': 0.02,
-    'raster-brightness-max': 0.23,
-    'raster-saturation': -0.3,
-    'raster-hue-rotate': 55,
+    'raster-brightness-min': 0.04,
+    'raster-brightness-max': 0.25,
+    'raster-saturation': -0.15,
+    'raster-hue-rotate': 60,
   },
 };
 
@@ -35,7 +35,7 @@ export function groundLayers(scheme: Scheme): Layer[] {
       // It has a pixel for every 3 km, so it fades as the camera comes close.
       paint: {
         ...RELIEF[scheme],
-        'raster-opacity': byZoom({ 5: 1, 7: 0.72, 9: 0.45, 12: 0.3 }),
+        'raster-opacity': byZoom({ 5: 1, 7: 0.8, 9: 0.6, 12: 0.5 }),
         'raster-fade-duration': 0,
       },
     },
@@ -55,6 +55,9 @@ export function groundLayers(scheme: Scheme): Layer[] {
       paint: { 'fill-color': colors.water, 'fill-opacity': untilClose },
     },
     line('shore', world('water'), colors.shore, byZoom({ 2: 0.3, 9: 1 }), { 'line-opacity': untilClose }),
+    line('grid', { source: 'grid' }, colors.landform, 0.6, {
+      'line-opacity': byZoom({ 11.5: 0, 12.5: 0.22 }),
+    }),
     line('state-borders', world('states'), colors.border, byZoom({ 2: 0.4, 5: 0.9, 9: 1.4 }), {
       'line-dasharray': [4, 2.5],
     }),
@@ -66,18 +69,18 @@ export function groundLayers(scheme: Scheme): Layer[] {
     line('unpaved', roads('unpaved'), colors.roadEdge, byZoom({ 6: 0.7, 11: 1.8 }), {
       'line-dasharray': [2, 2],
     }),
-    line('minor-edge', roads('minor'), colors.roadEdge, byZoom({ 6: 0.25, 8: 0.8, 10: 2.6, 14: 6 })),
+    line('minor-edge', roads('minor'), colors.roadEdge, byZoom({ 6: 0.3, 8: 1, 10: 3, 14: 6.4 })),
     line(
       'secondary-edge',
       roads('secondary'),
       colors.roadEdge,
-      byZoom({ 5: 0.3, 7: 1, 8: 2.2, 10: 3.6, 14: 7.5 }),
+      byZoom({ 5: 0.3, 7: 1, 8: 2.5, 10: 4, 14: 7.8 }),
     ),
     line(
       'primary-edge',
       roads('primary'),
       colors.roadEdge,
-      byZoom({ 4: 0.3, 6: 1.1, 7: 2.4, 10: 4.6, 14: 9 }),
+      byZoom({ 4: 0.3, 6: 1.1, 7: 2.6, 10: 5, 14: 9.2 }),
     ),
     line(
       'minor',

@@ -37,7 +37,9 @@ test.each([
 
 test("the bundled map names no server, and is never drawn with Google's", () => {
   expect(JSON.stringify(mapStyle('light', FILES))).not.toContain('http');
-  expect(sourcesDrawnBy(mapStyle('light', FILES, GOOGLE))).toEqual(new Set(['google', ...SOURCE_IDS]));
+  expect(sourcesDrawnBy(mapStyle('light', FILES, GOOGLE))).toEqual(
+    new Set(['google', ...SOURCE_IDS.filter((id) => id !== 'grid' && id !== 'sights')]),
+  );
 });
 
 test('the files that the style names take 20 MB or less', () => {
@@ -51,7 +53,7 @@ test.each(['sprite.json', 'sprite@2x.json'])('%s has every icon', (name) => {
     .filter((image) => typeof image === 'string');
   const ofPins = [...CATEGORIES, 'stop'].flatMap((kind) => [kind, `${kind}-selected`]);
   expect(Object.keys(JSON.parse(read(name).toString()))).toEqual(
-    expect.arrayContaining([...fixed, ...ofPins, 'end']),
+    expect.arrayContaining([...fixed, ...ofPins, 'end', 'stop-small']),
   );
 });
 

@@ -11,6 +11,8 @@ import { routeLayers } from './routeLayers';
 
 /** The GeoJSON sources that the style's layers draw, which each renderer adds itself. */
 export const SOURCE_IDS = [
+  'grid',
+  'sights',
   'outlinedState',
   'ring',
   'gaps',
@@ -23,6 +25,9 @@ export const SOURCE_IDS = [
   'you',
 ] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
+
+/** How far a source's lines may be simplified. The renderers' usual amount makes a circle angular. */
+export const toleranceOf = (id: SourceId) => (id === 'ring' ? 0 : 0.375);
 
 export type ArchiveName = 'relief' | 'world' | 'roads' | 'labels';
 

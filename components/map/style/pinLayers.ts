@@ -7,7 +7,7 @@ import { byZoom, ink, line, text, where, type Expression, type Layer } from './l
 
 type Layout = SymbolLayerSpecification['layout'];
 
-export const ICON_LAYERS = ['selected', 'stops', 'places', 'unnamedPlaces'];
+export const ICON_LAYERS = ['selected', 'stops', 'places-foot', 'places-side', 'unnamedPlaces'];
 export const DOT_LAYERS = ['farDots', 'dots'];
 
 const ALWAYS = { 'icon-allow-overlap': true, 'text-allow-overlap': true, 'icon-padding': 0 };
@@ -15,8 +15,10 @@ const ALWAYS = { 'icon-allow-overlap': true, 'text-allow-overlap': true, 'icon-p
 const byCategory = (colors: Record<string, string>) =>
   ['match', ['get', 'category'], ...Object.entries(colors).flat(), PIN_COLORS.end] as unknown as Expression;
 
-const beside = (ems: number, sides: ('left' | 'right')[]): Layout => ({
-  'text-variable-anchor': ['top', 'bottom', ...sides],
+type Anchor = 'top' | 'bottom' | 'left' | 'right';
+
+const beside = (ems: number | Expression, anchors: Anchor[]): Layout => ({
+  'text-variable-anchor': anchors,
   'text-max-width': 8,
   'text-radial-offset': ems,
   'text-justify': 'auto',
@@ -53,15 +55,28 @@ export function pinLayers(scheme: Scheme): Layer[] {
   const placeIcon: Layout = { 'icon-image': ['get', 'category'], 'symbol-sort-key': ['get', 'rank'] };
   const disc: Layout = { ...ALWAYS, 'icon-image': ['get', 'icon'], 'text-offset': [0, 0.06] };
   // A name with no room above or below turns toward the middle of the trip, away from the screen's edge.
-  const names = (kinds: string[], size: number, ems: number) =>
+  const names = (kinds: string[], size: number, ems: number | Expression) =>
     (['left', 'right'] as const).map((half): Layer => ({
       id: `${kinds[0]}-names-${half}`,
       source: 'pins',
       type: 'symbol',
       filter: ['all', where('kind', ...kinds), where('half', half)],
-      layout: { ...text('name', 'bold', size), ...beside(ems, [half]) },
+      layout: { ...text('name', 'bold', size), ...beside(ems, ['top', 'bottom', half]) },
       paint: ink(colors.ink, halo),
     }));
+  const places = (nameAt: string, anchors: Anchor[]): Layer => ({
+    id: `places-${nameAt}`,
+    source: 'places',
+    type: 'symbol',
+    filter: where('nameAt', nameAt),
+    layout: {
+      ...placeIcon,
+      ...text('name', 'bold', 12.5),
+      ...beside(1.1, anchors),
+      'icon-padding': byZoom({ 5: 3, 9: 0 }),
+    },
+    paint: { ...ink(byCategory(CATEGORY_INKS[scheme]), halo), 'text-halo-width': 1.6 },
+  });
   const time = (role: string, image: string, color: string): Layer => ({
     id: `${role}RouteLabels`,
     source: 'routeLabels',
@@ -83,21 +98,11 @@ export function pinLayers(scheme: Scheme): Layer[] {
       id: 'unnamedPlaces',
       source: 'places',
       type: 'symbol',
-      minzoom: 9,
-      layout: { ...placeIcon, 'icon-size': byZoom({ 9: 0.7, 12: 1 }) },
+      minzoom: 8.5,
+      layout: { ...placeIcon, 'icon-size': byZoom({ 8.5: 0.65, 12: 1 }) },
     },
-    {
-      id: 'places',
-      source: 'places',
-      type: 'symbol',
-      layout: {
-        ...placeIcon,
-        ...text('name', 'bold', 12.5),
-        ...beside(1.1, ['left', 'right']),
-        'icon-padding': byZoom({ 5: 3, 9: 0 }),
-      },
-      paint: { ...ink(byCategory(CATEGORY_INKS[scheme]), halo), 'text-halo-width': 1.6 },
-    },
+    places('foot', ['top', 'bottom', 'left', 'right']),
+    places('side', ['left', 'right', 'top', 'bottom']),
     {
       id: 'you-halo',
       source: 'you',
@@ -131,12 +136,15 @@ export function pinLayers(scheme: Scheme): Layer[] {
       filter: where('kind', 'foot'),
       paint: { 'circle-color': colors.ink, 'circle-radius': 2.5 },
     },
-    ...names(['stop', 'via'], 13, 1.6),
+    ...names(['stop', 'via'], 13, ['match', ['get', 'icon'], 'stop', 1.35, 1.1]),
     ...names(['end'], 15, 1.25),
     time('other', `time-${scheme}`, colors.ink),
     time('chosen', 'time-chosen', PIN_COLORS.ring),
     pins('ends', ['end', 'via'], { ...disc, ...text('mark', 'bold', 13) }),
-    pins('stops', ['stop'], { ...disc, ...text('mark', 'bold', 14) }),
+    pins('stops', ['stop'], {
+      ...disc,
+      ...text('mark', 'bold', ['match', ['get', 'icon'], 'stop-small', 11.5, 14]),
+    }),
     pins(
       'selectedName',
       ['selectedPlace', 'selectedStop'],

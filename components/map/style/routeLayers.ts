@@ -30,5 +30,17 @@ export function routeLayers(scheme: Scheme): Layer[] {
     ...cased('chosenRoute', routes('chosen'), 5, PIN_COLORS.route, colors.routeEdge),
     ...cased('drive', { source: 'drive' }, 5, PIN_COLORS.route, colors.routeEdge),
     ...cased('track', { source: 'track' }, 4, PIN_COLORS.route, colors.routeEdge),
+    {
+      id: 'trailhead',
+      source: 'track',
+      type: 'circle',
+      filter: where('kind', 'trailhead'),
+      paint: {
+        'circle-color': PIN_COLORS.end,
+        'circle-radius': 5,
+        'circle-stroke-color': PIN_COLORS.ring,
+        'circle-stroke-width': 2.5,
+      },
+    },
   ];
 }
