@@ -1,8 +1,9 @@
+import type { LatLon } from '@/lib/geo/point';
 import { osmNode, type StandIn } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
-import { camera, dragMap, drawn, pinPoint, tapMap, tapPin } from './support/map';
-import { planAtlasDrive, planPlainsDrive, startPlainsStandIn, startQuest } from './support/quest';
+import { camera, dragMap, drawn, groundAt, pinPoint, ringCentre, screenPoint, tapMap, tapPin } from './support/map';
+import { planAtlasDrive, planPlainsDrive, searchFor, startPlainsStandIn, startQuest } from './support/quest';
 
 let standIn: StandIn | undefined;
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -64,6 +65,24 @@ test('a pin shows its row and then opens it, and crowded dots grow into named ic
   expect(await camera(page)).toEqual(moved);
   await button(page, 'Show the whole route').click();
   await expect.poll(async () => (await camera(page)).zoom).toBeCloseTo(whole.zoom);
+});
+
+test('"Search this area" searches round the middle of the map above the tray', async ({ page }) => {
+  await launch(page, '/explore');
+  await searchFor(page, 'Multnomah Falls');
+  await button(page, 'Explore around Multnomah Falls').click();
+  const falls = { lat: 45.576, lon: -122.115 };
+  const near = ({ lat, lon }: LatLon) => ({ lat: expect.closeTo(lat, 2), lon: expect.closeTo(lon, 2) });
+  await expect.poll(() => ringCentre(page)).toEqual(near(falls));
+  const middle = await screenPoint(page, falls);
+  const tray = (await button(page, 'Show more of the list').boundingBox())!;
+  expect(middle.y).toBeLessThan(tray.y - 100);
+
+  await dragMap(page, 40, 25);
+  const inView = await groundAt(page, middle);
+  expect(inView.lat).toBeGreaterThan(falls.lat + 0.02);
+  await button(page, 'Search this area').click();
+  await expect.poll(() => ringCentre(page)).toEqual(near(inView));
 });
 
 test('in a wide window the bundled map lies beside the list, and loads only when it is first shown', async ({

@@ -8,5 +8,9 @@ test.each([
   [20, 'imperial', '2,000 ft', 30.48],
   [2, 'metric', '100 m', 50],
 ] as const)('at %d m a point, the %s bar reads %s', (metresPerPoint, units, label, width) => {
-  expect(scaleFor(metresPerPoint, units)).toEqual({ label, width: expect.closeTo(width) });
+  expect(scaleFor(metresPerPoint, units)).toEqual({
+    label,
+    metres: expect.closeTo(width * metresPerPoint),
+    width: expect.closeTo(width),
+  });
 });

@@ -1,7 +1,7 @@
 // Pins are layers, not elements, so these ask the renderer of the map on screen.
 import { expect, type JSHandle, type Page } from '@playwright/test';
-import type { Point } from 'geojson';
-import type { Map as GlMap } from 'maplibre-gl';
+import type { FeatureCollection, Point, Polygon } from 'geojson';
+import type { GeoJSONSource, Map as GlMap } from 'maplibre-gl';
 
 import type { LatLon } from '@/lib/geo/point';
 import type { ScreenPoint } from '@/lib/tiles/mercator';
@@ -58,6 +58,16 @@ export const camera = async (page: Page) =>
     lon: map.getCenter().lng,
     zoom: map.getZoom(),
   }));
+
+/** The centre of a search's ring, if one is drawn. */
+export const ringCentre = async (page: Page): Promise<LatLon | undefined> =>
+  (await restingMap(page)).evaluate(async (map) => {
+    const { features } = (await map.getSource<GeoJSONSource>('ring')!.getData()) as FeatureCollection<Polygon>;
+    // It starts in the north, so the south lies halfway round.
+    const outline = features[0]?.geometry.coordinates[0];
+    const [north, south] = [outline?.[0], outline?.[outline.length >> 1]];
+    return north && south && { lat: (north[1]! + south[1]!) / 2, lon: north[0]! };
+  });
 
 /** Where a position lies in the window. */
 export const screenPoint = async (page: Page, { lat, lon }: LatLon): Promise<ScreenPoint> =>
