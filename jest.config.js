@@ -20,6 +20,7 @@ const phone = (os) => ({
   testMatch: ['**/*.test.tsx'],
   // The preset's own caller, with the React Compiler that the app is built with.
   transform: {
+    '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform: os, supportsReactCompiler: true } },

@@ -2,7 +2,17 @@ import type { LatLon } from '@/lib/geo/point';
 import { osmNode, type StandIn } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
-import { camera, dragMap, drawn, groundAt, pinPoint, ringCentre, screenPoint, tapMap, tapPin } from './support/map';
+import {
+  camera,
+  dragMap,
+  drawn,
+  groundAt,
+  pinPoint,
+  ringCentre,
+  screenPoint,
+  tapMap,
+  tapPin,
+} from './support/map';
 import { planAtlasDrive, planPlainsDrive, searchFor, startPlainsStandIn, startQuest } from './support/quest';
 
 let standIn: StandIn | undefined;
@@ -22,7 +32,7 @@ test('a tap on a line chooses its route', async ({ page }) => {
   await launch(page, '/', { ownServers: standIn.servers });
   await planPlainsDrive(page);
   const routes = page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
-  await expect(routes.first()).toHaveAccessibleName(/Early Falls/);
+  await expect(routes.first()).toHaveAccessibleName(/3 waterfalls/);
   await tapMap(page, { lat: 43.7, lon: -120 });
   await expect(routes.nth(1)).toBeChecked();
   await tapMap(page, { lat: 44, lon: -120 });

@@ -63,7 +63,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    backgroundColor: `${colors.card}B3`,
+    backgroundColor: `${colors.card}E6`,
   },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.inkSoft },
   distance: { fontWeight: '500', letterSpacing: 0 },

@@ -43,6 +43,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
     width,
     height,
     topInset: topInset ?? statusBar + space.md + size.target,
+    middleTopInset: topInset ?? statusBar + space.xs,
     bottomInset: bottomInset ?? 0,
     leftInset: hasSidePanel ? SIDE_PANEL.left + SIDE_PANEL.width : 0,
   };

@@ -37,6 +37,17 @@ test('every position lands between the status bar and the tray', () => {
   );
 });
 
+test('on a small phone, a drive from north to south rises between the buttons', () => {
+  const frame = { width: 320, height: 568, topInset: 76, middleTopInset: 24, bottomInset: 360, leftInset: 0 };
+  const ends: Position[] = [
+    [-122.4, 37.8],
+    [-118.2, 34],
+  ];
+  const [north, south] = ends.map((end) => onScreen(end, fitCamera(ends, frame, 14), frame));
+  expect([north!.y, south!.y]).toEqual([expect.closeTo(46), expect.closeTo(162)]);
+  expect(north!.x).toBeGreaterThan(100);
+});
+
 test.each<[Position[]]>([[[]], [[[-120, 44]]]])(
   'a short strip still gets a usable view of %j',
   (positions) => {

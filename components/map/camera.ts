@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+
 import { boundsOf } from '@/lib/geo/bounds';
 import { wrapLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
 import { project, unproject } from '@/lib/tiles/mercator';
@@ -17,13 +19,15 @@ export interface Frame {
   topInset: number;
   bottomInset: number;
   leftInset: number;
+  /** Where the controls stand only in the corners, what is hidden between them. */
+  middleTopInset?: number;
 }
 
-/** Room for a pin, and for its name beneath it. */
-const PIN_MARGIN = { top: 22, side: 44, bottom: 50 };
-const RING_MARGIN = { top: 8, side: 8, bottom: 8 };
-/** On a large map the pins' margins grow to this share of each side. */
-const MARGIN_SHARE = 0.09;
+/** Room for a pin, and for its name beneath it. On a large map it grows to a share of each side. */
+const PIN_MARGIN = { top: 22, side: 44, bottom: 46, share: 0.09 };
+const RING_MARGIN = { top: 8, side: 8, bottom: 8, share: 0 };
+/** A corner's button, with its margins. */
+const CORNER = 64;
 const UNITED_STATES: Position[] = [
   [-124.7, 25],
   [-67, 49],
@@ -40,16 +44,35 @@ function visibleBox({ width, height, topInset, bottomInset, leftInset }: Frame) 
  * it gives up when the padding outgrows a small map, and keeps that padding for later moves on phones.
  */
 export function fitCamera(target: Path | MapRing, frame: Frame, closestZoom: number): CameraView {
+  const below = visibleBox(frame);
+  // On a small phone, a drive from north to south needs the strip between the buttons.
+  const between = {
+    ...below,
+    left: Math.max(below.left, CORNER),
+    right: below.right - CORNER,
+    top: Math.min(below.top, frame.middleTopInset ?? below.top),
+  };
   const isRing = 'radiusM' in target;
-  const [west, south, east, north] = boundsOf(
-    isRing ? ringOutline(target) : target.length > 0 ? target : UNITED_STATES,
+  const bounds = boundsOf(isRing ? ringOutline(target) : target.length > 0 ? target : UNITED_STATES);
+  const views = (isRing ? [below] : [below, between]).map((box) =>
+    fitInBox(
+      bounds,
+      box,
+      frame,
+      isRing ? { ...RING_MARGIN, closestZoom: Infinity } : { ...PIN_MARGIN, closestZoom },
+    ),
   );
-  const [from, to] = [project([west, north], 0), project([east, south], 0)];
+  return greatest(views, ({ zoom }) => zoom)!;
+}
 
-  const box = visibleBox(frame);
-  const wanted = isRing ? RING_MARGIN : PIN_MARGIN;
-  const margin = (least: number, span: number) =>
-    Math.min(Math.max(least, isRing ? 0 : span * MARGIN_SHARE), span * 0.3);
+function fitInBox(
+  [west, south, east, north]: Bounds,
+  box: ReturnType<typeof visibleBox>,
+  frame: Frame,
+  wanted: typeof PIN_MARGIN & { closestZoom: number },
+): CameraView {
+  const [from, to] = [project([west, north], 0), project([east, south], 0)];
+  const margin = (least: number, span: number) => Math.min(Math.max(least, span * wanted.share), span * 0.26);
   const side = margin(wanted.side, box.right - box.left);
   const top = box.top + margin(wanted.top, (box.bottom - box.top) / 2);
   const bottom = box.bottom - margin(wanted.bottom, box.bottom - box.top);
@@ -57,7 +80,7 @@ export function fitCamera(target: Path | MapRing, frame: Frame, closestZoom: num
   const scale = Math.min(
     (box.right - box.left - 2 * side) / (to.x - from.x),
     (bottom - top) / (to.y - from.y),
-    isRing ? Infinity : 2 ** closestZoom,
+    2 ** wanted.closestZoom,
   );
   const x = (from.x + to.x) / 2 + (frame.width - box.left - box.right) / 2 / scale;
   const y = (from.y + to.y) / 2 + (frame.height - top - bottom) / 2 / scale;

@@ -10,14 +10,14 @@ export function useCamera(target: Path | MapRing, frame: Frame, closestZoom: num
   const [takeover, setTakeover] = useState<{ target: Path | MapRing; frame: Frame }>();
   const [settled, setSettled] = useState<{ after: CameraView | null; view: CameraView }>();
   const fitted = takeover?.target === target ? takeover.frame : frame;
-  const { width, height, topInset, leftInset } = fitted;
+  const { width, height, topInset, middleTopInset, leftInset } = fitted;
   const bottomInset = Math.min(fitted.bottomInset, height * MAX_MID_SHARE);
   const view = useMemo(
     () =>
       width > 0 && height > 0
-        ? fitCamera(target, { width, height, topInset, bottomInset, leftInset }, closestZoom)
+        ? fitCamera(target, { width, height, topInset, middleTopInset, bottomInset, leftInset }, closestZoom)
         : null,
-    [target, width, height, topInset, bottomInset, leftInset, closestZoom],
+    [target, width, height, topInset, middleTopInset, bottomInset, leftInset, closestZoom],
   );
 
   return {

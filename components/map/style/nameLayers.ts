@@ -61,7 +61,8 @@ export function nameLayers(scheme: Scheme): Layer[] {
         'bottom-right',
         'top-left',
       ],
-      'icon-allow-overlap': true,
+      // A town's dot may lie on the route. A city is placed first, and gives way to a pin.
+      'icon-allow-overlap': size !== 'city',
       'text-radial-offset': 0.65,
       'text-justify': 'auto',
       'text-padding': 1,
