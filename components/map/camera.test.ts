@@ -75,3 +75,9 @@ test.each([
   expect(extent(points, ({ y }) => Math.round(y))).toEqual(topAndBottom);
   expect(points[0]!.x).toBeCloseTo(middle);
 });
+
+test('a side panel wider than the map, as while a window widens, still gives a view', () => {
+  const frame = { width: 390, height: 844, topInset: 56, bottomInset: 0, leftInset: 412 };
+  const { center, zoom } = fitCamera([], frame, 14);
+  expect([...center, zoom].map(Number.isFinite)).toEqual([true, true, true]);
+});

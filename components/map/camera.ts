@@ -36,7 +36,9 @@ const UNITED_STATES: Position[] = [
 /** The uncovered part, from the frame's top left corner. In a short strip, the controls lie over it. */
 function visibleBox({ width, height, topInset, bottomInset, leftInset }: Frame) {
   const bottom = Math.max(height - bottomInset, height / 4);
-  return { left: leftInset, right: width, top: Math.min(topInset, bottom / 2), bottom };
+  // A window that widens has its side panel a moment before the map is measured again.
+  const left = Math.min(leftInset, width * 0.75);
+  return { left, right: width, top: Math.min(topInset, bottom / 2), bottom };
 }
 
 /**
