@@ -8,6 +8,7 @@ import type { Scope } from '@/lib/discovery/types';
 import { formatStretches } from '@/lib/format/route';
 import { monthOf } from '@/lib/format/time';
 import { lineOf } from '@/lib/geo/routeLine';
+import { fillSpareTime, MAX_SPARE_S } from '@/lib/itinerary/spare';
 import type { Route } from '@/lib/places/types';
 import { questToGpx } from '@/lib/sharing/questGpx';
 
@@ -23,7 +24,7 @@ import {
 } from './cli/options';
 import { connect, noteCredits, type Services } from './cli/services';
 import { note, runTool } from './cli/tool';
-import { describeCard, discoveryAsJson, printDiscoveries, routeAsJson } from './quest/output';
+import { describeCard, discoveryAsJson, printDiscoveries, printItinerary, routeAsJson } from './quest/output';
 import { driveBetween, driveInFile } from './quest/planDrive';
 
 const USAGE =
@@ -68,6 +69,11 @@ runTool(async () => {
   const { from, to, via, route: file } = values;
   const scope = readScope(values);
   const startDate = readDate(values.date);
+  const month = monthOf(startDate);
+  const spareS =
+    values.spare === undefined
+      ? undefined
+      : 60 * readWholeNumber('--spare', values.spare, 0, MAX_SPARE_S / 60);
   const services = connect(readSources(values.sources));
   const drive =
     file === undefined
@@ -82,12 +88,19 @@ runTool(async () => {
   const previews = await previewRoutes({ guide: services.guide, routes, scope });
   routes.forEach((each, index) => note(`Route ${index + 1}: ${describeCard(each, vias, previews[index]!)}`));
 
-  const findings = await discover(services, route, scope, monthOf(startDate));
+  const findings = await discover(services, route, scope, month);
   const { found, unsearched, discoveries, picks } = findings;
   noteCredits([...routes, ...discoveries]);
+  const filled =
+    spareS === undefined
+      ? undefined
+      : await fillSpareTime(
+          { roads: services.roads, route, month, vias, stops: [] },
+          { spareS, places: discoveries, createStop: (place) => ({ id: place.id, place }) },
+        );
   if (values.gpx !== undefined)
-    writeFileSync(values.gpx, questToGpx({ ...drive, ...scope, startDate }, route));
-  if (!values.json) return printDiscoveries(findings, route);
+    writeFileSync(values.gpx, questToGpx({ ...drive, ...scope, startDate, stops: filled?.stops }, route));
+  if (!values.json) return filled ? printItinerary(filled, route) : printDiscoveries(findings, route);
   console.log(
     JSON.stringify({
       routeDistanceM: route.distanceM,
@@ -96,6 +109,11 @@ runTool(async () => {
       unsearched,
       discoveries: discoveries.map(discoveryAsJson),
       picks: picks.map(({ place }) => place.id),
+      itinerary: filled && {
+        stops: filled.stops.map(({ id }) => id),
+        driveS: filled.itinerary.driveS,
+        stayS: filled.itinerary.stayS,
+      },
     }),
   );
 });

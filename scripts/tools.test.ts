@@ -1,11 +1,12 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { formatMarker } from '@/lib/format/route';
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
+import { importQuest } from '@/lib/sharing/importQuest';
 import { environmentFor } from '@/testing/environment';
 import { osmNode, startStandIn } from '@/testing/standIn';
 
@@ -89,6 +90,17 @@ test('--via repeats, and --gpx writes a Quest that --route reads again', async (
   expect(again.discoveries.map(({ id }) => id)).toEqual(loop.discoveries.map(({ id }) => id));
 });
 
+test('--spare fills the time without passing it, and the GPX holds those stops in order', async () => {
+  const file = join(folder, 'spare.gpx');
+  const { routes, discoveries, itinerary } = await quest(...TO_MOAB, '--spare', '180', '--gpx', file);
+  const addedS = itinerary.driveS + itinerary.stayS - routes[0].durationS;
+  expect(addedS).toBeLessThanOrEqual(180 * 60);
+  expect(addedS).toBeGreaterThanOrEqual(0.7 * 180 * 60);
+  const { stops } = await importQuest(readFileSync(file));
+  expect(stops.map(({ place }) => place.id)).toEqual(itinerary.stops);
+  expect(discoveries.map(({ id }) => id)).toEqual(expect.arrayContaining(itinerary.stops));
+});
+
 describe('with servers', () => {
   const elements = [osmNode(1, 45.71, -123.32, { waterway: 'waterfall', name: 'Mapped Falls' })];
 
@@ -148,6 +160,7 @@ test('nearby lists the chosen categories within the range, nearest first', async
 test.each([
   [['--range', '7'], '--range must be 5, 15 or 25, not "7".'],
   [['--date', '2027-02-30'], '--date must be a real day, written YYYY-MM-DD, not "2027-02-30".'],
+  [['--spare', '1,5'], '--spare must be a whole number from 0 to 2880, not "1,5".'],
   [['--sources', 'both'], '--sources must be atlas or servers, not "both".'],
   [['--sources', 'servers'], '--sources servers needs a place server. Set EXPO_PUBLIC_OVERPASS_URL.'],
   [Array(11).fill(['--via', 'Vail']).flat(), '--via can be given up to 10 times.'],

@@ -5,6 +5,8 @@ import { markerAt } from '@/lib/format/route';
 import { countOf, withCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance } from '@/lib/format/units';
+import { stayOf } from '@/lib/itinerary/stays';
+import type { Itinerary, ItineraryStop } from '@/lib/itinerary/types';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Route, Spot } from '@/lib/places/types';
 import { routeWarnings } from '@/lib/planner/routeWarnings';
@@ -56,6 +58,26 @@ export function printDiscoveries({ found, discoveries, picks }: Findings, route:
       place.name,
       place.detour ? `+${formatDriveTime(place.detour.durationS)}` : 'No known road',
       picked.has(place.id) ? 'Worth the stop' : '',
+    ]),
+  ]);
+}
+
+export function printItinerary(
+  filled: { stops: readonly ItineraryStop[]; itinerary: Itinerary },
+  route: Route,
+) {
+  const { driveS, stayS, extraS } = filled.itinerary;
+  const [driving, stays, extra] = [driveS, stayS, extraS].map(formatDriveTime);
+  console.log(
+    `${countOf(filled.stops.length, 'stop')} · ${driving} of driving · ${stays} of stays · adds ${extra}`,
+  );
+  printTable([
+    ['Mile', 'Stay', 'Kind', 'Name'],
+    ...filled.stops.map((stop) => [
+      String(markerAt(stop.place.alongRouteM, route.distanceM, 'imperial')),
+      formatDriveTime(stayOf(stop)),
+      stop.place.kind,
+      stop.place.name,
     ]),
   ]);
 }
