@@ -17,6 +17,7 @@ import {
   describeWay,
   nameHighlights,
   routeWithMostToSee,
+  tellingStates,
 } from './routeWording';
 
 /** The margins around a card's text, and the mean width of one of its characters. */
@@ -40,7 +41,7 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
   const distance = formatWholeDistance(route.distanceM, units);
   const scenery = describeScenery(route, routes, units);
   const pace = route.kind === 'scenic' ? null : describePace(route, routes);
-  const way = describeWay(route, previews[index]?.states ?? []);
+  const way = describeWay(route, tellingStates(index, previews));
   const demands = joinFacts(...routeDemands(route));
   const closures = route.closures.map(describeClosure);
   const { width, fontScale } = useWindowDimensions();
@@ -52,6 +53,11 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
     const { one, many } = CATEGORY_LABELS[category];
     return countOf(totals[category], one, many).toLowerCase();
   });
+  const facts = [
+    [way, 'inkSoft'],
+    [demands, 'cautionInk'],
+    [mostToSee, 'clayInk'],
+  ] as const;
   const spoken = [
     time,
     distance,
@@ -97,19 +103,16 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
           {scenery}
         </Type>
       )}
-      <Type variant="caption" color="inkSoft">
-        {way}
-        {demands !== '' && (
-          <Type variant="caption" color="cautionInk">
-            {way === '' ? demands : `\u00a0· ${demands}`}
-          </Type>
+      <View style={styles.line}>
+        {facts.map(
+          ([words, color]) =>
+            Boolean(words) && (
+              <Type key={color} variant="caption" color={color} style={styles.shrink}>
+                {words}
+              </Type>
+            ),
         )}
-        {mostToSee && (
-          <Type variant="caption" color="clayInk">
-            {`\u00a0· ${mostToSee}`}
-          </Type>
-        )}
-      </Type>
+      </View>
       {closures.map((closure) => (
         <RouteNote key={closure}>{closure}</RouteNote>
       ))}
@@ -143,6 +146,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
   badge: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,

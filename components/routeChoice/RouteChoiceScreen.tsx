@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -15,22 +15,30 @@ import { haptics } from '@/lib/device/haptics';
 import { formatDriveTime } from '@/lib/format/time';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
-import type { Spot } from '@/lib/places/types';
+import type { Route, Spot } from '@/lib/places/types';
 import { MAX_ROUTES } from '@/lib/planner/serverRoutes';
 import { allVias, viasLeft } from '@/lib/planner/trip';
 
 import { pressedRoute } from './pressedRoute';
-import { RouteList, type RouteListHandle } from './RouteList';
+import { RouteList } from './RouteList';
 import { describeForm, nameDroppedPin } from './routeWording';
 import { StartQuestBar } from './StartQuestBar';
 import { useRoutePreviews } from './useRoutePreviews';
 
-// Estimates, since a tray that followed its measured cards would jump as their highlights arrive.
-const TRAY_HEADER = 70;
-const CARD_HEIGHT = 92;
-const CHOSEN_CARD_EXTRA = 44;
 /** More would bury the lines that are being compared. */
 const PLACES_ON_MAP = 20;
+
+/** Estimates, since a tray that followed its measured cards would jump as their highlights arrive. */
+const HEIGHTS = { header: 70, card: 92, chosenCard: 24, scenery: 22, season: 42 };
+
+function listHeight(routes: readonly Route[]): number {
+  return (
+    Math.max(routes.length || MAX_ROUTES, 2) * HEIGHTS.card +
+    HEIGHTS.chosenCard +
+    (routes.length === 0 || routes.some(({ isScenic }) => isScenic) ? HEIGHTS.scenery : 0) +
+    (routes[0]?.avoidedClosures.length ? HEIGHTS.season : 0)
+  );
+}
 
 export function RouteChoiceScreen() {
   const { planner } = useApp();
@@ -53,7 +61,6 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   const previews = useRoutePreviews(routes, state);
   const highlights = previews.all[chosenRoute]?.highlights;
   const best = useMemo(() => highlights?.slice(0, PLACES_ON_MAP), [highlights]);
-  const list = useRef<RouteListHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [fitRequest, setFitRequest] = useState({});
   const paths = useMemo(() => routes.map((route) => lineOf(route).path), [routes]);
@@ -66,15 +73,13 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
     const line = chosen && lineOf(chosen);
     return line && vias.map((via) => [via, line.pointAt(line.locate(via).alongM)].map(toPosition));
   }, [chosen, vias]);
-  const cardsHeight = Math.max(routes.length || MAX_ROUTES, 2) * CARD_HEIGHT + CHOSEN_CARD_EXTRA;
-  const midHeight = TRAY_HEADER + cardsHeight * useWindowDimensions().fontScale + useBarClearance();
+  const midHeight = HEIGHTS.header + listHeight(routes) * useWindowDimensions().fontScale + useBarClearance();
 
   function chooseAt(point: LatLon, reachM: number) {
     const index = pressedRoute(routes.map(lineOf), chosenRoute, point, reachM);
     if (index === chosenRoute) return;
     haptics.tick();
     planner.chooseRoute(index);
-    list.current?.showCard(index);
   }
 
   function dropVia(point: LatLon) {
@@ -123,7 +128,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
       />
       <MapControls onFit={() => setFitRequest({})} />
       <MapTray header={header} midHeight={midHeight} onHeightChange={setTrayHeight}>
-        <RouteList ref={list} previews={previews} />
+        <RouteList previews={previews} />
       </MapTray>
       {chosen && <StartQuestBar route={chosen} highlights={highlights ?? []} />}
     </View>
@@ -132,6 +137,6 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
 
 const useStyles = themedStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   titles: { flex: 1 },
 }));

@@ -1,4 +1,3 @@
-import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,38 +8,28 @@ import { allVias } from '@/lib/planner/trip';
 
 import { RouteCard } from './RouteCard';
 import { RouteNotices } from './RouteNotices';
+import { useChosenInView } from './useChosenInView';
 import type { RoutePreviews } from './useRoutePreviews';
 
-export interface RouteListHandle {
-  showCard(index: number): void;
-}
-
-interface RouteListProps {
-  previews: RoutePreviews;
-  ref: Ref<RouteListHandle>;
-}
-
-export function RouteList({ previews, ref }: RouteListProps) {
+export function RouteList({ previews }: { previews: RoutePreviews }) {
   const styles = useStyles();
   const clearance = useBarClearance();
   const { planner } = useApp();
   const state = useStore(planner.store);
-  const { routes, chosenRoute, isRouting, refused } = state;
-  const scroller = useRef<ScrollView>(null);
-  const groupTop = useRef(0);
-  const cardTops = useRef<number[]>([]);
-
-  useImperativeHandle(ref, () => ({
-    showCard: (index) =>
-      scroller.current?.scrollTo({ y: index && groupTop.current + (cardTops.current[index] ?? 0) }),
-  }));
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0 });
-  }, [routes, refused]);
+  const { routes, chosenRoute, isRouting } = state;
+  const { scroller, onScroll, measure } = useChosenInView(state, clearance);
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={[styles.content, { paddingBottom: clearance }]}>
-      <RouteNotices />
+    <ScrollView
+      ref={scroller}
+      onLayout={measure('list')}
+      onScroll={onScroll}
+      scrollEventThrottle={100}
+      contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+    >
+      <View onLayout={measure('notices')} style={styles.cards}>
+        <RouteNotices />
+      </View>
       {isRouting && routes.length === 0 && <Placeholder label="Finding routes" height={104} />}
       {routes.length > 0 && (
         <View
@@ -48,17 +37,9 @@ export function RouteList({ previews, ref }: RouteListProps) {
           aria-label="Routes"
           aria-busy={isRouting}
           style={[styles.cards, isRouting && styles.outdated]}
-          onLayout={({ nativeEvent }) => {
-            groupTop.current = nativeEvent.layout.y;
-          }}
         >
           {routes.map((route, index) => (
-            <View
-              key={index}
-              onLayout={({ nativeEvent }) => {
-                cardTops.current[index] = nativeEvent.layout.y;
-              }}
-            >
+            <View key={index} onLayout={measure(index)}>
               <RouteCard
                 route={route}
                 routes={routes}

@@ -10,6 +10,7 @@ import {
   describeWay,
   nameHighlights,
   routeWithMostToSee,
+  tellingStates,
 } from './routeWording';
 
 const route = (facts: Partial<Route>) =>
@@ -89,14 +90,25 @@ test('most to see needs a clear winner', () => {
   expect(routeWithMostToSee([passing('a'), passing('a', 'b')])).toBe(1);
   expect(routeWithMostToSee([passing('a'), passing('b')])).toBeNull();
   expect(routeWithMostToSee([passing('a')])).toBeNull();
+  expect(routeWithMostToSee([passing(...'abcdefghij'), passing(...'abcdefghijk')])).toBeNull();
+});
+
+test('states are named where they tell routes apart, and on a lone route', () => {
+  const crossing = (...states: string[]) => ({ states, highlights: [] });
+  const [utah, both] = [crossing('Utah'), crossing('Utah', 'Arizona')];
+  expect([[utah], [utah, utah], [utah, both]].map((all) => tellingStates(0, all))).toEqual([
+    ['Utah'],
+    [],
+    ['Utah'],
+  ]);
 });
 
 test('a card names first what sets its route apart, in whole names', () => {
   const previews = [passing('Arches', 'Bixby', 'Castle', 'Delicate'), passing('Arches', 'Bixby')];
   const named = (room?: number) => nameHighlights(0, previews, room).replaceAll('\u00a0', ' ');
   expect([named(), named(30), named(3)]).toEqual([
-    'Castle, Delicate, Arches and 1 more',
-    'Castle, Delicate and 2 more',
+    'Castle, Arches, Delicate and 1 more',
+    'Castle, Arches and 2 more',
     'Castle and 3 more',
   ]);
   expect([nameHighlights(1, previews), nameHighlights(2, previews)]).toEqual(['Arches, Bixby', '']);

@@ -10,6 +10,7 @@ import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 
 const NAMED_HIGHLIGHTS = 3;
 const NAMED_STATES = 3;
+const CLEARLY_MORE = 1.2;
 
 /** "Fastest" or "+0:28". Null when there is nothing to compare with. */
 export function describePace(route: Route, routes: readonly Route[]): string | null {
@@ -63,22 +64,30 @@ export function nameDroppedPin(vias: readonly Spot[], number = 1): string {
   return vias.some(({ label }) => label === name) ? nameDroppedPin(vias, number + 1) : name;
 }
 
-/** The route with more highlights than any other; null on a tie. */
+/** The route with clearly more highlights than any other, or null. */
 export function routeWithMostToSee(previews: readonly RoutePreview[]): number | null {
   const counts = previews.map(({ highlights }) => highlights.length);
-  const most = Math.max(...counts);
-  return counts.length > 1 && counts.indexOf(most) === counts.lastIndexOf(most) ? counts.indexOf(most) : null;
+  const [most = 0, next = Infinity] = sort(counts, (count) => -count);
+  return most > CLEARLY_MORE * next ? counts.indexOf(most) : null;
+}
+
+/** A route's states, unless every other route crosses the same ones. */
+export function tellingStates(index: number, previews: readonly RoutePreview[]): string[] {
+  const own = previews[index]?.states ?? [];
+  const isShared = previews.length > 1 && previews.every(({ states }) => states.join() === own.join());
+  return isShared ? [] : own;
 }
 
 /**
  * "Bixby Bridge, McWay Falls and 112 more", with as many whole names as fit in `room` characters, and at least one.
- * Routes share their ends, so a place that every route passes is named last.
+ * A place gives way to lesser ones the more routes pass it, so that the cards differ but still name great places.
  */
 export function nameHighlights(index: number, previews: readonly RoutePreview[], room = Infinity): string {
   const own = previews[index]?.highlights ?? [];
   const passed = previews.map(({ highlights }) => new Set(highlights.map(({ id }) => id)));
-  const ordered = sort(own, ({ id }) => passed.every((ids) => ids.has(id)));
-  const names = [...new Set(ordered.map(({ name }) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate);
+  const routesPassing = (id: string) => passed.filter((ids) => ids.has(id)).length;
+  const ordered = sort(own.entries(), ([rank, { id }]) => (rank + 1) * routesPassing(id) ** 2);
+  const names = [...new Set(ordered.map(([, { name }]) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate);
   const wordings = range(names.length, 0, -1).map((count) => {
     const rest = own.length - count;
     return names.slice(0, count).join(', ') + (rest > 0 ? ` and ${rest}\u00a0more` : '');

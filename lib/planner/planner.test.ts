@@ -107,6 +107,14 @@ describe('on the atlas', () => {
     });
   });
 
+  test('vias outlast one new end, and go when both are new', async () => {
+    const { planner } = await planned({ start: DENVER, vias: [DURANGO], destination: MOAB });
+    planner.setStart(HERE);
+    expect(planner.store.getState().vias).toEqual([DURANGO]);
+    planner.setDestination(EAST);
+    expect(planner.store.getState().vias).toEqual([]);
+  });
+
   test('a route of no length cannot start', async () => {
     const { planner } = await planned({ start: HERE, destination: EAST, route: routeAlong(eastward(0)) });
     expect([planner.store.getState().routes.length, planner.plan()]).toEqual([1, null]);

@@ -20,6 +20,7 @@ import {
   type RouteRequest,
 } from './plannerState';
 import {
+  isSamePlace,
   pointsOf,
   swapped,
   toForm,
@@ -29,6 +30,7 @@ import {
   withVia,
   withViaMoved,
   type PickedSpot,
+  type TripForm,
 } from './trip';
 
 const NO_ROUTES = {
@@ -63,13 +65,28 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
   let given: { route: Route; trip: string } | null = null;
   /** What the routes on screen were asked for. */
   let routed: RouteRequest | null = null;
+  /** The ends between which the vias were chosen. */
+  let endsOfVias: (Spot | null)[] = [];
   let running = new AbortController();
 
   function edit(change: Partial<PlannerState> | null) {
     running.abort();
     store.setState({ ...change, isRouting: false, refused: null });
   }
-  const setEnd = (end: Partial<RouteRequest>) => edit({ ...NO_ROUTES, ...NOTHING_CARRIED, ...end });
+
+  /** With both of their ends replaced, the vias belong to another trip. */
+  function setEnd(end: Partial<RouteRequest>) {
+    const { start, destination } = { ...state(), ...end };
+    const isKept = (old: Spot | null) =>
+      !old || [start, destination].some((now) => now && isSamePlace(now, old));
+    const vias = endsOfVias.some(isKept) ? null : { vias: [], viasHome: [] };
+    edit({ ...NO_ROUTES, ...NOTHING_CARRIED, ...vias, ...end });
+  }
+
+  function editVias(change: Partial<PlannerState> & TripForm) {
+    endsOfVias = [change.start, change.destination];
+    edit(change);
+  }
 
   async function route() {
     const request = requestOf(state());
@@ -124,7 +141,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
       } = source;
       const form = toForm({ ...source, vias });
       given = source.route ? { route: source.route, trip: JSON.stringify(toTrip(form)) } : null;
-      edit({ ...NO_ROUTES, ...form, stops, name, prefersScenic, categories, rangeMiles, startDate });
+      editVias({ ...NO_ROUTES, ...form, stops, name, prefersScenic, categories, rangeMiles, startDate });
     },
     setStart: (start: PickedSpot) => setEnd({ start }),
     setDestination: (destination: PickedSpot) => setEnd({ destination }),
@@ -145,7 +162,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
       edit({ ...NO_ROUTES, [end]: found });
       return null;
     },
-    addVia: (via: PickedSpot) => edit(withVia(state(), via)),
+    addVia: (via: PickedSpot) => editVias(withVia(state(), via)),
     removeVia: (via: PickedSpot) => edit(withoutVia(state(), via)),
     moveVia: (via: PickedSpot, step: -1 | 1) => edit(withViaMoved(state(), via, step)),
     swap: () => edit(swapped(state())),

@@ -1,0 +1,42 @@
+import { range, sum } from 'd3-array';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+
+import { useTokens } from '@/components/ui';
+import type { PlannerState } from '@/lib/planner/plannerState';
+
+type Part = 'list' | 'notices' | number;
+
+/**
+ * Scrolls the list no further than shows the chosen card whole, and to the top for new notices. It adds up
+ * heights, since a browser does not report a card that only moved.
+ */
+export function useChosenInView({ routes, chosenRoute, refused }: PlannerState, hiddenBelow: number) {
+  const gap = useTokens().space.sm;
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const [heights, setHeights] = useState<Partial<Record<Part, number>>>({});
+  const { list = 0, notices = 0, [chosenRoute]: card = 0 } = heights;
+
+  const showChosen = useEffectEvent(() => {
+    const top = notices + gap + sum(range(chosenRoute), (index) => (heights[index] ?? 0) + gap);
+    const y = Math.min(top, Math.max(offset.current, top + card + hiddenBelow - gap - list));
+    scroller.current?.scrollTo({ y: chosenRoute === 0 ? 0 : y });
+  });
+  useEffect(() => showChosen(), [chosenRoute, card]);
+  useEffect(() => {
+    if (notices > 0) scroller.current?.scrollTo({ y: 0 });
+    else showChosen();
+  }, [routes, refused, notices]);
+
+  return {
+    scroller,
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      offset.current = nativeEvent.contentOffset.y;
+    },
+    measure: (part: Part) => (event: LayoutChangeEvent) => {
+      const { height } = event.nativeEvent.layout;
+      setHeights((known) => (known[part] === height ? known : { ...known, [part]: height }));
+    },
+  };
+}
