@@ -1,89 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
-import { Linking, Platform, Pressable, View } from 'react-native';
-import { Icon, themedStyles, Type, useUnits, type IconName } from '@/components/ui';
+import { Platform, Pressable, View } from 'react-native';
+
+import { Icon, themedStyles, Type } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
-import { factsOf } from '@/lib/places/facts';
-import type { Fact, Place } from '@/lib/places/types';
+import type { Fact } from '@/lib/places/types';
 
-const coordinatesOf = ({ lat, lon }: LatLon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+import { RowCard, Section } from './Section';
 
-interface FactLineProps {
-  label: string;
-  value: string;
-  isMonospace?: boolean;
-  action?: {
-    role: 'link' | 'button';
-    verb: string;
-    icon: IconName;
-    done?: string;
-    run: () => Promise<unknown>;
-  };
-}
-
-function FactLine({ label, value, isMonospace = false, action }: FactLineProps) {
+function Coordinates({ lat, lon }: LatLon) {
   const styles = useStyles();
-  const [outcome, setOutcome] = useState<string>();
-  const words = (
-    <>
-      <Type variant="aside" color="inkSoft" aria-live="polite">
-        {outcome ?? label}
-      </Type>
-      <Type
-        variant="asideBold"
-        color={action?.role === 'link' ? 'clayInk' : 'ink'}
-        style={[styles.value, isMonospace && styles.monospace]}
-      >
-        {value}
-      </Type>
-    </>
-  );
-  if (!action) return <View style={styles.line}>{words}</View>;
-  const run = () =>
-    action.run().then(
-      () => setOutcome(action.done),
-      () => setOutcome(`Could not ${action.verb.toLowerCase()}`),
-    );
+  const text = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  const { mutate: copy, data: isCopied, isIdle, isPending } = useMutation({ mutationFn: () => setStringAsync(text) });
+  const outcome = isCopied ? 'Copied' : 'Could not copy';
   return (
     <Pressable
-      role={action.role}
-      aria-label={`${action.verb} ${label}, ${value}`}
-      onPress={() => void run()}
+      role="button"
+      aria-label={`Copy Coordinates, ${text}`}
+      onPress={() => copy()}
       style={({ pressed }) => [styles.line, pressed && styles.pressed]}
     >
-      {words}
-      <Icon name={action.icon} size={16} color="clayInk" />
+      <Type variant="aside" color="inkSoft" aria-live="polite">
+        {isIdle || isPending ? 'Coordinates' : outcome}
+      </Type>
+      <Type variant="asideBold" style={[styles.value, styles.monospace]}>
+        {text}
+      </Type>
+      <Icon name="copy-outline" size={16} color="clayInk" />
     </Pressable>
   );
 }
 
-export function FactList({ place, leading }: { place: Place; leading: Fact[] }) {
-  const units = useUnits();
-  const coordinates = coordinatesOf(place);
-  async function copy() {
-    if (!(await setStringAsync(coordinates))) throw new Error('The clipboard refused the text');
-  }
+export function FactList({ place, facts }: { place: LatLon; facts: readonly Fact[] }) {
+  const styles = useStyles();
   return (
-    <View>
-      {[...leading, ...factsOf(place, units)].map(({ label, value, url }) => (
-        <FactLine
-          key={label}
-          label={label}
-          value={value}
-          action={
-            url
-              ? { role: 'link', verb: 'Open', icon: 'open-outline', run: () => Linking.openURL(url) }
-              : undefined
-          }
-        />
-      ))}
-      <FactLine
-        label="Coordinates"
-        value={coordinates}
-        isMonospace
-        action={{ role: 'button', verb: 'Copy', icon: 'copy-outline', done: 'Copied', run: copy }}
-      />
-    </View>
+    <Section title="Details">
+      <RowCard>
+        {facts.map(({ label, value }) => (
+          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.line}>
+            <Type variant="aside" color="inkSoft">
+              {label}
+            </Type>
+            <Type variant="asideBold" style={styles.value}>
+              {value}
+            </Type>
+          </View>
+        ))}
+        <Coordinates lat={place.lat} lon={place.lon} />
+      </RowCard>
+    </Section>
   );
 }
 
@@ -93,9 +58,8 @@ const useStyles = themedStyles(({ colors, space, size }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
   },
   pressed: { backgroundColor: colors.cardPressed },
   value: { flex: 1, textAlign: 'right' },

@@ -3,8 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
-import { ActionBar, goBack, themedStyles, useBarClearance } from '@/components/ui';
+import { ActionBar, goBack, themedStyles, useBarClearance, useHasSidePanel } from '@/components/ui';
 import type { Credited } from '@/lib/places/credits';
+
+const PANEL_WIDTH = 440;
 
 interface MapPageProps {
   map: ReactNode;
@@ -19,31 +21,38 @@ interface MapPageProps {
   children: ReactNode;
 }
 
-/** A strip of map, a page that scrolls under it, and a bar of buttons. */
+/** A strip of map, a page that scrolls under it, and a bar of buttons. In a wide window the map is beside them. */
 export function MapPage({ map, corner, buttons, shown, toast, scrollRef, children }: MapPageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const clearance = useBarClearance();
+  const isWide = useHasSidePanel();
+  const topButtons = (
+    <View style={[styles.mapButtons, !isWide && [styles.overMap, { top: insets.top }]]}>
+      <MapButton icon="chevron-back" label="Back" onPress={goBack} />
+      {corner}
+    </View>
+  );
   return (
-    <View style={styles.page}>
-      <View style={[styles.map, { height: insets.top + height * 0.26 }]}>
+    <View style={[styles.page, isWide && styles.wide]}>
+      <View style={[styles.map, isWide ? styles.page : { height: insets.top + height * 0.26 }]}>
         {map}
-        <View style={[styles.mapButtons, { top: insets.top }]}>
-          <MapButton icon="chevron-back" label="Back" onPress={goBack} />
-          {corner}
-        </View>
+        {!isWide && topButtons}
       </View>
-      <Animated.ScrollView
-        ref={scrollRef}
-        contentContainerStyle={[styles.body, { paddingBottom: clearance }]}
-      >
-        {children}
-      </Animated.ScrollView>
-      {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
-      <ActionBar ground="page" shown={shown}>
-        {buttons}
-      </ActionBar>
+      <View style={isWide ? [styles.panel, { paddingTop: insets.top }] : styles.page}>
+        {isWide && topButtons}
+        <Animated.ScrollView
+          ref={scrollRef}
+          contentContainerStyle={[styles.body, { paddingBottom: clearance }]}
+        >
+          {children}
+        </Animated.ScrollView>
+        {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
+        <ActionBar ground="page" shown={shown}>
+          {buttons}
+        </ActionBar>
+      </View>
     </View>
   );
 }
@@ -51,10 +60,10 @@ export function MapPage({ map, corner, buttons, shown, toast, scrollRef, childre
 const useStyles = themedStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   map: { overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.rule },
+  wide: { flexDirection: 'row-reverse' },
+  panel: { width: PANEL_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
+  overMap: { position: 'absolute', left: 0, right: 0 },
   mapButtons: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     margin: space.md,
     flexDirection: 'row',
     justifyContent: 'space-between',

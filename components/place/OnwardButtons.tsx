@@ -14,7 +14,7 @@ export function OnwardButtons({ place, target }: OnwardButtonsProps) {
   const { explore, planner } = useApp();
 
   function exploreAround() {
-    void explore.lookAround({ ...place, label: place.name });
+    void explore.lookAround({ lat: place.lat, lon: place.lon, label: place.name });
     router.dismissTo('/explore');
   }
 

@@ -1,38 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
 import { useApp } from '@/components/AppContext';
 import { AddStopButton } from '@/components/quest/AddStopButton';
 import { StopUndo } from '@/components/quest/StopUndo';
 import {
   ActionButton,
   goBack,
-  themedStyles,
+  Icon,
   Notice,
   Screen,
-  StatTiles,
+  themedStyles,
   Type,
+  useIsCramped,
   useUnits,
 } from '@/components/ui';
-import { haptics } from '@/lib/device/haptics';
-import { stateOf } from '@/lib/discovery/filter';
-import { isOutdoors } from '@/lib/places/place';
-import type { AccessPoint } from '@/lib/places/types';
-import type { TargetChoice } from '@/lib/quest/stopTarget';
-import { AccessCard } from './AccessCard';
-import { distancesOf, kickerOf } from './describePlace';
+import { accessIn } from '@/lib/places/parking';
+import { selectActive, selectQuest } from '@/lib/quest/quests';
+import { findStopAt } from '@/lib/quest/stops';
+
+import { detailsOf, parkingCredit, whereabouts } from './describePlace';
 import { FactList } from './FactList';
-import { InfoCard } from './InfoCard';
+import { GettingThere } from './GettingThere';
 import { MapPage } from './MapPage';
 import { OnwardButtons } from './OnwardButtons';
-import { shownPlace, type ShownPlace } from './openPlaceDetail';
+import { openPlaceDetail, shownPlaces, type ShownPlace } from './openPlaceDetail';
+import { PlaceLinks } from './PlaceLinks';
 import { PlaceMap } from './PlaceMap';
+import { SameDetour } from './SameDetour';
 import { ShareButton } from './ShareButton';
 import { usePlaceDirections } from './usePlaceDirections';
+import { useQuestDirections } from './useQuestDirections';
+import { useRoadTo } from './useRoadTo';
+import { useSameDetour } from './useSameDetour';
 import { useTarget } from './useTarget';
+import { useTowns } from './useTowns';
+import { WhyGo } from './WhyGo';
 
 export function PlaceDetailScreen() {
-  const shown = useStore(shownPlace);
-  if (shown) return <PlaceDetail key={shown.place.id} {...shown} />;
+  const { at } = useLocalSearchParams();
+  const [shown] = useState(() => shownPlaces.get(Number(at)));
+  if (shown) return <PlaceDetail shown={shown} />;
   return (
     <Screen back>
       <Notice
@@ -44,68 +54,102 @@ export function PlaceDetailScreen() {
   );
 }
 
-function PlaceDetail(shown: ShownPlace) {
+function PlaceDetail({ shown }: { shown: ShownPlace }) {
   const { place, questId } = shown;
   const styles = useStyles();
   const units = useUnits();
+  const isCramped = useIsCramped();
   const { quests } = useApp();
-  const { open, openPlaceItself, busyId, dialog } = usePlaceDirections(questId);
-  const quest = useStore(quests.store, ({ all }) => all.find(({ id }) => id === questId));
-  const stop = quest?.stops.find((each) => each.place.id === place.id);
-  const onRoute = quest && 'offRouteM' in place ? place : undefined;
-  const { lookup, target } = useTarget(place, quest, stop);
-  const state = { label: 'State', value: stateOf(place) };
+  // From Explore, the place can join the active Quest.
+  const quest = useStore(quests.store, questId ? selectQuest(questId) : selectActive);
+  const ownQuest = questId ? quest : undefined;
+  const route = useStore(quests.store, ({ open }) => ownQuest && open?.routes[ownQuest.routeIndex]);
+  const stop = findStopAt(quest?.stops ?? [], place.id);
 
-  /** A stop keeps the choice for Navigate. Any other place has nowhere to keep it, so the drive starts. */
-  function choose(choice: TargetChoice, parking: AccessPoint) {
-    if (!quest || !stop || quest.status === 'completed') return openPlaceItself(place);
-    haptics.tick();
-    void quests.setTarget(quest.id, stop.id, choice, parking);
-  }
+  const parking = useTarget(place, quest, stop);
+  const { lookup, target } = parking;
+  const isSettled = lookup !== undefined && lookup.status !== 'finding';
+  const { travel, sideRoad, line } = useRoadTo(shown, ownQuest, isSettled ? target : undefined);
+  const others = useSameDetour(place, ownQuest, sideRoad);
+  const towns = useTowns(place);
+  const { facts, linked } = detailsOf(place, towns?.nearest, units);
 
+  const direct = usePlaceDirections(questId);
+  const onRoad = useQuestDirections(stop && ownQuest);
+  const run = stop && ownQuest && [stop.id];
+  const isPlanning = ownQuest !== undefined && ownQuest.status !== 'completed' && !stop;
+
+  const add = (
+    <AddStopButton
+      questId={questId}
+      place={place}
+      size="regular"
+      isMain={questId !== undefined}
+      compact={!questId && isCramped}
+    />
+  );
   const buttons = (
     <>
-      {quest && onRoute && <AddStopButton questId={quest.id} place={onRoute} size="regular" />}
+      {!questId && add}
       <ActionButton
+        kind={isPlanning ? 'outlined' : 'solid'}
         label="Directions"
         icon="navigate-outline"
-        busy={busyId !== undefined}
-        onPress={() => open(place)}
+        busy={direct.busyId !== undefined || (run && onRoad.isBusy(run))}
+        onPress={() => (run ? onRoad.open(run) : direct.open(place))}
         style={styles.fill}
       />
+      {questId && add}
     </>
   );
+  const roads = travel ? [travel] : [];
   return (
     <MapPage
-      map={<PlaceMap place={place} questId={questId} />}
-      shown={[place]}
-      corner={<ShareButton place={place} />}
+      map={
+        <PlaceMap
+          place={place}
+          line={line}
+          others={others}
+          onPressOther={(other) => openPlaceDetail({ place: other, questId })}
+        />
+      }
+      shown={[place, ...others, ...roads, ...(route ? [route] : []), ...parkingCredit(place, accessIn(lookup))]}
+      corner={<ShareButton place={place} target={target} access={accessIn(lookup)} />}
       buttons={buttons}
-      toast={quest && <StopUndo questId={quest.id} />}
+      toast={
+        <>
+          {onRoad.notice}
+          {quest && <StopUndo questId={quest.id} />}
+        </>
+      }
     >
-      <View>
-        <Type variant="kicker" color="clayInk">
-          {kickerOf(shown)}
-        </Type>
-        <Type variant="screenHead" role="heading">
-          {place.name}
+      <WhyGo place={place} where={whereabouts(place, towns?.landmark)} />
+      <GettingThere
+        shown={shown}
+        quest={quest}
+        stop={stop}
+        travel={travel}
+        parking={parking}
+        onDriveToPlace={() => direct.openPlaceItself(place)}
+      />
+      {questId && <SameDetour place={place} others={others} questId={questId} />}
+      <FactList place={place} facts={facts} />
+      <PlaceLinks place={place} linked={linked} />
+      <View style={styles.safety}>
+        <Icon name="information-circle-outline" color="inkSoft" />
+        <Type variant="aside" color="inkSoft" style={styles.words}>
+          Before you go, check access, closures, weather, fees, hours, difficulty and conditions with official
+          sources.
         </Type>
       </View>
-      <StatTiles stats={[...distancesOf(shown, quest, units), ...(onRoute ? [] : [state])]} />
-      {isOutdoors(place) && (
-        <AccessCard place={place} lookup={lookup} declined={stop?.declinedAccess} onChoose={choose} />
-      )}
-      <FactList place={place} leading={onRoute ? [state] : []} />
-      <InfoCard
-        isCaution
-        icon="warning-outline"
-        title="Before you go"
-        message="Check access, closures, weather, fees, hours, difficulty and conditions with official sources."
-      />
-      {!quest && <OnwardButtons place={place} target={target} />}
-      {dialog}
+      {!questId && <OnwardButtons place={place} target={target} />}
+      {direct.dialog}
     </MapPage>
   );
 }
 
-const useStyles = themedStyles(() => ({ fill: { flex: 1 } }));
+const useStyles = themedStyles(({ space }) => ({
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', paddingHorizontal: space.md },
+  safety: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md, paddingVertical: space.xs },
+  words: { flex: 1 },
+}));

@@ -3,18 +3,29 @@ import { MapButton } from '@/components/map/MapButton';
 import { Dialog } from '@/components/ui';
 import { shareText } from '@/lib/device/shareText';
 import { shareLink } from '@/lib/directions/links';
-import type { LatLon } from '@/lib/geo/point';
+import type { Target } from '@/lib/directions/target';
+import type { AccessPoint } from '@/lib/places/types';
+
+import { ACCESS_KINDS } from './describePlace';
 
 const OUTCOMES = {
   copied: { title: 'Link copied', message: 'Paste it into a message to share this place.' },
   failed: { title: 'This place was not shared', message: 'Its coordinates are listed with its details.' },
 };
 
-export function ShareButton({ place }: { place: LatLon & { name: string } }) {
+interface ShareButtonProps {
+  place: { name: string };
+  /** The link leads where Directions do, and the message names the parking if that is where. */
+  target: Target;
+  access: AccessPoint | null | undefined;
+}
+
+export function ShareButton({ place, target, access }: ShareButtonProps) {
   const [outcome, setOutcome] = useState<keyof typeof OUTCOMES | null>(null);
 
   async function share() {
-    const result = await shareText(`${place.name}\n${shareLink(place)}`);
+    const parking = access && (access.name ?? ACCESS_KINDS[access.kind]);
+    const result = await shareText([place.name, parking, shareLink(target)].filter(Boolean).join('\n'));
     if (result !== 'shown') setOutcome(result);
   }
 

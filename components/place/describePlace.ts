@@ -1,27 +1,118 @@
-import { formatMarker } from '@/lib/format/route';
-import { joinFacts } from '@/lib/format/text';
-import { formatDistance, type UnitSystem } from '@/lib/format/units';
+import { nameAndState, type PlaceInState } from '@/lib/directions/target';
+import { stateOf } from '@/lib/discovery/filter';
+import { isolate, joinFacts } from '@/lib/format/text';
+import { formatMinutes } from '@/lib/format/time';
+import { formatDistance, formatWholeDistance, type UnitSystem } from '@/lib/format/units';
+import { distanceM } from '@/lib/geo/point';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
-import type { Quest } from '@/lib/quest/types';
+import type { Credited } from '@/lib/places/credits';
+import { factsOf } from '@/lib/places/facts';
+import type { ParkingLookup } from '@/lib/places/parking';
+import type { AccessPoint, Fact, Place } from '@/lib/places/types';
+import type { RoadTravel } from '@/lib/quest/detour';
+import type { Town } from '@/lib/search/townList';
 
-import type { ShownPlace } from './openPlaceDetail';
+/** The atlas has highways only, and most places lie a little way up a local road. */
+const NOTABLE_GAP_M = { atlas: 3000, osm: 800 };
+const FIGURE_WORDS = new Map([
+  ['Height', 'high'],
+  ['Length', 'long'],
+  ['Elevation', 'elevation'],
+]);
+
+export const ACCESS_KINDS: Record<AccessPoint['kind'], string> = {
+  trailhead: 'Trailhead',
+  entrance: 'Entrance',
+  parking: 'Parking',
+  'visitor-centre': 'Visitor center',
+};
 
 /** "Landmark · Natural arch", or "City". */
-export const kickerOf = ({ place: { category, kind } }: ShownPlace) =>
+export const kickerOf = ({ category, kind }: Place) =>
   joinFacts(...new Set([category && CATEGORY_LABELS[category].one, kind]));
 
-export function distancesOf(
-  { place, distanceM, measuredFrom }: ShownPlace,
-  quest: Quest | undefined,
+/** "620 ft high". A figure that the map gives in words stays among the facts. */
+export function figureOf(place: Place, units: UnitSystem): string | undefined {
+  const fact = factsOf(place, units).find(
+    ({ label, value }) => FIGURE_WORDS.has(label) && /^[\d,.]+ \w+$/.test(value),
+  );
+  return fact && place.category ? `${fact.value} ${FIGURE_WORDS.get(fact.label)}` : undefined;
+}
+
+export const nameOfAccess = ({ name, kind }: AccessPoint) =>
+  name ? isolate(name) : `the ${ACCESS_KINDS[kind].toLowerCase()}`;
+
+/** Where Directions lead, and why. `hasDeclined`: the user passed over the parking. */
+export function describeTarget(
+  place: PlaceInState,
+  lookup: ParkingLookup | undefined,
+  hasDeclined: boolean,
   units: UnitSystem,
 ) {
-  if (quest && 'offRouteM' in place) {
-    return [
-      { label: 'Off route', value: formatDistance(place.offRouteM, units) },
-      { label: 'Along route', value: formatMarker(place.alongRouteM, quest.routeDistanceM, units) },
-    ];
+  if (!lookup || lookup.status === 'finding')
+    return { title: 'Looking for parking', message: 'Directions lead to a trailhead or lot if one is mapped.' };
+  if (lookup.status === 'known' && lookup.access) {
+    const { access } = lookup;
+    const gapM = distanceM(place, access);
+    const gap = gapM >= 100 && !place.guide?.isApproximate && `${formatDistance(gapM, units)} from the place`;
+    return {
+      title: `Directions lead to ${nameOfAccess(access)}`,
+      message: joinFacts(ACCESS_KINDS[access.kind], gap),
+    };
   }
-  const awayM = distanceM ?? ('offRouteM' in place ? place.offRouteM : undefined);
-  const label = measuredFrom ? `From ${measuredFrom}` : 'Distance';
-  return awayM === undefined ? [] : [{ label, value: formatDistance(awayM, units) }];
+  if (place.guide?.isApproximate)
+    return { title: 'Directions go by name', message: 'Check the place that your maps app finds.' };
+  const title = 'Directions lead to the place itself';
+  if (lookup.status === 'failed') return { title, message: 'Parking could not be checked.' };
+  if (place.guide?.effort === 'roadside') return { title, message: 'You can drive up to it.' };
+  if (hasDeclined) return { title, message: 'It may be far from a road.' };
+  const absence = lookup.status === 'known' ? 'No parking is mapped' : 'No parking is known';
+  return { title, message: `${absence}, and it may be far from a road.` };
 }
+
+/** The road to a place, in words. Null travel means that no road is known. */
+export function describeRoad(travel: RoadTravel | null, isDetour: boolean, units: UnitSystem) {
+  if (!travel)
+    return {
+      title: 'No known road',
+      message: 'It may be across water, up a small road, or behind a road that closes for the season.',
+    };
+  const { durationS, gapM, source, hasFerry } = travel;
+  const [time, length] = [formatMinutes(Math.max(60, durationS)), formatWholeDistance(travel.distanceM, units)];
+  const isOnTheWay = isDetour && durationS < 30;
+  const gap = gapM > NOTABLE_GAP_M[source] && formatDistance(gapM, units);
+  const remarks = [
+    isOnTheWay && 'It adds no driving to your route',
+    !isOnTheWay && (isDetour ? `${length} more than your route` : `${length} by road`),
+    hasFerry && 'It takes a ferry',
+    gap && (source === 'atlas' ? `The last ${gap} are estimated` : `The road ends ${gap} short of it`),
+  ];
+  const about = source === 'atlas' ? 'About ' : '';
+  return {
+    title: isOnTheWay ? 'On the way' : `${about}${time} ${isDetour ? 'of extra driving' : 'to drive there'}`,
+    message: `${remarks.filter(Boolean).join('. ')}.`,
+  };
+}
+
+/** "Near Glenwood Springs, Colorado" */
+export function whereabouts({ state }: PlaceInState, town: Town | null | undefined): string | null {
+  return town ? `Near ${nameAndState(town)}` : state;
+}
+
+/** The facts to list, and those that are links. */
+export function detailsOf(place: PlaceInState, town: Town | null | undefined, units: UnitSystem) {
+  const known = factsOf(place, units);
+  const townName = town && (town.state === place.state ? town.name : nameAndState(town));
+  const facts: Fact[] = [
+    ...known.filter(({ url }) => !url),
+    ...(town
+      ? [{ label: 'Nearest town', value: joinFacts(townName, formatDistance(distanceM(place, town), units)) }]
+      : []),
+    { label: 'State', value: stateOf(place) },
+  ];
+  return { facts, linked: known.flatMap(({ url, ...fact }) => (url ? { ...fact, url } : [])) };
+}
+
+/** Parking that is not the guide's own comes from OpenStreetMap. */
+export const parkingCredit = ({ guide }: Place, access: AccessPoint | null | undefined): Credited[] =>
+  access && !guide?.driveTo ? [{ source: 'osm' }] : [];

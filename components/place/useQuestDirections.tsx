@@ -14,11 +14,11 @@ import { HandOffNotice } from './HandOffNotice';
 import { useMapsApp } from './useMapsApp';
 
 /** Directions to stops of the open Quest, on its chosen road. The screen renders `notice`. */
-export function useQuestDirections(quest: Quest) {
+export function useQuestDirections(quest: Quest | undefined) {
   const app = useApp();
   const queries = useQueryClient();
-  const line = useStore(app.quests.store, ({ open }) => (open?.id === quest.id ? open.line : undefined));
-  const isAhead = quest.status !== 'completed';
+  const line = useStore(app.quests.store, ({ open }) => (open && open.id === quest?.id ? open.line : undefined));
+  const isAhead = quest !== undefined && quest.status !== 'completed';
   const { fix } = usePosition({ enabled: isAhead });
 
   function courseQuery(request: CourseRequest) {
@@ -30,7 +30,7 @@ export function useQuestDirections(quest: Quest) {
   }
 
   const { open, pending, opened, dismiss, dialog } = useMapsApp((request: DriveRequest) =>
-    prepareDrive(app, quest.id, request, (course) => queries.fetchQuery(courseQuery(course))),
+    prepareDrive(app, quest?.id, request, (course) => queries.fetchQuery(courseQuery(course))),
   );
 
   // The likeliest taps are worked out beforehand: a browser opens a link only just after one.
@@ -42,14 +42,15 @@ export function useQuestDirections(quest: Quest) {
       void queries.prefetchQuery(courseQuery(course));
     }
   });
-  useEffect(() => getReady(), [line, quest.stops, quest.startDate, fix]);
+  useEffect(() => getReady(), [line, quest?.stops, quest?.startDate, fix]);
 
   // A stop that was added with no connection gets its parking now.
   const lookUpNext = useEffectEvent(() => {
+    if (!isAhead) return;
     for (const stopId of remainingRun(quest).slice(0, app.directions.waypointLimit + 1))
       void app.quests.lookUpStop(quest.id, stopId);
   });
-  useEffect(() => lookUpNext(), [quest.id]);
+  useEffect(() => lookUpNext(), [quest?.id]);
 
   const message = opened && describeDrive(opened);
   return {

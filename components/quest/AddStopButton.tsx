@@ -33,10 +33,12 @@ interface AddStopButtonProps {
   compact?: boolean;
   /** Small in a row, regular on the place's own page. */
   size?: 'small' | 'regular';
+  /** The screen's main button, which takes its share of the bar. */
+  isMain?: boolean;
 }
 
 /** Adds the place or removes its stop, so its screen needs `StopUndo`. Hidden without a Quest that can change. */
-export function AddStopButton({ questId, place, compact = false, size = 'small' }: AddStopButtonProps) {
+export function AddStopButton({ questId, place, compact = false, size = 'small', isMain }: AddStopButtonProps) {
   const styles = useStyles();
   const { quests } = useApp();
   const [outcome, setOutcome] = useState<AddOutcome>('added');
@@ -64,7 +66,7 @@ export function AddStopButton({ questId, place, compact = false, size = 'small' 
   const kind = stopId ? 'plain' : 'outlined';
 
   return (
-    <View style={stopId !== undefined && styles.added}>
+    <View style={[stopId !== undefined && styles.added, isMain && styles.main]}>
       {compact ? (
         <RowButton
           icon={stopId ? 'checkmark-circle' : 'add-circle-outline'}
@@ -74,7 +76,7 @@ export function AddStopButton({ questId, place, compact = false, size = 'small' 
         />
       ) : (
         <ActionButton
-          kind={kind}
+          kind={isMain && !stopId ? 'solid' : kind}
           size={size}
           icon={stopId || !isInRow ? icon : undefined}
           label={stopId ? verb : verb + where}
@@ -91,5 +93,6 @@ export function AddStopButton({ questId, place, compact = false, size = 'small' 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   // One width for both labels, so that adding a stop never rewraps the row.
   inRow: { minWidth: 82, paddingHorizontal: space.xs, gap: space.xxs },
+  main: { flexGrow: 1, flexBasis: 112 },
   added: { borderRadius: radius.button, backgroundColor: colors.clayWash },
 }));

@@ -25,15 +25,18 @@ export function createDirections({ openUrl, platform, osVersion, clock }: Depend
     return false;
   }
 
+  /** Opens the first of the links that any app takes. False when nothing opens. */
+  function openLink(links: readonly string[]): Promise<boolean> {
+    if (!latest || latest.link !== links[0] || Math.abs(clock.now() - latest.at) >= SAME_TAP_MS)
+      latest = { link: links[0], at: clock.now(), opening: openFirst(links) };
+    return latest.opening;
+  }
+
   return {
     phone,
     waypointLimit: waypointLimit(phone),
-    /** Opens the maps app for a drive through the points. False when nothing opens. */
-    open(points: readonly Target[]): Promise<boolean> {
-      const links = drivingLinks(phone, points);
-      if (!latest || latest.link !== links[0] || Math.abs(clock.now() - latest.at) >= SAME_TAP_MS)
-        latest = { link: links[0], at: clock.now(), opening: openFirst(links) };
-      return latest.opening;
-    },
+    openLink,
+    /** Opens the maps app for a drive through the points. */
+    open: (points: readonly Target[]) => openLink(drivingLinks(phone, points)),
   };
 }

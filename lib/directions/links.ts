@@ -60,10 +60,11 @@ export function drivingLinks(phone: Phone, points: readonly Target[]): string[] 
 export const shareLink = (target: Target) =>
   `https://www.google.com/maps/search/?api=1&query=${textOf(target)}`;
 
-/** The maps app's own page for a named place, which has its photos and reviews. */
-export const listingLink = ({ platform }: Phone, target: Required<Target>) =>
-  platform === 'ios'
-    ? `https://maps.apple.com/?q=${textOf(target)}&sll=${latLonText(target)}`
-    : shareLink(target);
+/** The maps app's own page for a place, with its photos and reviews. The position tells namesakes apart. */
+export function listingLinks({ platform }: Phone, target: Target): string[] {
+  const [text, position] = [textOf(target), latLonText(target)];
+  if (platform === 'ios') return [`https://maps.apple.com/?q=${text}&sll=${position}`, shareLink(target)];
+  return platform === 'android' ? [`geo:${position}?q=${text}`, shareLink(target)] : [shareLink(target)];
+}
 
 export const webSearchLink = (text: string) => `https://www.google.com/search?q=${encoded(text)}`;

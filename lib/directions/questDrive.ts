@@ -1,7 +1,7 @@
 import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
 import { MAX_FIX_AGE_MS } from '@/lib/position/currentLocation';
 import type { PositionStore } from '@/lib/position/position';
-import { selectQuest, type Quests } from '@/lib/quest/quests';
+import type { Quests } from '@/lib/quest/quests';
 import type { Quest } from '@/lib/quest/types';
 import type { RoadStop } from '@/lib/roads/types';
 import type { Clock } from '@/lib/time/clock';
@@ -57,20 +57,20 @@ async function whereabouts({ position, clock }: Dependencies): Promise<Whereabou
 /** The next link for a run of the open Quest. `plan` is `planCourse`, or its remembered answer. */
 export async function prepareDrive(
   dependencies: Dependencies,
-  questId: string,
+  questId: string | undefined,
   request: DriveRequest,
   plan: (course: CourseRequest) => Promise<CoursePoint[]>,
 ): Promise<QuestDrive> {
   const { quests, directions } = dependencies;
   const limit = directions.waypointLimit;
-  const settling = request.run.slice(0, limit + 1).map((stopId) => quests.settleStop(questId, stopId));
+  const settling = request.run.slice(0, limit + 1).map((id) => questId && quests.settleStop(questId, id));
   const [phone] = await Promise.all([whereabouts(dependencies), ...settling]);
 
   const state = quests.store.getState();
-  const quest = selectQuest(questId)(state);
+  const quest = state.all.find(({ id }) => id === questId);
   if (!quest) return { points: [], rest: null, request, hasLostRoad: false };
   // With its route unread, a Quest's outline still puts the vias in order.
-  const line = state.open?.id === questId ? state.open.line : lineOf({ geometry: quest.outline });
+  const line = state.open?.id === quest.id ? state.open.line : lineOf({ geometry: quest.outline });
   const { course, behindM } = courseFor(quest, line, request, phone, limit);
   const [planned] = await Promise.allSettled([plan(course)]);
   const hasLostRoad = planned.status === 'rejected';

@@ -80,8 +80,8 @@ export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) 
     },
     /** The best places of a scope whatever the filter, and those folded under them, without detours. */
     best: (scope: Scope) => select({ scope, filter: NO_FILTER }),
-    async bestWithDetours(scope: Scope): Promise<Discovery[]> {
-      const { discoveries } = select({ scope, filter: NO_FILTER });
+    async bestWithDetours(scope: Scope, filter = NO_FILTER): Promise<Discovery[]> {
+      const { discoveries } = select({ scope, filter });
       await learnDetours(discoveries);
       return withDetours(discoveries);
     },

@@ -173,7 +173,7 @@ export function searchPlaces(options: SearchOptions) {
     settled,
     best: knowledge.best,
     /** The best places in scope whatever the filter, each with its detour. */
-    candidates: () => reading.then(() => knowledge.bestWithDetours(query.scope)),
+    candidates: (filter?: Filter) => reading.then(() => knowledge.bestWithDetours(query.scope, filter)),
     /** Asks again for just the ground that is missing. */
     retry: () => restart(),
     /** What is known answers at once; only new ground or categories are asked for. */

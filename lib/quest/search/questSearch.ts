@@ -127,7 +127,7 @@ export function createQuestSearch({ quests, repository, guide, roads, clock }: D
       store.setState({ filter });
       followed?.search.setFilter(filter);
     },
-    /** The open Quest's best places whatever the filter, each with its detour. It does not wait for a server. */
-    candidates: async (): Promise<Discovery[]> => (await followed?.search.candidates()) ?? [],
+    /** The open Quest's best places, by default unfiltered, each with its detour. It does not wait for a server. */
+    candidates: async (filter?: Filter): Promise<Discovery[]> => (await followed?.search.candidates(filter)) ?? [],
   };
 }
