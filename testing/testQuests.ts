@@ -91,6 +91,7 @@ export function createQuestDevice(values = new Map<string, string>()) {
     const find = (id: string) => selectQuest(id)(quests.store.getState());
     return {
       records,
+      places,
       quests,
       find,
       used: () => settings.store.getState().freeQuestStartsUsed,

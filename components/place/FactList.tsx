@@ -11,7 +11,12 @@ import { RowCard, Section } from './Section';
 function Coordinates({ lat, lon }: LatLon) {
   const styles = useStyles();
   const text = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-  const { mutate: copy, data: isCopied, isIdle, isPending } = useMutation({ mutationFn: () => setStringAsync(text) });
+  const {
+    mutate: copy,
+    data: isCopied,
+    isIdle,
+    isPending,
+  } = useMutation({ mutationFn: () => setStringAsync(text) });
   const outcome = isCopied ? 'Copied' : 'Could not copy';
   return (
     <Pressable

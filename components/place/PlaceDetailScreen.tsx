@@ -113,7 +113,13 @@ function PlaceDetail({ shown }: { shown: ShownPlace }) {
           onPressOther={(other) => openPlaceDetail({ place: other, questId })}
         />
       }
-      shown={[place, ...others, ...roads, ...(route ? [route] : []), ...parkingCredit(place, accessIn(lookup))]}
+      shown={[
+        place,
+        ...others,
+        ...roads,
+        ...(route ? [route] : []),
+        ...parkingCredit(place, accessIn(lookup)),
+      ]}
       corner={<ShareButton place={place} target={target} access={accessIn(lookup)} />}
       buttons={buttons}
       toast={

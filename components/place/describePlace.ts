@@ -50,7 +50,10 @@ export function describeTarget(
   units: UnitSystem,
 ) {
   if (!lookup || lookup.status === 'finding')
-    return { title: 'Looking for parking', message: 'Directions lead to a trailhead or lot if one is mapped.' };
+    return {
+      title: 'Looking for parking',
+      message: 'Directions lead to a trailhead or lot if one is mapped.',
+    };
   if (lookup.status === 'known' && lookup.access) {
     const { access } = lookup;
     const gapM = distanceM(place, access);
@@ -78,7 +81,10 @@ export function describeRoad(travel: RoadTravel | null, isDetour: boolean, units
       message: 'It may be across water, up a small road, or behind a road that closes for the season.',
     };
   const { durationS, gapM, source, hasFerry } = travel;
-  const [time, length] = [formatMinutes(Math.max(60, durationS)), formatWholeDistance(travel.distanceM, units)];
+  const [time, length] = [
+    formatMinutes(Math.max(60, durationS)),
+    formatWholeDistance(travel.distanceM, units),
+  ];
   const isOnTheWay = isDetour && durationS < 30;
   const gap = gapM > NOTABLE_GAP_M[source] && formatDistance(gapM, units);
   const remarks = [

@@ -17,7 +17,9 @@ import { useMapsApp } from './useMapsApp';
 export function useQuestDirections(quest: Quest | undefined) {
   const app = useApp();
   const queries = useQueryClient();
-  const line = useStore(app.quests.store, ({ open }) => (open && open.id === quest?.id ? open.line : undefined));
+  const line = useStore(app.quests.store, ({ open }) =>
+    open && open.id === quest?.id ? open.line : undefined,
+  );
   const isAhead = quest !== undefined && quest.status !== 'completed';
   const { fix } = usePosition({ enabled: isAhead });
 

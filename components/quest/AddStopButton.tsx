@@ -38,7 +38,13 @@ interface AddStopButtonProps {
 }
 
 /** Adds the place or removes its stop, so its screen needs `StopUndo`. Hidden without a Quest that can change. */
-export function AddStopButton({ questId, place, compact = false, size = 'small', isMain }: AddStopButtonProps) {
+export function AddStopButton({
+  questId,
+  place,
+  compact = false,
+  size = 'small',
+  isMain,
+}: AddStopButtonProps) {
   const styles = useStyles();
   const { quests } = useApp();
   const [outcome, setOutcome] = useState<AddOutcome>('added');

@@ -1,11 +1,14 @@
 import type { Scope } from '@/lib/discovery/types';
-import type { Place, Route } from '@/lib/places/types';
+import type { AccessPoint, Place, Route } from '@/lib/places/types';
 
 import type { Trip } from './trip';
 
 /** A stop that comes along from an earlier Quest or a file. */
 export interface PlannedStop {
   place: Place;
+  /** Where Navigate leads, as on a Quest's stop. */
+  access?: AccessPoint | null;
+  declinedAccess?: AccessPoint;
   stayS?: number;
   note?: string;
 }

@@ -11,7 +11,7 @@ import type { Quest, Stop } from './types';
 /** On a road driven twice a stop keeps the pass that it had, or else takes the next after the stop before it. */
 function measureStops(planned: readonly PlannedStop[], route: Route, newId: () => string): Stop[] {
   let previousM = 0;
-  return planned.map(({ place, stayS, note }) => {
+  return planned.map(({ place, access, declinedAccess, stayS, note }) => {
     const earlierM = 'alongRouteM' in place ? Number(place.alongRouteM) : undefined;
     const measured = measureOnPass({ state: null, ...place }, route, (alongM) =>
       earlierM === undefined
@@ -19,7 +19,8 @@ function measureStops(planned: readonly PlannedStop[], route: Route, newId: () =
         : Math.abs(alongM - earlierM),
     );
     previousM = measured.alongRouteM;
-    return { ...newStop(newId(), measured), stayS, note };
+    const target = access === undefined ? {} : { access, declinedAccess };
+    return { ...newStop(newId(), measured), ...target, stayS, note };
   });
 }
 

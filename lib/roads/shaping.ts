@@ -1,18 +1,25 @@
-import { greatest, least, pairs, sum } from 'd3-array';
+import { greatest, group, least, pairs, range, sort, sum } from 'd3-array';
 
 import { toLatLon, type LatLon, type Position } from '../geo/point';
-import { chunkPath } from './chunkedPath';
+import { chunkPath, type ChunkedPath } from './chunkedPath';
 import { fastestWay } from './fastest';
 import { arcsFrom, Flag, hasFlag, type Graph } from './graph';
-import { matchLine, type Span } from './match';
+import { matchLine, ON_LINE_M, unmatchedStretches, type Match } from './match';
 import { edgePart, snapToEdge, type Snap } from './shape';
 import { snapTogether } from './snap';
 import type { RoadOptions } from './types';
-import { edgesOf } from './way';
 import { monthWeights } from './weights';
 
 interface Waypoint extends Snap {
   alongM: number;
+}
+
+/** A stretch of the path on one edge, whose middle lies at `fraction` of that edge. */
+interface Span {
+  edge: number;
+  fraction: number;
+  fromM: number;
+  toM: number;
 }
 
 /** The share of a path that the fastest way may miss. */
@@ -24,9 +31,25 @@ const TRIED_AT = [0.5, 0.25, 0.75];
 /** On a shorter edge, the maps app could take a waypoint for one on the crossing road. */
 const LEAST_EDGE_M = 400;
 const OFF_FREEWAY_M = 250;
+const END_PIECE_M = 5000;
 const NO_WAYPOINT = Flag.divided | Flag.freeway | Flag.ferry | Flag.ramp;
 
 const lengthOf = (spans: Span[]) => sum(spans, ({ fromM, toM }) => toM - fromM);
+
+/** A match leaves out the edges that the path begins and ends on, and in the mountains one can be sixty miles long. */
+function spansOf(graph: Graph, path: ChunkedPath, match: Match, ends: Snap[]): Span[] {
+  const pieces = unmatchedStretches(match, path.lengthM)
+    .filter(({ fromM, toM }) => fromM === 0 || toM === path.lengthM)
+    .flatMap((stretch) =>
+      range(stretch.fromM, stretch.toM, END_PIECE_M).flatMap((fromM) => {
+        const toM = Math.min(stretch.toM, fromM + END_PIECE_M);
+        const snaps = ends.map(({ edge }) => snapToEdge(graph, edge, path.pointAt((fromM + toM) / 2)));
+        const { edge, fraction, gapM } = least(snaps, (snap) => snap.gapM)!;
+        return gapM <= ON_LINE_M ? { edge, fraction, fromM, toM } : [];
+      }),
+    );
+  return sort([...pieces, ...match.spans.map((span) => ({ ...span, fraction: 0.5 }))], ({ fromM }) => fromM);
+}
 
 function waypointOn(graph: Graph, edge: number, fraction: number, alongM: number): Waypoint {
   return { ...snapToEdge(graph, edge, toLatLon(edgePart(graph, edge, fraction, 1)[0]!)), alongM };
@@ -40,8 +63,8 @@ function waypointsFor(graph: Graph, stretch: Span[]): Waypoint[] {
   const takesWaypoint = (edge: number) =>
     !hasFlag(graph, edge, NO_WAYPOINT) && graph.metres[edge]! >= LEAST_EDGE_M;
   const stretchM = lengthOf(stretch);
-  const sites = stretch.flatMap(({ edge, fromM, toM }) => {
-    if (takesWaypoint(edge)) return { edge, fraction: 0.5, alongM: (fromM + toM) / 2, handicapM: 0 };
+  const sites = stretch.flatMap(({ edge, fraction, fromM, toM }) => {
+    if (takesWaypoint(edge)) return { edge, fraction, alongM: (fromM + toM) / 2, handicapM: 0 };
     return sideArcs(graph, edge)
       .filter((arc) => takesWaypoint(arc >> 1) && graph.roadName[arc >> 1] !== 0)
       .map((arc) => ({
@@ -79,18 +102,20 @@ export async function findShapingPoints(
   const [start, end] =
     (await snapTogether(graph, [path.pointAt(0), path.pointAt(path.lengthM)], options)) ?? [];
   if (!start || !end) return [];
-  const { spans } = await matchLine(graph, path, signal);
+  const spans = spansOf(graph, path, await matchLine(graph, path, signal), [start, end]);
   const weights = monthWeights(graph, month, [...new Set(spans.map(({ edge }) => graph.season[edge]!))]);
 
   /** The stretches of the path that the fastest way through the points misses. */
   async function straysOf(points: Waypoint[]): Promise<Span[][]> {
     const strays: Span[][] = [];
     for (const [from, to] of pairs(points)) {
-      const driven = edgesOf((await fastestWay({ graph, weights, signal }, from, to)) ?? []);
+      const steps = group((await fastestWay({ graph, weights, signal }, from, to)) ?? [], ({ edge }) => edge);
+      const isDriven = ({ edge, fraction }: Span) =>
+        steps.get(edge)?.some((step) => (step.from - fraction) * (step.to - fraction) <= 0);
       strays.push([]);
       for (const span of spans) {
         if (span.fromM < from.alongM || span.toM > to.alongM) continue;
-        if (!driven.has(span.edge)) strays[strays.length - 1]!.push(span);
+        if (!isDriven(span)) strays[strays.length - 1]!.push(span);
         else if (strays[strays.length - 1]!.length > 0) strays.push([]);
       }
     }

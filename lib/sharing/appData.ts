@@ -1,7 +1,7 @@
 // What `questToGpx` writes for this app alone. Anyone can edit a file, so it is checked like any outside data.
 import { z } from 'zod';
 
-import { placeSchema } from '@/lib/places/placeSchema';
+import { accessSchema, placeSchema } from '@/lib/places/placeSchema';
 import { routeSchema } from '@/lib/places/route';
 import { questSchema } from '@/lib/quest/types';
 import { MAX_VIAS } from '@/lib/roads/types';
@@ -9,11 +9,8 @@ import { MAX_VIAS } from '@/lib/roads/types';
 const MAX_STAY_S = 30 * 24 * 3600;
 const MAX_DRIVE = { metres: 20_000_000, seconds: 100 * 24 * 3600 };
 
-const spotSchema = z.object({
-  label: z.string().min(1).max(200),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
+const point = { lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) };
+const spotSchema = z.object({ ...point, label: z.string().min(1).max(200) });
 
 /** Undefined when the data is absent, damaged or too large: the file's plain GPX then stands alone. */
 function readerOf<T>(schema: z.ZodType<T>, maxBytes: number) {
@@ -48,6 +45,10 @@ export const readTripData = readerOf(
 export const readStopData = readerOf(
   z.object({
     stayS: z.number().min(0).max(MAX_STAY_S).optional(),
+    /** The place's own position, where the waypoint is at its parking. */
+    pin: z.object(point).optional(),
+    access: accessSchema.extend(point).nullable().optional(),
+    declinedAccess: accessSchema.extend(point).optional(),
     place: placeSchema
       .omit({ name: true, lat: true, lon: true })
       .extend(

@@ -1,6 +1,7 @@
 import { greatest, greatestIndex } from 'd3-array';
 import simplify from 'simplify-js';
 
+import { targetOf } from '@/lib/directions/target';
 import { countOf } from '@/lib/format/text';
 import { latLonText } from '@/lib/geo/coordinatesText';
 import { distanceM, toPosition, type LatLon } from '@/lib/geo/point';
@@ -58,6 +59,8 @@ function spotAt(states: StateAtlas, { lat, lon }: LatLon, name = ''): Spot {
   return { lat, lon, label: label ?? latLonText({ lat, lon }) };
 }
 
+const UNMOVED_M = 5;
+
 function toStops(states: StateAtlas, waypoints: readonly FileShape[]): PlannedStop[] {
   if (waypoints.length > MAX_STOPS)
     throw new FileRefusal(
@@ -78,8 +81,12 @@ function toStops(states: StateAtlas, waypoints: readonly FileShape[]): PlannedSt
     const place = { ...plain, state: states.stateAt({ lat, lon }), ...own?.place, name: label, lat, lon };
     const id = ids.has(place.id) ? `${plain.id}/${position}` : place.id;
     ids.add(id);
+    const { pin, access, declinedAccess } = own ?? {};
+    const written = pin && { place: { ...place, id, ...pin }, access, declinedAccess };
+    // A waypoint that another app has moved is a place where it now stands.
+    const isUnmoved = written && distanceM(targetOf(written), { lat, lon }) <= UNMOVED_M;
     return {
-      place: { ...place, id },
+      ...(isUnmoved ? written : { place: { ...place, id }, access: own && null }),
       stayS: own?.stayS,
       note: shorten(note.trim(), MAX_STOP_NOTE) || undefined,
     };

@@ -1,3 +1,4 @@
+import { targetOf } from '@/lib/directions/target';
 import { toLatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { creditsFor } from '@/lib/places/credits';
@@ -18,13 +19,18 @@ export function questToGpx(quest: PlanSource, route: Route): string {
     credit: creditsFor([route, ...stops.map(({ place }) => place)]).join('. '),
     segments: [path.map(toLatLon)],
     appData: { start, vias, destination, startDate, rangeMiles, categories, lengthM, routeFacts },
-    waypoints: stops.map(({ place: { name, lat, lon, ...place }, note, stayS }) => ({
-      name,
-      lat,
-      lon,
-      type: place.kind,
-      description: note,
-      appData: { place, stayS },
-    })),
+    waypoints: stops.map(({ place: whole, access, declinedAccess, note, stayS }) => {
+      const { name, lat, lon, ...place } = whole;
+      // A GPS unit drives to the waypoint, so it stands where Navigate leads.
+      const target = targetOf({ place: { state: null, ...whole }, access });
+      return {
+        name,
+        lat: target.lat,
+        lon: target.lon,
+        type: place.kind,
+        description: note,
+        appData: { place, stayS, pin: { lat, lon }, access, declinedAccess },
+      };
+    }),
   });
 }

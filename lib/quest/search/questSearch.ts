@@ -128,6 +128,7 @@ export function createQuestSearch({ quests, repository, guide, roads, clock }: D
       followed?.search.setFilter(filter);
     },
     /** The open Quest's best places, by default unfiltered, each with its detour. It does not wait for a server. */
-    candidates: async (filter?: Filter): Promise<Discovery[]> => (await followed?.search.candidates(filter)) ?? [],
+    candidates: async (filter?: Filter): Promise<Discovery[]> =>
+      (await followed?.search.candidates(filter)) ?? [],
   };
 }
