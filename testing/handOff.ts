@@ -34,8 +34,14 @@ export interface Drive {
 }
 
 /** A Quest on each of the atlas's routes through the spots, with the named guide places as its stops. */
-export async function drivesThrough(spots: readonly Spot[], stopIds: readonly string[] = []): Promise<Drive[]> {
-  const routes = (await bundledRoads.routes(spots, JULY)).map((route): Route => ({ ...route, source: 'atlas' }));
+export async function drivesThrough(
+  spots: readonly Spot[],
+  stopIds: readonly string[] = [],
+): Promise<Drive[]> {
+  const routes = (await bundledRoads.routes(spots, JULY)).map((route): Route => ({
+    ...route,
+    source: 'atlas',
+  }));
   const stops = stopIds.map((id) => ({ place: bundledGuide.all().find((place) => place.id === id)! }));
   const trip = { start: spots[0]!, vias: spots.slice(1, -1), destination: spots.at(-1)! };
   return routes.map((route, chosenRoute) => {
@@ -51,7 +57,9 @@ export function seededTrips(count: number, seed: number): [Spot, Spot][] {
     .filter(({ guide }) => guide.effort === 'roadside')
     .map(({ lat, lon, name }) => ({ lat, lon, label: name }));
   const place = fc.noBias(fc.nat(places.length - 1)).map((index) => places[index]!);
-  const trip = fc.tuple(place, place).filter(([a, b]) => distanceM(a, b) > 100_000 && distanceM(a, b) < 800_000);
+  const trip = fc
+    .tuple(place, place)
+    .filter(([a, b]) => distanceM(a, b) > 100_000 && distanceM(a, b) < 800_000);
   return fc.sample(trip, { numRuns: count, seed });
 }
 

@@ -9,7 +9,7 @@ import { isOutdoors } from '@/lib/places/place';
 import type { RoadTravel } from '@/lib/quest/detour';
 import type { Quest, Stop } from '@/lib/quest/types';
 
-import { describeRoad, describeTarget, nameOfAccess } from './describePlace';
+import { describeRoad, describeTarget, isApart, nameOfAccess } from './describePlace';
 import { InfoRow } from './InfoRow';
 import type { ShownPlace } from './openPlaceDetail';
 import { RowCard, Section } from './Section';
@@ -52,7 +52,7 @@ export function GettingThere({ shown, quest, stop, travel, parking, onDriveToPla
     if (lookup?.status === 'failed') return { label: 'Check again', onPress: lookUp };
     const declined = stop?.declinedAccess;
     const access = declined ?? accessIn(lookup);
-    if (!access || (stop && quest?.status === 'completed')) return undefined;
+    if (!access || !isApart(place, access) || (stop && quest?.status === 'completed')) return undefined;
     return {
       label: `Drive to ${declined ? nameOfAccess(declined) : 'the place itself'}`,
       onPress() {

@@ -34,7 +34,7 @@ export function PlaceMap({ place, line, others, onPressOther }: PlaceMapProps) {
       label={`Map of ${place.name}`}
       selectedPlaceId={place.id}
       chosenRoute={0}
-      onPressPlace={press}
+      onPressPlace={others.length > 0 ? press : undefined}
       {...frame}
       {...pins}
     />

@@ -11,13 +11,12 @@ import type { Effort } from '@/lib/places/types';
 import { figureOf, kickerOf } from './describePlace';
 import { InfoRow } from './InfoRow';
 
-const EFFORT_ICONS: Record<Effort, IconName> = {
+const EFFORT_ICONS: Record<Exclude<Effort, 'permit'>, IconName> = {
   roadside: 'car-outline',
   walk: 'walk-outline',
   hike: 'footsteps-outline',
   'long-hike': 'footsteps-outline',
   boat: 'boat-outline',
-  permit: 'document-text-outline',
 };
 
 function Badge({ mark, label, isAccent }: { mark: ReactNode; label: string; isAccent?: boolean }) {
@@ -38,6 +37,8 @@ export function WhyGo({ place, where }: { place: PlaceInState; where: string | n
   const { name, category, guide } = place;
   const figure = figureOf(place, useUnits());
   const warning = warningOf(place);
+  // A permit is told by the warning.
+  const effort = guide?.effort === 'permit' ? undefined : guide?.effort;
   const markOf = (icon: IconName) => <Icon name={icon} size={16} color="inkSoft" />;
   return (
     <>
@@ -65,7 +66,7 @@ export function WhyGo({ place, where }: { place: PlaceInState; where: string | n
       {(guide || figure) && (
         <View style={styles.badges}>
           {guide && <Badge isAccent mark={<TierMark tier={guide.tier} />} label={TIER_WORDS[guide.tier]} />}
-          {guide && <Badge mark={markOf(EFFORT_ICONS[guide.effort])} label={EFFORT_WORDS[guide.effort]} />}
+          {effort && <Badge mark={markOf(EFFORT_ICONS[effort])} label={EFFORT_WORDS[effort]} />}
           {figure && <Badge mark={null} label={figure} />}
         </View>
       )}

@@ -42,6 +42,9 @@ export function figureOf(place: Place, units: UnitSystem): string | undefined {
 export const nameOfAccess = ({ name, kind }: AccessPoint) =>
   name ? isolate(name) : `the ${ACCESS_KINDS[kind].toLowerCase()}`;
 
+/** Any nearer, the maps app ends the drive at the same spot for both. */
+export const isApart = (place: Place, access: AccessPoint) => distanceM(place, access) >= 100;
+
 /** Where Directions lead, and why. `hasDeclined`: the user passed over the parking. */
 export function describeTarget(
   place: PlaceInState,
@@ -56,11 +59,11 @@ export function describeTarget(
     };
   if (lookup.status === 'known' && lookup.access) {
     const { access } = lookup;
-    const gapM = distanceM(place, access);
-    const gap = gapM >= 100 && !place.guide?.isApproximate && `${formatDistance(gapM, units)} from the place`;
+    const gap =
+      !place.guide?.isApproximate && `${formatDistance(distanceM(place, access), units)} from the place`;
     return {
       title: `Directions lead to ${nameOfAccess(access)}`,
-      message: joinFacts(ACCESS_KINDS[access.kind], gap),
+      message: joinFacts(ACCESS_KINDS[access.kind], isApart(place, access) ? gap : 'at the place'),
     };
   }
   if (place.guide?.isApproximate)
@@ -88,7 +91,7 @@ export function describeRoad(travel: RoadTravel | null, isDetour: boolean, units
   const isOnTheWay = isDetour && durationS < 30;
   const gap = gapM > NOTABLE_GAP_M[source] && formatDistance(gapM, units);
   const remarks = [
-    isOnTheWay && 'It adds no driving to your route',
+    isOnTheWay && 'Your route passes it',
     !isOnTheWay && (isDetour ? `${length} more than your route` : `${length} by road`),
     hasFerry && 'It takes a ferry',
     gap && (source === 'atlas' ? `The last ${gap} are estimated` : `The road ends ${gap} short of it`),

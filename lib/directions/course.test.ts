@@ -113,7 +113,9 @@ describe('vias', () => {
     const back = { ...stop.place, alongRouteM: drive.line.lengthM - stop.place.alongRouteM };
     const visited = { ...drive.quest, stops: [{ ...stop, place: back, outcome: 'visited' }] };
     const home = [point(DENVER)];
-    expect(await linked(drive, TO_THE_END, ANDROID, { ...eagle, heading: 260 })).toContainEqual(point(GLENWOOD));
+    expect(await linked(drive, TO_THE_END, ANDROID, { ...eagle, heading: 260 })).toContainEqual(
+      point(GLENWOOD),
+    );
     expect(await linked(drive, TO_THE_END, ANDROID, { ...eagle, heading: 80 })).toEqual(home);
     expect(await linked({ ...drive, quest: visited }, TO_THE_END, ANDROID, eagle)).toEqual(home);
   });

@@ -84,8 +84,14 @@ describe('a stop', () => {
     const id = await app.start();
     await app.add(id, 10);
     const position = { store: { getState: () => positionState }, currentFix };
-    const dependencies = { quests: app.quests, position, directions: { waypointLimit: 3 }, clock: device.clock };
-    const drive = (run, plan = async (course) => fixedPoints(course)) => prepareDrive(dependencies, id, { run }, plan);
+    const dependencies = {
+      quests: app.quests,
+      position,
+      directions: { waypointLimit: 3 },
+      clock: device.clock,
+    };
+    const drive = (run, plan = async (course) => fixedPoints(course)) =>
+      prepareDrive(dependencies, id, { run }, plan);
 
     /** Where Navigate, Navigate all, the shared text and the GPX file lead. */
     async function everyLink() {
@@ -94,7 +100,9 @@ describe('a stop', () => {
       const inText = /query=([\d.]+),([-\d.]+)/.exec(questToText(quest, route, 'imperial'));
       const inFile = /<wpt lat="([\d.]+)" lon="([-\d.]+)"/.exec(questToGpx(quest, route));
       const written = [inText, inFile].map(([, lat, lon]) => ({ lat: Number(lat), lon: Number(lon) }));
-      return [one.points[0], all.points[0], ...written].map(({ lat, lon }) => [lat, lon].map((n) => n.toFixed(5)).join());
+      return [one.points[0], all.points[0], ...written].map(({ lat, lon }) =>
+        [lat, lon].map((n) => n.toFixed(5)).join(),
+      );
     }
     return { app, id, drive, everyLink };
   }
