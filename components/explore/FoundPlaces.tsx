@@ -51,7 +51,7 @@ function FoundRow({ place, isSelected }: { place: SearchResult; isSelected: bool
       distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
       detail={describeResult(place)}
       selected={isSelected}
-      onPress={() => openPlaceDetail({ place, distanceM: awayM })}
+      onPress={() => openPlaceDetail({ place, distanceM: awayM, from: you ?? undefined })}
       action={
         isCramped ? (
           <IconButton icon="compass-outline" color="clayInk" label={label} onPress={lookAround} />

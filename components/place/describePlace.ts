@@ -90,6 +90,8 @@ export function describeRoad(travel: RoadTravel | null, isDetour: boolean, units
   ];
   const isOnTheWay = isDetour && durationS < 30;
   const gap = gapM > NOTABLE_GAP_M[source] && formatDistance(gapM, units);
+  // A server moves a place across the water onto the nearest road, which may be the route itself.
+  if (isOnTheWay && gap) return { title: 'No road to it', message: `The road ends ${gap} short of it.` };
   const remarks = [
     isOnTheWay && 'Your route passes it',
     !isOnTheWay && (isDetour ? `${length} more than your route` : `${length} by road`),

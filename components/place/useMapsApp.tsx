@@ -26,6 +26,8 @@ export function useMapsApp<Request, Drive extends Prepared>(prepare: (request: R
   const { mutate, isPending, variables } = useMutation({ mutationFn: prepare, throwOnError: true });
 
   async function send(drive: Drive) {
+    // Its stops were removed meanwhile.
+    if (drive.points.length === 0) return setLast(null);
     if (!mayOpenLink()) return setLast({ drive, outcome: 'blocked' });
     setLast({ drive, outcome: (await directions.open(drive.points)) ? 'opened' : 'failed' });
   }

@@ -1,5 +1,5 @@
-import { queryOptions, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
@@ -9,9 +9,18 @@ import { describeDrive } from '@/lib/directions/describeDrive';
 import { courseFor, prepareDrive, type DriveRequest } from '@/lib/directions/questDrive';
 import { remainingRun, type Run } from '@/lib/directions/run';
 import type { Quest } from '@/lib/quest/types';
+import type { Roads } from '@/lib/roads/types';
 
 import { HandOffNotice } from './HandOffNotice';
 import { useMapsApp } from './useMapsApp';
+
+function courseQuery(roads: Roads, request: CourseRequest) {
+  const { quest, from, isFastest } = request;
+  return queryOptions({
+    queryKey: ['course', quest.id, quest.routeIndex, quest.startDate, from, isFastest, fixedPoints(request)],
+    queryFn: ({ signal }) => planCourse(roads, request, signal),
+  });
+}
 
 /** Directions to stops of the open Quest, on its chosen road. The screen renders `notice`. */
 export function useQuestDirections(quest: Quest | undefined) {
@@ -23,28 +32,24 @@ export function useQuestDirections(quest: Quest | undefined) {
   const isAhead = quest !== undefined && quest.status !== 'completed';
   const { fix } = usePosition({ enabled: isAhead });
 
-  function courseQuery(request: CourseRequest) {
-    const { id, routeIndex, startDate } = request.quest;
-    return queryOptions({
-      queryKey: ['course', id, routeIndex, startDate, request.from, request.isFastest, fixedPoints(request)],
-      queryFn: () => planCourse(app.roads, request),
-    });
-  }
-
-  const { open, pending, opened, dismiss, dialog } = useMapsApp((request: DriveRequest) =>
-    prepareDrive(app, quest?.id, request, (course) => queries.fetchQuery(courseQuery(course))),
-  );
-
   // The likeliest taps are worked out beforehand: a browser opens a link only just after one.
-  const getReady = useEffectEvent(() => {
-    if (!line || !isAhead) return;
+  const likely = useMemo(() => {
+    if (!line || !isAhead) return [];
     const remaining = remainingRun(quest);
-    for (const run of [remaining.slice(0, 1), remaining]) {
+    const runs = remaining.length > 1 ? [remaining.slice(0, 1), remaining] : [remaining];
+    return runs.map((run) => {
       const { course } = courseFor(quest, line, { run }, fix, app.directions.waypointLimit);
-      void queries.prefetchQuery(courseQuery(course));
-    }
-  });
-  useEffect(() => getReady(), [line, quest?.stops, quest?.startDate, fix]);
+      return { ...courseQuery(app.roads, course), notifyOnChangeProps: [] };
+    });
+  }, [app, quest, line, fix, isAhead]);
+  useQueries({ queries: likely });
+
+  // A shared query is cancelled when the phone moves on, and the tap must outlast that.
+  const plan = (course: CourseRequest) =>
+    queries.fetchQuery(courseQuery(app.roads, course)).catch(() => planCourse(app.roads, course));
+  const { open, pending, opened, dismiss, dialog } = useMapsApp((request: DriveRequest) =>
+    prepareDrive(app, quest?.id, request, plan),
+  );
 
   // A stop that was added with no connection gets its parking now.
   const lookUpNext = useEffectEvent(() => {

@@ -105,6 +105,13 @@ describe('vias', () => {
     }
   });
 
+  test('a round trip stored without its via goes by its far end', async () => {
+    const [drive] = await drivesThrough([DENVER, GLENWOOD, DENVER]);
+    const stored = { ...drive, quest: { ...drive.quest, vias: [] } };
+    const [farEnd] = await linked(stored, { ...TO_THE_END, isFastest: true }, ANDROID);
+    expect(distanceM(farEnd, GLENWOOD)).toBeLessThan(5000);
+  });
+
   test('on a road driven twice, the heading or a visited stop tells the way back', async () => {
     const drives = await drivesThrough([DENVER, GLENWOOD, DENVER], [STOPS[1]]);
     const eagle = { lat: 39.661, lon: -106.83 };

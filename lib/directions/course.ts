@@ -1,4 +1,7 @@
+import { greatest, range } from 'd3-array';
+
 import { monthOf } from '@/lib/format/time';
+import { distanceM } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { isLoop } from '@/lib/planner/trip';
 import type { Quest } from '@/lib/quest/types';
@@ -12,6 +15,7 @@ import { targetOf, type Target } from './target';
 const MOST_SHAPING_POINTS = 30;
 /** Planned beyond a link's worth, because the first few may be behind the phone by the time of the tap. */
 const SPARE_POINTS = 3;
+const FAR_END_STEP_M = 1000;
 
 /** A point of the drive. One with no `id` is a via or only holds the road. */
 export interface CoursePoint extends Target, RoadStop {
@@ -31,6 +35,11 @@ export interface CourseRequest {
 }
 
 function viasOf({ quest, line }: CourseRequest): CoursePoint[] {
+  // Release 1.1 stored a round trip without its via.
+  if (isLoop(quest) && quest.vias.length === 0) {
+    const marks = range(0, line.lengthM + 1, FAR_END_STEP_M).map((alongM) => onLine(line, alongM));
+    return [greatest(marks, (mark) => distanceM(quest.start, mark))!];
+  }
   let alongM = 0;
   return quest.vias.map(({ lat, lon, label }) => {
     alongM = nextPass(line, { lat, lon }, alongM);
@@ -61,11 +70,15 @@ export function fixedPoints(request: CourseRequest): CoursePoint[] {
 }
 
 /** The fixed points and what holds the chosen road between them, for at least as far as one link goes. */
-export async function planCourse(roads: Roads, request: CourseRequest): Promise<CoursePoint[]> {
+export async function planCourse(
+  roads: Roads,
+  request: CourseRequest,
+  signal?: AbortSignal,
+): Promise<CoursePoint[]> {
   const { quest, line, isFastest, limit } = request;
   const fixed = fixedPoints(request);
   if (isFastest) return fixed;
-  const options = { month: monthOf(quest.startDate), max: MOST_SHAPING_POINTS };
+  const options = { month: monthOf(quest.startDate), max: MOST_SHAPING_POINTS, signal };
   const course: CoursePoint[] = [];
   let { from } = request;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { drivingLinks, shareLink, waypointLimit } from './links';
+import { drivingLinks, listingLinks, shareLink, waypointLimit } from './links';
 
 const stop = { lat: 44.5, lon: -120.25 };
 const google = 'https://www.google.com/maps/dir/?api=1&destination=44.500000,-120.250000&travelmode=driving';
@@ -60,6 +60,14 @@ describe('a name in a link', () => {
     );
     expect(drivingLinks({ platform: 'android' }, [named])[0]).toBe(`google.navigation:q=${text}&mode=d`);
     expect(shareLink(named)).toBe(`https://www.google.com/maps/search/?api=1&query=${text}`);
+  });
+
+  it("finds the place's photos and reviews near its position", () => {
+    const firstOn = (platform) => listingLinks({ platform }, { ...stop, query: 'Blue Lake, Oregon' })[0];
+    expect(['ios', 'android'].map(firstOn)).toEqual([
+      'https://maps.apple.com/?q=Blue%20Lake%2C%20Oregon&sll=44.500000,-120.250000',
+      'geo:44.500000,-120.250000?q=Blue%20Lake%2C%20Oregon',
+    ]);
   });
 
   it('stays text, whatever it holds', () => {
