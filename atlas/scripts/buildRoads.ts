@@ -10,7 +10,7 @@ import { readLayer } from './naturalEarth';
 import { createBuiltUpMeasure } from './roads/builtUp';
 import { toEdges } from './roads/edges';
 import { joinAtJunctions, splitNear } from './roads/junctions';
-import { toLabelSections, traceLists } from './roads/labels';
+import { secondsWithTimed, toLabelSections, traceLists } from './roads/labels';
 import { measureLandmarks } from './roads/landmarks';
 import { digestOf, LIST_SNAP_M, readRoadLists } from './roads/lists';
 import { toNetworkSections } from './roads/sections';
@@ -22,7 +22,10 @@ async function build(folder: string | undefined) {
   if (!folder) throw new Error('Usage: npm run atlas:roads -- FOLDER_OF_NATURAL_EARTH_ZIPS');
   const layer = (name: string) => readLayer(folder, `ne_10m_${name}`);
   const lists = readRoadLists();
-  const listEnds = [...lists.scenic, ...lists.seasonal].flatMap(({ points }) => [points[0]!, points.at(-1)!]);
+  const listEnds = [...lists.scenic, ...lists.seasonal, ...lists.timed].flatMap(({ points }) => [
+    points[0]!,
+    points.at(-1)!,
+  ]);
 
   const joined = tidy(joinAtJunctions(toRoadLines(await layer('roads_north_america'), lists.added)));
   const lines = splitNear(joined, listEnds.map(toPosition), LIST_SNAP_M);
@@ -44,7 +47,9 @@ async function build(folder: string | undefined) {
   const unlisted = toLabelSections(names, { scenic: [], seasonal: [] });
   const graph = openGraph(packGraph({ ...ground, ...unlisted, landmarks: new Uint16Array() }));
   const labels = toLabelSections(names, await traceLists(graph, lists));
-  const file = new Uint8Array(packGraph({ ...ground, ...labels, landmarks: await measureLandmarks(graph) }));
+  const seconds = await secondsWithTimed(graph, lists.timed);
+  const landmarks = await measureLandmarks({ ...graph, seconds });
+  const file = new Uint8Array(packGraph({ ...ground, ...labels, seconds, landmarks }));
 
   await writeFile(ROADS_FILE, file);
   const megabytes = ({ length }: Uint8Array) => `${(length / 1e6).toFixed(1)} MB`;

@@ -1,4 +1,4 @@
-// Shows how each line of the two road lists joins up on the compiled graph. Arguments pick lines by name or state.
+// Shows how each line of the scenic, seasonal and timed lists joins up on the compiled graph. Arguments pick lines by name or state.
 import { rollups, sum } from 'd3-array';
 
 import { METRES_PER_MILE } from '@/lib/geo/point';
@@ -49,8 +49,8 @@ function fail(error: Error) {
 async function check(words: string[]) {
   const graph = openGraph(await readRoads());
   const bywayM = process.env.FIELD_DATA ? readBywayMeasure(process.env.FIELD_DATA) : null;
-  const { scenic, seasonal } = readRoadLists();
-  for (const road of [...scenic, ...seasonal]) {
+  const { scenic, seasonal, timed } = readRoadLists();
+  for (const road of [...scenic, ...seasonal, ...timed]) {
     if (words.length > 0 && !words.some((word) => `${road.name}|${road.states}`.includes(word))) continue;
     const traced = await traceRoad(graph, road).catch(fail);
     if (!traced) continue;

@@ -14,6 +14,8 @@ const MOST_TRIED = 30;
 /** A place this near a freeway is a pull-off. For any other, this is the way round by an exit. */
 const PULL_OFF_M = 150;
 const FREEWAY_EXIT_S = 75;
+/** Slowing down and parking, so that no stop is free. */
+const TURN_OFF_S = 30;
 
 export interface AccessRoad extends Snap {
   /** The gap, with an allowance for going round water. */
@@ -41,7 +43,7 @@ export function accessRoads(graph: Graph, place: LatLon, nearestKnownM = Infinit
 /** An estimate of the drive between a place and a known road with these flags. */
 export function accessTravel(gapM: number, flags: number): Travel {
   const travel = gapTravel(gapM);
-  if (flags & Flag.freeway && gapM > PULL_OFF_M) travel.durationS += FREEWAY_EXIT_S;
+  travel.durationS += flags & Flag.freeway && gapM > PULL_OFF_M ? FREEWAY_EXIT_S : TURN_OFF_S;
   return travel;
 }
 

@@ -2,7 +2,7 @@ import { pairs, range } from 'd3-array';
 
 import { createRouteLine } from '../geo/routeLine';
 import { chunkPath, type ChunkedPath } from './chunkedPath';
-import type { Graph } from './graph';
+import { Flag, hasFlag, type Graph } from './graph';
 import { decodeInSlices } from './longPolyline';
 import { edgesNear, ON_LINE_M } from './match';
 import { edgeShape } from './shape';
@@ -12,13 +12,16 @@ import type { RoadOptions, RoadScenery } from './types';
 import type { Way } from './way';
 
 const SAMPLE_M = 800;
+/** Wide enough to know the real road from its sketch, and too narrow to count a road that only meets it. */
+const ON_SKETCH_M = 1000;
 
 /** The parts of an edge that a path drives. A route can end or turn round anywhere on a long edge, so it is sampled. */
 function drivenParts(graph: Graph, edge: number, path: ChunkedPath): Way {
   const shape = createRouteLine(edgeShape(graph, edge));
   const count = Math.ceil(shape.lengthM / SAMPLE_M);
+  const withinM = hasFlag(graph, edge, Flag.sketched) ? ON_SKETCH_M : ON_LINE_M;
   const isDriven = range(count + 1).map(
-    (sample) => path.passesNear(shape.pointAt((shape.lengthM * sample) / count), ON_LINE_M).length > 0,
+    (sample) => path.passesNear(shape.pointAt((shape.lengthM * sample) / count), withinM).length > 0,
   );
   return pairs(isDriven).flatMap(([first, second], sample) =>
     first && second ? { edge, from: sample / count, to: (sample + 1) / count } : [],

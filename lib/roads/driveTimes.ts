@@ -12,8 +12,8 @@ import type { RoadDrive, RoadOptions } from './types';
 import { travelOf } from './way';
 import { sideTripWeights } from './weights';
 
-/** The search allows this long for going round an obstacle, on top of the straight line at a crawl. */
-const WAY_ROUND_S = 3 * 3600;
+/** The search allows this long for going round the Grand Canyon, on top of the straight line at a crawl. */
+const WAY_ROUND_S = 5 * 3600;
 const CRAWL_MPS = 45 / 3.6;
 
 export async function findDriveTimes(

@@ -26,6 +26,7 @@ const SECTIONS = {
   scenicName: Uint16Array,
   /** By edge: how good a drive it is, from 0 to `BEST_SCENERY`. */
   scenery: Uint8Array,
+  scenicEdges: Uint32Array,
   /** By edge: its row of `seasons`, 0 for none. */
   season: Uint16Array,
   /** Rows of name, first month and last month. */
@@ -69,6 +70,8 @@ export const Flag = {
   /** An edge of no length between a freeway and the roads that meet it. */
   ramp: 128,
   border: 256,
+  /** An added road, whose line can be a mile out. */
+  sketched: 512,
 } as const;
 export const Water = { smallRiver: 0, greatRiver: 1, lake: 2, sea: 3 } as const;
 export const SEPARATE_SHORES_KM = 10_000;

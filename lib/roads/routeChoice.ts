@@ -50,14 +50,17 @@ async function scenicChain(
   const { graph } = network;
   const leastS = legs.map((ways) => sumOver(ways[0]!, graph.seconds));
   let leftS = SCENIC_BUDGET.factor * sumOver(fastest, graph.seconds) + SCENIC_BUDGET.extraS;
-  let way: Way = [];
-  for (const [index, ends] of pairs(snaps).entries()) {
-    // Each leg gets its share of the time that the legs before it have left.
-    const budgetS = (leftS * leastS[index]!) / sum(leastS.slice(index)) || 0;
-    const leg = await scenicWay(network, ends, legs[index]!, budgetS, edgesOf(way));
-    leftS -= sumOver(leg, graph.seconds);
-    way = way.concat(leg);
+  const chosen: Way[] = legs.map(() => []);
+  // Short legs choose first, so that a long one does not go out of its way for the scenery beside them.
+  const order = sort(legs.keys(), (leg) => leastS[leg]);
+  for (const [turn, leg] of order.entries()) {
+    // Each leg gets its share of the time that the others have left.
+    const budgetS = (leftS * leastS[leg]!) / sum(order.slice(turn), (other) => leastS[other]) || 0;
+    const ends: [Snap, Snap] = [snaps[leg]!, snaps[leg + 1]!];
+    chosen[leg] = await scenicWay(network, ends, legs[leg]!, budgetS, edgesOf(chosen.flat()));
+    leftS -= sumOver(chosen[leg], graph.seconds);
   }
+  const way = chosen.flat();
   const plainM = distinctSceneryM(graph, fastest);
   const gainM = distinctSceneryM(graph, way) - plainM;
   return gainM >= Math.max(CLEARLY_BETTER.metres, CLEARLY_BETTER.share * plainM) ? way : null;
@@ -83,8 +86,7 @@ export async function chooseRoutes(network: Network, snaps: Snap[], isRoundTrip:
   while (others.length < MOST_ROUTES - 1) {
     await pause(network.signal);
     const offered = [fastest, ...others.map(({ way }) => way)];
-    const offeredEdges = offered.map(edgesOf);
-    const isNew = (way: Way) => isSlower(way) && !offeredEdges.some((edges) => isNearCopy(graph, way, edges));
+    const isNew = (way: Way) => isSlower(way) && !offered.some((other) => isNearCopy(graph, way, other));
     const way = (legs.length === 1 ? legs[0]! : [chain(network, legs, isRoundTrip, offered.flat())]).find(
       isNew,
     );

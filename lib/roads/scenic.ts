@@ -1,17 +1,17 @@
 import { greatest, sort } from 'd3-array';
 
 import { findChoices, type Choices } from './alternatives';
-import { BEST_SCENERY, Flag, hasFlag, type Graph } from './graph';
-import type { Network, Tree } from './search';
+import { BEST_SCENERY, type Graph } from './graph';
+import type { Network } from './search';
 import type { Snap } from './shape';
 import { mapInSlices, pause } from './slices';
-import { stepM, sumOver, type Way } from './way';
+import { meetsItself, stepM, sumOver, type Way } from './way';
 import { scenicWeights } from './weights';
 
 /** Tried in turn, until the cheapest way fits the time. */
 const DISCOUNTS = [0.85, 0.6, 0.35];
 /** Each added hour has to bring this much of the best scenery. */
-const SCENERY_M_PER_HOUR = 15_000;
+const SCENERY_M_PER_HOUR = 11_000;
 const MOST_SLACK_S = 3600;
 const PLATEAUS_TRIED = 8;
 
@@ -27,48 +27,15 @@ export function sceneryM(graph: Graph, way: Way): number {
 
 const worth = (scenicM: number, seconds: number) => scenicM - (seconds / 3600) * SCENERY_M_PER_HOUR;
 
-/** Seconds and scenery along the tree's way to each node. */
-function totalsAlong({ ends, seconds, metres, scenery, nodeCount }: Graph, { settled, arcTo }: Tree) {
-  const [timeS, scenicM] = [new Uint32Array(nodeCount), new Uint32Array(nodeCount)];
-  for (let index = 0; index < settled.length; index++) {
-    const node = settled[index]!;
-    const arc = arcTo[node]!;
-    if (arc < 0) continue;
-    const edge = arc >> 1;
-    timeS[node] = timeS[ends[arc]!]! + seconds[edge]!;
-    scenicM[node] = scenicM[ends[arc]!]! + (metres[edge]! * scenery[edge]!) / BEST_SCENERY;
-  }
-  return { timeS, scenicM };
-}
-
-/** True for a way with a spur or a loop, even one that closes on a bridge. */
-function meetsItself(graph: Graph, way: Way): boolean {
-  const junctions = way
-    .filter(
-      ({ edge, to }) => Number.isInteger(to) && !hasFlag(graph, edge, Flag.ramp) && graph.metres[edge]! > 30,
-    )
-    .map(({ edge, to }) => graph.ends[edge * 2 + to]! * 2)
-    .map((at) => graph.nodes[at]! * 1e6 + graph.nodes[at + 1]!);
-  return (
-    new Set(junctions).size < junctions.length || new Set(way.map((step) => step.edge)).size < way.length
-  );
-}
-
 /** The nodes of the plateaus whose ways promise most within the time. */
-async function promisingNodes(
-  { graph, signal }: Network,
-  choices: Choices,
-  budgetS: number,
-): Promise<number[]> {
-  const [out, back] = await mapInSlices([choices.forward, choices.backward], signal, (tree) =>
-    totalsAlong(graph, tree),
-  );
-  const timeS = (node: number) => out!.timeS[node]! + back!.timeS[node]!;
+async function promisingNodes(graph: Graph, choices: Choices, budgetS: number): Promise<number[]> {
+  const byEdge = new Uint32Array(graph.edgeCount);
+  for (const edge of graph.scenicEdges)
+    byEdge[edge] = (graph.metres[edge]! * graph.scenery[edge]!) / BEST_SCENERY;
+  const scenicM = await choices.totalsThrough(byEdge);
+  const timeS = await choices.totalsThrough(graph.seconds);
   const nodes = choices.plateaus.map(({ node }) => node).filter((node) => timeS(node) <= budgetS);
-  return sort(nodes, (node) => -worth(out!.scenicM[node]! + back!.scenicM[node]!, timeS(node))).slice(
-    0,
-    PLATEAUS_TRIED,
-  );
+  return sort(nodes, (node) => -worth(scenicM(node), timeS(node))).slice(0, PLATEAUS_TRIED);
 }
 
 /** The most scenic way found that takes at most `budgetS`. Scenery on `seen` edges does not count again. */
@@ -91,12 +58,12 @@ export async function scenicWay(
     const slack = Math.min(MOST_SLACK_S, budgetS / 4);
     const choices = await findChoices({ graph, weights, signal }, from, to, slack, 1 - discount);
     if (!choices) break;
-    await mapInSlices(await promisingNodes({ graph, weights, signal }, choices, budgetS), signal, (node) => {
+    await mapInSlices(await promisingNodes(graph, choices, budgetS), signal, (node) => {
       const way = choices.wayThrough(node);
       if (fits(way) && !meetsItself(graph, way)) ways.push(way);
     });
     if (fits(choices.best)) {
-      ways.push(choices.best);
+      if (!meetsItself(graph, choices.best)) ways.push(choices.best);
       break;
     }
   }

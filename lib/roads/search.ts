@@ -115,6 +115,17 @@ function settleBatch(
   return limit;
 }
 
+/** By node: the total, along the tree's way to it, of a figure that is given by edge. */
+export function totalsAlong({ ends, nodeCount }: Graph, { settled, arcTo }: Tree, byEdge: ArrayLike<number>) {
+  const totals = new Uint32Array(nodeCount);
+  for (let index = 0; index < settled.length; index++) {
+    const node = settled[index]!;
+    const arc = arcTo[node]!;
+    if (arc >= 0) totals[node] = totals[ends[arc]!]! + byEdge[arc >> 1]!;
+  }
+  return totals;
+}
+
 /** The end of a point's edge by which the tree reaches the point most cheaply, with the whole cost. */
 export function cheapestEnd(tree: Tree, ends: readonly [Seed, Seed]): Seed | null {
   const costBy = ({ node, cost }: Seed) => (tree.isSettled[node] ? tree.cost[node]! + cost : Infinity);

@@ -64,7 +64,9 @@ function waypointsFor(graph: Graph, stretch: Span[]): Waypoint[] {
     !hasFlag(graph, edge, NO_WAYPOINT) && graph.metres[edge]! >= LEAST_EDGE_M;
   const stretchM = lengthOf(stretch);
   const sites = stretch.flatMap(({ edge, fraction, fromM, toM }) => {
-    if (takesWaypoint(edge)) return { edge, fraction, alongM: (fromM + toM) / 2, handicapM: 0 };
+    // A point of a sketch can be nearer to some lane than to the real road, so it is the last resort.
+    const handicapM = hasFlag(graph, edge, Flag.sketched) ? stretchM : 0;
+    if (takesWaypoint(edge)) return { edge, fraction, alongM: (fromM + toM) / 2, handicapM };
     return sideArcs(graph, edge)
       .filter((arc) => takesWaypoint(arc >> 1) && graph.roadName[arc >> 1] !== 0)
       .map((arc) => ({

@@ -16,6 +16,19 @@ export async function mapInSlices<Item, Result>(
   return results;
 }
 
+/** As `findIndex`, without holding the thread. */
+export async function findIndexInSlices<Item>(
+  items: readonly Item[],
+  signal: AbortSignal | undefined,
+  isWanted: (item: Item) => boolean,
+): Promise<number> {
+  for (const [index, item] of items.entries()) {
+    await pause(signal);
+    if (isWanted(item)) return index;
+  }
+  return -1;
+}
+
 /** Hands the thread back if it has been held for long enough. */
 export async function pause(signal: AbortSignal | undefined): Promise<void> {
   await mapInSlices([null], signal, () => null);

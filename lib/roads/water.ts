@@ -1,4 +1,8 @@
-import { distanceM, RADIANS, type LatLon } from '../geo/point';
+import { least, range } from 'd3-array';
+
+import { boundsAround } from '../geo/bounds';
+import { distanceM, RADIANS, type LatLon, type Position } from '../geo/point';
+import { createRouteLine } from '../geo/routeLine';
 import { CELL_M, CELLS_PER_DEGREE, gridX, gridY, SEPARATE_SHORES_KM, Water, type Graph } from './graph';
 
 /** Rivers and shores are drawn only this well, so a crossing nearer than this to either end proves nothing. */
@@ -31,10 +35,33 @@ function shoreKmAt({ waterKm, waterPoints, firstWaterPoint }: Graph, run: number
   return waterKm[run]! + (cells * CELL_M) / 1000;
 }
 
+/** How far along its shore lies the nearest coast within `OFFSHORE_M`, if there is one. */
+function coastKmNear(graph: Graph, place: LatLon): number | null {
+  const { waterIndex, waterPoints, firstWaterPoint, waterKind } = graph;
+  const [west, south, east, north] = boundsAround(place, OFFSHORE_M);
+  const positionAt = (at: number): Position => [
+    waterPoints[at]! / CELLS_PER_DEGREE - 180,
+    waterPoints[at + 1]! / CELLS_PER_DEGREE,
+  ];
+  const coasts = waterIndex
+    .search(gridX(west), gridY(south), gridX(east), gridY(north), (run) => waterKind[run] === Water.sea)
+    .map((run) => {
+      const coast = createRouteLine(
+        range(firstWaterPoint[run]!, firstWaterPoint[run + 1]!, 2).map(positionAt),
+      );
+      const { offM, alongM } = coast.locate(place);
+      return { offM, km: graph.waterKm[run]! + alongM / 1000 };
+    });
+  const nearest = least(coasts, ({ offM }) => offM);
+  return nearest && nearest.offM <= OFFSHORE_M ? nearest.km : null;
+}
+
+/** In order, from `OFFSHORE_M` behind the start, where `atM` is negative. */
 function crossingsBetween(graph: Graph, from: LatLon, to: LatLon, lengthM: number): Crossing[] {
   const { waterIndex, waterPoints, firstWaterPoint, waterKind } = graph;
-  const x = gridX(from.lon);
-  const y = gridY(from.lat);
+  const behind = OFFSHORE_M / lengthM;
+  const x = gridX(from.lon - behind * (to.lon - from.lon));
+  const y = gridY(from.lat - behind * (to.lat - from.lat));
   const dx = gridX(to.lon) - x;
   const dy = gridY(to.lat) - y;
   const { min, max } = Math;
@@ -51,7 +78,8 @@ function crossingsBetween(graph: Graph, from: LatLon, to: LatLon, lengthM: numbe
       const t = (ax * by - ay * bx) / (bLeft - aLeft);
       if (t >= 0 && t <= 1) {
         const shoreKm = shoreKmAt(graph, run, at);
-        crossings.push({ atM: t * lengthM, kind: waterKind[run]!, entersWater: bLeft > 0, shoreKm });
+        const atM = t * (lengthM + OFFSHORE_M) - OFFSHORE_M;
+        crossings.push({ atM, kind: waterKind[run]!, entersWater: bLeft > 0, shoreKm });
       }
     }
   }
@@ -70,11 +98,13 @@ export function overlandM(graph: Graph, road: LatLon, place: LatLon): number {
   let roundM = 0;
   let shore: Crossing | null = null;
   for (const crossing of crossingsBetween(graph, road, place, straightM)) {
-    if (crossing.kind <= Water.greatRiver) rivers.push(crossing);
-    else if (crossing.entersWater) shore = crossing;
+    if (crossing.kind <= Water.greatRiver) {
+      if (crossing.atM >= 0) rivers.push(crossing);
+    } else if (crossing.entersWater) shore = crossing;
     else {
-      // With no near shore, it is a coast road or a bridge that lies in the water.
-      const isWide = shore ? crossing.atM - shore.atM > MAP_ERROR_M : crossing.atM > OFFSHORE_M;
+      // With no near shore ahead, it is a coast road or a bridge that lies in the water.
+      const isWide =
+        shore && shore.atM >= 0 ? crossing.atM - shore.atM > MAP_ERROR_M : crossing.atM > OFFSHORE_M;
       const shoreKm = shore ? Math.abs(crossing.shoreKm - shore.shoreKm) : null;
       const mayBeBridged = crossing.kind === Water.lake && shoreKm !== null && shoreKm < SEPARATE_SHORES_KM;
       if (isWide)
@@ -85,11 +115,16 @@ export function overlandM(graph: Graph, road: LatLon, place: LatLon): number {
       shore = null;
     }
   }
-  if (shore?.kind === Water.sea && straightM - shore.atM > OFFSHORE_M) return Infinity;
+  if (shore?.kind === Water.sea && straightM - Math.max(0, shore.atM) > OFFSHORE_M) {
+    // The coarse coast cuts off headlands, so a place just beyond it is reached along it.
+    const coastKm = coastKmNear(graph, place);
+    if (coastKm === null) return Infinity;
+    roundM += SHORE_SHARE * Math.abs(coastKm - shore.shoreKm) * 1000;
+  }
   // A line that crosses a river twice has only cut a bend.
   const isClear = ({ atM }: Crossing) => atM > MAP_ERROR_M && atM < straightM - MAP_ERROR_M;
   if (rivers.length % 2 === 1 && rivers.every(isClear)) {
     roundM += rivers[0]!.kind === Water.greatRiver ? byBridgeM : SMALL_RIVER_M;
   }
-  return (shore?.kind === Water.lake ? shore.atM : straightM) + roundM;
+  return (shore?.kind === Water.lake && shore.atM >= 0 ? shore.atM : straightM) + roundM;
 }

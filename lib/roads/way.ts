@@ -1,5 +1,5 @@
 import type { Position } from '../geo/point';
-import type { Graph } from './graph';
+import { Flag, hasFlag, type Graph } from './graph';
 import type { Tree } from './search';
 import { edgePart, type Snap } from './shape';
 import type { Travel } from './travel';
@@ -63,6 +63,19 @@ export const edgesOf = (way: Way) => new Set(way.map((step) => step.edge));
 
 export const stepsOn = (way: Way, edges: ReadonlySet<number>): Way =>
   way.filter((step) => edges.has(step.edge));
+
+/** True for a way with a spur or a loop, even one that closes on a bridge. */
+export function meetsItself(graph: Graph, way: Way): boolean {
+  const junctions = way
+    .filter(
+      ({ edge, to }) => Number.isInteger(to) && !hasFlag(graph, edge, Flag.ramp) && graph.metres[edge]! > 30,
+    )
+    .map(({ edge, to }) => graph.ends[edge * 2 + to]! * 2)
+    .map((at) => graph.nodes[at]! * 1e6 + graph.nodes[at + 1]!);
+  return (
+    new Set(junctions).size < junctions.length || new Set(way.map((step) => step.edge)).size < way.length
+  );
+}
 
 /** Joins paths end to end, leaving out each position that repeats the one before. */
 export function joinPaths(paths: readonly (readonly Position[])[]): Position[] {

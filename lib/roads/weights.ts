@@ -1,17 +1,17 @@
-import { BEST_SCENERY, Flag, type Graph } from './graph';
+import { arcsFrom, BEST_SCENERY, Flag, type Graph } from './graph';
 
 /** What a search pays for each edge: its seconds, and more for a road that people would rather avoid. */
 export type Weights = Float32Array;
 
 const UNPAVED_FACTOR = 1.8;
 const CANADA_FACTOR = 1.25;
-const FERRY_FACTOR = 1.15;
 const BORDER_PENALTY_S = 1200;
 /** So dear that a closed road is used only to reach a point on it or behind it, and as little as can be. */
 const CLOSED_FACTOR = 1000;
 /** Keeps a scenic route from hopping off a freeway for a mile or two. */
 const SCENIC_RAMP_PENALTY_S = 180;
-const AVOIDED = Flag.unpaved | Flag.canada | Flag.ferry | Flag.border;
+const MOST_SHUT_IN_NODES = 100;
+const AVOIDED = Flag.unpaved | Flag.canada | Flag.border;
 
 export function isClosed({ seasons }: Graph, season: number, month: number): boolean {
   if (season === 0) return false;
@@ -28,7 +28,7 @@ export function allYearWeights(graph: Graph): Weights {
     for (let edge = 0; edge < edgeCount; edge++) {
       const flag = flags[edge]!;
       if (!(flag & AVOIDED)) continue;
-      const surface = flag & Flag.unpaved ? UNPAVED_FACTOR : flag & Flag.ferry ? FERRY_FACTOR : 1;
+      const surface = flag & Flag.unpaved ? UNPAVED_FACTOR : 1;
       const country = flag & Flag.canada ? CANADA_FACTOR : 1;
       weights[edge] =
         Math.ceil(weights[edge]! * surface * country) + (flag & Flag.border ? BORDER_PENALTY_S : 0);
@@ -72,6 +72,20 @@ export function scenicWeights(
     else if (flags[edge]! & ramp) weights[edge]! += SCENIC_RAMP_PENALTY_S;
   }
   return weights;
+}
+
+/** True if every way out from an edge takes a road that these weights treat as closed. */
+export function isShutIn(graph: Graph, weights: Weights, edge: number): boolean {
+  // Scenic weights take something off a closed road too.
+  const isBarred = (other: number) =>
+    graph.season[other] !== 0 && weights[other]! > (graph.seconds[other]! * CLOSED_FACTOR) / 10;
+  if (isBarred(edge)) return true;
+  const reached = new Set([graph.ends[edge * 2]!]);
+  for (const node of reached) {
+    if (reached.size > MOST_SHUT_IN_NODES) return false;
+    for (const arc of arcsFrom(graph, node)) if (!isBarred(arc >> 1)) reached.add(graph.ends[arc ^ 1]!);
+  }
+  return true;
 }
 
 const closedEdges = (graph: Graph, month: number) =>

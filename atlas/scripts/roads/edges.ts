@@ -20,7 +20,7 @@ const RAMP_S = 30;
 /** The source does not tell a bridge from an interchange. Where a bridge is likely, this is the way round by streets. */
 const NO_RAMP_S = 300;
 /** At each pier: half of the usual wait, boarding and landing. */
-const PIER_S = 720;
+const PIER_S = 900;
 const BORDER_S = 900;
 const IN_TOWN = 0.25;
 
@@ -32,6 +32,7 @@ function flagsOf(road: Road, builtUp: number): number {
     (road.isInCanada ? Flag.canada : 0) |
     (road.isDivided ? Flag.divided : 0) |
     (isFreeway(road) ? Flag.freeway : 0) |
+    (road.kph ? Flag.sketched : 0) |
     (builtUp > IN_TOWN ? Flag.town : 0)
   );
 }

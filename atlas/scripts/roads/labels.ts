@@ -1,5 +1,6 @@
 import { range, rollup, sort, sum } from 'd3-array';
 
+import { METRES_PER_MILE } from '@/lib/geo/point';
 import { BEST_SCENERY, Flag, hasFlag, type Graph } from '@/lib/roads/graph';
 
 import { traceRoad, type ListedRoad, type RoadLists } from './lists';
@@ -45,6 +46,18 @@ export async function traceLists(graph: Graph, lists: RoadLists): Promise<Traced
   return traced;
 }
 
+/** The graph's seconds, with each timed road at its own speed. */
+export async function secondsWithTimed(graph: Graph, timed: RoadLists['timed']): Promise<Uint16Array> {
+  const seconds = graph.seconds.slice();
+  for (const road of timed) {
+    for (const edge of await edgesAlong(graph, road)) {
+      if (hasFlag(graph, edge, Flag.ferry | Flag.border)) continue;
+      seconds[edge] = Math.ceil((graph.metres[edge]! / METRES_PER_MILE / road.mph) * 3600) || 1;
+    }
+  }
+  return seconds;
+}
+
 /** Names, scenery and seasons by edge. Where listed roads overlap, the higher tier and the longer closure win. */
 export function toLabelSections(names: string[], { scenic, seasonal }: TracedLists) {
   const texts = [...new Set(['', ...names, ...[...scenic, ...seasonal].map((road) => road.name)])];
@@ -69,6 +82,7 @@ export function toLabelSections(names: string[], { scenic, seasonal }: TracedLis
     roadName: Uint16Array.from(names, (name) => ids.get(name)!),
     scenicName,
     scenery,
+    scenicEdges: Uint32Array.from(range(names.length).filter((edge) => scenery[edge] !== 0)),
     season,
     seasons: Uint16Array.from([0, 0, 0, ...rows]),
     seasonalEdges: Uint32Array.from(range(names.length).filter((edge) => season[edge] !== 0)),

@@ -37,9 +37,12 @@ const seasonalRow = z
   .tuple([text, text, wholeNumber(12), wholeNumber(12), pointList])
   .transform(([name, states, fromMonth, toMonth, points]) => ({ name, states, fromMonth, toMonth, points }));
 
+const timedRow = z
+  .tuple([text, text, wholeNumber(80), pointList])
+  .transform(([name, states, mph, points]) => ({ name, states, mph, points }));
 const addedRow = z
-  .tuple([text, z.string(), z.enum(['road', 'ferry']), pointList])
-  .transform(([, name, kind, points]) => ({ name, isFerry: kind === 'ferry', points }));
+  .tuple([text, z.string(), z.enum(['road', 'ferry']), wholeNumber(600), pointList])
+  .transform(([, name, kind, minutes, points]) => ({ name, isFerry: kind === 'ferry', minutes, points }));
 
 function readList<Row>(path: string, schema: z.ZodType<Row>): Row[] {
   return readFileSync(path, 'utf8')
@@ -55,6 +58,7 @@ function readList<Row>(path: string, schema: z.ZodType<Row>): Row[] {
 export const readRoadLists = () => ({
   scenic: readList('atlas/scenic-roads.txt', scenicRow),
   seasonal: readList('atlas/seasonal-roads.txt', seasonalRow),
+  timed: readList('atlas/timed-roads.txt', timedRow),
   added: readList('atlas/added-roads.txt', addedRow),
 });
 

@@ -1,3 +1,4 @@
+import { pairs, sum } from 'd3-array';
 import type { Feature, Geometry } from 'geojson';
 
 import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
@@ -5,8 +6,7 @@ import { STATE_NAMES } from '@/lib/geo/stateNames';
 
 import type { RoadLists } from './lists';
 
-export type RoadKind =
-  'interstate' | 'freeway' | 'primary' | 'secondary' | 'minor' | 'sketched' | 'unpaved' | 'ferry';
+export type RoadKind = 'interstate' | 'freeway' | 'primary' | 'secondary' | 'minor' | 'unpaved' | 'ferry';
 
 export interface Road {
   /** Empty for a road with no number. */
@@ -17,6 +17,8 @@ export interface Road {
   isDivided: boolean;
   isToll: boolean;
   isInCanada: boolean;
+  /** The average speed along an added road's sketch. */
+  kph?: number;
 }
 
 export interface RoadLine {
@@ -65,7 +67,8 @@ export function linesOf(geometry: Geometry): Position[][] {
 }
 
 /** As on the signs: "I-70", "US 191", "CO 82", "US 20 Business". */
-function nameOf({ prefix, number, state }: Fields): string {
+function nameOf({ number, state, country, ...fields }: Fields): string {
+  const prefix = !country && fields.class === 'Federal' ? 'US' : fields.prefix;
   if (!number || !/\d/.test(number)) return '';
   const signed = number.replace(/^BUS(.+)/, '$1 Business').replace(/^ALT(.+)/, '$1 Alt');
   if (prefix === 'I') return signed.startsWith('H') ? `H-${signed.slice(1)}` : `I-${signed}`;
@@ -77,13 +80,24 @@ function nameOf({ prefix, number, state }: Fields): string {
 const callsAt = (path: Position[], harbour: LatLon) =>
   [path[0]!, path.at(-1)!].some((end) => distanceM(toLatLon(end), harbour) < SAME_HARBOUR_M);
 
+function toAddedLine({ name, isFerry, minutes, points }: RoadLists['added'][number]): RoadLine {
+  const km = sum(pairs(points, distanceM)) / 1000;
+  const plain = { state: '', isDivided: false, isToll: false, isInCanada: false };
+  return {
+    road: { ...plain, name, kind: isFerry ? 'ferry' : 'minor', kph: km / (minutes / 60) },
+    path: points.map(toPosition),
+  };
+}
+
 /** The roads of the US and Canada that a car can use. */
 export function toRoadLines(features: Feature[], added: RoadLists['added']): RoadLine[] {
   const lines = features.flatMap(({ properties, geometry }) => {
     const fields = properties as Fields;
     const kind = KINDS[fields.type ?? ''];
     const isInCanada = fields.country === 'Canada';
-    if (!kind || fields.class === 'Closed' || !(isInCanada || fields.country === 'United States')) return [];
+    // US 20 across Idaho has a state but no country.
+    const isInUs = fields.country === 'United States' || (!fields.country && STATE_CODES.has(fields.state));
+    if (!kind || fields.class === 'Closed' || !(isInCanada || isInUs)) return [];
     const road: Road = {
       name: kind === 'ferry' ? '' : nameOf(fields),
       kind: kind === 'freeway' && fields.class === 'Interstate' ? 'interstate' : kind,
@@ -96,17 +110,5 @@ export function toRoadLines(features: Feature[], added: RoadLists['added']): Roa
   });
   return lines
     .filter(({ road, path }) => road.kind !== 'ferry' || !NO_CARS.some((harbour) => callsAt(path, harbour)))
-    .concat(
-      added.map(({ name, isFerry, points }) => ({
-        road: {
-          name,
-          kind: isFerry ? 'ferry' : 'sketched',
-          state: '',
-          isDivided: false,
-          isToll: false,
-          isInCanada: false,
-        },
-        path: points.map(toPosition),
-      })),
-    );
+    .concat(added.map(toAddedLine));
 }

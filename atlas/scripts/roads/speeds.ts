@@ -11,8 +11,6 @@ const SPEEDS: Record<RoadKind, Record<'low' | 'usual' | 'high' | 'city', number>
   primary: { low: 90, usual: 98, high: 107, city: 48 },
   secondary: { low: 83, usual: 91, high: 101, city: 44 },
   minor: { low: 72, usual: 80, high: 90, city: 40 },
-  // A sketch leaves out the bends, and so much of the length.
-  sketched: { low: 56, usual: 56, high: 56, city: 40 },
   unpaved: { low: 45, usual: 50, high: 50, city: 30 },
   ferry: { low: 24, usual: 24, high: 24, city: 24 },
 };
@@ -41,6 +39,7 @@ function degreesTurned(path: Position[]): number {
 
 /** `builtUp` runs from 0 in open country to 1 in a large city. */
 export function drivingSeconds(road: Road, path: Position[], metres: number, builtUp: number): number {
+  if (road.kph) return (metres * 3.6) / road.kph;
   const hoursPerKm = (1 - builtUp) / openRoadKph(road) + builtUp / SPEEDS[road.kind].city;
   const isGraded = road.kind === 'interstate' || road.kind === 'freeway';
   const bendsS = degreesTurned(path) * (isGraded ? FREEWAY_BEND_S_PER_DEGREE : BEND_S_PER_DEGREE);

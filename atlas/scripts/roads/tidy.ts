@@ -23,7 +23,9 @@ function withoutDuplicates(lines: RoadLine[]): RoadLine[] {
 }
 
 const isSameRoad = (a: Road, b: Road) =>
-  (['name', 'kind', 'isDivided', 'isToll', 'isInCanada'] as const).every((field) => a[field] === b[field]);
+  (['name', 'kind', 'isDivided', 'isToll', 'isInCanada', 'kph'] as const).every(
+    (field) => a[field] === b[field],
+  );
 
 /** Joins lines of one road that meet where no other does. */
 function mergeRuns(lines: RoadLine[]): RoadLine[] {
