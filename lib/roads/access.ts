@@ -16,6 +16,8 @@ const PULL_OFF_M = 150;
 const FREEWAY_EXIT_S = 75;
 /** Slowing down and parking, so that no stop is free. */
 const TURN_OFF_S = 30;
+/** A point of the road itself, such as a via, is driven through. */
+const ON_ROAD_M = 1;
 
 export interface AccessRoad extends Snap {
   /** The gap, with an allowance for going round water. */
@@ -43,7 +45,8 @@ export function accessRoads(graph: Graph, place: LatLon, nearestKnownM = Infinit
 /** An estimate of the drive between a place and a known road with these flags. */
 export function accessTravel(gapM: number, flags: number): Travel {
   const travel = gapTravel(gapM);
-  travel.durationS += flags & Flag.freeway && gapM > PULL_OFF_M ? FREEWAY_EXIT_S : TURN_OFF_S;
+  if (flags & Flag.freeway && gapM > PULL_OFF_M) travel.durationS += FREEWAY_EXIT_S;
+  else if (gapM > ON_ROAD_M) travel.durationS += TURN_OFF_S;
   return travel;
 }
 

@@ -21,18 +21,14 @@ interface DirectLeg extends Travel {
 const SEARCH_MARGIN = 1.2;
 
 /** The quickest way back to the line, along it, and out to the next stop. */
-function byLine(
-  from: PlacedStop,
-  to: PlacedStop,
-  pace: number,
-): { back: Approach; out: Approach; durationS: number } {
+function byLine(from: PlacedStop, to: PlacedStop): { back: Approach; out: Approach; durationS: number } {
   let best = { back: from.approaches[0]!, out: to.approaches[0]!, durationS: Infinity };
   const accessS = from.access.durationS + to.access.durationS;
   for (let i = 0; i < from.approaches.length; i++) {
     for (let j = 0; j < to.approaches.length; j++) {
       const back = from.approaches[i]!;
       const out = to.approaches[j]!;
-      const durationS = accessS + back.durationS + Math.abs(out.lineS - back.lineS) * pace + out.durationS;
+      const durationS = accessS + back.durationS + Math.abs(out.lineS - back.lineS) + out.durationS;
       if (durationS < best.durationS) best = { back, out, durationS };
     }
   }
@@ -40,15 +36,15 @@ function byLine(
 }
 
 /** The legs from one stop to its neighbours that beat going back to the line, as on a shared side road. */
-async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: PlacedStop[], pace: number) {
+async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: PlacedStop[]) {
   const { graph, isOnLine } = sideRoads;
   const back = from.approaches[0]!;
   const awayS = ({ access, approaches }: PlacedStop) => access.durationS + approaches[0]!.durationS;
   const neighbours = targets.filter(
-    (to) => to !== from && maySkip(sideRoads, back, to.approaches[0]!, 2 * (awayS(from) + awayS(to)), pace),
+    (to) => to !== from && maySkip(sideRoads, back, to.approaches[0]!, 2 * (awayS(from) + awayS(to))),
   );
   const limitTo = (to: PlacedStop) =>
-    SEARCH_MARGIN * (byLine(from, to, pace).durationS - from.access.durationS - to.access.durationS);
+    SEARCH_MARGIN * (byLine(from, to).durationS - from.access.durationS - to.access.durationS);
   const limit = max(neighbours, (to) => (to.road ? limitTo(to) : undefined));
   const tree =
     from.road && limit !== undefined
@@ -67,26 +63,20 @@ async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: Place
     const isFound = way && sumOver(way, sideRoads.weights) <= limitTo(to);
     const byRoad = isFound && { ...totalTravel(from.access, travelOf(graph, way), to.access), way };
     for (const leg of [byRoad, local && { ...local, way: [] }]) {
-      if (leg && leg.durationS < (legs.get(to) ?? byLine(from, to, pace)).durationS) legs.set(to, leg);
+      if (leg && leg.durationS < (legs.get(to) ?? byLine(from, to)).durationS) legs.set(to, leg);
     }
   }
   await pause(sideRoads.signal);
   return legs;
 }
 
-function drawLeg(
-  { graph, path }: SideRoads,
-  from: PlacedStop,
-  to: PlacedStop,
-  pace: number,
-  direct?: DirectLeg,
-): RoadLeg {
+function drawLeg({ graph, path }: SideRoads, from: PlacedStop, to: PlacedStop, direct?: DirectLeg): RoadLeg {
   const between = (...paths: Position[][]) => {
     const joined = joinPaths([[toPosition(from.point)], ...paths, [toPosition(to.point)]]);
     return joined.length > 1 ? joined : joined.concat(joined);
   };
   if (direct) return { ...totalTravel(direct), path: between(pathOf(graph, direct.way)) };
-  const { back, out, durationS } = byLine(from, to, pace);
+  const { back, out, durationS } = byLine(from, to);
   return {
     path: between(
       pathOf(graph, back.way).reverse(),
@@ -107,14 +97,13 @@ export async function buildLegTable(
   followers: <Stop>(all: Stop[], index: number) => Stop[] = (all) => all,
 ): Promise<LegTable> {
   const { path, timeline } = sideRoads;
-  // The line takes the route's own time, which may be a server's, spread by the atlas's speeds.
   const pace = timeline.totalS > 0 ? routeDurationS / timeline.totalS : 1;
   const start = placeOnLine(sideRoads, 0, path.pointAt(0));
   const end = placeOnLine(sideRoads, path.lengthM, path.pointAt(path.lengthM));
-  const placed = await placeStops(sideRoads, stops, month, pace);
+  const placed = await placeStops(sideRoads, stops, month);
   const direct = new Map<PlacedStop, Map<PlacedStop, DirectLeg>>();
   for (const [index, from] of placed.entries()) {
-    direct.set(from, await directLegs(sideRoads, from, followers(placed, index), pace));
+    direct.set(from, await directLegs(sideRoads, from, followers(placed, index)));
   }
 
   function stopAt(index: number | null, lineEnd: PlacedStop): PlacedStop {
@@ -122,16 +111,25 @@ export async function buildLegTable(
     if (!stop) throw new RangeError(`There is no stop ${index} among ${placed.length}`);
     return stop;
   }
+  /**
+   * Legs are timed by the atlas. What the route's own time differs by, as a server's does, is spread along the
+   * line, so that a stop adds just what its detour says.
+   */
+  function paced(from: PlacedStop, to: PlacedStop, atlasS: number): number {
+    const lineS = Math.abs(to.approaches[0]!.lineS - from.approaches[0]!.lineS);
+    return atlasS + (pace - 1) * (pace < 1 ? Math.min(lineS, atlasS) : lineS);
+  }
   return {
     legSeconds(fromIndex, toIndex) {
       const from = stopAt(fromIndex, start);
       const to = stopAt(toIndex, end);
-      return (direct.get(from)?.get(to) ?? byLine(from, to, pace)).durationS;
+      return paced(from, to, (direct.get(from)?.get(to) ?? byLine(from, to)).durationS);
     },
     leg(fromIndex, toIndex) {
       const from = stopAt(fromIndex, start);
       const to = stopAt(toIndex, end);
-      return drawLeg(sideRoads, from, to, pace, direct.get(from)?.get(to));
+      const leg = drawLeg(sideRoads, from, to, direct.get(from)?.get(to));
+      return { ...leg, durationS: paced(from, to, leg.durationS) };
     },
   };
 }

@@ -62,11 +62,10 @@ export async function placeStops(
   sideRoads: SideRoads,
   stops: readonly RoadStop[],
   month: number,
-  pace: number,
 ): Promise<PlacedStop[]> {
   const placed: PlacedStop[] = [];
   for (const stop of stops) {
-    const visit = findVisit(sideRoads, stop, pace) ?? (await placeFarStop(sideRoads, stop, month));
+    const visit = findVisit(sideRoads, stop) ?? (await placeFarStop(sideRoads, stop, month));
     placed.push({
       ...visit,
       point: stop,

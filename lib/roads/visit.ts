@@ -38,23 +38,17 @@ export function approachBy({ graph, timeline }: SideRoads, alongM: number, way: 
 
 /**
  * Whether a drive of `sideS` may stand in for the line between two approaches. It may not be a shortcut, since the
- * line is the road that was chosen. `pace` is the route's own time over the atlas's.
+ * line is the road that was chosen.
  */
-export function maySkip(
-  { timeline }: SideRoads,
-  a: Approach,
-  b: Approach,
-  sideS: number,
-  pace: number,
-): boolean {
+export function maySkip({ timeline }: SideRoads, a: Approach, b: Approach, sideS: number): boolean {
   if (a.alongM === b.alongM) return true;
   const skippedS = Math.abs(a.lineS - b.lineS);
-  if (skippedS > MOST_SKIPPED_S || skippedS * pace > sideS) return false;
+  if (skippedS > MOST_SKIPPED_S || skippedS > sideS) return false;
   const plainS = Math.abs(timeline.plainSecondsAt(a.alongM) - timeline.plainSecondsAt(b.alongM));
   return skippedS - plainS <= MOST_SCENERY_SKIPPED_S;
 }
 
-function approachesTo(sideRoads: SideRoads, road: Snap, pace: number): Approach[] {
+function approachesTo(sideRoads: SideRoads, road: Snap): Approach[] {
   const { graph, weights, trees, exits, looseEnds } = sideRoads;
   if (weights[road.edge] === Infinity) return [];
   const found: Approach[] = [];
@@ -78,32 +72,31 @@ function approachesTo(sideRoads: SideRoads, road: Snap, pace: number): Approach[
   for (const next of found.sort((a, b) => a.durationS - b.durationS)) {
     if (next === nearest || Math.abs(next.lineS - nearest.lineS) > SKIPPED_PER_SECOND * nearest.durationS)
       continue;
-    if (kept.every((other) => maySkip(sideRoads, other, next, other.durationS + next.durationS, pace)))
+    if (kept.every((other) => maySkip(sideRoads, other, next, other.durationS + next.durationS)))
       kept.push(next);
   }
   return kept;
 }
 
 /** What a visit adds to the whole drive, and the approach by which it leaves the line. */
-export function addedBy({ access, approaches }: Visit, pace = 1): Travel & { leave: Approach } {
+export function addedBy({ access, approaches }: Visit): Travel & { leave: Approach } {
   let leave = approaches[0]!;
   let rejoin = leave;
   for (let index = 1; index < approaches.length; index++) {
     const next = approaches[index]!;
-    if (next.durationS + next.lineS * pace < leave.durationS + leave.lineS * pace) leave = next;
-    if (next.durationS - next.lineS * pace < rejoin.durationS - rejoin.lineS * pace) rejoin = next;
+    if (next.durationS + next.lineS < leave.durationS + leave.lineS) leave = next;
+    if (next.durationS - next.lineS < rejoin.durationS - rejoin.lineS) rejoin = next;
   }
   return {
     leave,
-    durationS:
-      2 * access.durationS + leave.durationS + rejoin.durationS - (rejoin.lineS - leave.lineS) * pace,
+    durationS: 2 * access.durationS + leave.durationS + rejoin.durationS - (rejoin.lineS - leave.lineS),
     distanceM:
       2 * access.distanceM + Math.max(0, leave.distanceM + rejoin.distanceM - (rejoin.alongM - leave.alongM)),
   };
 }
 
 /** The visit that adds least. Null where no open road is known to lead to the place. */
-export function findVisit(sideRoads: SideRoads, place: LatLon, pace = 1): Visit | null {
+export function findVisit(sideRoads: SideRoads, place: LatLon): Visit | null {
   const { graph, line, timeline, lineEdges } = sideRoads;
   const { offM, alongM } = line.locate(place);
   const isNearLine = offM <= reachOf(Infinity) && !(timeline.flagsAt(alongM) & Flag.ferry);
@@ -124,9 +117,9 @@ export function findVisit(sideRoads: SideRoads, place: LatLon, pace = 1): Visit 
         visits.push(fromLine(line.locate(road).alongM, road.gapM, road.overlandM));
       continue;
     }
-    const approaches = approachesTo(sideRoads, road, pace);
+    const approaches = approachesTo(sideRoads, road);
     const access = accessTravel(road.overlandM, graph.flags[road.edge]!);
     if (approaches.length > 0) visits.push({ road, gapM: road.gapM, access, approaches });
   }
-  return least(visits, (visit) => addedBy(visit, pace).durationS) ?? null;
+  return least(visits, (visit) => addedBy(visit).durationS) ?? null;
 }
