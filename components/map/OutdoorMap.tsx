@@ -19,6 +19,7 @@ import type { OutdoorMapProps } from './types';
 import { useCamera } from './useCamera';
 import { useCloseUp } from './useCloseUp';
 import { useGoogleMap } from './useGoogleMap';
+import { useIsOnScreen } from './useIsOnScreen';
 import { useOutlinedState } from './useOutlinedState';
 import { useSources } from './useSources';
 
@@ -50,7 +51,11 @@ export function OutdoorMap(props: OutdoorMapProps) {
   const state = useOutlinedState(props);
   const camera = useCamera(state.target, frame, CLOSEST_FIT[TILE_KEY || track ? 'streets' : 'highways']);
   const { view, current } = camera;
-  const google = useGoogleMap(current, frame);
+  const isOnScreen = useIsOnScreen();
+  // A camera that followed a hike while out of sight would go on fetching tiles.
+  const [shownView, setShownView] = useState(view);
+  if (isOnScreen && shownView !== view) setShownView(view);
+  const google = useGoogleMap(isOnScreen ? current : null, frame);
   const sources = {
     ...useSources(props, state.outline, current?.zoom ?? 0),
     ...useCloseUp(props, google ? null : current, frame),
@@ -82,7 +87,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.map, { backgroundColor: MAP_COLORS[scheme].land }]}
     >
-      {view && current && (
+      {shownView && current && (
         <>
           <MapCanvas
             // A change of style drops the sources that were added to it.
@@ -91,7 +96,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
             tileUrl={google?.tileUrl}
             sources={sources}
             firstView={current}
-            view={view}
+            view={shownView}
             moveMs={isMotionReduced ? 0 : MOVE_MS}
             onPress={(at, findDrawn) => void press(wrapped(at), findDrawn)}
             onLongPress={(at) => onLongPress?.(wrapped(at))}

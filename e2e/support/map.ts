@@ -13,7 +13,7 @@ const LAYERS = {
   routeLabels: ['chosenRouteLabels', 'otherRouteLabels'],
   /** Those with an icon and a name. */
   places: ['places-foot', 'places-side'],
-  /** Every place in view. */
+  /** Every place in view, stops among them. */
   dots: ['farDots', 'dots'],
   towns: ['city-names', 'town-names', 'village-names'],
 };
