@@ -87,7 +87,6 @@ export function pinPoints(
   zoom: number,
 ) {
   const fixed = [
-    ...(centre ? [{ ...centre, label: '', kind: 'via', mark: '' }] : []),
     ...vias.map((via) => ({ ...via, kind: 'via', mark: '' })),
     ...(destination ? [{ ...destination, kind: 'end', mark: 'B' }] : []),
     ...(start ? [{ ...start, kind: 'end', mark: 'A' }] : []),
@@ -126,6 +125,7 @@ export function pinPoints(
     );
   });
 
+  if (centre) features.push(point(toPosition(centre), { kind: 'centre' }));
   if (selectedPlace && !stops.some(({ id }) => id === selectedPlace.id)) {
     const { id, category, name = '' } = selectedPlace;
     features.push(

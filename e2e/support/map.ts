@@ -24,11 +24,13 @@ async function restingMap(page: Page): Promise<JSHandle<GlMap>> {
   const isAtRest = () =>
     canvas.evaluate(async (element) => {
       const { map } = element as unknown as { map: GlMap };
+      const pause = (ms: number) => new Promise<false>((resolve) => setTimeout(resolve, ms, false));
       map.triggerRepaint();
-      await Promise.race([map.once('idle'), map.once('remove')]);
+      // A map that a change of scheme has removed never goes idle.
+      const isIdle = await Promise.race([map.once('idle').then(() => true), pause(3000)]);
       // The app sends data and moves the camera a render after the tap that asks for it.
-      await new Promise((resolve) => setTimeout(resolve, 100));
-      return element.isConnected && map.loaded() && !map.isMoving();
+      await pause(100);
+      return isIdle && element.isConnected && map.loaded() && !map.isMoving();
     });
   await expect.poll(isAtRest, { message: 'the map comes to rest', intervals: [0] }).toBe(true);
   return canvas.evaluateHandle((element) => (element as unknown as { map: GlMap }).map);
@@ -62,7 +64,9 @@ export const camera = async (page: Page) =>
 /** The centre of a search's ring, if one is drawn. */
 export const ringCentre = async (page: Page): Promise<LatLon | undefined> =>
   (await restingMap(page)).evaluate(async (map) => {
-    const { features } = (await map.getSource<GeoJSONSource>('ring')!.getData()) as FeatureCollection<Polygon>;
+    const { features } = (await map
+      .getSource<GeoJSONSource>('ring')!
+      .getData()) as FeatureCollection<Polygon>;
     // It starts in the north, so the south lies halfway round.
     const outline = features[0]?.geometry.coordinates[0];
     const [north, south] = [outline?.[0], outline?.[outline.length >> 1]];

@@ -1,5 +1,6 @@
 import type { LayerSpecification, LineLayerSpecification } from '@maplibre/maplibre-react-native';
 
+import { PIN_COLORS } from '@/lib/theme/mapColors';
 import type { MapFont } from '@/lib/tiles/glyphs';
 
 export type Layer = LayerSpecification;
@@ -38,6 +39,14 @@ export const line = (
   layout: { 'line-cap': 'round', 'line-join': 'round' },
   paint: { 'line-color': color, 'line-width': width, ...paint },
 });
+
+/** Where a hike began, or a search is centred. */
+export const MARK = {
+  'circle-color': PIN_COLORS.end,
+  'circle-radius': 4.5,
+  'circle-stroke-color': PIN_COLORS.ring,
+  'circle-stroke-width': 2.5,
+};
 
 export const text = (property: string, font: MapFont, size: number | Expression) => ({
   'text-field': ['get', property] as Expression,

@@ -73,6 +73,7 @@ test.each<[string, string, Position]>([
   ['labels', 'Moab', [-109.55, 38.57]],
   ['labels', 'Arches National Park', [-109.59, 38.73]],
   ['labels', 'Lake Tahoe', [-120.03, 39.1]],
+  ['labels', 'SAN JUAN MOUNTAINS', [-107.3, 37.7]],
   ['labels', 'Hilo', [-155.09, 19.72]],
   ['labels', 'Fairbanks', [-147.72, 64.84]],
   ['roads', 'interstate', [-108.55, 39.1]],

@@ -3,7 +3,7 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 import { CATEGORY_COLORS, COLORS, type Scheme } from '@/lib/theme/colors';
 import { CATEGORY_INKS, MAP_COLORS, PIN_COLORS } from '@/lib/theme/mapColors';
 
-import { byZoom, ink, line, text, where, type Expression, type Layer } from './layer';
+import { byZoom, ink, line, MARK, text, where, type Expression, type Layer } from './layer';
 
 type Layout = SymbolLayerSpecification['layout'];
 
@@ -94,6 +94,14 @@ export function pinLayers(scheme: Scheme): Layer[] {
   });
 
   return [
+    // Not a symbol, which would hide the town or the place that was searched for.
+    {
+      id: 'centre',
+      source: 'pins',
+      type: 'circle',
+      filter: where('kind', 'centre'),
+      paint: MARK,
+    },
     {
       id: 'unnamedPlaces',
       source: 'places',

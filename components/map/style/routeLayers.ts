@@ -1,7 +1,7 @@
 import { COLORS, type Scheme } from '@/lib/theme/colors';
 import { MAP_COLORS, PIN_COLORS } from '@/lib/theme/mapColors';
 
-import { byZoom, line, where, type Layer } from './layer';
+import { byZoom, line, MARK, where, type Layer } from './layer';
 
 /** The app's areas and lines. */
 export function routeLayers(scheme: Scheme): Layer[] {
@@ -35,12 +35,7 @@ export function routeLayers(scheme: Scheme): Layer[] {
       source: 'track',
       type: 'circle',
       filter: where('kind', 'trailhead'),
-      paint: {
-        'circle-color': PIN_COLORS.end,
-        'circle-radius': 5,
-        'circle-stroke-color': PIN_COLORS.ring,
-        'circle-stroke-width': 2.5,
-      },
+      paint: MARK,
     },
   ];
 }
