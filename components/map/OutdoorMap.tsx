@@ -32,7 +32,7 @@ const wrapped = ({ lat, lon }: LatLon) => ({ lat, lon: wrapLon(lon) });
 
 /** Fills its parent. */
 export function OutdoorMap(props: OutdoorMapProps) {
-  const { label, stops, track, topInset, bottomInset } = props;
+  const { label, stops, track, topInset, hasTopBar, bottomInset } = props;
   const { onPressPlace, onPressStop, onPressGround, onLongPress, onUserPan } = props;
   const { scheme, size, space } = useTokens();
   const { top: statusBar } = useSafeAreaInsets();
@@ -44,7 +44,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
     width,
     height,
     topInset: topInset ?? statusBar + space.md + size.target,
-    middleTopInset: topInset ?? statusBar + space.xs,
+    middleTopInset: hasTopBar ? undefined : (topInset ?? statusBar + space.lg),
     bottomInset: bottomInset ?? 0,
     leftInset: hasSidePanel ? SIDE_PANEL.left + SIDE_PANEL.width : 0,
   };

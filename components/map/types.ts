@@ -53,6 +53,8 @@ export interface OutdoorMapProps {
   fitTo: Path | MapRing;
   /** The height hidden under the status bar and a search box. By default, the status bar and `MapControls`. */
   topInset?: number;
+  /** Something stands between the corner buttons too, so a route may not rise there. */
+  hasTopBar?: boolean;
   /** What `MapTray` reports. Give it only with a tray: in a wide window it makes room for the side panel. */
   bottomInset?: number;
   /** A tap that met no pin, with the ground that the finger covered around it. */

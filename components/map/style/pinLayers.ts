@@ -12,6 +12,12 @@ export const DOT_LAYERS = ['farDots', 'dots'];
 
 const ALWAYS = { 'icon-allow-overlap': true, 'text-allow-overlap': true, 'icon-padding': 0 };
 
+/** A route's time that has no room on its line stands next to it. */
+const STEP_ASIDE: Layout = {
+  'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+  'text-radial-offset': 0.8,
+};
+
 const byCategory = (colors: Record<string, string>) =>
   ['match', ['get', 'category'], ...Object.entries(colors).flat(), PIN_COLORS.end] as unknown as Expression;
 
@@ -88,7 +94,7 @@ export function pinLayers(scheme: Scheme): Layer[] {
       'icon-image': image,
       'icon-text-fit': 'width',
       'icon-padding': 0,
-      ...(role === 'chosen' && ALWAYS),
+      ...(role === 'chosen' ? ALWAYS : STEP_ASIDE),
     },
     paint: { 'text-color': color },
   });

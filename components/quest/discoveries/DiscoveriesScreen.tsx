@@ -95,6 +95,7 @@ function Discoveries({ quest, open }: QuestProps) {
         destination={quest.destination}
         outlinedState={filter.state}
         fitTo={camera.fitTo}
+        hasTopBar
         bottomInset={trayHeight}
         onPressPlace={pressPin}
       />
