@@ -97,6 +97,15 @@ test('a destination away from the road is joined to it', async () => {
   ]);
 });
 
+test('the far end of a round trip is not joined to its start', async () => {
+  await drawMap({
+    routes: [[...ROUTE, ROUTE[0]!]],
+    start: { label: 'A', lat: 44, lon: -121 },
+    destination: { label: 'B', lat: 44, lon: -119 },
+  });
+  expect(featuresOf('gaps')).toEqual([]);
+});
+
 test('a tap on an icon reaches its place, not the nearer dot that it covers', async () => {
   const onPressPlace = jest.fn();
   const send = await drawMap(

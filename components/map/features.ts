@@ -58,8 +58,15 @@ export const routeLabelPoints = (
   );
 
 /** The line from a pin to the end of the road, if they lie apart. */
-export const gapTo = (pin: LatLon | undefined, roadEnd: Position | undefined): Path =>
+const gapTo = (pin: LatLon | undefined, roadEnd: Position | undefined): Path =>
   pin && roadEnd && distanceM(pin, toLatLon(roadEnd)) > LEAST_GAP_M ? [toPosition(pin), roadEnd] : [];
+
+/** A loop ends at its start, so a destination given with one is where it turns, and not where it ends. */
+export function endGaps(road: Path | undefined, start?: LatLon, destination?: LatLon): Path[] {
+  const [first, last] = [road?.[0], road?.at(-1)];
+  const isLoop = first && gapTo(toLatLon(first), last).length === 0;
+  return [gapTo(start, first), isLoop ? [] : gapTo(destination, last)];
+}
 
 export const ringArea = (ring: MapRing | null | undefined) =>
   collect(

@@ -5,7 +5,7 @@ import { distanceM, toPosition } from '@/lib/geo/point';
 
 import {
   collect,
-  gapTo,
+  endGaps,
   lines,
   pinPoints,
   placePoints,
@@ -48,7 +48,7 @@ export function useSources(
     outlinedState: useMemo(() => collect(stateOutline && [stateOutline]), [stateOutline]),
     ring: useMemo(() => ringArea(ring), [ring]),
     gaps: useMemo(
-      () => lines([gapTo(start, road?.[0]), gapTo(destination, road?.at(-1)), ...(gaps ?? [])]),
+      () => lines([...endGaps(road, start, destination), ...(gaps ?? [])]),
       [start, destination, road, gaps],
     ),
     routes: useMemo(() => routeLines(routes, boldRoute), [routes, boldRoute]),

@@ -22,7 +22,7 @@ import {
 
 /** The margins around a card's text, and the mean width of one of its characters. */
 const MARGINS = 66;
-const CHARACTER_WIDTH = 6.8;
+const CHARACTER_WIDTH = 7;
 
 interface RouteCardProps {
   route: Route;

@@ -15,30 +15,18 @@ import { haptics } from '@/lib/device/haptics';
 import { formatDriveTime } from '@/lib/format/time';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
-import type { Route, Spot } from '@/lib/places/types';
-import { MAX_ROUTES } from '@/lib/planner/serverRoutes';
+import type { Spot } from '@/lib/places/types';
 import { allVias, viasLeft } from '@/lib/planner/trip';
 
 import { pressedRoute } from './pressedRoute';
 import { RouteList } from './RouteList';
 import { describeForm, nameDroppedPin } from './routeWording';
 import { StartQuestBar } from './StartQuestBar';
+import { trayContentHeight } from './trayContentHeight';
 import { useRoutePreviews } from './useRoutePreviews';
 
 /** More would bury the lines that are being compared. */
 const PLACES_ON_MAP = 20;
-
-/** Estimates, since a tray that followed its measured cards would jump as their highlights arrive. */
-const HEIGHTS = { header: 70, card: 92, chosenCard: 24, scenery: 22, season: 42 };
-
-function listHeight(routes: readonly Route[]): number {
-  return (
-    Math.max(routes.length || MAX_ROUTES, 2) * HEIGHTS.card +
-    HEIGHTS.chosenCard +
-    (routes.length === 0 || routes.some(({ isScenic }) => isScenic) ? HEIGHTS.scenery : 0) +
-    (routes[0]?.avoidedClosures.length ? HEIGHTS.season : 0)
-  );
-}
 
 export function RouteChoiceScreen() {
   const { planner } = useApp();
@@ -56,7 +44,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   const { planner } = useApp();
   const state = useStore(planner.store);
   const vias = useStore(planner.store, useShallow(allVias));
-  const { routes, chosenRoute } = state;
+  const { routes, chosenRoute, isRoundTrip } = state;
   const chosen = routes[chosenRoute];
   const previews = useRoutePreviews(routes, state);
   const highlights = previews.all[chosenRoute]?.highlights;
@@ -71,9 +59,11 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   );
   const viaGaps = useMemo(() => {
     const line = chosen && lineOf(chosen);
-    return line && vias.map((via) => [via, line.pointAt(line.locate(via).alongM)].map(toPosition));
-  }, [chosen, vias]);
-  const midHeight = HEIGHTS.header + listHeight(routes) * useWindowDimensions().fontScale + useBarClearance();
+    const passed = isRoundTrip ? [...vias, destination] : vias;
+    return line && passed.map((via) => [via, line.pointAt(line.locate(via).alongM)].map(toPosition));
+  }, [chosen, vias, destination, isRoundTrip]);
+  const trip = describeForm({ ...state, start, destination });
+  const midHeight = trayContentHeight(state, trip) * useWindowDimensions().fontScale + useBarClearance();
 
   function chooseAt(point: LatLon, reachM: number) {
     const index = pressedRoute(routes.map(lineOf), chosenRoute, point, reachM);
@@ -95,7 +85,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
           Choose a route
         </Type>
         <Type variant="aside" color="inkSoft" numberOfLines={2}>
-          {describeForm({ ...state, start, destination })}
+          {trip}
         </Type>
       </View>
       {hasRoom && (
@@ -137,6 +127,6 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
 
 const useStyles = themedStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xxs },
   titles: { flex: 1 },
 }));

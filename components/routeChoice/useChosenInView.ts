@@ -5,6 +5,9 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, Scroll
 import { useTokens } from '@/components/ui';
 import type { PlannerState } from '@/lib/planner/plannerState';
 
+/** The bar's clearance leaves this much air, which a card that is only being revealed does not need. */
+const CLEARANCE_TO_SPARE = 24;
+
 type Part = 'list' | 'notices' | number;
 
 /**
@@ -20,7 +23,7 @@ export function useChosenInView({ routes, chosenRoute, refused }: PlannerState, 
 
   const showChosen = useEffectEvent(() => {
     const top = notices + gap + sum(range(chosenRoute), (index) => (heights[index] ?? 0) + gap);
-    const y = Math.min(top, Math.max(offset.current, top + card + hiddenBelow - gap - list));
+    const y = Math.min(top, Math.max(offset.current, top + card + hiddenBelow - CLEARANCE_TO_SPARE - list));
     scroller.current?.scrollTo({ y: chosenRoute === 0 ? 0 : y });
   });
   useEffect(() => showChosen(), [chosenRoute, card]);
