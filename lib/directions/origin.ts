@@ -4,7 +4,6 @@ import { distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { isLoop } from '@/lib/planner/trip';
 import type { Fix } from '@/lib/position/types';
-import { passesAt } from '@/lib/itinerary/passes';
 import type { Quest, Stop } from '@/lib/quest/types';
 import type { RoadStop } from '@/lib/roads/types';
 
@@ -30,7 +29,7 @@ export interface Origin {
 
 export const onLine = (line: RouteLine, alongM: number): RoadStop => ({ ...line.pointAt(alongM), alongM });
 
-const passesBy = (line: RouteLine, point: LatLon) => passesAt(line, line.locate(point).alongM);
+const passesBy = (line: RouteLine, point: LatLon) => line.passesAt(line.locate(point).alongM);
 const firstFrom = (passes: number[], fromM: number) => passes.find((pass) => pass >= fromM) ?? passes.at(-1)!;
 
 /** Where the route next passes the point, or else where it last did. */

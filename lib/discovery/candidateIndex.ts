@@ -13,11 +13,15 @@ import { projectFeature } from './measure';
 import { createMerger, type Group, type KnownPlace, type Part } from './merge';
 import { createNeighbours, labelUnnamed } from './neighbours';
 import { scoreOf } from './score';
-import type { Discovery, Stretch } from './types';
+import type { Discovery, Segment, Stretch } from './types';
 import { placeWorth, rankOf, type Rank } from './worth';
+
+export type Pass = Pick<Discovery, 'alongRouteM' | 'segment'>;
 
 export interface Candidate {
   place: Discovery;
+  /** The place's own first, and more where its road is driven again. */
+  passes: Pass[];
   /** Its name and kind as the name filter compares them, each word after a space. */
   words: string;
   /** A part of the place that this one is folded under. */
@@ -26,11 +30,13 @@ export interface Candidate {
 }
 
 /** Places that most filters cannot tell apart, so that they are counted and chosen from together. */
-export interface Bucket extends Pick<Discovery, 'category' | 'state' | 'segment'> {
+export interface Bucket extends Pick<Discovery, 'category' | 'state'> {
+  /** The third of each pass. */
+  segments: Segment[];
   twentieth: number;
   /** The outer edge of its range; Infinity for what lies beyond the widest. */
   offRouteM: number;
-  /** Every one of its places lies within this. */
+  /** Every pass of its places lies within this. */
   stretch: Stretch;
   rank: Rank;
   hasParents: boolean;
@@ -90,19 +96,28 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
     return place;
   }
 
-  function bucketFor(place: Discovery, rank: Rank, hasParents: boolean) {
-    const { category, state, segment, alongRouteM } = place;
+  function passesOf(place: Discovery): Pass[] {
+    const later = line.passesAt(place.alongRouteM).filter((alongM) => alongM > place.alongRouteM);
+    return [
+      place,
+      ...later.map((alongRouteM) => ({ alongRouteM, segment: segmentAt(alongRouteM, routeDistanceM) })),
+    ];
+  }
+
+  function bucketFor(place: Discovery, passes: Pass[], rank: Rank, hasParents: boolean) {
+    const { category, state, alongRouteM } = place;
+    const segments = passes.map(({ segment }) => segment);
     const offRouteM = (rangeOf(place.offRouteM) ?? Infinity) * METRES_PER_MILE;
     const twentieth = Math.min(19, Math.floor((20 * alongRouteM) / (line.lengthM || 1)));
-    const key = `${twentieth} ${segment} ${Math.floor(offRouteM)} ${category} ${state} ${rank} ${hasParents}`;
+    const key = `${twentieth} ${segments} ${Math.floor(offRouteM)} ${category} ${state} ${rank} ${hasParents}`;
     let bucket = buckets.get(key);
     if (!bucket) {
       const stretch: Stretch = [alongRouteM, alongRouteM];
-      bucket = { twentieth, segment, offRouteM, category, state, rank, hasParents, stretch, candidates: [] };
+      bucket = { twentieth, segments, offRouteM, category, state, rank, hasParents, stretch, candidates: [] };
       buckets.set(key, bucket);
     }
     bucket.stretch[0] = Math.min(bucket.stretch[0], alongRouteM);
-    bucket.stretch[1] = Math.max(bucket.stretch[1], alongRouteM);
+    bucket.stretch[1] = Math.max(bucket.stretch[1], passes.at(-1)!.alongRouteM);
     return bucket;
   }
 
@@ -117,8 +132,15 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
     if (rank !== 'trip' && !rangeOf(whole.point.offM)) return;
     const place = describe(whole);
     const parentId = neighbours.parentOf(whole, group.parts);
-    const bucket = bucketFor(place, rank, parentId !== undefined);
-    const candidate = { place, words: ` ${foldText(`${place.name} ${place.kind}`)}`, parentId, bucket };
+    const passes = passesOf(place);
+    const bucket = bucketFor(place, passes, rank, parentId !== undefined);
+    const candidate = {
+      place,
+      passes,
+      words: ` ${foldText(`${place.name} ${place.kind}`)}`,
+      parentId,
+      bucket,
+    };
     bucket.candidates.splice(bestFirst.right(bucket.candidates, candidate), 0, candidate);
     candidates.set(group, candidate);
   }

@@ -17,7 +17,7 @@ export const NO_FINDINGS: Findings = {
   folded: [],
   found: 0,
   counts: {
-    segments: { first: 0, middle: 0, last: 0 },
+    segments: { all: 0, first: 0, middle: 0, last: 0 },
     categories: countByCategory([]),
     states: [],
     inScope: 0,

@@ -1,8 +1,10 @@
+import { groups } from 'd3-array';
+
 import { foldText } from '@/lib/format/text';
 
 import type { Bucket, Candidate, CandidateIndex } from './candidateIndex';
 import { countByCategory, stateOf, UNKNOWN_STATE } from './filter';
-import type { Counts, Filter } from './types';
+import { SEGMENTS, type Counts, type Filter, type Stretch } from './types';
 
 export const sizeOf = (buckets: readonly Bucket[]) =>
   buckets.reduce((sum, { candidates }) => sum + candidates.length, 0);
@@ -20,17 +22,27 @@ export const thinOut = (
 export const parentOf = (index: CandidateIndex, { parentId }: Candidate) =>
   parentId === undefined ? undefined : index.find(parentId);
 
+const isInside = (alongM: number, stretch: Stretch | null) =>
+  !stretch || (alongM >= stretch[0] && alongM <= stretch[1]);
+
+/** What the stretch holds of a bucket, regrouped by the thirds of the passes that it holds. */
+function partsWithin(bucket: Bucket, stretch: Stretch): Bucket[] {
+  if (bucket.stretch[1] < stretch[0] || bucket.stretch[0] > stretch[1]) return [];
+  if (bucket.stretch.every((alongM) => isInside(alongM, stretch))) return [bucket];
+  const thirdsOf = ({ passes }: Candidate) =>
+    passes.filter(({ alongRouteM }) => isInside(alongRouteM, stretch)).map(({ segment }) => segment);
+  return groups(bucket.candidates, (candidate) => thirdsOf(candidate).join())
+    .filter(([thirds]) => thirds !== '')
+    .map(([, candidates]) => ({ ...bucket, candidates, segments: thirdsOf(candidates[0]!) }));
+}
+
+/** The first time that the drive passes the place within the chosen third and stretch. */
+export const passWithin = ({ passes }: Candidate, { segment, stretch }: Filter) =>
+  passes.find((pass) => (!segment || pass.segment === segment) && isInside(pass.alongRouteM, stretch))!;
+
 /** Applies the parts of the filter that have no counts of their own: the stretch, the name and the parent. */
 export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch, name, under }: Filter) {
-  let buckets = all;
-  if (stretch) {
-    const isInside = (alongM: number) => alongM >= stretch[0] && alongM <= stretch[1];
-    buckets = thinOut(
-      buckets.filter((bucket) => bucket.stretch[1] >= stretch[0] && bucket.stretch[0] <= stretch[1]),
-      (bucket) => !bucket.stretch.every(isInside),
-      ({ place }) => isInside(place.alongRouteM),
-    );
-  }
+  let buckets = stretch ? all.flatMap((bucket) => partsWithin(bucket, stretch)) : all;
   if (under !== null) {
     const parent = index.find(under);
     buckets = thinOut(
@@ -50,17 +62,17 @@ export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch,
   return buckets;
 }
 
-const inSegment = (bucket: Bucket, { segment }: Filter) => !segment || bucket.segment === segment;
+const inSegment = (bucket: Bucket, { segment }: Filter) => !segment || bucket.segments.includes(segment);
 const inState = (bucket: Bucket, { state }: Filter) => !state || stateOf(bucket) === state;
 const inCategories = (bucket: Bucket, { categories }: Filter) =>
   !categories || categories.includes(bucket.category);
 
 /** The rest of the filter, which a bucket passes or fails as a whole. */
-export const passes = (bucket: Bucket, filter: Filter) =>
+export const isMatch = (bucket: Bucket, filter: Filter) =>
   inSegment(bucket, filter) && inState(bucket, filter) && inCategories(bucket, filter);
 
 export function countChoices(buckets: readonly Bucket[], filter: Filter): Omit<Counts, 'inScope'> {
-  const segments = { first: 0, middle: 0, last: 0 };
+  const segments = { all: 0, first: 0, middle: 0, last: 0 };
   const categories = countByCategory([]);
   const states = new Map<string, { count: number; firstM: number }>();
   for (const bucket of buckets) {
@@ -68,7 +80,10 @@ export function countChoices(buckets: readonly Bucket[], filter: Filter): Omit<C
     const isSegment = inSegment(bucket, filter);
     const isState = inState(bucket, filter);
     const isCategory = inCategories(bucket, filter);
-    if (isState && isCategory) segments[bucket.segment] += length;
+    if (isState && isCategory) {
+      segments.all += length;
+      for (const segment of SEGMENTS) if (bucket.segments.includes(segment)) segments[segment] += length;
+    }
     if (isState && isSegment) categories[bucket.category] += length;
     if (!isSegment || !isCategory) continue;
     const { count = 0, firstM = Infinity } = states.get(stateOf(bucket)) ?? {};

@@ -15,7 +15,12 @@ const DAY_M = 600_000;
 const METRES_PER_EXTRA_PICK = 400_000;
 
 /** A detour of this length halves a place's appeal. */
-const HALVING_DETOUR_S = 3600;
+const HALVING_DETOUR_S = 5400;
+/** Steep enough that a place worth a trip, an hour away, goes before a roadside one that is worth a stop. */
+const WORTH_EXPONENT = 1.7;
+/** People know the town that they set out from, and have hardly started. */
+const NEAR_START_M = 25_000;
+const NEAR_START = 0.4;
 /** There and back on side roads, until the real detour is known. */
 const GUESSED_SECONDS_PER_METRE = 0.2;
 const NO_ROAD_DETOUR_S = 4 * 3600;
@@ -33,25 +38,26 @@ const AFTER_SAME_CATEGORY = 0.7;
 const BESIDE_A_PICK = 0.3;
 
 const EFFORT_WORDS: Record<Effort, string> = {
-  roadside: 'that you can drive to',
+  roadside: 'with little or no walking',
   walk: 'a short walk from the car',
   hike: 'reached by a hike',
   'long-hike': 'reached by a long hike',
   boat: 'reached by boat',
-  permit: 'that takes a permit',
+  permit: 'visited with a permit',
 };
 
 function appealOf(place: Discovery): number {
-  const { detour, offRouteM, guide } = place;
+  const { detour, offRouteM, alongRouteM, guide } = place;
   const detourS =
     detour === null ? NO_ROAD_DETOUR_S : (detour?.durationS ?? offRouteM * GUESSED_SECONDS_PER_METRE);
-  return (worthBehind(place) * EASE[guide?.effort ?? 'hike']) / (1 + detourS / HALVING_DETOUR_S);
+  const ease = EASE[guide?.effort ?? 'hike'] / (1 + detourS / HALVING_DETOUR_S);
+  return worthBehind(place) ** WORTH_EXPONENT * ease * (alongRouteM < NEAR_START_M ? NEAR_START : 1);
 }
 
 function reasonFor({ guide, kind, category }: Discovery, among: readonly Discovery[]): string {
   if (guide?.line) return guide.line;
   if (guide)
-    return category === 'trail' ? 'A trail worth stopping for' : `${kind} ${EFFORT_WORDS[guide.effort]}`;
+    return category === 'trail' ? 'A trail worth stopping for' : `${kind}, ${EFFORT_WORDS[guide.effort]}`;
   const isAlone = among.filter((other) => other.kind === kind).length === 1;
   return isAlone
     ? `The only ${kind.toLowerCase()} listed here`

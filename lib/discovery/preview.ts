@@ -1,4 +1,4 @@
-import { lineOf } from '@/lib/geo/routeLine';
+import { lineOf, prepareLine } from '@/lib/geo/routeLine';
 import { stateRuns } from '@/lib/geo/stateRuns';
 import type { Guide } from '@/lib/places/atlas/guide';
 import { isHighlight } from '@/lib/places/osm/roles';
@@ -58,6 +58,7 @@ export async function previewRoutes(options: Options): Promise<RoutePreview[]> {
   const previews: RoutePreview[] = [];
   for (const route of routes) {
     stopIfAborted(signal);
+    await prepareLine(route);
     const line = lineOf(route);
     const index = createCandidateIndex(line, route.distanceM);
     await index.add([...(guide ? await guidePlacesNear(guide, line) : []), ...mapped]);

@@ -135,7 +135,7 @@ export function searchPlaces(options: SearchOptions) {
     show(signal.aborted ? {} : { isRunning: false, isAskingServer: false });
     if (!repository || !stateAnswers) return;
     const onState = (id: string, state: string) => knowledge.setState(id, state).then(() => show());
-    await checkBorders(current().findings.discoveries, {
+    await checkBorders(knowledge.best(query.scope).discoveries, {
       repository,
       answers: stateAnswers,
       onState,

@@ -1,16 +1,22 @@
 import type { Candidate, CandidateIndex } from './candidateIndex';
 import { chooseBest } from './choose';
 import { isInScope } from './filter';
-import { countChoices, narrow, parentOf, passes, sizeOf, thinOut } from './matching';
-import type { Discovery, Query } from './types';
+import { countChoices, isMatch, narrow, parentOf, passWithin, sizeOf, thinOut } from './matching';
+import type { Discovery, Filter, Query } from './types';
 
 /** The last row made of each candidate. An unchanged row stays the same object, and so is not drawn again. */
 const rows = new WeakMap<Candidate, Discovery>();
 
-function rowOf(candidate: Candidate, id: string, foldedCount: number | undefined): Discovery {
+export function rowOf(
+  candidate: Candidate,
+  filter: Filter,
+  id = candidate.place.id,
+  foldedCount?: number,
+): Discovery {
   const row = rows.get(candidate) ?? candidate.place;
-  if (row.id === id && row.foldedCount === foldedCount) return row;
-  rows.set(candidate, { ...candidate.place, id, foldedCount });
+  const { alongRouteM, segment } = passWithin(candidate, filter);
+  if (row.id === id && row.foldedCount === foldedCount && row.alongRouteM === alongRouteM) return row;
+  rows.set(candidate, { ...candidate.place, id, foldedCount, alongRouteM, segment });
   return rows.get(candidate)!;
 }
 
@@ -26,14 +32,15 @@ export function selectPlaces(
 ) {
   const inScope = index.buckets().filter((bucket) => isInScope(bucket, scope));
   const narrowed = narrow(index, inScope, filter);
-  const matching = narrowed.filter((bucket) => passes(bucket, filter));
+  const matching = narrowed.filter((bucket) => isMatch(bucket, filter));
 
   const kept = new Map(keptIds.map((id) => [index.find(id), id]));
   const parents = new Map<Candidate, boolean>();
   const isMatching = (candidate: Candidate) =>
     isInScope(candidate.bucket, scope) &&
-    passes(candidate.bucket, filter) &&
-    narrow(index, [{ ...candidate.bucket, candidates: [candidate] }], filter).length > 0;
+    narrow(index, [{ ...candidate.bucket, candidates: [candidate] }], filter).some((bucket) =>
+      isMatch(bucket, filter),
+    );
   const foldedCounts = new Map<Candidate, number>();
   const folded: Discovery[] = [];
 
@@ -55,7 +62,7 @@ export function selectPlaces(
       ? listed.flatMap(({ candidates }) => candidates)
       : chooseBest(listed, cap, [...kept.keys()].filter((one) => one !== undefined).filter(isMatching));
   return {
-    discoveries: chosen.map((one) => rowOf(one, kept.get(one) ?? one.place.id, foldedCounts.get(one))),
+    discoveries: chosen.map((one) => rowOf(one, filter, kept.get(one), foldedCounts.get(one))),
     folded,
     found: sizeOf(matching),
     counts: { ...countChoices(narrowed, filter), inScope: sizeOf(inScope) },

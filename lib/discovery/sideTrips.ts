@@ -2,7 +2,8 @@ import { METRES_PER_MILE } from '@/lib/geo/point';
 
 import type { CandidateIndex } from './candidateIndex';
 import { sortPlaces } from './filter';
-import { narrow, passes } from './matching';
+import { isMatch, narrow } from './matching';
+import { rowOf } from './select';
 import type { Discovery, Query } from './types';
 
 /** How far beyond the range a side trip may lie. */
@@ -19,8 +20,8 @@ export function findSideTrips(index: CandidateIndex, { scope, filter }: Query): 
         rank === 'trip' && offRouteM > rangeM && scope.categories.includes(category),
     );
   const places = narrow(index, beyond, filter)
-    .filter((bucket) => passes(bucket, filter))
-    .flatMap(({ candidates }) => candidates.map(({ place }) => place))
+    .filter((bucket) => isMatch(bucket, filter))
+    .flatMap(({ candidates }) => candidates.map((candidate) => rowOf(candidate, filter)))
     .filter(({ offRouteM }) => offRouteM <= rangeM + SIDE_TRIP_MILES * METRES_PER_MILE);
   return sortPlaces(places, 'closest').slice(0, MOST_SIDE_TRIPS);
 }

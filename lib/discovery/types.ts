@@ -57,7 +57,8 @@ export interface Query {
 
 /** What each choice of a filter would find, with the other filters left as they are. */
 export interface Counts {
-  segments: Record<Segment, number>;
+  /** A place on a road that is driven twice may count in two thirds. */
+  segments: Record<Segment | 'all', number>;
   categories: Record<Category, number>;
   /** In driving order, "Unknown" last. */
   states: { state: string; count: number }[];

@@ -6,7 +6,8 @@ import { eastward } from '@/testing/fakePlaces';
 import { squaresNear } from './corridor';
 import { cellAt } from './grid';
 import { distanceM, wrapLon } from './point';
-import { createRouteLine } from './routeLine';
+import { decodePath, encodePath } from './polyline';
+import { createRouteLine, lineOf, prepareLine } from './routeLine';
 
 const thousandths = (min, max) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
@@ -62,4 +63,45 @@ test('a single point measures straight-line distance', () => {
     offM: expect.closeTo(111.2, 1),
     alongM: 0,
   });
+});
+
+test('a road driven three times has three passes, a loop two where it closes, and a hairpin one', () => {
+  const [out, legM] = [eastward(), 79_987];
+  const kmOf = (line, alongM) => line.passesAt(alongM).map((passM) => Math.round(passM / 1000));
+  const thrice = createRouteLine([...out, ...eastward(1, 44.001).reverse(), ...out]);
+  for (const alongM of [20_000, 2 * legM - 20_000, 2 * legM + 20_000])
+    expect(kmOf(thrice, alongM)).toEqual([20, 140, 180]);
+
+  const loop = createRouteLine([...out, ...eastward(1, 44.5).reverse(), out[0]]);
+  expect([kmOf(loop, 0), kmOf(loop, 40_000)]).toEqual([[0, 270], [40]]);
+  expect(loop.locate({ lat: 44.51, lon: -120.5 }).alongM).toBeCloseTo(175_240, -3);
+
+  const hairpin = createRouteLine([...eastward(0.01), ...eastward(0.01, 44.0005).reverse(), [-121, 44.2]]);
+  expect(hairpin.passesAt(400)).toEqual([400]);
+});
+
+test('on any out-and-back, a point has its mirror as a second pass', () => {
+  const bends = fc.array(fc.tuple(thousandths(0.01, 0.05), thousandths(-0.02, 0.02)), {
+    minLength: 15,
+    maxLength: 40,
+  });
+  fc.assert(
+    fc.property(bends, thousandths(0, 0.4), (steps, share) => {
+      let [lon, lat] = [-121, 44];
+      const out = steps.map(([across, up]) => [(lon += across), (lat += up)]);
+      const line = createRouteLine([...out, ...[...out].reverse()]);
+      const [outM, backM] = [share * line.lengthM, (1 - share) * line.lengthM];
+      expect(line.passesAt(outM)).toEqual([outM, expect.closeTo(backM, 0)]);
+      expect(line.locate(line.pointAt(backM)).alongM).toBeCloseTo(outM, 0);
+    }),
+    { seed: 3, numRuns: 100 },
+  );
+});
+
+test('a line prepared in slices is the line that is made at once', async () => {
+  const route = { geometry: encodePath(eastward(25).map(([lon, lat], n) => [lon, lat + Math.sin(n) / 50])) };
+  await prepareLine(route);
+  const [prepared, direct] = [lineOf(route), createRouteLine(decodePath(route.geometry))];
+  expect(prepared.path).toEqual(direct.path);
+  expect(prepared.locate({ lat: 44.2, lon: -100 })).toEqual(direct.locate({ lat: 44.2, lon: -100 }));
 });

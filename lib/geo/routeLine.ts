@@ -1,5 +1,9 @@
+import { bisectRight } from 'd3-array';
+
+import { forEachInSlices } from '@/lib/time/clock';
+
 import { distanceM, EARTH_RADIUS_M, RADIANS, toLatLon, type LatLon, type Position } from './point';
-import { decodePath } from './polyline';
+import { decodePath, decodePathInSlices } from './polyline';
 
 export interface RoutePosition {
   offM: number;
@@ -11,24 +15,30 @@ export interface RouteLine {
   lengthM: number;
   /** The nearest point of the route. On a road driven twice, `alongM` is that of the first pass. */
   locate(point: LatLon): RoutePosition;
+  /** Each distance along the route at which it passes the point at `alongM`, in order: two on an out-and-back. */
+  passesAt(alongM: number): number[];
   pointAt(alongM: number): LatLon;
 }
 
 /** A chord this long lies at most 8 cm under the Earth's surface. */
 const LONGEST_CHORD_M = 2000;
 /** The two sides of a divided highway count as one road; a hairpin's legs do not. */
-const SAME_ROAD_M = 60;
+const SAME_ROAD_M = 200;
 const SEPARATE_PASS_M = 3000;
+/** Whether the route comes back to a piece of itself is found out once for each piece of this length. */
+const PIECE_M = 2000;
+const VERTICES_PER_STEP = 512;
 const TIE_M = 0.001;
 
 const { sqrt } = Math;
 
 /** Points in space, in metres, so that the poles and the antimeridian need no special case. */
-function toVertices(path: readonly Position[]) {
+function* toVertices(path: readonly Position[]) {
   const xyz: number[] = [];
   const along: number[] = [];
   let [px, py, pz, total] = [0, 0, 0, 0];
   for (let index = 0; index < path.length; index++) {
+    if (index % VERTICES_PER_STEP === 0) yield;
     const lon = path[index]![0] * RADIANS;
     const lat = path[index]![1] * RADIANS;
     const radius = EARTH_RADIUS_M * Math.cos(lat);
@@ -55,20 +65,22 @@ function toVertices(path: readonly Position[]) {
     xyz.push(px, py, pz);
     along.push(0);
   }
-  return { xyz: Float64Array.from(xyz), along: Float64Array.from(along) };
+  return { xyz: new Float64Array(xyz), along: new Float64Array(along) };
 }
 
 /**
- * Indexes a path by halving it again and again. Each run of vertices keeps how far it strays from its
- * chord, which bounds the distance to a far place much more tightly than a box does.
+ * Indexes a path by halving it again and again. Each run of vertices keeps how far it deviates from its
+ * chord, which bounds the distance to a far place much more tightly than a box does. It yields between steps.
  */
-export function createRouteLine(path: readonly Position[]): RouteLine {
+function* indexPath(path: readonly Position[]): Generator<void, RouteLine> {
   if (path.length === 0) throw new RangeError('A route needs at least one point');
-  const { xyz, along } = toVertices(path);
+  const { xyz, along } = yield* toVertices(path);
   const last = along.length - 1;
   /** By the run's middle vertex. */
-  const stray = new Float64Array(along.length);
-  let [x, y, z, fraction, bestM, bestAlongM, limitM] = [0, 0, 0, 0, 0, 0, 0];
+  const maxDeviation = new Float64Array(along.length);
+  const isPieceRepeated = new Map<number, boolean>();
+  // The query and its best answer so far, shared so that the hot loop makes no objects.
+  let [x, y, z, fraction, bestM, bestAlongM, fromM, toM] = [0, 0, 0, 0, 0, 0, 0, 0];
 
   function toChord(from: number, to: number): number {
     const ax = xyz[from * 3]!;
@@ -81,38 +93,60 @@ export function createRouteLine(path: readonly Position[]): RouteLine {
     let ey = y - ay;
     let ez = z - az;
     const ahead = ex * dx + ey * dy + ez * dz;
-    const span = dx * dx + dy * dy + dz * dz;
-    const t = ahead <= 0 ? 0 : ahead >= span ? 1 : ahead / span;
-    ex -= t * dx;
-    ey -= t * dy;
-    ez -= t * dz;
-    fraction = t;
+    if (ahead <= 0) fraction = 0;
+    else {
+      const span = dx * dx + dy * dy + dz * dz;
+      const t = (fraction = ahead >= span ? 1 : ahead / span);
+      ex -= t * dx;
+      ey -= t * dy;
+      ez -= t * dz;
+    }
     return sqrt(ex * ex + ey * ey + ez * ez);
   }
 
-  function aimAt(vertex: number) {
+  function setQueryPoint(vertex: number) {
     x = xyz[vertex * 3]!;
     y = xyz[vertex * 3 + 1]!;
     z = xyz[vertex * 3 + 2]!;
   }
 
-  function measureStray(from: number, to: number): number {
+  function setQueryPointAlong(alongM: number) {
+    const to = bisectRight(along, alongM, 1, last);
+    const t = Math.min(1, Math.max(0, (alongM - along[to - 1]!) / (along[to]! - along[to - 1]!) || 0));
+    setQueryPoint(to - 1);
+    x += t * (xyz[to * 3]! - x);
+    y += t * (xyz[to * 3 + 1]! - y);
+    z += t * (xyz[to * 3 + 2]! - z);
+  }
+
+  function joinHalves(from: number, to: number, earlier: number, later: number): number {
+    const middle = (from + to) >> 1;
+    setQueryPoint(middle);
+    return (maxDeviation[middle] = Math.max(earlier, later) + toChord(from, to));
+  }
+
+  function measureDeviation(from: number, to: number): number {
     if (to - from < 2) return 0;
     const middle = (from + to) >> 1;
-    const halves = Math.max(measureStray(from, middle), measureStray(middle, to));
-    aimAt(middle);
-    return (stray[middle] = halves + toChord(from, to));
+    return joinHalves(from, to, measureDeviation(from, middle), measureDeviation(middle, to));
   }
-  measureStray(0, last);
+
+  function* measureInSteps(from: number, to: number): Generator<void, number> {
+    yield;
+    if (to - from <= VERTICES_PER_STEP) return measureDeviation(from, to);
+    const middle = (from + to) >> 1;
+    return joinHalves(from, to, yield* measureInSteps(from, middle), yield* measureInSteps(middle, to));
+  }
+  yield* measureInSteps(0, last);
 
   /** No point of the run is nearer than this. A single segment is measured, and counted, outright. */
   function nearestPossible(from: number, to: number): number {
-    if (along[from]! > limitM) return Infinity;
+    if (along[from]! > toM || along[to]! < fromM) return Infinity;
     const chordM = toChord(from, to);
-    if (to - from > 1) return chordM - stray[(from + to) >> 1]!;
+    if (to - from > 1) return chordM - maxDeviation[(from + to) >> 1]!;
     if (chordM < bestM + TIE_M) {
       const alongM = along[from]! + fraction * (along[to]! - along[from]!);
-      if (alongM <= limitM && (chordM < bestM - TIE_M || alongM < bestAlongM)) {
+      if (alongM >= fromM && alongM <= toM && (chordM < bestM - TIE_M || alongM < bestAlongM)) {
         bestM = chordM;
         bestAlongM = alongM;
       }
@@ -129,48 +163,72 @@ export function createRouteLine(path: readonly Position[]): RouteLine {
     if (earlier > later && earlier < bestM + TIE_M) descend(from, middle);
   }
 
-  function search(withinM: number, beforeM: number) {
-    bestM = withinM;
+  /** Where between two distances along it the route is nearest to the query point. Infinity if never in reach. */
+  function search(reachM: number, startM: number, endM: number): number {
+    bestM = reachM;
     bestAlongM = Infinity;
-    limitM = beforeM;
+    fromM = startM;
+    toM = endM;
     if (nearestPossible(0, last) < bestM) descend(0, last);
+    return bestAlongM;
   }
 
-  function aimAlong(alongM: number) {
-    let low = 0;
-    let high = last;
-    while (high - low > 1) {
-      const middle = (low + high) >> 1;
-      if (along[middle]! <= alongM) low = middle;
-      else high = middle;
-    }
-    const t = Math.min(1, Math.max(0, (alongM - along[low]!) / (along[high]! - along[low]!) || 0));
-    aimAt(low);
-    x += t * (xyz[high * 3]! - x);
-    y += t * (xyz[high * 3 + 1]! - y);
-    z += t * (xyz[high * 3 + 2]! - z);
+  function passesBetween(startM: number, endM: number): number[] {
+    const passM = search(SAME_ROAD_M, startM, endM);
+    if (passM === Infinity) return [];
+    return [
+      ...passesBetween(startM, passM - SEPARATE_PASS_M),
+      passM,
+      ...passesBetween(passM + SEPARATE_PASS_M, endM),
+    ];
+  }
+
+  function isRepeated(piece: number): boolean {
+    const middleM = (piece + 0.5) * PIECE_M;
+    const [reachM, apartM] = [SAME_ROAD_M + PIECE_M / 2, SEPARATE_PASS_M - PIECE_M / 2];
+    setQueryPointAlong(middleM);
+    return (
+      search(reachM, 0, middleM - apartM) < Infinity || search(reachM, middleM + apartM, Infinity) < Infinity
+    );
+  }
+
+  function passesAt(alongM: number): number[] {
+    const piece = Math.floor(alongM / PIECE_M);
+    if (!isPieceRepeated.has(piece)) isPieceRepeated.set(piece, isRepeated(piece));
+    if (!isPieceRepeated.get(piece)) return [alongM];
+    setQueryPointAlong(alongM);
+    return [
+      ...passesBetween(0, alongM - SEPARATE_PASS_M),
+      alongM,
+      ...passesBetween(alongM + SEPARATE_PASS_M, Infinity),
+    ];
   }
 
   return {
     path,
     lengthM: along[last]!,
+    passesAt,
     locate({ lat, lon }) {
       const radius = EARTH_RADIUS_M * Math.cos(lat * RADIANS);
       x = radius * Math.cos(lon * RADIANS);
       y = radius * Math.sin(lon * RADIANS);
       z = EARTH_RADIUS_M * Math.sin(lat * RADIANS);
-      search(Infinity, Infinity);
+      const alongM = search(Infinity, 0, Infinity);
       const offM = 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, bestM / (2 * EARTH_RADIUS_M)));
-      const alongM = bestAlongM;
-      aimAlong(alongM);
-      search(SAME_ROAD_M, alongM - SEPARATE_PASS_M);
-      return { offM, alongM: Math.min(alongM, bestAlongM) };
+      return { offM, alongM: passesAt(alongM)[0]! };
     },
     pointAt(alongM) {
-      aimAlong(alongM);
+      setQueryPointAlong(alongM);
       return { lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS, lon: Math.atan2(y, x) / RADIANS };
     },
   };
+}
+
+export function createRouteLine(path: readonly Position[]): RouteLine {
+  for (const steps = indexPath(path); ;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }
 
 const lines = new WeakMap<object, RouteLine>();
@@ -180,4 +238,14 @@ export function lineOf(route: { geometry: string }): RouteLine {
   const line = lines.get(route) ?? createRouteLine(decodePath(route.geometry));
   lines.set(route, line);
   return line;
+}
+
+/** Indexes the route without holding up a tap, so that `lineOf` then answers at once. */
+export async function prepareLine(route: { geometry: string }): Promise<void> {
+  if (lines.has(route)) return;
+  function* steps(path: Position[]) {
+    const line = yield* indexPath(path);
+    if (!lines.has(route)) lines.set(route, line);
+  }
+  await forEachInSlices(steps(await decodePathInSlices(route.geometry)), () => undefined);
 }

@@ -7,7 +7,6 @@ import { atlasDrive } from '@/testing/testDrives';
 
 import { planItinerary } from './itinerary';
 import { mendOrder, placeByRoad } from './order';
-import { passesAt } from './passes';
 import { usualStayS } from './stays';
 
 const DURANGO = { label: 'Durango', lat: 37.275, lon: -107.88 };
@@ -107,7 +106,7 @@ test('on a road driven twice a stop is reached on the pass that it is put on', a
   const { route, planWith } = await atlasDrive(DENVER, VAIL, DENVER);
   const plan = planWith('Georgetown Lake');
   const [stop] = plan.stops;
-  const passes = passesAt(lineOf(route), stop.place.alongRouteM);
+  const passes = lineOf(route).passesAt(stop.place.alongRouteM);
   const [out, back] = await Promise.all(
     passes.map((alongRouteM) =>
       planItinerary({ ...plan, stops: [{ ...stop, place: { ...stop.place, alongRouteM } }] }),

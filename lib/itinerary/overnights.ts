@@ -8,7 +8,6 @@ import type { Town } from '@/lib/search/townList';
 import { forEachInSlices } from '@/lib/time/clock';
 
 import { driveAt, findMilestones, type Milestone } from './driveClock';
-import { passesAt } from './passes';
 import type { DrivePlan, Overnight } from './types';
 
 const HOUR_S = 3600;
@@ -53,7 +52,7 @@ async function townsBetween(
     // A suburb is not offered beside its city.
     const town = greatest(townsNear(line.pointAt(nearM), TOWN_REACH_M), sizeOf);
     if (!town || found.has(town.id)) return;
-    const alongRouteM = least(passesAt(line, line.locate(town).alongM), (passM: number) =>
+    const alongRouteM = least(line.passesAt(line.locate(town).alongM), (passM: number) =>
       Math.abs(passM - nearM),
     )!;
     const intoTownS = gapTravel(distanceM(town, line.pointAt(alongRouteM))).durationS;

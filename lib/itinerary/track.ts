@@ -4,7 +4,6 @@ import { RADIANS, type LatLon } from '@/lib/geo/point';
 import { createRouteLine, type RouteLine } from '@/lib/geo/routeLine';
 import { forEachInSlices } from '@/lib/time/clock';
 
-import { passesAt } from './passes';
 import type { Itinerary, Leg } from './types';
 
 /** Indexing this many takes about 5 ms with no JIT. */
@@ -70,9 +69,9 @@ export async function createTrack({ legs }: Itinerary, route: RouteLine): Promis
     const located = pieces.map((piece) => ({ piece, ...piece.line.locate(point) }));
     const reachM = Math.min(NEAR_M, least(located, ({ offM }) => offM)!.offM + RIVAL_M);
     const near = located.filter(({ offM }) => offM <= reachM);
-    const routePasses = near.length > 0 ? passesAt(route, route.locate(point).alongM) : [];
+    const routePasses = near.length > 0 ? route.passesAt(route.locate(point).alongM) : [];
     return near.flatMap(({ piece: { line, legIndex, fromM, scale }, offM, alongM }) =>
-      passesAt(line, alongM).map((passM) => {
+      line.passesAt(alongM).map((passM) => {
         const { from, to, distanceM } = legs[legIndex]!;
         const drivenM = fromM + passM * scale;
         const shareLeft = (legEndsM[legIndex]! - drivenM) / distanceM || 0;

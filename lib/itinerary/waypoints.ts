@@ -4,7 +4,6 @@ import { targetOf } from '@/lib/directions/target';
 import { lineOf } from '@/lib/geo/routeLine';
 
 import { findLegs } from './legs';
-import { passesAt } from './passes';
 import { stayOf } from './stays';
 import type { DrivePlan, ItineraryStop, Waypoint } from './types';
 
@@ -34,7 +33,7 @@ export function fixedWaypoints({ route, vias = [], overnights = [] }: DrivePlan)
   });
   let reachedM = 0;
   const passed = vias.map((via, index) => {
-    reachedM = passesAt(line, line.locate(via).alongM).find((alongM) => alongM >= reachedM) ?? reachedM;
+    reachedM = line.passesAt(line.locate(via).alongM).find((alongM) => alongM >= reachedM) ?? reachedM;
     return onLine('via', reachedM, `via-${index}`, via.label);
   });
   const nights = overnights.map(({ label, lat, lon, alongRouteM }, index) => ({

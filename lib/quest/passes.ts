@@ -4,7 +4,6 @@ import { segmentAt } from '@/lib/discovery/filter';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
-import { passesAt } from '@/lib/itinerary/passes';
 import type { Place, Route } from '@/lib/places/types';
 
 import type { Quest, Stop } from './types';
@@ -23,13 +22,13 @@ export function measureOnPass(
 ): MeasuredPlace {
   const line = lineOf(route);
   const measured = measurePlace(place, line, route.distanceM);
-  const alongM = least(passesAt(line, measured.alongRouteM), cost) ?? measured.alongRouteM;
+  const alongM = least(line.passesAt(measured.alongRouteM), cost) ?? measured.alongRouteM;
   return movedToPass(measured, alongM, route.distanceM);
 }
 
 /** The pass that `quests.switchPass` would move the place to. Null where the road is driven once. */
 export function otherPass(line: RouteLine, { alongRouteM }: MeasuredPlace) {
-  const passes = passesAt(line, alongRouteM);
+  const passes = line.passesAt(alongRouteM);
   const alongM = passes.find((pass) => pass > alongRouteM) ?? passes[0] ?? alongRouteM;
   return alongM === alongRouteM ? null : { alongM, way: alongM > alongRouteM ? 'back' : 'out' };
 }
@@ -43,7 +42,7 @@ export function passBetween(
 ) {
   const [fromM, toM] = [before?.alongRouteM ?? 0, after?.alongRouteM ?? line.lengthM];
   const drivenM = (alongM: number) => Math.round(Math.abs(alongM - fromM) + Math.abs(toM - alongM));
-  return least([place.alongRouteM, ...passesAt(line, place.alongRouteM)], drivenM)!;
+  return least([place.alongRouteM, ...line.passesAt(place.alongRouteM)], drivenM)!;
 }
 
 export const onPass = (stop: Stop, alongM: number, quest: Quest, line: RouteLine): Stop => ({

@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 
 import { monthOf } from '@/lib/format/time';
-import { lineOf } from '@/lib/geo/routeLine';
+import { lineOf, prepareLine } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
 import { findRoutes, type RouteFailure, type Routers } from '@/lib/planner/findRoutes';
 
@@ -57,6 +57,8 @@ export function createQuestRoutes(quests: QuestStore, routers: Routers) {
       close();
       wantedId = id;
       const routes = await routesOf(quest);
+      const route = routes[quest.routeIndex];
+      if (route) await prepareLine(route);
       return wantedId !== id || store.getState().open?.id === id || show(id, routes);
     },
 

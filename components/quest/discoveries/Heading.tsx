@@ -21,8 +21,7 @@ export function Heading({ quest, listing }: { quest: Quest; listing: ListingCont
   const isCramped = useIsCramped();
   const { rows, counts, filter, setFilter } = listing;
   const parts = [null, ...SEGMENTS].map((segment) => {
-    const { first, middle, last } = counts.segments;
-    const count = segment ? counts.segments[segment] : first + middle + last;
+    const count = counts.segments[segment ?? 'all'];
     const stretch = segment ? stretchOf(segment, quest.routeDistanceM) : undefined;
     const facts = joinFacts(stretch && formatStretches([stretch], units), countOf(count, 'place'));
     return { value: segment, name: segment ? NAMES[segment] : 'All', count, facts };
