@@ -105,7 +105,7 @@ export function createTestPhone(places: PlaceService, overrides: Partial<Ports> 
   }
 
   /** Waits until no screen would show a spinner and the app has left the phone alone. */
-  async function settle({ planner, questSearch, questTotals, explore }: App) {
+  async function settle({ planner, questSearch, questTotals, explore }: App, waitMs = LONGEST_WAIT_MS) {
     const deadline = Date.now() + waitMs;
     for (let quietTurns = 0; quietTurns < QUIET_TURNS;) {
       const callsBefore = calls;

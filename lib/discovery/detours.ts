@@ -5,6 +5,8 @@ import type { RoadDetour, RoadOptions, Roads } from '@/lib/roads/types';
 import type { Discovery } from './types';
 
 const targetOf = (place: Discovery) => place.guide?.driveTo ?? place;
+/** The roads know the coast only roughly, and can take a small island for the shore. */
+const isOffshore = ({ guide }: Discovery) => guide?.effort === 'boat' && !guide.driveTo;
 const keyOf = (place: Discovery) => `${targetOf(place).lat},${targetOf(place).lon}`;
 
 /** The road detours to places from one line, or the drives to them from one point. Each is worked out once. */
@@ -31,7 +33,9 @@ export function createDetours(roads: Roads, line: RouteLine, options: RoadOption
       const missing = places.filter((place) => place.detour === undefined && !known.has(keyOf(place)));
       if (missing.length === 0) return false;
       const detours = await measure(missing);
-      missing.forEach((place, index) => known.set(keyOf(place), detours[index] ?? null));
+      missing.forEach((place, index) =>
+        known.set(keyOf(place), isOffshore(place) ? null : (detours[index] ?? null)),
+      );
       return true;
     },
   };

@@ -29,8 +29,15 @@ const isInside = (alongM: number, stretch: Stretch | null) =>
 function partsWithin(bucket: Bucket, stretch: Stretch): Bucket[] {
   if (bucket.stretch[1] < stretch[0] || bucket.stretch[0] > stretch[1]) return [];
   if (bucket.stretch.every((alongM) => isInside(alongM, stretch))) return [bucket];
-  const thirdsOf = ({ passes }: Candidate) =>
-    passes.filter(({ alongRouteM }) => isInside(alongRouteM, stretch)).map(({ segment }) => segment);
+  const passesInside = ({ passes }: Candidate) =>
+    passes.filter(({ alongRouteM }) => isInside(alongRouteM, stretch));
+  if (bucket.segments.length === 1)
+    return thinOut(
+      [bucket],
+      () => true,
+      ({ place }) => isInside(place.alongRouteM, stretch),
+    );
+  const thirdsOf = (candidate: Candidate) => passesInside(candidate).map(({ segment }) => segment);
   return groups(bucket.candidates, (candidate) => thirdsOf(candidate).join())
     .filter(([thirds]) => thirds !== '')
     .map(([, candidates]) => ({ ...bucket, candidates, segments: thirdsOf(candidates[0]!) }));
@@ -51,7 +58,8 @@ export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch,
       (candidate) => candidate === parent || parentOf(index, candidate) === parent,
     );
   }
-  for (const word of foldText(name).split(' ').filter(Boolean)) {
+  // The last word is the one being typed, and rules out the most.
+  for (const word of foldText(name).split(' ').filter(Boolean).reverse()) {
     const wordStart = ` ${word}`;
     buckets = thinOut(
       buckets,

@@ -156,6 +156,7 @@ test('every row has its detour, and the sort by it puts a near place across the 
   const { discoveries } = await along(
     [
       guidePlace('Island', 'beach', 44.001, -120.6),
+      guidePlace('Islet', 'beach', 44.002, -120.2, { effort: 'boat' }),
       guidePlace('Across the River', 'park', 44.01, -120.4),
       guidePlace('Up the Road', 'lake', 44.1, -120.2),
     ],
@@ -165,6 +166,7 @@ test('every row has its detour, and the sort by it puts a near place across the 
     ['Up the Road', { durationS: 1200 }],
     ['Across the River', { durationS: 4200 }],
     ['Island', null],
+    ['Islet', null],
   ]);
 });
 
