@@ -2,6 +2,7 @@ import { memo, useEffect, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { usePosition } from '@/components/position/usePosition';
 import { useHasSidePanel, useTokens } from '@/components/ui';
 import { beyondView, resultsView } from '@/lib/explore/views';
@@ -62,6 +63,13 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
 
   useEffect(() => onPan(null), [layers.fitTo, onPan]);
 
+  /** The first tap shows the pin's row, and the second opens the place. */
+  function press(id: string) {
+    const place = layers.places.find((each) => each.id === id);
+    if (id !== selectedId || !place) return onSelect(id);
+    openPlaceDetail({ place, measuredFrom: found ? undefined : nearby.ring?.centre.label });
+  }
+
   return (
     <OutdoorMap
       {...layers}
@@ -70,7 +78,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
       you={fix}
       topInset={top + space.md + (hasSidePanel ? 0 : size.field)}
       bottomInset={trayHeight}
-      onPressPlace={onSelect}
+      onPressPlace={press}
       onPressGround={() => onSelect(null)}
       onUserPan={onPan}
     />

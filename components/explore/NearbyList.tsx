@@ -16,6 +16,7 @@ import { selectActive } from '@/lib/quest/quests';
 import { LocationNotice } from './LocationNotice';
 import { NearbyRow } from './NearbyRow';
 import { NearbyFailure, NothingInRange } from './NearbyStatus';
+import { StartingPoints } from './StartingPoints';
 import { useExplore } from './useExplore';
 
 interface NearbyListProps {
@@ -31,6 +32,7 @@ export const NearbyList = memo(function NearbyList({ selectedId }: NearbyListPro
     return (
       <ScrollView contentContainerStyle={styles.margins}>
         <LocationNotice />
+        <StartingPoints />
       </ScrollView>
     );
   }
@@ -62,10 +64,9 @@ function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
     if (index >= 0) void list.current?.scrollToIndex({ index, animated: true });
   });
   useEffect(() => reveal(selectedId), [selectedId]);
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [centre, rangeMiles, categories, sort],
-  );
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [centre, rangeMiles, categories, sort]);
 
   const rowOf = (place: Discovery) => ({
     place,
@@ -124,7 +125,7 @@ function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
 
 const useStyles = themedStyles(({ space }) => ({
   margins: { paddingHorizontal: space.tray },
-  header: { paddingVertical: space.xs },
+  header: { paddingTop: space.xxs, paddingBottom: 6 },
   notices: { gap: space.sm },
   heading: { paddingHorizontal: space.tray, paddingTop: space.md, paddingBottom: space.xs },
   toast: { position: 'absolute', left: space.md, right: space.md, bottom: space.xl },
