@@ -1,6 +1,8 @@
 import { memo, useEffect, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useApp } from '@/components/AppContext';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { usePosition } from '@/components/position/usePosition';
@@ -26,7 +28,9 @@ interface ExploreMapProps {
 }
 
 function useNearbyLayers() {
-  const { centre, rangeMiles, places, beyond } = useExplore('centre', 'rangeMiles', 'places', 'beyond');
+  const { explore } = useApp();
+  const { centre, places, beyond } = useExplore('centre', 'places', 'beyond');
+  const rangeMiles = useStore(explore.store, (state) => (state.listed ?? state).rangeMiles);
   const ring = useMemo(
     () => centre && { centre, radiusM: rangeMiles * METRES_PER_MILE },
     [centre, rangeMiles],
@@ -67,7 +71,8 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
   function press(id: string) {
     const place = layers.places.find((each) => each.id === id);
     if (id !== selectedId || !place) return onSelect(id);
-    openPlaceDetail({ place, measuredFrom: found ? undefined : nearby.ring?.centre.label });
+    const centre = found ? undefined : nearby.ring?.centre;
+    openPlaceDetail({ place, measuredFrom: centre?.label, from: centre });
   }
 
   return (

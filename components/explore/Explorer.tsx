@@ -5,8 +5,9 @@ import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { useWhileVisible } from '@/components/position/useWhileVisible';
 import { useTextSearch } from '@/components/search/useTextSearch';
-import { Type, useHasSidePanel } from '@/components/ui';
+import { Type, useHasSidePanel, useTokens } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
+import { MAP_COLORS } from '@/lib/theme/mapColors';
 
 import { ExploreControls } from './ExploreControls';
 import { ExploreMap } from './ExploreMap';
@@ -14,11 +15,14 @@ import { FoundPlaces } from './FoundPlaces';
 import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
 import { useExplore } from './useExplore';
+import { useIsMapDue } from './useIsMapDue';
 
 export function Explorer() {
   const { explore } = useApp();
   const { centre } = useExplore('centre');
   const hasSidePanel = useHasSidePanel();
+  const isMapDue = useIsMapDue();
+  const { scheme } = useTokens();
   const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -60,14 +64,16 @@ export function Explorer() {
       </Type>
     );
   return (
-    <View style={styles.fill}>
-      <ExploreMap
-        results={mapsResults ? search.results : null}
-        selectedId={selectedId}
-        trayHeight={trayHeight}
-        onSelect={setSelectedId}
-        onPan={setPannedTo}
-      />
+    <View style={[styles.fill, { backgroundColor: MAP_COLORS[scheme].land }]}>
+      {isMapDue && (
+        <ExploreMap
+          results={mapsResults ? search.results : null}
+          selectedId={selectedId}
+          trayHeight={trayHeight}
+          onSelect={setSelectedId}
+          onPan={setPannedTo}
+        />
+      )}
       <ExploreControls pannedTo={pannedTo} search={search} />
       <MapTray ref={tray} header={header} onHeightChange={setTrayHeight}>
         {isSearching ? (

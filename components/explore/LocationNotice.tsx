@@ -7,6 +7,7 @@ import { Notice, Placeholder, useNow } from '@/components/ui';
 import type { NoticeProps } from '@/components/ui/Notice';
 import type { LocationStatus } from '@/lib/explore/explore';
 
+import { StartingPoints } from './StartingPoints';
 import { useExplore } from './useExplore';
 
 dayjs.extend(relativeTime);
@@ -61,5 +62,10 @@ export function LocationNotice() {
   if (!notice) return centre ? null : <Placeholder label="Finding your position" />;
   // Around a chosen place, only a failed attempt to locate the user is worth a word.
   if (centre?.label && locationStatus === 'unasked') return null;
-  return <Notice kind="permission" compact={centre !== null} {...notice} />;
+  return (
+    <>
+      <Notice kind="permission" compact={centre !== null} {...notice} />
+      {!centre && <StartingPoints />}
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,16 +7,16 @@ import { useApp } from '@/components/AppContext';
 import { usePlaceDirections } from '@/components/place/usePlaceDirections';
 import { PickRail } from '@/components/places/PickRail';
 import { StopUndo } from '@/components/quest/StopUndo';
-import { DataCredit, LongList, themedStyles, Type, useUnits } from '@/components/ui';
+import { DataCredit, LongList, Placeholder, themedStyles, Type, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import type { Centre } from '@/lib/explore/explore';
+import type { NearbyChoices } from '@/lib/explore/nearby';
 import { formatRange } from '@/lib/format/units';
 import { selectActive } from '@/lib/quest/quests';
 
 import { LocationNotice } from './LocationNotice';
 import { NearbyRow } from './NearbyRow';
 import { NearbyFailure, NothingInRange } from './NearbyStatus';
-import { StartingPoints } from './StartingPoints';
 import { useExplore } from './useExplore';
 
 interface NearbyListProps {
@@ -26,20 +26,19 @@ interface NearbyListProps {
 export const NearbyList = memo(function NearbyList({ selectedId }: NearbyListProps) {
   const styles = useStyles();
   const { quests } = useApp();
-  const { centre } = useExplore('centre');
+  const { centre, listed } = useExplore('centre', 'listed');
   const questId = useStore(quests.store, (state) => selectActive(state)?.id);
-  if (!centre) {
+  if (!centre || !listed) {
     return (
       <ScrollView contentContainerStyle={styles.margins}>
-        <LocationNotice />
-        <StartingPoints />
+        {centre ? <Placeholder label="Loading places" /> : <LocationNotice />}
       </ScrollView>
     );
   }
   return (
     <>
       <NearbyFailure />
-      <Rows centre={centre} selectedId={selectedId} />
+      <Rows centre={centre} listed={listed} hasQuest={questId !== undefined} selectedId={selectedId} />
       {questId && (
         <View style={styles.toast}>
           <StopUndo questId={questId} />
@@ -49,12 +48,23 @@ export const NearbyList = memo(function NearbyList({ selectedId }: NearbyListPro
   );
 });
 
-function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
+interface RowsProps extends NearbyListProps {
+  centre: Centre;
+  listed: NearbyChoices;
+  hasQuest: boolean;
+}
+
+function Rows({ centre, listed, hasQuest, selectedId }: RowsProps) {
   const styles = useStyles();
   const units = useUnits();
   const { places, picks, beyond } = useExplore('places', 'picks', 'beyond');
-  const { rangeMiles, categories, sort } = useExplore('rangeMiles', 'categories', 'sort');
   const { open, busyId, dialog } = usePlaceDirections();
+  // One function for the list's life, so that an unchanged row is not drawn again.
+  const latestOpen = useRef(open);
+  useEffect(() => {
+    latestOpen.current = open;
+  });
+  const onDirections = useCallback((place: Discovery) => latestOpen.current(place), []);
   const list = useRef<FlashListRef<Discovery>>(null);
   const rows = useMemo(() => [...places, ...beyond], [places, beyond]);
   const hasRoads = rows.length === 0 || rows.some(({ detour }) => detour !== null);
@@ -66,20 +76,21 @@ function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
   useEffect(() => reveal(selectedId), [selectedId]);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [centre, rangeMiles, categories, sort]);
+  }, [listed]);
 
   const rowOf = (place: Discovery) => ({
     place,
     centre,
     hasRoads,
+    hasQuest,
     isOpening: place.id === busyId,
-    onDirections: open,
+    onDirections,
   });
   const renderPlace = ({ item: place, index }: { item: Discovery; index: number }) => (
     <>
       {index === places.length && (
         <Type variant="kicker" color="clayInk" role="heading" style={styles.heading}>
-          Beyond {formatRange(rangeMiles, units)}
+          Beyond {formatRange(listed.rangeMiles, units)}
         </Type>
       )}
       <NearbyRow {...rowOf(place)} isSelected={place.id === selectedId} />
@@ -89,7 +100,7 @@ function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
     <View style={styles.header}>
       <View style={[styles.margins, styles.notices]}>
         <LocationNotice />
-        {places.length === 0 && <NothingInRange />}
+        {places.length === 0 && <NothingInRange rangeMiles={listed.rangeMiles} />}
         {!hasRoads && (
           <Type variant="caption" color="inkSoft">
             No road is known from here, so there are no drive times.
@@ -97,9 +108,8 @@ function Rows({ centre, selectedId }: NearbyListProps & { centre: Centre }) {
         )}
       </View>
       {/* "Best first" already leads with them. */}
-      {sort === 'closest' && (
+      {listed.sort === 'closest' && (
         <PickRail
-          key={`${centre.lat} ${centre.lon} ${rangeMiles} ${categories}`}
           groups={[{ title: 'Worth the stop', picks }]}
           renderCard={({ place, reason }) => <NearbyRow {...rowOf(place)} reason={reason} />}
         />

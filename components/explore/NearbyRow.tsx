@@ -23,13 +23,15 @@ interface NearbyRowProps {
   centre: Centre;
   /** False where the atlas has no roads at all, which is said once and not on every row. */
   hasRoads: boolean;
+  /** Whether a Quest is active, to add the place to. */
+  hasQuest: boolean;
   isSelected?: boolean;
   isOpening: boolean;
   onDirections: (place: Discovery) => void;
 }
 
 export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
-  const { place, reason, centre, hasRoads, isSelected, isOpening, onDirections } = props;
+  const { place, reason, centre, hasRoads, hasQuest, isSelected, isOpening, onDirections } = props;
   const units = useUnits();
   const isCramped = useIsCramped();
   const { quests } = useApp();
@@ -40,26 +42,39 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
   const shown = hasRoads && !isHere(place) ? place : { ...place, detour: undefined };
   const where = describeWhere(place, centre, units);
 
+  const add = <AddStopButton compact place={place} />;
+  const directions = (
+    <RowButton
+      icon="navigate-outline"
+      label="Directions"
+      aria-label={`Directions to ${place.name}`}
+      busy={isOpening}
+      onPress={() => onDirections(place)}
+    />
+  );
   const shared = {
     place: shown,
     travel: 'drive',
-    onPress: () => openPlaceDetail({ place: shown, measuredFrom: centre.label }),
-    action: (
-      <View style={[styles.actions, (isCramped || reason !== undefined) && styles.stacked]}>
-        <AddStopButton compact place={place} />
-        <RowButton
-          icon="navigate-outline"
-          label="Directions"
-          aria-label={`Directions to ${place.name}`}
-          busy={isOpening}
-          onPress={() => onDirections(place)}
-        />
-      </View>
-    ),
+    onPress: () => openPlaceDetail({ place, measuredFrom: centre.label, from: centre }),
   } as const;
-  if (reason !== undefined) return <PickCard {...shared} reason={reason} where={where} />;
+  if (reason !== undefined)
+    return <PickCard {...shared} reason={reason} where={where} action={hasQuest ? add : directions} />;
+
   const offRoute = offRouteM !== undefined && `${formatDistance(offRouteM, units)} off your route`;
-  return <OutingRow {...shared} where={joinFacts(where, offRoute)} selected={isSelected} />;
+  const both = (
+    <View style={!isCramped && styles.sideBySide}>
+      {add}
+      {directions}
+    </View>
+  );
+  return (
+    <OutingRow
+      {...shared}
+      where={joinFacts(where, offRoute)}
+      selected={isSelected}
+      action={hasQuest ? both : directions}
+    />
+  );
 });
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' }, stacked: { flexDirection: 'column' } });
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row', gap: 4 } });

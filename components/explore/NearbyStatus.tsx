@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { FailureNotice, Notice, Placeholder, themedStyles, useServers, useUnits } from '@/components/ui';
-import { RANGES } from '@/lib/discovery/types';
+import { RANGES, type RangeMiles } from '@/lib/discovery/types';
 import { describeGap } from '@/lib/explore/wording';
 import { formatRange } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
@@ -32,14 +31,13 @@ export function NearbyFailure() {
 }
 
 /** Why the range lists nothing, and the way on. */
-export function NothingInRange() {
+export function NothingInRange({ rangeMiles }: { rangeMiles: RangeMiles }) {
   const units = useUnits();
   const { explore } = useApp();
   const hasServer = Boolean(useServers()?.overpassUrl);
-  const { counts, beyond, rangeMiles } = useExplore('counts', 'beyond', 'rangeMiles');
-  const { isRunning, failure } = useStore(explore.store, ({ progress }) => progress);
-  if (failure) return null;
-  if (isRunning) return <Placeholder label="Loading places" />;
+  const { counts, beyond, progress } = useExplore('counts', 'beyond', 'progress');
+  if (progress.failure) return null;
+  if (progress.unsearched.length > 0) return <Placeholder label="Loading places" />;
 
   const range = formatRange(rangeMiles, units);
   const compact = beyond.length > 0;
@@ -50,8 +48,8 @@ export function NothingInRange() {
   if (!hasServer && beyond.length === 0) {
     return (
       <Notice
-        title="The built-in atlas has nothing near here"
-        message="It covers the United States. For anywhere else, set up a map server."
+        title="Nothing in the atlas near here"
+        message="The built-in atlas covers the United States. Anywhere else needs a map server."
         action={{ label: 'Set up map data', onPress: () => router.navigate('/map-data') }}
       />
     );

@@ -10,13 +10,14 @@ import type { Guide } from '@/lib/places/atlas/guide';
 import { CATEGORIES, type Spot } from '@/lib/places/types';
 import type { PositionStore } from '@/lib/position/position';
 import type { Roads } from '@/lib/roads/types';
-import type { Clock } from '@/lib/time/clock';
+import { systemClock, type Clock } from '@/lib/time/clock';
 
 import { NOTHING_NEARBY, searchNearby, type Nearby, type NearbyChoices } from './nearby';
 
 const STALE_FIX_MS = 5 * 60_000;
 const APPROXIMATE_FIX_M = 1000;
 const MOVED_ON_M = 1500;
+const FRAME_MS = 17;
 
 export type LocationStatus =
   'unchecked' | 'unasked' | 'locating' | 'denied' | 'off' | 'timeout' | 'stale' | 'approximate' | 'found';
@@ -66,6 +67,11 @@ export function createExplore({ repository, guide, roads, position, clock }: Dep
   const store = createStore<ExploreState>(() => BLANK);
   let search: ReturnType<typeof searchNearby> | undefined;
 
+  function chosen(): NearbyChoices {
+    const { rangeMiles, categories, sort } = store.getState();
+    return { rangeMiles, categories, sort };
+  }
+
   async function centreOn(centre: Centre) {
     search?.stop();
     store.setState({ ...NOTHING_NEARBY, centre, progress: { ...NOT_RUNNING, isRunning: true } });
@@ -73,7 +79,7 @@ export function createExplore({ repository, guide, roads, position, clock }: Dep
       repository,
       guide,
       drive: { roads, month: monthOf(formatDay(clock.now())) },
-      choices: store.getState(),
+      choices: chosen(),
       onChange: (nearby, progress) => store.setState({ ...nearby, progress }),
     });
     await search.settled();
@@ -123,10 +129,12 @@ export function createExplore({ repository, guide, roads, position, clock }: Dep
       store.setState({ locationStatus: 'unasked', locatedAt: null });
       return centreOn({ lat, lon, label });
     },
-    /** What is known answers at once. Only a wider range can cost a request. */
+    /** What is known answers in the next frame. Only a wider range can cost a request. */
     async choose(choices: Partial<NearbyChoices>) {
       store.setState(choices);
-      search?.choose(store.getState());
+      // The control that was tapped is drawn first.
+      await systemClock.sleep(FRAME_MS);
+      search?.choose(chosen());
       await search?.settled();
     },
     async retry() {

@@ -19,6 +19,8 @@ export interface NearbyChoices extends Scope {
 }
 
 export interface Nearby {
+  /** The choices that this list answers; null before the first list. */
+  listed: NearbyChoices | null;
   /** Every place in range of the chosen categories, in the chosen order. `detour` is the drive there. */
   places: Discovery[];
   picks: PickedPlace[];
@@ -28,7 +30,13 @@ export interface Nearby {
   counts: Record<Category, number>;
 }
 
-export const NOTHING_NEARBY: Nearby = { places: [], picks: [], beyond: [], counts: countByCategory([]) };
+export const NOTHING_NEARBY: Nearby = {
+  listed: null,
+  places: [],
+  picks: [],
+  beyond: [],
+  counts: countByCategory([]),
+};
 
 interface NearbyOptions extends Pick<SearchOptions, 'guide' | 'repository' | 'drive'> {
   choices: NearbyChoices;
@@ -72,6 +80,7 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
   function list({ discoveries, picks, counts }: Findings) {
     const holdsLittle = discoveries.length < FEW.places || picks.length < FEW.picks;
     report({
+      listed: choices,
       places: sortPlaces(discoveries, choices.sort),
       picks: discoveries.length < LEAST_PLACES_FOR_PICKS ? [] : picks,
       beyond: holdsLittle && findBeyond ? withDrives(findBeyond(choices, discoveries)) : [],
@@ -101,7 +110,7 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
       choices = next;
       if (next.rangeMiles !== previous.rangeMiles) search.setScope(scopeOf(next));
       if (next.categories !== previous.categories) search.setFilter(filterOf(next));
-      if (next.sort !== previous.sort) report({ places: sortPlaces(nearby.places, next.sort) });
+      if (next.sort !== previous.sort && latest) list(latest.findings);
     },
     /** Resolves once the sources have answered and the drives are known. */
     async settled() {
