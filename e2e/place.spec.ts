@@ -47,8 +47,8 @@ test.describe('around a position', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 44, longitude: -120.9 } });
 
   test('the words and the link agree after a 504 and with a late answer', async ({ page, openedLinks }) => {
-    const late = Promise.withResolvers<null>();
-    const answers = [FAULTS.tooBusy, late.promise];
+    let answerLate = () => {};
+    const answers = [FAULTS.tooBusy, new Promise<null>((resolve) => (answerLate = () => resolve(null)))];
     const standIn = await startPlainsStandIn({
       elements: ELEMENTS,
       fault: ({ query }) => (query.includes('"parking"') ? answers.shift() : null),
@@ -65,7 +65,7 @@ test.describe('around a position', () => {
       await expect.poll(() => answers).toEqual([]);
       await button(page, 'Directions').click();
       await expect(button(page, 'Directions')).toHaveAttribute('aria-busy', 'true');
-      late.resolve(null);
+      answerLate();
       await expect(text(page, 'Directions lead to Falls Lot')).toBeVisible();
       await expect.poll(() => destinations(openedLinks)).toEqual([FALLS, LOT]);
 
@@ -122,7 +122,7 @@ test('Share hands over the name and a link, and copies them only where there is 
   const message = /^Hanging Lake\nHanging Lake Trailhead\nhttps:.*query=39\.589340,-107\.190270$/;
   await launch(page, '/explore');
   await searchFor(page, 'Hanging Lake');
-  await button(page, /^Hanging Lake, .*Colorado|^Hanging Lake, .*CO\b/)
+  await button(page, /^Hanging Lake,/)
     .first()
     .click();
   await button(page, /^Copy Coordinates/).click();

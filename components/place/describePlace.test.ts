@@ -42,6 +42,11 @@ test.each([
     'Directions lead to the place itself: No parking is known, and it may be far from a road.',
   ],
   [
+    guidePlace('Falls', 'waterfall', 44, -120, { effort: 'boat' }),
+    { status: 'noServer' },
+    'Directions lead to the place itself: It is reached by boat. Check where the boat leaves from.',
+  ],
+  [
     guidePlace('Falls', 'waterfall', 44, -120, { isApproximate: true }),
     { status: 'known', access: null },
     'Directions go by name: Check the place that your maps app finds.',

@@ -8,7 +8,7 @@ import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Credited } from '@/lib/places/credits';
 import { factsOf } from '@/lib/places/facts';
 import type { ParkingLookup } from '@/lib/places/parking';
-import type { AccessPoint, Fact, Place } from '@/lib/places/types';
+import type { AccessPoint, Effort, Fact, Place } from '@/lib/places/types';
 import type { RoadTravel } from '@/lib/quest/detour';
 import type { Town } from '@/lib/search/townList';
 
@@ -19,6 +19,16 @@ const FIGURE_WORDS = new Map([
   ['Length', 'long'],
   ['Elevation', 'elevation'],
 ]);
+
+const ON_FOOT = 'It is reached on foot, and its trailhead is not known. Check where the trail begins.';
+/** What to expect where the guide knows no parking. */
+const ARRIVALS: Partial<Record<Effort, string>> = {
+  roadside: 'You can drive up to it.',
+  walk: 'It is a short walk from the car. Look for parking as you arrive.',
+  hike: ON_FOOT,
+  'long-hike': ON_FOOT,
+  boat: 'It is reached by boat. Check where the boat leaves from.',
+};
 
 export const ACCESS_KINDS: Record<AccessPoint['kind'], string> = {
   trailhead: 'Trailhead',
@@ -70,8 +80,9 @@ export function describeTarget(
     return { title: 'Directions go by name', message: 'Check the place that your maps app finds.' };
   const title = 'Directions lead to the place itself';
   if (lookup.status === 'failed') return { title, message: 'Parking could not be checked.' };
-  if (place.guide?.effort === 'roadside') return { title, message: 'You can drive up to it.' };
   if (hasDeclined) return { title, message: 'It may be far from a road.' };
+  const arrival = place.guide && ARRIVALS[place.guide.effort];
+  if (arrival) return { title, message: arrival };
   const absence = lookup.status === 'known' ? 'No parking is mapped' : 'No parking is known';
   return { title, message: `${absence}, and it may be far from a road.` };
 }
