@@ -58,7 +58,7 @@ test.describe('with location allowed', () => {
     await button(page, /^Start:/).click();
     await button(page, /^Current location/).click();
     await expect(button(page, 'Start: Current location')).toBeVisible();
-    await context.setGeolocation({ latitude: 43.615, longitude: -116.2023 });
+    await context.setGeolocation({ latitude: 43.614, longitude: -116.203 });
     await button(page, 'Find routes').click();
     await expect(text(page, 'The start and the destination are the same place.')).toBeVisible();
 
