@@ -5,8 +5,9 @@ import { boundsOf } from '@/lib/geo/bounds';
 import { distanceM, toLatLon, toPosition, type LatLon, type Position } from '@/lib/geo/point';
 import { mapLabel } from '@/lib/tiles/glyphs';
 
-import { routeLabelSpots, spreadStops } from './placement';
+import { routeLabelSpots } from './placement';
 import { ringOutline } from './ring';
+import { spreadStops } from './spreadStops';
 import type { MapPlace, MapRing, OutdoorMapProps, Path } from './types';
 
 /** A shorter gap lies under its pin. */

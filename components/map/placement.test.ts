@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import type { Position } from '@/lib/geo/point';
 import { pointsBetween, project } from '@/lib/tiles/mercator';
 
-import { PIN_SIZES, routeLabelSpots, runsUpright, spreadStops } from './placement';
+import { routeLabelSpots, runsUpright } from './placement';
+import { PIN_SIZES, spreadStops } from './spreadStops';
 
 const START: Position = [-121, 44];
 const END: Position = [-119, 44];

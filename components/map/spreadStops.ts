@@ -1,0 +1,77 @@
+// The renderer hides a symbol that collides, but never moves one.
+import { project, unproject, type ScreenPoint } from '@/lib/tiles/mercator';
+
+import type { Path } from './types';
+
+/** The discs, in points. */
+export const PIN_SIZES = { fixed: 24, stop: 26, smallStop: 19 };
+/** When more stops than this lack room, all are drawn small. */
+const MOST_MOVED = 2;
+/** A stop that steps aside goes to a point of a lattice, this many to a disc's width. */
+const STEPS_PER_DISC = 3;
+
+/** Around a pin, the circle that a stop's middle must keep out of. */
+type Room = ScreenPoint & { radius: number };
+
+/** The stops that can keep their positions, the earlier first. */
+function settle(stops: ScreenPoint[], fixed: ScreenPoint[], size: number) {
+  const rooms = fixed.map(({ x, y }): Room => ({ x, y, radius: (size + PIN_SIZES.fixed) / 2 }));
+  const stays = stops.map(({ x, y }) => {
+    const isFree = rooms.every((room) => (room.x - x) ** 2 + (room.y - y) ** 2 >= room.radius ** 2);
+    if (isFree) rooms.push({ x, y, radius: size });
+    return isFree;
+  });
+  return { size, rooms, stays };
+}
+
+/** Gives each point in turn the nearest free point of the lattice. */
+function createLattice(rooms: Room[], size: number) {
+  const step = size / STEPS_PER_DISC;
+  const takenByRow = new Map<number, Set<number>>();
+  function take({ x, y, radius }: Room) {
+    for (let row = Math.ceil((y - radius) / step); row * step < y + radius; row++) {
+      const reach = Math.sqrt(Math.max(0, radius ** 2 - (row * step - y) ** 2)) - 0.001;
+      const taken = takenByRow.get(row) ?? new Set();
+      takenByRow.set(row, taken);
+      for (let column = Math.ceil((x - reach) / step); column * step < x + reach; column++) taken.add(column);
+    }
+  }
+  rooms.forEach(take);
+
+  return ({ x, y }: ScreenPoint): ScreenPoint => {
+    const [column, row] = [Math.round(x / step), Math.round(y / step)];
+    let best = { x, y, away: Infinity };
+    for (let ring = 0; (ring - 0.5) * step < best.away; ring++) {
+      for (let down = -ring; down <= ring; down++) {
+        const taken = takenByRow.get(row + down);
+        const stride = down === ring || down === -ring ? 1 : 2 * ring;
+        for (let across = -ring; across <= ring; across += stride) {
+          if (taken?.has(column + across)) continue;
+          const [spotX, spotY] = [(column + across) * step, (row + down) * step];
+          const away = Math.hypot(spotX - x, spotY - y);
+          if (away < best.away) best = { x: spotX, y: spotY, away };
+        }
+      }
+    }
+    take({ ...best, radius: size });
+    return best;
+  };
+}
+
+/** Where to draw each stop so that none covers another or a fixed pin. One that has room keeps its own position. */
+export function spreadStops(stops: Path, fixed: Path, zoom: number) {
+  const onScreen = (path: Path) => path.map((position) => project(position, zoom));
+  const [points, pins] = [onScreen(stops), onScreen(fixed)];
+  const full = settle(points, pins, PIN_SIZES.stop);
+  const areSmall = full.stays.filter((stays) => !stays).length > MOST_MOVED;
+  const { size, rooms, stays } = areSmall ? settle(points, pins, PIN_SIZES.smallStop) : full;
+  // The start and the destination have their names beneath them.
+  const names = pins.flatMap(({ x, y }) =>
+    [-20, 0, 20].map((across) => ({ x: x + across, y: y + 24, radius: size / 2 + 15 })),
+  );
+  const nearestFree = createLattice([...rooms, ...names], size);
+  return {
+    areSmall,
+    spots: stops.map((stop, index) => (stays[index] ? stop : unproject(nearestFree(points[index]!), zoom))),
+  };
+}
