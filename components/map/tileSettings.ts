@@ -19,5 +19,3 @@ export const TILE_HEADERS = Platform.select<Record<string, string>>({
   },
   default: {},
 });
-
-export const TILE_SIZE = 256;

@@ -8,7 +8,7 @@ export interface ScreenPoint {
 
 const LAT_LIMIT = 85.0511;
 
-export const worldSizeAt = (zoom: number) => 512 * 2 ** zoom;
+const worldSizeAt = (zoom: number) => 512 * 2 ** zoom;
 
 export function project(position: Position, zoom: number): ScreenPoint {
   const lat = Math.max(-LAT_LIMIT, Math.min(LAT_LIMIT, position[1]));
