@@ -1,7 +1,7 @@
 import type { SearchResult } from '@/lib/places/types';
 
 /** How well a name fits the text, and the share of the place's fame that such a fit earns. */
-export const FIT_WEIGHTS = {
+const FIT_WEIGHTS = {
   /** The whole name. */
   exact: 1,
   /** All that sets the name apart: "Zion" for Zion National Park. */
