@@ -142,6 +142,7 @@ test('a new user goes from the safety notice to Navigate', async () => {
   await waitFor(() => expect(app.settings.store.getState().freeQuestStartsUsed).toBe(1), PATIENCE);
 
   await press(/^Stop 1,/);
+  await press('Details');
   expect(await screen.findByRole('heading', { name: 'Bixby Bridge' }, PATIENCE)).toBeTruthy();
 });
 

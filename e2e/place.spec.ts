@@ -35,6 +35,7 @@ test('a stop keeps the target chosen for it, and its detour is asked of the rout
     await expect.poll(() => destinations(openedLinks)).toEqual([FALLS]);
 
     await button(page, /^Stop 1,/).click();
+    await button(page, 'Details').click();
     await button(page, 'Drive to Falls Lot').click();
     await button(page, 'Directions').click();
     await expect.poll(() => destinations(openedLinks)).toEqual([FALLS, LOT]);

@@ -10,6 +10,8 @@ const PANEL_WIDTH = 440;
 
 interface MapPageProps {
   map: ReactNode;
+  /** Of the strip, with the status bar. By default a quarter of the window. */
+  mapHeight?: number;
   /** A map button, across from Back. */
   corner?: ReactNode;
   buttons: ReactNode;
@@ -22,7 +24,16 @@ interface MapPageProps {
 }
 
 /** A strip of map, a page that scrolls under it, and a bar of buttons. In a wide window the map is beside them. */
-export function MapPage({ map, corner, buttons, shown, toast, scrollRef, children }: MapPageProps) {
+export function MapPage({
+  map,
+  mapHeight,
+  corner,
+  buttons,
+  shown,
+  toast,
+  scrollRef,
+  children,
+}: MapPageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -36,7 +47,7 @@ export function MapPage({ map, corner, buttons, shown, toast, scrollRef, childre
   );
   return (
     <View style={[styles.page, isWide && styles.wide]}>
-      <View style={[styles.map, isWide ? styles.page : { height: insets.top + height * 0.26 }]}>
+      <View style={[styles.map, isWide ? styles.page : { height: mapHeight ?? insets.top + height * 0.26 }]}>
         {map}
         {!isWide && topButtons}
       </View>

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useApp } from '@/components/AppContext';
 import { Icon, themedStyles, Type, useSingleTap, type IconName } from '@/components/ui';
 import { listingLinks, webSearchLink } from '@/lib/directions/links';
-import { nameAndState, type PlaceInState } from '@/lib/directions/target';
+import { nameAndState, type PlaceInState } from '@/lib/places/target';
 import { isUnnamed } from '@/lib/discovery/neighbours';
 import type { Fact } from '@/lib/places/types';
 

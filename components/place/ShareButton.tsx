@@ -3,7 +3,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { Dialog } from '@/components/ui';
 import { shareText } from '@/lib/device/shareText';
 import { shareLink } from '@/lib/directions/links';
-import type { Target } from '@/lib/directions/target';
+import type { Target } from '@/lib/places/target';
 import type { AccessPoint } from '@/lib/places/types';
 
 import { ACCESS_KINDS } from './describePlace';

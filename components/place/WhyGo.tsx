@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TierMark } from '@/components/places/TierMark';
 import { EFFORT_WORDS, TIER_WORDS } from '@/components/places/wording';
 import { CategoryTile, Icon, IconTile, themedStyles, Type, useUnits, type IconName } from '@/components/ui';
-import type { PlaceInState } from '@/lib/directions/target';
+import type { PlaceInState } from '@/lib/places/target';
 import { warningOf } from '@/lib/places/facts';
 import type { Effort } from '@/lib/places/types';
 

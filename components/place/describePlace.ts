@@ -1,4 +1,4 @@
-import { nameAndState, type PlaceInState } from '@/lib/directions/target';
+import { nameAndState, type PlaceInState } from '@/lib/places/target';
 import { stateOf } from '@/lib/discovery/filter';
 import { isolate, joinFacts } from '@/lib/format/text';
 import { formatMinutes } from '@/lib/format/time';

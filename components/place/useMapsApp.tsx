@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useApp } from '@/components/AppContext';
 import { Dialog } from '@/components/ui';
 import { mayOpenLink } from '@/lib/device/mayOpenLink';
-import type { Target } from '@/lib/directions/target';
+import type { Target } from '@/lib/places/target';
 
 const OBSTACLES = {
   blocked: { title: 'Directions are ready', message: 'Your browser needs one more tap to open them.' },

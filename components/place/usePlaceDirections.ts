@@ -1,5 +1,5 @@
 import { useApp } from '@/components/AppContext';
-import { targetOf, type PlaceInState } from '@/lib/directions/target';
+import { targetOf, type PlaceInState } from '@/lib/places/target';
 import { selectActive, selectQuest } from '@/lib/quest/quests';
 import { findStopAt } from '@/lib/quest/stops';
 

@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApp } from '@/components/AppContext';
-import type { PlaceInState } from '@/lib/directions/target';
+import type { PlaceInState } from '@/lib/places/target';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Quest } from '@/lib/quest/types';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { useServers } from '@/components/ui';
-import { targetOf } from '@/lib/directions/target';
+import { targetOf } from '@/lib/places/target';
 import { formatDay, monthOf } from '@/lib/format/time';
 import type { LatLon } from '@/lib/geo/point';
 import { askDetour, type RoadTravel } from '@/lib/quest/detour';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { targetOf, type PlaceInState } from '@/lib/directions/target';
+import { targetOf, type PlaceInState } from '@/lib/places/target';
 import { accessIn, lookupOf, type ParkingLookup } from '@/lib/places/parking';
 import type { Quest, Stop } from '@/lib/quest/types';
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { PlaceInState } from '@/lib/directions/target';
+import type { PlaceInState } from '@/lib/places/target';
 import { isOutdoors } from '@/lib/places/place';
 import { landmarkTown, nearestTown } from '@/lib/search/nearbyTowns';
 

@@ -14,6 +14,8 @@ interface OutingRowProps {
   travel: Travel;
   /** The last line: "1.2 mi off route · mile 174 along route", "6.8 mi NE". */
   where: string;
+  /** On the road: "in 12 mi". It takes the state's room. */
+  ahead?: string;
   selected?: boolean;
   onPress: () => void;
   /** One or two compact buttons at the right. */
@@ -23,13 +25,22 @@ interface OutingRowProps {
 }
 
 /** A found place. It brings the tray's side margins, so its list needs none. */
-export function OutingRow({ place, travel, where, selected, onPress, action, footer }: OutingRowProps) {
+export function OutingRow({
+  place,
+  travel,
+  where,
+  ahead,
+  selected,
+  onPress,
+  action,
+  footer,
+}: OutingRowProps) {
   const styles = useStyles();
   const isCramped = useIsCramped();
   const [isPressed, setIsPressed] = useState(false);
   const press = useSingleTap(onPress);
   const { name, category, state, guide } = place;
-  const [time, fact] = [describeTravel(place, travel), decidingFact(place, useUnits())];
+  const [time, fact] = [joinFacts(ahead, describeTravel(place, travel)), decidingFact(place, useUnits())];
   const tier = guide && guide.tier > 1 && TIER_WORDS[guide.tier];
   const sentence = [name, CATEGORY_LABELS[category].one, tier, time, fact, where, state];
   return (
@@ -52,12 +63,12 @@ export function OutingRow({ place, travel, where, selected, onPress, action, foo
               <TierMark tier={guide?.tier} />
             </View>
             <Type variant="caption" color="inkSoft">
-              {time && (
+              {time !== '' && (
                 <Type variant="caption" style={styles.time}>
                   {time}
                 </Type>
               )}
-              {joinFacts(time, fact, state?.replace(/ /g, '\u00a0')).slice(time?.length)}
+              {joinFacts(time, fact, !ahead && state?.replace(/ /g, '\u00a0')).slice(time.length)}
             </Type>
             <Type variant="caption" color="inkSoft">
               {where}

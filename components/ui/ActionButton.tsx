@@ -16,6 +16,8 @@ const INK: Record<ButtonKind, ColorName> = {
 
 interface ActionButtonProps {
   label: string;
+  /** A small second line. */
+  detail?: string;
   onPress: () => void;
   kind?: ButtonKind;
   size?: 'small' | 'regular' | 'large';
@@ -29,6 +31,7 @@ interface ActionButtonProps {
 
 export function ActionButton({
   label,
+  detail,
   onPress,
   kind = 'solid',
   size = 'regular',
@@ -65,6 +68,7 @@ export function ActionButton({
       )}
       <Type variant={size === 'small' ? 'asideBold' : 'proseBold'} color={ink} style={styles.label}>
         {label}
+        {detail ? <Type variant="caption" color={ink}>{`\n${detail}`}</Type> : null}
       </Type>
     </Pressable>
   );

@@ -29,6 +29,7 @@ export { SegmentPicker } from './SegmentPicker';
 export { SettingLine } from './SettingLine';
 export { SIDE_PANEL, useHasSidePanel } from './sidePanel';
 export { StatTiles } from './StatTiles';
+export { Stepper } from './Stepper';
 export { SwipeRow } from './SwipeRow';
 export { TextField } from './TextField';
 export { BarText, useIsCramped } from './textScale';

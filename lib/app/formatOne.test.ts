@@ -48,7 +48,7 @@ test.each([
       const shown = app.questSearch.store.getState().findings.discoveries;
       expect(quest).toMatchObject(fields);
       expect(quest.stops).toMatchObject(
-        stops.map(({ visited, place, ...stop }) => ({
+        stops.map(({ visited, detour: _workedOutAnew, place, ...stop }) => ({
           ...stop,
           outcome: visited ? 'visited' : null,
           place: { ...place, category: Object.keys(place.tags).length > 0 ? place.category : null },

@@ -8,8 +8,8 @@ import type { Quest } from '@/lib/quest/types';
 import type { Roads, RoadStop } from '@/lib/roads/types';
 
 import { nextPass, onLine } from './origin';
-import { DESTINATION, type Run } from './run';
-import { targetOf, type Target } from './target';
+import { DESTINATION, findOvernight, type Run } from './run';
+import { targetOf, type Target } from '@/lib/places/target';
 
 /** For one leg. More than a link takes, since a long leg is handed over in parts. */
 const MOST_SHAPING_POINTS = 30;
@@ -51,6 +51,8 @@ function stopsOf({ quest, line, run, limit }: CourseRequest): CoursePoint[] {
   const { lat, lon, label } = quest.destination;
   return run.slice(0, limit + 1).flatMap((id) => {
     if (id === DESTINATION) return { id, name: label, lat, lon, alongM: line.lengthM };
+    const night = findOvernight(quest, id);
+    if (night) return { id, name: night.label, lat: night.lat, lon: night.lon, alongM: night.alongRouteM };
     const stop = quest.stops.find((each) => each.id === id);
     return stop ? { id, name: stop.place.name, ...targetOf(stop), alongM: stop.place.alongRouteM } : [];
   });

@@ -1,7 +1,7 @@
 import type { Clock } from '@/lib/time/clock';
 
 import { drivingLinks, waypointLimit, type Phone } from './links';
-import type { Target } from './target';
+import type { Target } from '@/lib/places/target';
 
 /** The maps app takes about this long to come to the front, and a second tap may land meanwhile. */
 const SAME_TAP_MS = 1000;

@@ -1,7 +1,7 @@
 import { latLonText } from '@/lib/geo/coordinatesText';
 import { wellFormed } from '@/lib/places/wellFormed';
 
-import type { Target } from './target';
+import type { Target } from '@/lib/places/target';
 
 export interface Phone {
   platform: string;

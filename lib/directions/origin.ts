@@ -7,8 +7,8 @@ import type { Fix } from '@/lib/position/types';
 import type { Quest, Stop } from '@/lib/quest/types';
 import type { RoadStop } from '@/lib/roads/types';
 
-import { DESTINATION, type Run } from './run';
-import { targetOf } from './target';
+import { DESTINATION, findOvernight, type Run } from './run';
+import { targetOf } from '@/lib/places/target';
 
 /** A phone at rest this near a stop is at it. */
 const AT_STOP_M = 1500;
@@ -58,9 +58,14 @@ export function originOf(quest: Quest, line: RouteLine, run: Run, phone: Whereab
     if (run[0] === DESTINATION && isLoop(quest)) return atStop(line, lastVisited);
     // A waypoint before the previous stop could turn the car round, so it is left out.
     const index = stops.findIndex(({ id }) => id === run[0]);
-    const earlier = index < 0 ? stops : stops.slice(0, index);
-    const previous = earlier.findLast(({ outcome }) => outcome !== 'skipped');
-    return atStop(line, previous);
+    const toM = (stops[index]?.place ?? findOvernight(quest, run[0]))?.alongRouteM ?? Infinity;
+    const earlier = index < 0 ? stops.filter(({ place }) => place.alongRouteM < toM) : stops.slice(0, index);
+    const origin = atStop(
+      line,
+      earlier.findLast(({ outcome }) => outcome !== 'skipped'),
+    );
+    const nightM = quest.overnights?.findLast(({ alongRouteM }) => alongRouteM < toM)?.alongRouteM ?? 0;
+    return nightM > origin.behindM ? { from: onLine(line, nightM), behindM: nightM } : origin;
   }
   if (isLoop(quest) && !lastVisited && distanceM(phone, quest.start) < AT_HOME_M)
     return atStop(line, undefined);

@@ -12,7 +12,7 @@ import { describeDrive } from './describeDrive';
 import { drivingLinks } from './links';
 import { prepareDrive } from './questDrive';
 import { remainingRun } from './run';
-import { targetOf } from './target';
+import { targetOf } from '@/lib/places/target';
 
 const FALLS = placeAtMile(10);
 const LOT = { kind: 'parking', name: 'Falls Lot', lat: 44.005, lon: -120.8 };

@@ -1,12 +1,19 @@
 import { least, min } from 'd3-array';
 
+import { choosePicks } from '@/lib/discovery/picks';
+import type { Discovery, PickedPlace, Stretch } from '@/lib/discovery/types';
 import { distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
+import type { RouteLine } from '@/lib/geo/routeLine';
 
 import { headingOf, type Track, type TrackPosition } from './track';
 import type { ItineraryStop } from './types';
 
 /** Within this the person is at the stop, not past it. */
 export const AT_STOP_M = 500;
+/** A short leg may be all car park. */
+const SLOWEST_HOUR_M = 60_000;
+/** Until then the person may just be planning at home. */
+const UNDER_WAY_M = 3000;
 const MOVED_M = 40;
 /** Fixes that are farther apart than this say nothing of the heading, and anything may lie between them. */
 const WATCHED_M = 2000;
@@ -78,15 +85,32 @@ export function followDrive(
   };
 }
 
-/** How far the drive still is to each waypoint, by its id. It is negative for those that are behind. */
-export function distancesAhead({ track, drivenM }: Progress): Map<string, number> {
-  return new Map(track.legs.map(({ to }, index) => [to.id, track.legEndsM[index]! - drivenM]));
+const latest = new WeakMap<
+  RouteLine,
+  { inputs: unknown[]; progress: Progress | null; lastSeen: Progress | null }
+>();
+
+/** `followDrive` for every screen that shows one route, remembering in memory where the phone last was on it. */
+export function progressOn(track: Track, stops: readonly ItineraryStop[], fix: Fix) {
+  const inputs = [track, stops, fix];
+  const known = latest.get(track.route);
+  if (known?.inputs.every((input, at) => input === inputs[at])) return known.progress;
+  const progress = followDrive(track, stops, fix, known?.lastSeen ?? null);
+  latest.set(track.route, { inputs, progress, lastSeen: progress ?? known?.lastSeen ?? null });
+  return progress;
 }
 
-/** The stops with no outcome: those that are behind, and the first that is not. */
-export function openStops<Stop extends ItineraryStop>(stops: readonly Stop[], progress: Progress | null) {
-  const ahead = progress && distancesAhead(progress);
-  const isPassed = ({ id }: Stop) => (ahead?.get(id) ?? 0) < -AT_STOP_M;
-  const open = stops.filter(({ outcome }) => !outcome);
-  return { passed: open.filter(isPassed), next: open.find((stop) => !isPassed(stop)) };
+/** The progress, once the start is left behind. */
+export const onceUnderWay = (progress: Progress | null) =>
+  progress && progress.drivenM > UNDER_WAY_M ? progress : undefined;
+
+/** About the next hour of the route, at the speed of the leg being driven. */
+function nextHour({ track, legIndex, alongRouteM }: Progress): Stretch {
+  const { distanceM, durationS } = track.legs[legIndex]!;
+  return [alongRouteM, alongRouteM + Math.max(SLOWEST_HOUR_M, (3600 * distanceM) / durationS || 0)];
+}
+
+export function picksOfNextHour(places: readonly Discovery[], progress: Progress): PickedPlace[] {
+  const [fromM, toM] = nextHour(progress);
+  return choosePicks(places.filter(({ alongRouteM }) => alongRouteM >= fromM && alongRouteM <= toM));
 }

@@ -2,18 +2,8 @@ import { getTimes } from 'suncalc';
 
 import { forEachInSlices } from '@/lib/time/clock';
 
-import type { Leg, Waypoint } from './types';
+import type { Leg, LegTimes, TimedLeg, Waypoint } from './types';
 import { DAY_MS, fromLocal, toLocal } from './zones';
-
-/** Times are what the clocks there show, as the UTC time with the same figures. */
-export interface LegTimes {
-  departure: number;
-  arrival: number;
-  /** How far the clocks go forward on the way, by time zone or daylight saving. */
-  clockChangeS: number;
-  /** For a stop that is not seen by daylight. `sunAt` is that sunrise or sunset, and null in the polar night. */
-  darkness?: { kind: 'beforeSunrise' | 'afterSunset' | 'duringStay'; sunAt: number | null };
-}
 
 function darknessAt(stop: Waypoint, arrival: number): LegTimes['darkness'] {
   const { sunrise, sunset, alwaysDown } = getTimes(new Date(arrival), stop.lat, stop.lon);
@@ -27,12 +17,13 @@ function darknessAt(stop: Waypoint, arrival: number): LegTimes['darkness'] {
   };
 }
 
-/** The local times of each leg. Every day starts `departureMinute` after midnight, the first on `startDate`. */
+/** The legs with their local times. Every day starts `departureMinute` after midnight, the first on `startDate`. */
 export async function scheduleLegs(legs: readonly Leg[], startDate: string, departureMinute: number) {
-  const times: LegTimes[] = [];
+  const timed: TimedLeg[] = [];
   let morning = Date.parse(startDate) + departureMinute * 60_000;
   let [instant, local] = [fromLocal(morning, legs[0]!.from), morning];
-  await forEachInSlices(legs, ({ from, to, durationS }) => {
+  await forEachInSlices(legs, (leg) => {
+    const { from, to, durationS } = leg;
     if (from.kind === 'overnight') {
       do morning += DAY_MS;
       while (morning < local);
@@ -41,13 +32,14 @@ export async function scheduleLegs(legs: readonly Leg[], startDate: string, depa
     const departure = toLocal(instant, from);
     instant += Math.round(durationS) * 1000;
     local = toLocal(instant, to);
-    times.push({
+    const times = {
       departure,
       arrival: local,
       clockChangeS: (local - departure) / 1000 - Math.round(durationS),
       darkness: to.kind === 'stop' ? darknessAt(to, instant) : undefined,
-    });
+    };
+    timed.push({ ...leg, times });
     instant += to.stayS * 1000;
   });
-  return times;
+  return timed;
 }

@@ -39,7 +39,12 @@ const isDropIn = (place: Discovery) =>
   place.detour !== null && place.guide?.effort !== 'boat' && !warningOf(place);
 
 /** The places that give most for their time, in the order in which their roads leave the route. */
-async function shortlist(places: readonly Discovery[], stops: readonly ItineraryStop[], freeS: number) {
+async function shortlist(
+  places: readonly Discovery[],
+  stops: readonly ItineraryStop[],
+  freeS: number,
+  room: number,
+) {
   const taken = new Set(stops.map(({ place }) => place.id));
   const rated: { place: Discovery; promise: number }[] = [];
   await forEachInSlices(places, (place) => {
@@ -51,7 +56,7 @@ async function shortlist(places: readonly Discovery[], stops: readonly Itinerary
       rated.push({ place, promise: valueOf(place) / Math.sqrt(costS) });
   });
 
-  const count = Math.min(MOST_CANDIDATES, FEWEST_CANDIDATES + (CANDIDATES_PER_HOUR * freeS) / 3600);
+  const count = Math.min(room, MOST_CANDIDATES, FEWEST_CANDIDATES + (CANDIDATES_PER_HOUR * freeS) / 3600);
   const listed: Discovery[] = [];
   await forEachInSlices(
     sort(rated, ({ promise }) => -promise),
@@ -66,6 +71,8 @@ async function shortlist(places: readonly Discovery[], stops: readonly Itinerary
 export interface SpareOptions<Stop> {
   spareS: number;
   places: readonly Discovery[];
+  /** The most stops that may be added. */
+  room?: number;
   createStop(place: Discovery): Stop;
 }
 
@@ -79,11 +86,11 @@ export interface SparePlan<Stop> {
 /** Adds the best varied set of places whose extra driving and stays fit the spare time, with the stops' own. */
 export async function fillSpareTime<Stop extends ItineraryStop>(
   plan: DrivePlan<Stop>,
-  { spareS, places, createStop }: SpareOptions<Stop>,
+  { spareS, places, room = Infinity, createStop }: SpareOptions<Stop>,
 ): Promise<SparePlan<Stop>> {
   const before = await planItinerary(plan);
   const kept = plan.stops.filter(isDriven);
-  const offered = (await shortlist(places, plan.stops, spareS - before.extraS)).map(createStop);
+  const offered = (await shortlist(places, plan.stops, spareS - before.extraS, room)).map(createStop);
   const all = kept.concat(offered);
   const unchanged = { stops: [...plan.stops], added: [], itinerary: before };
   if (offered.length === 0) return unchanged;

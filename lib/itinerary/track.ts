@@ -27,6 +27,7 @@ export interface TrackPosition {
 }
 
 export interface Track {
+  route: RouteLine;
   legs: readonly Leg[];
   /** From the start to the end of each leg. */
   legEndsM: number[];
@@ -86,5 +87,5 @@ export async function createTrack({ legs }: Itinerary, route: RouteLine): Promis
       }),
     );
   }
-  return { legs, legEndsM, positionsNear };
+  return { route, legs, legEndsM, positionsNear };
 }

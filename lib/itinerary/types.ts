@@ -45,6 +45,21 @@ export interface Leg extends RoadLeg {
   to: Waypoint;
 }
 
+/** Times are what the clocks there show, as the UTC time with the same figures. */
+export interface LegTimes {
+  departure: number;
+  arrival: number;
+  /** How far the clocks go forward on the way, by time zone or daylight saving. */
+  clockChangeS: number;
+  /** For a stop that is not seen by daylight. `sunAt` is that sunrise or sunset, and null in the polar night. */
+  darkness?: { kind: 'beforeSunrise' | 'afterSunset' | 'duringStay'; sunAt: number | null };
+}
+
+export interface TimedLeg extends Leg {
+  /** Absent without a departure time. */
+  times?: LegTimes;
+}
+
 export interface Itinerary {
   /** From the start to the destination, so never none. */
   legs: Leg[];

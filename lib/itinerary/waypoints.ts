@@ -1,6 +1,6 @@
 import { least, range, sort } from 'd3-array';
 
-import { targetOf } from '@/lib/directions/target';
+import { targetOf } from '@/lib/places/target';
 import { lineOf } from '@/lib/geo/routeLine';
 
 import { findLegs } from './legs';
@@ -11,6 +11,8 @@ import type { DrivePlan, ItineraryStop, Waypoint } from './types';
 const NEARBY_STOPS = 3;
 const NEARBY_M = 50_000;
 const WORTH_MOVING_S = 120;
+
+export const overnightId = (night: number) => `overnight-${night}`;
 
 export const isDriven = ({ outcome }: ItineraryStop) => outcome !== 'skipped';
 
@@ -37,7 +39,7 @@ export function fixedWaypoints({ route, vias = [], overnights = [] }: DrivePlan)
     return onLine('via', reachedM, `via-${index}`, via.label);
   });
   const nights = overnights.map(({ label, lat, lon, alongRouteM }, index) => ({
-    ...onLine('overnight', alongRouteM, `overnight-${index}`, label),
+    ...onLine('overnight', alongRouteM, overnightId(index), label),
     lat,
     lon,
   }));

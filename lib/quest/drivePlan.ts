@@ -11,8 +11,14 @@ export function drivePlanOf(roads: DrivePlan['roads'], quest: Quest, route: Rout
 }
 
 /** Changes exactly when the Quest's itinerary does. */
-export const itineraryKey = ({ id, routeIndex, startDate, overnights, stops }: Quest) =>
-  JSON.stringify([id, routeIndex, monthOf(startDate), overnights, stops.filter(isDriven).map(stopWaypoint)]);
+export const itineraryKey = ({ id, routeDistanceM, startDate, overnights, stops }: Quest) =>
+  JSON.stringify([
+    id,
+    routeDistanceM,
+    monthOf(startDate),
+    overnights,
+    stops.filter(isDriven).map(stopWaypoint),
+  ]);
 
 /** The whole drive as the itinerary last gave it, for screens that do not read the route. */
 export const totalsOf = (quest: Quest) =>

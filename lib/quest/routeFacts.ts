@@ -33,7 +33,7 @@ export function movedToRoute(quest: Quest, route: Route, routeIndex: number) {
   const { routeDistanceM, overnights, layouts = [] } = quest;
   const earlier = layouts.find((layout) => layout.routeDistanceM === route.distanceM);
   const known = new Map(earlier?.stops.map(({ id, alongRouteM }, rank) => [id, { alongRouteM, rank }]));
-  const moved = quest.stops.map(({ detour: _stale, ...stop }) => {
+  const moved = quest.stops.map((stop) => {
     const { id, place, chosenFraction } = stop;
     const wantedM =
       (chosenFraction === undefined ? known.get(id)?.alongRouteM : undefined) ??

@@ -36,7 +36,6 @@ export const stopSchema = z.object({
   access: accessSchema.nullable().optional(),
   /** The mapped parking that the user passed over for the place itself. */
   declinedAccess: accessSchema.optional(),
-  detour: z.object({ distanceM: z.number(), durationS: z.number() }).optional(),
 });
 
 export const totalsSchema = z.object({ distanceM: z.number(), durationS: z.number() });
@@ -101,7 +100,6 @@ export const questPatchSchema = questSchema
   .partial();
 
 export type Stop = z.infer<typeof stopSchema>;
-export type Detour = NonNullable<Stop['detour']>;
 export type QuestPatch = z.infer<typeof questPatchSchema>;
 export type Quest = z.infer<typeof questSchema>;
 

@@ -1,7 +1,7 @@
 import { greatest, greatestIndex } from 'd3-array';
 import simplify from 'simplify-js';
 
-import { targetOf } from '@/lib/directions/target';
+import { targetOf } from '@/lib/places/target';
 import { countOf } from '@/lib/format/text';
 import { latLonText } from '@/lib/geo/coordinatesText';
 import { distanceM, toPosition, type LatLon } from '@/lib/geo/point';

@@ -1,4 +1,4 @@
-import { targetOf } from '@/lib/directions/target';
+import { targetOf } from '@/lib/places/target';
 import { toLatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { creditsFor } from '@/lib/places/credits';

@@ -1,80 +1,146 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { useApp } from '@/components/AppContext';
-import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import type { QuestDirections } from '@/components/place/useQuestDirections';
-import { themedStyles, useTokens } from '@/components/ui';
-import { haptics } from '@/lib/device/haptics';
-import { DESTINATION } from '@/lib/directions/run';
-import type { Quest, Stop } from '@/lib/quest/types';
-import { EndLine } from './EndLine';
-import { StopLine } from './StopLine';
 
-interface ItineraryProps {
-  quest: Quest;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
-  nav: QuestDirections;
+import { themedStyles, useUnits } from '@/components/ui';
+import { DESTINATION, dayRun } from '@/lib/directions/run';
+import { formatClock, formatLocalDay } from '@/lib/format/drive';
+import { joinFacts } from '@/lib/format/text';
+import { stopsByDay, type Day } from '@/lib/itinerary/days';
+
+import { DayHeading } from './DayHeading';
+import { DayStops, type StopListProps } from './DayStops';
+import { EndRow, RowButton } from './Timeline';
+import { describeAhead } from './wording';
+
+interface ItineraryProps extends StopListProps {
+  days: readonly Day[];
+  /** The day being driven, or next to be. */
+  today: number;
+  /** Stops that are behind the phone, and so no part of what is left of the day. */
+  passedIds: readonly string[];
+  onSetDeparture: () => void;
+  onChangeNight: (night: number) => void;
 }
 
-export function Itinerary({ quest, scrollRef, nav }: ItineraryProps) {
+/** The drive from top to bottom. Once it is split, its days fold. */
+export function Itinerary({
+  days: latest,
+  today,
+  passedIds,
+  onSetDeparture,
+  onChangeNight,
+  ...list
+}: ItineraryProps) {
   const styles = useStyles();
-  const { space, size } = useTokens();
-  const { quests } = useApp();
-  const { id, stops } = quest;
-  const next = quest.status === 'completed' ? undefined : stops.find(({ outcome }) => !outcome);
+  const units = useUnits();
+  const { quest, nav, ahead } = list;
+  const { start, destination, overnights = [] } = quest;
+  const [toggled, setToggled] = useState<Record<number, boolean>>({});
+  const isSplit = overnights.length > 0;
+  const canChange = quest.status !== 'completed';
+  // For a moment after a split, the legs are still those of the days before it.
+  const days = latest.length === overnights.length + 1 ? latest : [];
 
-  const move = (stop: Stop, from: number, to: number) => {
-    if (to !== from && to >= 0 && to < stops.length)
-      void quests.setStops(id, stops.toSpliced(from, 1).toSpliced(to, 0, stop));
-  };
+  function describeEnd(name: string, day: Day | undefined) {
+    const { to, times } = day?.legs.at(-1) ?? {};
+    const aheadM = ahead?.get(to?.id ?? '') ?? -1;
+    return joinFacts(
+      name,
+      aheadM >= 0 && describeAhead(aheadM, units),
+      times && `arrive ${formatClock(times.arrival, day?.start)}`,
+    );
+  }
 
   return (
-    <View style={styles.list}>
-      <View style={styles.thread} />
-      <EndLine end="Start" name={quest.start.label} />
-      {stops.length > 0 && (
-        <Sortable.Grid
-          data={stops}
-          columns={1}
-          customHandle
-          rowGap={space.sm}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          dragActivationDelay={0}
-          dragActivationFailOffset={size.button}
-          scrollableRef={scrollRef}
-          onDragStart={() => haptics.tick()}
-          onDragEnd={({ fromIndex, toIndex }) => {
-            const stop = stops[fromIndex];
-            if (stop) move(stop, fromIndex, toIndex);
-          }}
-          renderItem={({ item: stop, index }) => (
-            <StopLine
-              stop={stop}
-              number={index + 1}
-              isNext={stop.id === next?.id}
-              isReadOnly={quest.status === 'completed'}
-              routeDistanceM={quest.routeDistanceM}
-              onOpen={() => openPlaceDetail({ place: stop.place, questId: id })}
-              onNavigate={() => nav.open([stop.id])}
-              onToggleVisited={() => {
-                haptics.tick();
-                void quests.changeStop(id, stop.id, { outcome: stop.outcome ? null : 'visited' });
-              }}
-              onMove={(by) => move(stop, index, index + by)}
-              onRemove={() => void quests.removeStop(id, stop.id)}
-            />
-          )}
-        />
-      )}
-      <EndLine end="Destination" name={quest.destination.label} onNavigate={() => nav.open([DESTINATION])} />
+    <View style={styles.days}>
+      {stopsByDay(quest.stops, overnights, days).map((stops, index) => {
+        const [day, night] = [days[index], overnights[index]];
+        const from = overnights[index - 1] ?? start;
+        const isOpen = !isSplit || (toggled[index] ?? index === today);
+        const departure = day?.legs[0]?.times?.departure;
+        const run = dayRun(
+          quest,
+          stops.filter(({ id }) => !passedIds.includes(id)),
+          index,
+        );
+        const runLabel = `Navigate ${!isSplit ? 'all' : index === today ? 'today' : `day ${index + 1}`}`;
+        return (
+          <View key={index} style={styles.day}>
+            {isSplit && (
+              <DayHeading
+                index={index}
+                day={day}
+                from={from.label}
+                to={(night ?? destination).label}
+                stopCount={stops.length}
+                isOpen={isOpen}
+                onToggle={() => setToggled({ ...toggled, [index]: !isOpen })}
+              />
+            )}
+            {isOpen && (
+              <View>
+                <EndRow
+                  mark={index === 0 ? 'A' : 'night'}
+                  name={from.label}
+                  detail={
+                    departure === undefined
+                      ? 'Start'
+                      : joinFacts(`Leave ${formatClock(departure)}`, !isSplit && formatLocalDay(departure))
+                  }
+                >
+                  {canChange && (
+                    <RowButton
+                      icon="time-outline"
+                      label="Time"
+                      spokenLabel="Departure time"
+                      onPress={onSetDeparture}
+                    />
+                  )}
+                  {canChange && (isSplit || run.length > 1) && (
+                    <RowButton
+                      icon="navigate"
+                      label={runLabel}
+                      spokenLabel={runLabel}
+                      busy={nav.isBusy(run)}
+                      onPress={() => nav.open(run)}
+                    />
+                  )}
+                </EndRow>
+                <DayStops {...list} stops={stops} day={day} />
+                {night ? (
+                  <EndRow mark="night" name={night.label} detail={describeEnd('Overnight', day)}>
+                    {canChange && (
+                      <RowButton
+                        icon="swap-horizontal"
+                        label="Change"
+                        spokenLabel={`Change the night in ${night.label}`}
+                        onPress={() => onChangeNight(index)}
+                      />
+                    )}
+                  </EndRow>
+                ) : (
+                  <EndRow mark="B" name={destination.label} detail={describeEnd('Destination', day)}>
+                    {canChange && (
+                      <RowButton
+                        icon="navigate-outline"
+                        label="Navigate"
+                        spokenLabel={`Navigate to ${destination.label}`}
+                        busy={nav.isBusy([DESTINATION])}
+                        onPress={() => nav.open([DESTINATION])}
+                      />
+                    )}
+                  </EndRow>
+                )}
+              </View>
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
-  list: { gap: space.md },
-  thread: { position: 'absolute', top: 20, bottom: 20, left: 26, width: 2, backgroundColor: colors.ruleBold },
+const useStyles = themedStyles(({ space }) => ({
+  days: { gap: space.sm },
+  day: { gap: space.xs },
 }));

@@ -1,75 +1,103 @@
-import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { useApp } from '@/components/AppContext';
-import { OutdoorMap } from '@/components/map/OutdoorMap';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
+import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
-import { ActionButton, Dialog, themedStyles, Pill, Type, useUnits } from '@/components/ui';
-import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
-import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
-import { haptics } from '@/lib/device/haptics';
-import { countOf, joinFacts } from '@/lib/format/text';
-import { formatDate, formatDriveTime } from '@/lib/format/time';
-import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
-import { toPosition } from '@/lib/geo/point';
+import { ActionButton, themedStyles, Type, useHasSidePanel, useUnits } from '@/components/ui';
+import { formatDrive } from '@/lib/format/drive';
+import { joinFacts } from '@/lib/format/text';
+import { formatDate } from '@/lib/format/time';
+import { onceUnderWay } from '@/lib/itinerary/progress';
+import { standingOf } from '@/lib/itinerary/standing';
 import { totalsOf } from '@/lib/quest/drivePlan';
-import { isInRouteOrder, sortByRoute } from '@/lib/quest/stops';
-import type { Quest } from '@/lib/quest/types';
+import { describeStops } from '@/lib/quest/stops';
+import type { Stop } from '@/lib/quest/types';
+
 import { PlanAgainButton } from '../PlanAgainButton';
 import { QuestGate, type QuestProps } from '../QuestGate';
 import { ShareQuest } from '../share/ShareQuest';
 import { StopUndo } from '../StopUndo';
+import { useItinerary, useProgress } from '../useItinerary';
+import { DaysDialog } from './DaysDialog';
+import { DepartureDialog } from './DepartureDialog';
+import { DoublingBack } from './DoublingBack';
 import { Itinerary } from './Itinerary';
-import { NavigateAll } from './NavigateAll';
-import { SaveDialog } from './SaveDialog';
+import { NextHour } from './NextHour';
+import { NightDialog } from './NightDialog';
+import { PassedStop } from './PassedStop';
+import { PlanTools } from './PlanTools';
+import { RoadsNotice } from './PreviewList';
+import { QuestMap } from './QuestMap';
+import { Recap } from './Recap';
+import { SpareDialog } from './SpareDialog';
+import { StopDialog } from './StopDialog';
 import { StopSearchDialog } from './StopSearchDialog';
+import { useQuestEnding } from './useQuestEnding';
+
+/** Of the window. The small map leaves room for five stops on a usual phone. */
+const MAP_SHARES = { small: 0.24, large: 0.62 };
+const LEAST_MAP = 140;
+
+type OpenDialog = 'search' | 'spare' | 'days' | 'departure' | { stopId: string } | { night: number } | null;
 
 export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...props} />}</QuestGate>;
 
-function statusOf({ status, completedAt }: Quest): string {
-  if (completedAt !== null) return `Completed ${formatDate(completedAt)}`;
-  return status === 'saved' ? 'Saved Quest' : 'Active Quest';
-}
-
-function summaryOf(quest: Quest, units: UnitSystem): string {
-  const { distanceM, durationS } = totalsOf(quest);
-  const drive = joinFacts(formatWholeDistance(distanceM, units), formatDriveTime(durationS));
-  if (quest.stops.length === 0) return joinFacts(drive, 'No stops yet');
-  return joinFacts(`About ${drive} with detours`, countOf(quest.stops.length, 'stop'));
-}
-
-function QuestDetail({ quest, open }: QuestProps) {
+function QuestDetail(props: QuestProps) {
+  const { quest, open } = props;
   const styles = useStyles();
   const units = useUnits();
-  const isUnlocked = useIsUnlocked();
-  const { quests } = useApp();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
   const nav = useQuestDirections(quest);
+  const ending = useQuestEnding(quest);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [dialog, setDialog] = useState<'save' | 'complete' | 'search' | null>(null);
-  const { id, stops, status } = quest;
-  const routes = useMemo(() => [open.line.path], [open.line]);
-  const pins = useMemo(() => stops.map(({ place }) => place), [stops]);
-  const fitTo = useMemo(() => open.line.path.concat(pins.map(toPosition)), [open.line, pins]);
+  const [dialog, setDialog] = useState<OpenDialog>(null);
+  const [isMapLarge, setIsMapLarge] = useState(false);
+  const answer = useItinerary(props);
+  const progress = useProgress(props);
+  const { data: itinerary } = answer;
+  const { id, stops, status, completedAt } = quest;
+  const { passed, nextId, today, ahead } = standingOf(stops, itinerary?.days ?? [], progress);
+  const underWay = onceUnderWay(progress);
   const isCompleted = status === 'completed';
-  const upgradeThenSave = useUpgradeThen(() => setDialog('save'), 'saved');
-  const closeDialog = () => setDialog(null);
+  const mapHeight = Math.max(top + LEAST_MAP, height * MAP_SHARES[isMapLarge ? 'large' : 'small']);
 
-  async function complete() {
-    closeDialog();
-    if (!(await quests.complete(id))) return;
-    haptics.success();
-    router.dismissTo('/');
-    if (isUnlocked) router.push('/history');
-  }
+  const asked = { ...props, onClose: () => setDialog(null) };
+  const chosen = typeof dialog === 'object' ? dialog : null;
+  const chosenStop = chosen && 'stopId' in chosen && stops.find((stop) => stop.id === chosen.stopId);
+  const openStop = ({ id: stopId, place }: Stop) =>
+    isCompleted ? openPlaceDetail({ place, questId: id }) : setDialog({ stopId });
+
+  const [second, main] =
+    status === 'active' && !underWay ? [ending.complete, ending.save] : [ending.save, ending.complete];
+  const isDriving = progress !== null && nextId !== undefined;
+  // On the road the bar keeps Save Quest, and what it has no room for follows the list.
+  const [besideNext, belowList] =
+    status === 'active' ? [ending.save, ending.complete] : [ending.complete, ending.save];
 
   return (
     <MapPage
       scrollRef={scrollRef}
-      shown={[...open.routes, ...pins]}
-      corner={<ShareQuest quest={quest} open={open} />}
+      mapHeight={mapHeight}
+      shown={[...open.routes, ...stops.map(({ place }) => place)]}
+      corner={
+        <View style={styles.corner}>
+          {!hasSidePanel && (
+            <MapButton
+              icon={isMapLarge ? 'contract-outline' : 'expand-outline'}
+              label={isMapLarge ? 'Smaller map' : 'Larger map'}
+              onPress={() => setIsMapLarge(!isMapLarge)}
+            />
+          )}
+          <ShareQuest {...props} days={itinerary?.days} />
+        </View>
+      }
       toast={
         <>
           {nav.notice}
@@ -77,88 +105,111 @@ function QuestDetail({ quest, open }: QuestProps) {
         </>
       }
       map={
-        <OutdoorMap
-          label={`Map of ${quest.name}`}
-          routes={routes}
-          chosenRoute={0}
-          stops={pins}
-          start={quest.start}
-          destination={quest.destination}
-          fitTo={fitTo}
+        <QuestMap
+          {...props}
+          drive={itinerary?.path}
+          you={progress?.fix}
+          height={mapHeight}
+          onOpenStop={openStop}
         />
       }
       buttons={
-        <>
-          {isCompleted ? (
+        isCompleted ? (
+          <>
+            <ActionButton {...ending.save} kind="outlined" style={styles.button} />
             <PlanAgainButton quest={quest} style={styles.button} />
-          ) : (
-            <ActionButton
-              kind={status === 'saved' ? 'solid' : 'outlined'}
-              label="Complete"
-              onPress={() => setDialog('complete')}
-              style={styles.button}
-            />
-          )}
-          <ActionButton
-            kind={status === 'active' ? 'solid' : 'outlined'}
-            icon={isUnlocked ? undefined : 'lock-closed-outline'}
-            label={status === 'active' ? 'Save Quest' : 'Rename'}
-            onPress={() => (isUnlocked ? setDialog('save') : upgradeThenSave())}
-            style={styles.button}
-          />
-        </>
+          </>
+        ) : (
+          <>
+            <ActionButton {...(isDriving ? besideNext : second)} kind="outlined" style={styles.button} />
+            {isDriving ? (
+              <ActionButton
+                label="Navigate to next"
+                busy={nav.isBusy([nextId])}
+                onPress={() => nav.open([nextId])}
+                style={styles.button}
+              />
+            ) : (
+              <ActionButton {...main} style={styles.button} />
+            )}
+          </>
+        )
       }
     >
-      <View>
-        <Type variant="kicker" color="clayInk">
-          {statusOf(quest)}
-        </Type>
-        <Type variant="screenHead" role="heading">
-          {quest.name}
-        </Type>
-        <Type variant="aside" color="inkSoft">
-          {summaryOf(quest, units)}
-        </Type>
-      </View>
-      {!isCompleted && (
-        <View style={styles.pills}>
-          <Pill
-            kind="action"
-            icon="add"
-            label="Add stops"
-            onPress={() => router.dismissTo(`/quest/${id}/discoveries`)}
-          />
-          {stops.some(({ outcome }) => !outcome) && <NavigateAll quest={quest} nav={nav} />}
-        </View>
-      )}
-      <Itinerary quest={quest} scrollRef={scrollRef} nav={nav} />
-      {!isCompleted && (
-        <View style={styles.pills}>
-          <Pill kind="action" icon="search" label="Search for a stop" onPress={() => setDialog('search')} />
-          {!isInRouteOrder(stops) && (
-            <Pill
-              kind="action"
-              icon="swap-vertical"
-              label="Sort by route"
-              onPress={() => void quests.setStops(id, sortByRoute(stops), 'Sorted by route')}
-            />
+      <View style={styles.body}>
+        <View>
+          {completedAt !== null && (
+            <Type variant="kicker" color="clayInk">
+              Completed {formatDate(completedAt)}
+            </Type>
+          )}
+          <Type variant="screenHead" role="heading">
+            {quest.name}
+          </Type>
+          {isCompleted ? (
+            <Recap {...props} />
+          ) : (
+            <Type variant="aside" color="inkSoft">
+              {joinFacts(
+                `${formatDrive(totalsOf(quest), units)} driving`,
+                describeStops(quest),
+                status === 'saved' && 'Saved',
+              )}
+            </Type>
           )}
         </View>
-      )}
-      {dialog === 'save' && <SaveDialog quest={quest} onClose={closeDialog} />}
-      {dialog === 'search' && <StopSearchDialog quest={quest} open={open} onClose={closeDialog} />}
-      <Dialog
-        visible={dialog === 'complete'}
-        title="Complete this Quest?"
-        message={`It moves to Quest History${isUnlocked ? '' : ', which opens with the full version'}.`}
-        action={{ label: 'Complete Quest', onPress: () => void complete() }}
-        onClose={closeDialog}
-      />
+        {!isCompleted && (
+          <PlanTools
+            quest={quest}
+            usedS={itinerary?.extraS}
+            onSpare={() => setDialog('spare')}
+            onDays={() => setDialog('days')}
+          />
+        )}
+        {answer.isError && <RoadsNotice answer={answer} />}
+        {passed[0] && <PassedStop questId={id} stop={passed[0]} othersCount={passed.length - 1} />}
+        {!isCompleted && <DoublingBack {...props} />}
+        {underWay && <NextHour quest={quest} progress={underWay} />}
+        <Itinerary
+          quest={quest}
+          days={itinerary?.days ?? []}
+          today={today}
+          nav={nav}
+          scrollRef={scrollRef}
+          ahead={ahead}
+          nextId={progress ? nextId : undefined}
+          passedIds={passed.map((stop) => stop.id)}
+          onOpenStop={openStop}
+          onSetDeparture={() => setDialog('departure')}
+          onChangeNight={(night) => setDialog({ night })}
+        />
+        {!isCompleted && (
+          <View style={styles.footer}>
+            <ActionButton
+              kind="plain"
+              size="small"
+              icon="search"
+              label="Search for a stop"
+              onPress={() => setDialog('search')}
+            />
+            {isDriving && <ActionButton {...belowList} kind="plain" size="small" />}
+          </View>
+        )}
+      </View>
+      {dialog === 'search' && <StopSearchDialog {...asked} />}
+      {dialog === 'spare' && <SpareDialog {...asked} fromM={underWay?.alongRouteM ?? 0} />}
+      {dialog === 'days' && <DaysDialog {...asked} />}
+      {dialog === 'departure' && <DepartureDialog {...asked} />}
+      {chosenStop && <StopDialog {...asked} stop={chosenStop} />}
+      {chosen && 'night' in chosen && <NightDialog {...asked} night={chosen.night} />}
+      {ending.dialogs}
     </MapPage>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  corner: { flexDirection: 'row', gap: space.sm },
+  body: { gap: space.sm, marginTop: -space.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
 }));

@@ -9,11 +9,15 @@ import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { MAX_MID_SHARE } from '@/components/map/snapPoints';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, themedStyles } from '@/components/ui';
+import { ActionBar, ActionButton, themedStyles, useUnits } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
+import { formatDrive } from '@/lib/format/drive';
 import { countOf } from '@/lib/format/text';
+import { onceUnderWay } from '@/lib/itinerary/progress';
+import { totalsOf } from '@/lib/quest/drivePlan';
 
 import { QuestGate, type QuestProps } from '../QuestGate';
+import { useProgress } from '../useItinerary';
 import { DiscoveryList } from './DiscoveryList';
 import { Filters } from './Filters';
 import { Heading } from './Heading';
@@ -31,6 +35,7 @@ export function DiscoveriesScreen() {
 
 function Discoveries({ quest, open }: QuestProps) {
   const styles = useStyles();
+  const units = useUnits();
   const { questSearch } = useApp();
   const { height } = useWindowDimensions();
   /** Set by the Quest's "Add stops", which waits beneath this screen. */
@@ -38,6 +43,8 @@ function Discoveries({ quest, open }: QuestProps) {
   const listing = useListing(quest);
   const { rows, filter, progress } = listing;
   const { line } = open;
+  const here = useProgress({ quest, open });
+  const underWay = onceUnderWay(here);
   const tray = useRef<MapTrayHandle>(null);
   const [trayHeight, setTrayHeight] = useState(0);
   const [selected, setSelected] = useState<{ id: string } | null>(null);
@@ -93,6 +100,7 @@ function Discoveries({ quest, open }: QuestProps) {
         stops={stopPins}
         start={quest.start}
         destination={quest.destination}
+        you={here?.fix}
         outlinedState={filter.state}
         fitTo={camera.fitTo}
         hasTopBar
@@ -116,12 +124,17 @@ function Discoveries({ quest, open }: QuestProps) {
                 onClose={closeNameFilter}
               />
             ) : (
-              <Filters quest={quest} listing={listing} onFindByName={openNameFilter} />
+              <Filters
+                quest={quest}
+                listing={listing}
+                hereM={underWay?.alongRouteM}
+                onFindByName={openNameFilter}
+              />
             )}
           </>
         }
       >
-        <DiscoveryList quest={quest} listing={listing} selected={selected} />
+        <DiscoveryList quest={quest} listing={listing} here={underWay} selected={selected} />
       </MapTray>
       <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge />}>
         <RouteStrip
@@ -129,10 +142,11 @@ function Discoveries({ quest, open }: QuestProps) {
           places={rows}
           stops={quest.stops}
           unsearched={progress.unsearched}
+          hereM={here?.alongRouteM}
           onJump={jumpTo}
         />
         <ActionButton
-          icon="list"
+          detail={formatDrive(totalsOf(quest), units)}
           label={quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'Quest'}
           aria-label={`Open the Quest, ${countOf(quest.stops.length, 'stop')}`}
           disabled={quest.status === 'draft'}

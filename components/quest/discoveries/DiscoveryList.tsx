@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { LongList, Pill, themedStyles, useBarClearance } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
+import { picksOfNextHour, type Progress } from '@/lib/itinerary/progress';
 import type { Quest } from '@/lib/quest/types';
 
 import { StopUndo } from '../StopUndo';
@@ -17,11 +18,13 @@ import type { ListingControls } from './useListing';
 interface DiscoveryListProps {
   quest: Quest;
   listing: ListingControls;
+  /** Where the phone is, once the drive is under way. */
+  here: Progress | undefined;
   /** The list scrolls to this place each time it is given anew. */
   selected: { id: string } | null;
 }
 
-export function DiscoveryList({ quest, listing, selected }: DiscoveryListProps) {
+export function DiscoveryList({ quest, listing, here, selected }: DiscoveryListProps) {
   const styles = useStyles();
   const clearance = useBarClearance();
   const list = useRef<FlashListRef<Discovery>>(null);
@@ -61,12 +64,22 @@ export function DiscoveryList({ quest, listing, selected }: DiscoveryListProps) 
               place={place}
               questId={quest.id}
               routeDistanceM={quest.routeDistanceM}
+              hereM={here?.alongRouteM}
               isSelected={place.id === selected?.id}
               onUnfold={listing.unfold}
             />
           )}
           ListHeaderComponent={
-            hasPicks ? <Picks key={revision} quest={quest} picks={picks} sideTrips={sideTrips} /> : null
+            hasPicks ? (
+              <Picks
+                key={revision}
+                quest={quest}
+                hereM={here?.alongRouteM}
+                picks={picks}
+                nextHour={here && picksOfNextHour(rows, here)}
+                sideTrips={sideTrips}
+              />
+            ) : null
           }
           ListFooterComponent={hasPicks ? null : <Picks quest={quest} picks={[]} sideTrips={sideTrips} />}
           ListEmptyComponent={

@@ -4,6 +4,7 @@ import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { OutingRow } from '@/components/places/OutingRow';
 import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
+import { formatAhead } from '@/lib/format/drive';
 import { formatMarker, formatOffRoute } from '@/lib/format/route';
 import { countOf, joinFacts } from '@/lib/format/text';
 
@@ -13,12 +14,13 @@ interface DiscoveryRowProps {
   place: Discovery;
   questId: string;
   routeDistanceM: number;
+  hereM: number | undefined;
   isSelected: boolean;
   onUnfold: (id: string) => void;
 }
 
 export const DiscoveryRow = memo(function DiscoveryRow(props: DiscoveryRowProps) {
-  const { place, questId, routeDistanceM, isSelected, onUnfold } = props;
+  const { place, questId, routeDistanceM, hereM, isSelected, onUnfold } = props;
   const styles = useStyles();
   const units = useUnits();
   const along = `${formatMarker(place.alongRouteM, routeDistanceM, units)} along route`;
@@ -27,6 +29,7 @@ export const DiscoveryRow = memo(function DiscoveryRow(props: DiscoveryRowProps)
     <OutingRow
       place={place}
       travel="detour"
+      ahead={hereM === undefined ? undefined : formatAhead(place.alongRouteM - hereM, units)}
       where={joinFacts(formatOffRoute(place.offRouteM, units), along)}
       selected={isSelected}
       onPress={() => openPlaceDetail({ place, questId })}

@@ -7,6 +7,7 @@ import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { CATEGORIES } from '@/lib/places/types';
 import type { Quest } from '@/lib/quest/types';
 
+import { StretchPills } from './StretchPills';
 import type { ListingControls } from './useListing';
 
 const SORTS: { value: Sort; label: string; short: string }[] = [
@@ -19,10 +20,11 @@ const SORTS: { value: Sort; label: string; short: string }[] = [
 interface FiltersProps {
   quest: Quest;
   listing: ListingControls;
+  hereM: number | undefined;
   onFindByName: () => void;
 }
 
-export function Filters({ quest, listing, onFindByName }: FiltersProps) {
+export function Filters({ quest, listing, hereM, onFindByName }: FiltersProps) {
   const [isChoosingCategories, setIsChoosingCategories] = useState(false);
   const { filter, setFilter, counts, sort, rows } = listing;
   const parent = rows.find(({ id }) => id === filter.under);
@@ -50,6 +52,7 @@ export function Filters({ quest, listing, onFindByName }: FiltersProps) {
           value={sort}
           onChange={listing.setSort}
         />
+        <StretchPills quest={quest} listing={listing} hereM={hereM} />
         <MenuPill
           title="State"
           label={filter.state ?? 'State'}

@@ -26,7 +26,10 @@ export function Heading({ quest, listing }: { quest: Quest; listing: ListingCont
     const facts = joinFacts(stretch && formatStretches([stretch], units), countOf(count, 'place'));
     return { value: segment, name: segment ? NAMES[segment] : 'All', count, facts };
   });
-  const picker = { value: filter.segment, onChange: (segment: Segment | null) => setFilter({ segment }) };
+  const picker = {
+    value: filter.segment,
+    onChange: (segment: Segment | null) => setFilter({ segment, stretch: null }),
+  };
   const longName = (segment: Segment | null) => (segment ? `${NAMES[segment]} third` : 'Whole drive');
 
   return (

@@ -5,6 +5,7 @@ import { PickCard } from '@/components/places/PickCard';
 import { PickRail } from '@/components/places/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import type { Discovery, PickedPlace } from '@/lib/discovery/types';
+import { formatAhead } from '@/lib/format/drive';
 import { formatMarker } from '@/lib/format/route';
 import { joinFacts } from '@/lib/format/text';
 import { formatRange, formatWholeDistance } from '@/lib/format/units';
@@ -16,15 +17,22 @@ interface PicksProps {
   quest: Quest;
   picks: readonly PickedPlace[];
   sideTrips: readonly Discovery[];
+  /** On the road: where the phone is, and the picks of the next hour. */
+  hereM?: number;
+  nextHour?: readonly PickedPlace[];
 }
 
 /** "Worth the stop", and after it the side trips, which lie beyond the range and so are in no row. */
-export function Picks({ quest, picks, sideTrips }: PicksProps) {
+export function Picks({ quest, picks, sideTrips, hereM, nextHour = [] }: PicksProps) {
   const styles = useStyles();
   const units = useUnits();
   if (picks.length + sideTrips.length === 0) return null;
   const groups = [
-    { title: 'Worth the stop', picks },
+    { title: 'In the next hour', picks: nextHour },
+    {
+      title: 'Worth the stop',
+      picks: picks.filter(({ place }) => nextHour.every((soon) => soon.place.id !== place.id)),
+    },
     {
       title: `Side trips beyond ${formatRange(quest.rangeMiles, units)}`,
       picks: sideTrips.map((place) => ({ place, reason: place.guide?.line ?? place.kind })),
@@ -40,7 +48,9 @@ export function Picks({ quest, picks, sideTrips }: PicksProps) {
             reason={reason}
             travel="detour"
             where={joinFacts(
-              formatMarker(place.alongRouteM, quest.routeDistanceM, units),
+              hereM === undefined
+                ? formatMarker(place.alongRouteM, quest.routeDistanceM, units)
+                : formatAhead(place.alongRouteM - hereM, units),
               sideTrips.includes(place) && `${formatWholeDistance(place.offRouteM, units)} away`,
             )}
             onPress={() => openPlaceDetail({ place, questId: quest.id })}

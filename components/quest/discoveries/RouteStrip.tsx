@@ -7,6 +7,7 @@ import type { RouteLine } from '@/lib/geo/routeLine';
 import { STATE_NAMES } from '@/lib/geo/stateNames';
 import { stateRuns, type StateRun } from '@/lib/geo/stateRuns';
 import type { Stop } from '@/lib/quest/types';
+import { PIN_COLORS } from '@/lib/theme/mapColors';
 
 const BARS = 36;
 const BAR_HEIGHT = 22;
@@ -53,11 +54,13 @@ interface RouteStripProps {
   places: readonly Discovery[];
   stops: readonly Stop[];
   unsearched: readonly Stretch[];
+  /** Where the phone is. */
+  hereM?: number;
   onJump: (alongM: number) => void;
 }
 
 /** The whole drive from left to right: where places cluster, state borders, stops and what is not searched. */
-export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStripProps) {
+export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: RouteStripProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const units = useUnits();
@@ -132,6 +135,9 @@ export function RouteStrip({ line, places, stops, unsearched, onJump }: RouteStr
         {stops.map(({ id, place }) => (
           <View key={id} style={[styles.stop, { left: xOf(place.alongRouteM) - DOT / 2 }]} />
         ))}
+        {hereM !== undefined && (
+          <View testID="You on the strip" style={[styles.stop, styles.you, { left: xOf(hereM) - DOT / 2 }]} />
+        )}
       </View>
     </View>
   );
@@ -165,6 +171,7 @@ const useStyles = themedStyles(({ colors, radius, size }) => ({
   },
   state: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center', justifyContent: 'flex-end' },
   border: { borderLeftWidth: 1, borderColor: colors.ruleBold },
+  you: { backgroundColor: PIN_COLORS.you, transform: [{ scale: 1.4 }] },
   stop: {
     position: 'absolute',
     top: BAR_HEIGHT + 3 - DOT / 2,

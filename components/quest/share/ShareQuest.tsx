@@ -6,21 +6,22 @@ import { Dialog, useUnits } from '@/components/ui';
 import { Outcome } from '@/components/unlock/Outcome';
 import { shareFile } from '@/lib/device/shareFile';
 import { shareText } from '@/lib/device/shareText';
+import type { Day } from '@/lib/itinerary/days';
 import { gpxFile } from '@/lib/sharing/gpx';
 import { questToGpx } from '@/lib/sharing/questGpx';
-import { questToText, type SharedSchedule } from '@/lib/sharing/questText';
+import { questToText } from '@/lib/sharing/questText';
 
 import type { QuestProps } from '../QuestGate';
 
 /** A map button that sends the Quest as a message or as a GPX file. */
-export function ShareQuest({ quest, open, schedule }: QuestProps & { schedule?: SharedSchedule }) {
+export function ShareQuest({ quest, open, days }: QuestProps & { days?: readonly Day[] }) {
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
   const route = open.routes[quest.routeIndex]!;
   // The dialog stays up meanwhile: iOS cannot present a share sheet while a modal is closing.
   const { mutate, reset, data, isError } = useMutation({
     async mutationFn(form: 'text' | 'gpx') {
-      if (form === 'text') return shareText(questToText(quest, route, units, schedule));
+      if (form === 'text') return shareText(questToText(quest, route, units, days));
       await shareFile(gpxFile(quest.name, questToGpx(quest, route)));
       return 'shown';
     },

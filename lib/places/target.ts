@@ -1,6 +1,6 @@
 import type { LatLon } from '@/lib/geo/point';
-import { ownAccess } from '@/lib/places/parking';
-import type { AccessPoint, Place } from '@/lib/places/types';
+import { ownAccess } from './parking';
+import type { AccessPoint, Place } from './types';
 
 export interface Target extends LatLon {
   /** The maps app searches for this text instead, because the position is only approximate. */

@@ -1,0 +1,40 @@
+import { useApp } from '@/components/AppContext';
+import { Notice, useUnits } from '@/components/ui';
+import { formatMinutes } from '@/lib/format/time';
+import { formatWholeDistance } from '@/lib/format/units';
+import { mendOrder } from '@/lib/itinerary/order';
+
+import type { QuestProps } from '../QuestGate';
+import { useDriveQuery } from '../useItinerary';
+
+/** Says so when another order of the stops is quicker, and mends it in one tap. */
+export function DoublingBack({ quest, open }: QuestProps) {
+  const units = useUnits();
+  const { quests } = useApp();
+  const { stops } = quest;
+  const marks = stops.map(({ id, outcome }) => outcome && id).join();
+  const { data: mend, isFetching } = useDriveQuery({ quest, open }, ['mend', marks], mendOrder);
+  if (!mend) return null;
+
+  function apply() {
+    if (!mend || isFetching) return;
+    const byId = new Map(stops.map((stop) => [stop.id, stop]));
+    void quests.setStops(
+      quest.id,
+      mend.stops.flatMap(({ id }) => byId.get(id) ?? []),
+      'Reordered the stops',
+    );
+  }
+
+  const distance = mend.savedM > 0 ? ` and ${formatWholeDistance(mend.savedM, units)}` : '';
+  return (
+    <Notice
+      compact
+      kind="caution"
+      icon="swap-vertical"
+      title="This order doubles back"
+      message={`Another saves ${formatMinutes(mend.savedS)}${distance}.`}
+      action={{ label: 'Reorder', onPress: apply }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { ActionButton, themedStyles, Type, useSingleTap } from '@/components/ui';
+import { countOf } from '@/lib/format/text';
+import { totalsOf } from '@/lib/quest/drivePlan';
+import type { Quest } from '@/lib/quest/types';
+
+import { describeSpare, isOver, SpareMeter } from './SpareMeter';
+
+/** Nobody parts a shorter drive into days. */
+const SHORTEST_SPLIT_S = 3 * 3600;
+
+interface PlanToolsProps {
+  quest: Quest;
+  usedS: number | undefined;
+  onSpare: () => void;
+  onDays: () => void;
+}
+
+export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
+  const styles = useStyles();
+  const openSpare = useSingleTap(onSpare);
+  const { id, spareS, overnights = [] } = quest;
+  const spare = spareS !== undefined && usedS !== undefined && { spareS, usedS };
+  const small = { kind: 'outlined', size: 'small', style: styles.tool } as const;
+  const days = countOf(overnights.length + 1, 'day');
+  return (
+    <View style={styles.tools}>
+      <ActionButton
+        {...small}
+        icon="add"
+        label="Add stops"
+        onPress={() => router.push(`/quest/${id}/discoveries?adding=1`)}
+      />
+      {spare ? (
+        <Pressable
+          role="button"
+          aria-label={`Spare time: ${describeSpare(spare)}`}
+          onPress={openSpare}
+          style={({ pressed }) => [styles.tool, styles.meter, pressed && styles.pressed]}
+        >
+          <Type variant="asideBold" color={isOver(spare) ? 'cautionInk' : 'ink'}>
+            {describeSpare(spare)}
+          </Type>
+          <SpareMeter {...spare} />
+        </Pressable>
+      ) : (
+        <ActionButton {...small} label="Spare time" onPress={onSpare} />
+      )}
+      {overnights.length > 0 ? (
+        <ActionButton
+          {...small}
+          icon="moon-outline"
+          label={days}
+          aria-label={`Split into days: ${days}`}
+          onPress={onDays}
+        />
+      ) : (
+        totalsOf(quest).durationS >= SHORTEST_SPLIT_S && (
+          <ActionButton {...small} label="Split into days" onPress={onDays} />
+        )
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tool: { flexGrow: 1, paddingHorizontal: space.sm },
+  meter: {
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.ruleBold,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.cardPressed },
+}));

@@ -1,0 +1,166 @@
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Icon, SwipeRow, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { formatClock } from '@/lib/format/drive';
+import { joinFacts } from '@/lib/format/text';
+import { stayOf } from '@/lib/itinerary/stays';
+import type { LegTimes } from '@/lib/itinerary/types';
+import type { Stop } from '@/lib/quest/types';
+
+import { RowButton, TILE, TILE_INSET } from './Timeline';
+import { describeAhead, describeDarkness, describeStay } from './wording';
+
+const SPOKEN_ACTIONS = [
+  { name: 'earlier', label: 'Move earlier' },
+  { name: 'later', label: 'Move later' },
+  { name: 'remove', label: 'Remove' },
+];
+const OUTCOMES = { visited: 'Visited', skipped: 'Skipped' };
+
+interface StopRowProps {
+  stop: Stop;
+  number: number;
+  times?: LegTimes;
+  /** When its day starts. An arrival on another date names its weekday. */
+  since?: number;
+  aheadM?: number;
+  isNext: boolean;
+  isReadOnly: boolean;
+  isNavigating: boolean;
+  onOpen: () => void;
+  onNavigate: () => void;
+  onMove: (by: 1 | -1) => void;
+  onRemove: () => void;
+}
+
+export function StopRow({
+  stop,
+  number,
+  times,
+  since,
+  aheadM,
+  isNext,
+  isReadOnly,
+  isNavigating,
+  ...on
+}: StopRowProps) {
+  const styles = useStyles();
+  const units = useUnits();
+  const open = useSingleTap(on.onOpen);
+  const { place, outcome, note } = stop;
+  const isOpen = !outcome && !isReadOnly;
+  const ahead = aheadM !== undefined && describeAhead(aheadM, units);
+  const arrival = times && formatClock(times.arrival, since);
+  const detail = isOpen
+    ? joinFacts(ahead, arrival, !ahead && !arrival && place.kind, describeStay(stayOf(stop)))
+    : joinFacts(outcome && OUTCOMES[outcome], place.kind);
+  const darkness = isOpen && times?.darkness && describeDarkness(times.darkness);
+  const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
+    actionName === 'remove' ? on.onRemove() : on.onMove(actionName === 'earlier' ? -1 : 1);
+
+  const card = (
+    <View style={[styles.card, isNext && styles.next]}>
+      <Pressable
+        role="button"
+        aria-label={[`Stop ${number}`, place.name, detail, darkness, note, isNext && 'next stop']
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityActions={isReadOnly ? [] : SPOKEN_ACTIONS}
+        onAccessibilityAction={act}
+        onPress={open}
+        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
+      >
+        <View style={[styles.tile, outcome === 'skipped' && styles.skippedTile]}>
+          {outcome === 'visited' ? (
+            <Icon name="checkmark" size={18} color="onClay" />
+          ) : (
+            <Type variant="asideBold" color={outcome ? 'inkSoft' : 'onClay'} maxFontSizeMultiplier={1.2}>
+              {number}
+            </Type>
+          )}
+        </View>
+        <View style={styles.words}>
+          <Type variant="rowHead" color={outcome === 'skipped' ? 'inkSoft' : 'ink'} numberOfLines={3}>
+            {place.name}
+          </Type>
+          <Type variant="caption" color="inkSoft">
+            {detail}
+          </Type>
+          {darkness && (
+            <View style={styles.remark}>
+              <Icon name="moon-outline" size={12} color="cautionInk" />
+              <Type variant="caption" color="cautionInk" style={styles.words}>
+                {darkness}
+              </Type>
+            </View>
+          )}
+          {note ? (
+            <View style={styles.remark}>
+              <Icon name="create-outline" size={12} />
+              <Type variant="caption" numberOfLines={isReadOnly ? undefined : 1} style={styles.words}>
+                {note}
+              </Type>
+            </View>
+          ) : null}
+        </View>
+      </Pressable>
+      {!isReadOnly && (
+        <>
+          <RowButton
+            icon="navigate-outline"
+            label="Navigate"
+            spokenLabel={`Navigate to ${place.name}`}
+            busy={isNavigating}
+            onPress={on.onNavigate}
+          />
+          <Sortable.Handle>
+            <View testID={`Drag ${place.name}`} style={styles.grip}>
+              <Icon name="reorder-two-outline" size={22} />
+            </View>
+          </Sortable.Handle>
+        </>
+      )}
+    </View>
+  );
+  if (isReadOnly) return card;
+  return (
+    <SwipeRow actionLabel="Remove" itemName={place.name} onAction={on.onRemove}>
+      {card}
+    </SwipeRow>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  next: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
+  main: {
+    flex: 1,
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: TILE_INSET,
+    paddingLeft: TILE_INSET - 1,
+    paddingVertical: space.xs,
+  },
+  pressed: { opacity: 0.6 },
+  tile: {
+    minWidth: TILE,
+    minHeight: TILE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    backgroundColor: colors.clay,
+  },
+  skippedTile: { backgroundColor: colors.cardPressed },
+  words: { flex: 1 },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  grip: { width: size.target, height: size.button, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,161 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import {
+  Icon,
+  themedStyles,
+  Type,
+  useIsCramped,
+  useSingleTap,
+  useTokens,
+  useUnits,
+  type IconName,
+} from '@/components/ui';
+import { formatClock } from '@/lib/format/drive';
+import { isolate, joinFacts } from '@/lib/format/text';
+import type { TimedLeg } from '@/lib/itinerary/types';
+
+import { describeLeg } from './wording';
+
+export const TILE = 28;
+/** From a row's edge to its tile. The thread runs through the tiles' middles. */
+export const TILE_INSET = 10;
+
+/** The drive between two rows, with the vias on it. With no legs yet it keeps its height. */
+export function LegLines({ legs, since }: { legs: readonly TimedLeg[]; since?: number }) {
+  const styles = useStyles();
+  const units = useUnits();
+  return (
+    <View style={styles.legs}>
+      {legs.map((leg) => (
+        <View key={leg.to.id}>
+          <Type variant="caption" color="inkSoft" style={styles.leg}>
+            {describeLeg(leg, units)}
+          </Type>
+          {leg.to.kind === 'via' && (
+            <View style={styles.via}>
+              <View style={styles.viaDot} />
+              <Type variant="asideBold">
+                {joinFacts(`Via ${isolate(leg.to.name)}`, leg.times && formatClock(leg.times.arrival, since))}
+              </Type>
+            </View>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface RowButtonProps {
+  icon: IconName;
+  label: string;
+  spokenLabel: string;
+  busy?: boolean;
+  onPress: () => void;
+}
+
+/** An icon over its word, or alone where a row has little room. */
+export function RowButton({ icon, label, spokenLabel, busy = false, onPress }: RowButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTokens();
+  const isCramped = useIsCramped();
+  const press = useSingleTap(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={press}
+      style={({ pressed }) => [styles.button, !isCramped && styles.wideButton, pressed && styles.pressed]}
+    >
+      {busy ? (
+        <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
+      ) : (
+        <Icon name={icon} color="clayInk" />
+      )}
+      {!isCramped && (
+        <Type variant="tag" color="clayInk">
+          {label}
+        </Type>
+      )}
+    </Pressable>
+  );
+}
+
+interface EndRowProps {
+  mark: 'A' | 'B' | 'night';
+  name: string;
+  detail: string;
+  children?: ReactNode;
+}
+
+/** Where the drive, or one of its days, starts or ends. */
+export function EndRow({ mark, name, detail, children }: EndRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.end}>
+      <View style={styles.disc}>
+        {mark === 'night' ? (
+          <Icon name="moon" size={14} color="page" />
+        ) : (
+          <Type variant="kicker" color="page" allowFontScaling={false} aria-hidden>
+            {mark}
+          </Type>
+        )}
+      </View>
+      <View accessible style={styles.words}>
+        <Type variant="rowHead">{name}</Type>
+        <Type variant="caption" color="inkSoft">
+          {detail}
+        </Type>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const VIA_DOT = 12;
+const THREAD_X = TILE_INSET + TILE / 2;
+
+const useStyles = themedStyles(({ colors, space, radius, size }) => ({
+  legs: {
+    minHeight: 20,
+    marginLeft: THREAD_X - 1,
+    paddingLeft: TILE / 2 + TILE_INSET - 1,
+    borderLeftWidth: 2,
+    borderColor: colors.ruleBold,
+  },
+  leg: { paddingVertical: 1.5 },
+  via: { justifyContent: 'center', paddingVertical: space.xxs },
+  viaDot: {
+    position: 'absolute',
+    left: -THREAD_X - VIA_DOT / 2,
+    width: VIA_DOT,
+    height: VIA_DOT,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.ink,
+    backgroundColor: colors.page,
+  },
+  button: {
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+  },
+  wideButton: { minWidth: 60, paddingHorizontal: space.xxs },
+  pressed: { backgroundColor: colors.cardPressed },
+  end: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', paddingLeft: TILE_INSET },
+  disc: {
+    width: TILE,
+    height: TILE,
+    marginRight: TILE_INSET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
+  words: { flex: 1 },
+}));
