@@ -1,9 +1,9 @@
-import { rollups, sort, sum } from 'd3-array';
+import { bisectLeft, cumsum, rollups, sort, sum } from 'd3-array';
 
 import { Flag, hasFlag, seasonalRoad, textOf, type Graph } from './graph';
 import { sceneryM } from './scenic';
 import type { RoadRoute, RoadScenery } from './types';
-import { sumOver, type Way } from './way';
+import { stepM, sumOver, type Way } from './way';
 import { isClosed } from './weights';
 
 const MAIN_ROADS = 3;
@@ -26,9 +26,13 @@ function mainRoads(graph: Graph, way: Way): string[] {
   const leastM = LEAST_MAIN_ROAD * sumOver(way, graph.metres);
   const roads = partsBy(graph, way, (edge) => graph.roadName[edge] || graph.scenicName[edge]!);
   const longest = sort(roads, ({ metres }) => -metres).slice(0, MAIN_ROADS);
-  return roads
-    .filter((road) => road === longest[0] || (longest.includes(road) && road.metres >= leastM))
-    .map(({ id }) => textOf(graph, id));
+  const main = longest.filter((road, rank) => rank === 0 || road.metres >= leastM);
+  // By its middle, since a drive often touches a road long before it follows it.
+  const middleOf = ({ steps, metres }: (typeof roads)[number]) => {
+    const drivenM = cumsum(steps, (step) => stepM(graph, step));
+    return way.indexOf(steps[bisectLeft(drivenM, metres / 2)]!);
+  };
+  return sort(main, middleOf).map(({ id }) => textOf(graph, id));
 }
 
 export function sceneryOf(graph: Graph, way: Way, month: number): RoadScenery {
