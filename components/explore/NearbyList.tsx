@@ -38,12 +38,7 @@ export const NearbyList = memo(function NearbyList({ selectedId }: NearbyListPro
   return (
     <>
       <NearbyFailure />
-      <Rows centre={centre} listed={listed} hasQuest={questId !== undefined} selectedId={selectedId} />
-      {questId && (
-        <View style={styles.toast}>
-          <StopUndo questId={questId} />
-        </View>
-      )}
+      <Rows centre={centre} listed={listed} questId={questId} selectedId={selectedId} />
     </>
   );
 });
@@ -51,10 +46,11 @@ export const NearbyList = memo(function NearbyList({ selectedId }: NearbyListPro
 interface RowsProps extends NearbyListProps {
   centre: Centre;
   listed: NearbyChoices;
-  hasQuest: boolean;
+  /** The active Quest's. */
+  questId: string | undefined;
 }
 
-function Rows({ centre, listed, hasQuest, selectedId }: RowsProps) {
+function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   const styles = useStyles();
   const units = useUnits();
   const { places, picks, beyond } = useExplore('places', 'picks', 'beyond');
@@ -82,7 +78,7 @@ function Rows({ centre, listed, hasQuest, selectedId }: RowsProps) {
     place,
     centre,
     hasRoads,
-    hasQuest,
+    hasQuest: questId !== undefined,
     isOpening: place.id === busyId,
     onDirections,
   });
@@ -127,6 +123,7 @@ function Rows({ centre, listed, hasQuest, selectedId }: RowsProps) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
       />
+      <View style={styles.undo}>{questId && <StopUndo questId={questId} />}</View>
       <DataCredit shown={rows} />
       {dialog}
     </>
@@ -138,5 +135,5 @@ const useStyles = themedStyles(({ space }) => ({
   header: { paddingTop: space.xxs, paddingBottom: 6 },
   notices: { gap: space.sm },
   heading: { paddingHorizontal: space.tray, paddingTop: space.md, paddingBottom: space.xs },
-  toast: { position: 'absolute', left: space.md, right: space.md, bottom: space.xl },
+  undo: { paddingHorizontal: space.md },
 }));

@@ -22,7 +22,8 @@ export function NearbyFailure() {
       <FailureNotice
         compact
         kind={progress.failure}
-        message={describeGap(progress, units)}
+        // A retry is of little use to a search that was too large, so that keeps its own advice.
+        message={progress.failure === 'tooHeavy' ? undefined : describeGap(progress, units)}
         until={progress.pausedUntil}
         onRetry={() => void explore.retry()}
       />

@@ -10,6 +10,8 @@ import { rankOf, worthBehind } from './worth';
 
 const USUAL_PICKS = 6;
 const MOST_PICKS = 12;
+/** A Quest lists no more than this. Explore can list thousands. */
+const MOST_CONTENDERS = 300;
 /** Past a day's drive, each such length earns one more pick. */
 const DAY_M = 600_000;
 const METRES_PER_EXTRA_PICK = 400_000;
@@ -69,7 +71,7 @@ export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
   const contenders = sortPlaces(
     places.filter((place) => rankOf(worthBehind(place)) !== 'ordinary' && !isUnnamed(place)),
     'best',
-  );
+  ).slice(0, MOST_CONTENDERS);
   const [fromM = 0, toM = 0] = extent(places, ({ alongRouteM }) => alongRouteM);
   const extra = Math.round(Math.max(0, toM - fromM - DAY_M) / METRES_PER_EXTRA_PICK);
   const count = Math.min(MOST_PICKS, USUAL_PICKS + extra);
