@@ -63,6 +63,6 @@ const useStyles = themedStyles(({ colors, space, radius, shadow, size }) => ({
     boxShadow: shadow.mapButton,
   },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
-  message: { flex: 1 },
+  message: { flex: 1, paddingTop: space.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

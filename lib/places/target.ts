@@ -13,7 +13,7 @@ export type PlaceInState = Place & { state: string | null };
 export const nameAndState = ({ name, state }: PlaceInState) => (state ? `${name}, ${state}` : name);
 
 /** The place itself, whatever its parking. */
-export function pinOf(place: PlaceInState): Target {
+function pinOf(place: PlaceInState): Target {
   const { lat, lon } = place;
   return place.guide?.isApproximate ? { lat, lon, query: nameAndState(place) } : { lat, lon };
 }
