@@ -43,6 +43,11 @@ export interface SearchOptions extends KnowledgeOptions {
   onChange?(findings: Findings, progress: SearchProgress): void;
 }
 
+/** Places are of use without their minutes, which are asked for again at the next change. */
+export function warnOfDetours(error: unknown) {
+  if (!isAbort(error)) console.warn('No drive times could be worked out', error);
+}
+
 function ignoreAbort(error: unknown) {
   if (!isAbort(error)) throw error;
 }
@@ -76,7 +81,7 @@ export function searchPlaces(options: SearchOptions) {
     if (life.signal.aborted || !isShowing) return;
     const now = current();
     onChange?.(now.findings, now.progress);
-    detouring = detouring.then(showDetours, showDetours).catch(ignoreAbort);
+    detouring = detouring.then(showDetours).catch(warnOfDetours);
   }
 
   async function showDetours() {

@@ -3,6 +3,7 @@ import { bundledGuide } from '@/lib/places/atlas/guide';
 import { creditsFor } from '@/lib/places/credits';
 import { ServiceFailure } from '@/lib/places/failure';
 import { CATEGORIES } from '@/lib/places/types';
+import { createRoads } from '@/lib/roads/roads';
 import { bundledRoads, MOAB } from '@/testing/atlas';
 import { createFakePlaces, eastward, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 import { guideOf, guidePlace, repositoryOf } from '@/testing/findAlong';
@@ -61,6 +62,16 @@ describe('on the atlas alone', () => {
       expect(offRouteM).toBeGreaterThan(15 * METRES_PER_MILE);
       expect(detour!.distanceM).toBeGreaterThan(offRouteM);
     }
+  });
+
+  test('when the roads cannot be read, the places are listed without their minutes', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const drive = { roads: createRoads(() => Promise.reject(new Error('Unreadable'))), month: 7 };
+    const choices = { ...USUAL, categories: ['lake'] } as const;
+    const { places, beyond } = await searchNearby(MOAB, { ...ATLAS, drive, choices }).settled();
+    warn.mockRestore();
+    expect([names(places), beyond.length]).toEqual([['Kens Lake'], 5]);
+    expect([...places, ...beyond].filter(({ detour }) => detour !== undefined)).toEqual([]);
   });
 
   test('an island has no drive, and mid-ocean has nothing at all', async () => {

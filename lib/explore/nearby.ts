@@ -1,11 +1,10 @@
 import { createDetours } from '@/lib/discovery/detours';
 import { countByCategory, NO_FILTER, sortPlaces } from '@/lib/discovery/filter';
-import { searchPlaces, type SearchOptions } from '@/lib/discovery/search';
+import { searchPlaces, warnOfDetours, type SearchOptions } from '@/lib/discovery/search';
 import type { Discovery, Findings, PickedPlace, Scope, SearchProgress } from '@/lib/discovery/types';
 import { toPosition, type LatLon } from '@/lib/geo/point';
 import { createRouteLine } from '@/lib/geo/routeLine';
 import { CATEGORIES, type Category } from '@/lib/places/types';
-import { isAbort } from '@/lib/time/abort';
 
 import { createBeyond } from './beyond';
 
@@ -69,12 +68,7 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
   }
 
   async function timeBeyond() {
-    try {
-      if (await drives?.learn(nearby.beyond)) report({ beyond: withDrives(nearby.beyond) });
-    } catch (error) {
-      // The places are of use without their minutes.
-      if (!isAbort(error)) console.warn('No drive times could be worked out', error);
-    }
+    if (await drives?.learn(nearby.beyond)) report({ beyond: withDrives(nearby.beyond) });
   }
 
   function list({ discoveries, picks, counts }: Findings) {
@@ -86,7 +80,7 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
       beyond: holdsLittle && findBeyond ? withDrives(findBeyond(choices, discoveries)) : [],
       counts: counts.categories,
     });
-    timing = timing.then(timeBeyond);
+    timing = timing.then(timeBeyond).catch(warnOfDetours);
   }
 
   const search = searchPlaces({
