@@ -29,4 +29,4 @@ export function formatClock(local: number, since = local): string {
 }
 
 /** "Thu, Jul 1" */
-export const formatLocalDay = (local: number) => localDay(local).format('ddd, MMM D');
+export const formatLocalDay = (local: number) => localDay(local).format('ddd,\u00a0MMM\u00a0D');

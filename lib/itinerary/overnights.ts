@@ -1,4 +1,4 @@
-import { greatest, group, least, sort } from 'd3-array';
+import { greatest, least, sort } from 'd3-array';
 
 import { distanceM } from '@/lib/geo/point';
 import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
@@ -14,13 +14,17 @@ const HOUR_S = 3600;
 const TOWN_REACH_M = 10_000;
 /** Nobody adds a day to save this share of one. */
 const TOLERANCE = 0.05;
-/** A gateway town has the beds of a town this size, and a larger city is no better a place to sleep. */
-const ENOUGH_PEOPLE = 25_000;
+/** A larger city is no better a place to sleep. */
+const ENOUGH_PEOPLE = 60_000;
+/** A town that travellers know has the beds of one this size. */
+const GATEWAY_PEOPLE = 25_000;
 /** A smaller place may well have no motel. */
 const FEW_PEOPLE = 2500;
 const HAMLET_PEOPLE = 30;
 const CHOICE_WINDOW_S = 2.5 * HOUR_S;
-const CHOICE_STEP_S = HOUR_S / 2;
+const CHOICES_APART_S = HOUR_S / 4;
+const MOST_CHOICES = 8;
+const SHORTEST_DAY_S = HOUR_S / 2;
 
 export interface OvernightChoice {
   overnight: Overnight;
@@ -36,7 +40,7 @@ interface Candidate extends OvernightChoice {
 }
 
 const sizeOf = ({ population, isGateway }: Town) =>
-  Math.max(population, isGateway ? ENOUGH_PEOPLE : HAMLET_PEOPLE);
+  Math.max(population, isGateway ? GATEWAY_PEOPLE : HAMLET_PEOPLE);
 
 /** The towns that are reached between two times after `sinceS`. */
 async function townsBetween(
@@ -75,8 +79,7 @@ function byTheRoad(line: RouteLine, milestones: readonly Milestone[], sinceS: nu
   return { overnight: { ...line.pointAt(alongM), label: 'On the way', alongRouteM: alongM }, driveS };
 }
 
-export const dayCount = (driveS: number, dayS: number) =>
-  Math.max(1, Math.ceil(driveS / (dayS * (1 + TOLERANCE))));
+const dayCount = (driveS: number, dayS: number) => Math.max(1, Math.ceil(driveS / (dayS * (1 + TOLERANCE))));
 
 /** Towns that part the drive into even days of at most about `dayS` of driving. None when one day is enough. */
 export async function proposeOvernights(plan: DrivePlan, dayS: number): Promise<Overnight[]> {
@@ -101,7 +104,7 @@ export async function proposeOvernights(plan: DrivePlan, dayS: number): Promise<
   return overnights;
 }
 
-/** Other towns for one night: the best of each half hour either side of it, in driving order. */
+/** Other towns for one night: the best within a few hours of it, in driving order. */
 export async function overnightChoices(plan: DrivePlan, night: number): Promise<OvernightChoice[]> {
   const line = lineOf(plan.route);
   const milestones = await findMilestones(plan);
@@ -109,14 +112,13 @@ export async function overnightChoices(plan: DrivePlan, night: number): Promise<
     driveAt(milestones, plan.overnights?.[index]?.alongRouteM ?? (index < 0 ? 0 : line.lengthM)),
   ) as [number, number, number];
   const towns = await townsBetween(line, milestones, sinceS, [
-    Math.max(CHOICE_STEP_S, nowS - CHOICE_WINDOW_S - sinceS),
-    Math.min(nextS - CHOICE_STEP_S, nowS + CHOICE_WINDOW_S) - sinceS,
+    Math.max(SHORTEST_DAY_S, nowS - CHOICE_WINDOW_S - sinceS),
+    Math.min(nextS - SHORTEST_DAY_S, nowS + CHOICE_WINDOW_S) - sinceS,
   ]);
   const isChosen = ({ overnight }: Candidate) => overnight.label === plan.overnights?.[night]?.label;
-  const halfHours = group(towns, ({ driveS }) => Math.floor(driveS / CHOICE_STEP_S)).values();
-  const best = Array.from(
-    halfHours,
-    (near) => near.find(isChosen) ?? greatest(near, ({ appeal }) => appeal)!,
-  );
-  return sort(best, ({ driveS }) => driveS);
+  const choices: Candidate[] = [];
+  for (const town of sort(towns, (each) => (isChosen(each) ? -Infinity : -each.appeal))) {
+    if (choices.every(({ driveS }) => Math.abs(driveS - town.driveS) >= CHOICES_APART_S)) choices.push(town);
+  }
+  return sort(choices.slice(0, MOST_CHOICES), ({ driveS }) => driveS);
 }

@@ -8,8 +8,6 @@ import type { RouteLine } from '@/lib/geo/routeLine';
 import { headingOf, type Track, type TrackPosition } from './track';
 import type { ItineraryStop } from './types';
 
-/** Within this the person is at the stop, not past it. */
-export const AT_STOP_M = 500;
 /** A short leg may be all car park. */
 const SLOWEST_HOUR_M = 60_000;
 /** Until then the person may just be planning at home. */

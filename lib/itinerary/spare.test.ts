@@ -87,6 +87,13 @@ describe('on the atlas', () => {
     );
   });
 
+  test('the town that the drive leaves from gets none of it', async () => {
+    const portland = { label: 'Portland', lat: 45.52, lon: -122.68 };
+    const { places, planWith } = await atlasDrive(portland, { label: 'Boise', lat: 43.615, lon: -116.202 });
+    const { added } = await fillSpareTime(planWith(), { spareS: 5 * HOUR_S, places, createStop: stopAt });
+    expect(added[0].place.alongRouteM).toBeGreaterThan(25_000);
+  });
+
   test('chosen stops keep their order, and a skipped one is not offered again', async () => {
     const { places, planWith } = await viaAspen;
     const plan = planWith('Balanced Rock', 'Delicate Arch', 'Corona Arch');

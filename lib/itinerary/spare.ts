@@ -10,10 +10,10 @@ import { forEachInSlices } from '@/lib/time/clock';
 import { planItinerary } from './itinerary';
 import { legTableOf } from './legs';
 import { doneCount } from './order';
-import { searchSpare, type Prize } from './spareSearch';
+import { searchSpare } from './spareSearch';
 import { stayOf, usualStayS } from './stays';
 import { legSecondsOf } from './tour';
-import type { DrivePlan, Itinerary, ItineraryStop } from './types';
+import type { DrivePlan, Itinerary, ItineraryStop, Waypoint } from './types';
 import { isDriven, stopWaypoint } from './waypoints';
 
 export const MAX_SPARE_S = 48 * 3600;
@@ -24,15 +24,16 @@ const CANDIDATES_PER_HOUR = 8;
 /** Two places this near each other are one stop. */
 const SAME_STOP_M = 300;
 
-/** One great place outweighs several fair ones, and a long visit gives more than a look from the car. */
-const valueOf = (place: MeasuredPlace) =>
-  Math.max(1, worthBehind(place)) ** 1.5 * Math.sqrt(usualStayS(place) / 3600);
+/** People know the town that they leave, and can see the one that they go to once they are there. */
+const TOWN_M = 25_000;
+const IN_TOWN = { start: 0.15, destination: 0.5 };
 
-const prizeOf = (stop: ItineraryStop): Prize => ({
-  value: valueOf(stop.place),
-  stayS: stayOf(stop),
-  category: stop.place.category,
-});
+/** One great place outweighs several fair ones, and a long visit gives more than a look from the car. */
+function valueOf(place: MeasuredPlace, { legs }: Itinerary): number {
+  const isNear = (end: Waypoint) => distanceM(place, end) < TOWN_M;
+  const share = isNear(legs[0]!.from) ? IN_TOWN.start : isNear(legs.at(-1)!.to) ? IN_TOWN.destination : 1;
+  return share * Math.max(1, worthBehind(place)) ** 1.5 * Math.sqrt(usualStayS(place) / 3600);
+}
 
 /** Nobody takes a boat or gets a permit on the way past. */
 const isDropIn = (place: Discovery) =>
@@ -40,11 +41,11 @@ const isDropIn = (place: Discovery) =>
 
 /** The places that give most for their time, in the order in which their roads leave the route. */
 async function shortlist(
-  places: readonly Discovery[],
   stops: readonly ItineraryStop[],
-  freeS: number,
-  room: number,
+  before: Itinerary,
+  { places, spareS, room = Infinity }: SpareOptions<unknown>,
 ) {
+  const freeS = spareS - before.extraS;
   const taken = new Set(stops.map(({ place }) => place.id));
   const rated: { place: Discovery; promise: number }[] = [];
   await forEachInSlices(places, (place) => {
@@ -53,7 +54,7 @@ async function shortlist(
     const aloneS = place.detour?.durationS ?? 2 * gapTravel(place.offRouteM).durationS;
     const costS = usualStayS(place) + Math.min(aloneS, gapTravel(nearestStopM).durationS);
     if (costS <= freeS && nearestStopM > SAME_STOP_M)
-      rated.push({ place, promise: valueOf(place) / Math.sqrt(costS) });
+      rated.push({ place, promise: valueOf(place, before) / Math.sqrt(costS) });
   });
 
   const count = Math.min(room, MOST_CANDIDATES, FEWEST_CANDIDATES + (CANDIDATES_PER_HOUR * freeS) / 3600);
@@ -86,17 +87,22 @@ export interface SparePlan<Stop> {
 /** Adds the best varied set of places whose extra driving and stays fit the spare time, with the stops' own. */
 export async function fillSpareTime<Stop extends ItineraryStop>(
   plan: DrivePlan<Stop>,
-  { spareS, places, room = Infinity, createStop }: SpareOptions<Stop>,
+  options: SpareOptions<Stop>,
 ): Promise<SparePlan<Stop>> {
+  const { spareS, createStop } = options;
   const before = await planItinerary(plan);
   const kept = plan.stops.filter(isDriven);
-  const offered = (await shortlist(places, plan.stops, spareS - before.extraS, room)).map(createStop);
+  const offered = (await shortlist(plan.stops, before, options)).map(createStop);
   const all = kept.concat(offered);
   const unchanged = { stops: [...plan.stops], added: [], itinerary: before };
   if (offered.length === 0) return unchanged;
 
   const problem = {
-    prizes: all.map(prizeOf),
+    prizes: all.map((stop) => ({
+      value: valueOf(stop.place, before),
+      stayS: stayOf(stop),
+      category: stop.place.category,
+    })),
     keptCount: kept.length,
     doneCount: doneCount(kept),
     legSeconds: legSecondsOf(await legTableOf(plan, all.map(stopWaypoint)), all.length),

@@ -1,7 +1,9 @@
 import type { Day } from './days';
-import { AT_STOP_M, type Progress } from './progress';
+import type { Progress } from './progress';
 import type { ItineraryStop } from './types';
 
+/** Within this the person is at the stop. */
+export const AT_STOP_M = 250;
 /** This near the end of a day's drive, it is over. */
 const ARRIVED_M = 3000;
 
@@ -18,7 +20,7 @@ export function standingOf<Stop extends ItineraryStop>(
       progress.track.legs.map(({ to }, index) => [to.id, progress.track.legEndsM[index]! - progress.drivenM]),
     );
   const open = stops.filter(({ outcome }) => !outcome);
-  const passed = open.filter(({ id }) => (ahead?.get(id) ?? 0) < -AT_STOP_M);
+  const passed = open.filter(({ id }) => (ahead?.get(id) ?? Infinity) < AT_STOP_M);
   const left = new Set(open.filter((stop) => !passed.includes(stop)).map(({ id }) => id));
   const visited = new Set(stops.filter(({ outcome }) => outcome === 'visited').map(({ id }) => id));
 
@@ -29,9 +31,10 @@ export function standingOf<Stop extends ItineraryStop>(
   const next = waypoints.slice(reached + 1).find(isToCome);
   return {
     ahead,
+    /** The stops that were reached or passed, and have no outcome yet. */
     passed,
     /** A stop, an overnight or the destination. Absent on arriving there. */
-    nextId: next?.id,
+    next,
     today: next?.day ?? Math.max(0, days.length - 1),
   };
 }

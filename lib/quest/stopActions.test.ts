@@ -113,6 +113,13 @@ describe('on a road driven twice', () => {
     ]);
   });
 
+  test('a stop that is dragged after one on the way back goes there too', async () => {
+    const { quests, id, stopAt, along } = await withStops([10, 30], plan);
+    await quests.switchPass(id, stopAt(30).id);
+    await quests.moveStop(id, stopAt(10).id, 1);
+    expect(along()).toEqual([69, 89]);
+  });
+
   test('it stays on the way back over a route switch, even by way of a loop that passes it once', async () => {
     const { quests, id, stopAt, along } = await withStops([10, 30], plan);
     await quests.switchPass(id, stopAt(10).id);

@@ -12,6 +12,9 @@ import { DayStops, type StopListProps } from './DayStops';
 import { EndRow, RowButton } from './Timeline';
 import { describeAhead } from './wording';
 
+/** Up to this many days, those to come are all unfolded at first. */
+const SHORT_TRIP_DAYS = 3;
+
 interface ItineraryProps extends StopListProps {
   days: readonly Day[];
   /** The day being driven, or next to be. */
@@ -37,6 +40,7 @@ export function Itinerary({
   const { start, destination, overnights = [] } = quest;
   const [toggled, setToggled] = useState<Record<number, boolean>>({});
   const isSplit = overnights.length > 0;
+  const isShort = overnights.length < SHORT_TRIP_DAYS;
   const canChange = quest.status !== 'completed';
   // For a moment after a split, the legs are still those of the days before it.
   const days = latest.length === overnights.length + 1 ? latest : [];
@@ -56,7 +60,8 @@ export function Itinerary({
       {stopsByDay(quest.stops, overnights, days).map((stops, index) => {
         const [day, night] = [days[index], overnights[index]];
         const from = overnights[index - 1] ?? start;
-        const isOpen = !isSplit || (toggled[index] ?? index === today);
+        const isOpen =
+          !isSplit || (toggled[index] ?? (index === today || (isShort && (index > today || !canChange))));
         const departure = day?.legs[0]?.times?.departure;
         const run = dayRun(
           quest,

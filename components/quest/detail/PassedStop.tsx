@@ -6,7 +6,7 @@ import { haptics } from '@/lib/device/haptics';
 import { isolate, joinFacts } from '@/lib/format/text';
 import type { Stop } from '@/lib/quest/types';
 
-/** Asks about the first stop that is behind the phone. Only the answer changes it. */
+/** Asks about the first stop that the phone has reached or passed. Only the answer changes it. */
 export function PassedStop({
   questId,
   stop,
@@ -41,8 +41,10 @@ export function PassedStop({
           {joinFacts(isolate(name), othersCount > 0 && `${othersCount} more`)}
         </Type>
       </View>
-      {answer('visited', 'Visited')}
-      {answer('skipped', 'Skipped')}
+      <View style={styles.answers}>
+        {answer('visited', 'Visited')}
+        {answer('skipped', 'Skipped')}
+      </View>
     </View>
   );
 }
@@ -61,5 +63,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderColor: colors.cautionRule,
     backgroundColor: colors.cautionWash,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  answers: { flexDirection: 'row', gap: 6 },
 }));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import { ActionButton, themedStyles, Type, useSingleTap } from '@/components/ui';
+import { ActionButton, themedStyles, Type, useIsCramped, useSingleTap } from '@/components/ui';
 import { countOf } from '@/lib/format/text';
 import { totalsOf } from '@/lib/quest/drivePlan';
 import type { Quest } from '@/lib/quest/types';
@@ -20,6 +20,7 @@ interface PlanToolsProps {
 
 export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const openSpare = useSingleTap(onSpare);
   const { id, spareS, overnights = [] } = quest;
   const spare = spareS !== undefined && usedS !== undefined && { spareS, usedS };
@@ -29,7 +30,7 @@ export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
     <View style={styles.tools}>
       <ActionButton
         {...small}
-        icon="add"
+        icon={isCramped ? undefined : 'add'}
         label="Add stops"
         onPress={() => router.push(`/quest/${id}/discoveries?adding=1`)}
       />
@@ -51,14 +52,19 @@ export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
       {overnights.length > 0 ? (
         <ActionButton
           {...small}
-          icon="moon-outline"
+          icon={isCramped ? undefined : 'moon-outline'}
           label={days}
           aria-label={`Split into days: ${days}`}
           onPress={onDays}
         />
       ) : (
         totalsOf(quest).durationS >= SHORTEST_SPLIT_S && (
-          <ActionButton {...small} label="Split into days" onPress={onDays} />
+          <ActionButton
+            {...small}
+            label={isCramped ? 'Days' : 'Split into days'}
+            aria-label="Split into days"
+            onPress={onDays}
+          />
         )
       )}
     </View>

@@ -8,14 +8,9 @@ import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
-import { ActionButton, themedStyles, Type, useHasSidePanel, useUnits } from '@/components/ui';
-import { formatDrive } from '@/lib/format/drive';
-import { joinFacts } from '@/lib/format/text';
-import { formatDate } from '@/lib/format/time';
+import { ActionButton, themedStyles, useHasSidePanel } from '@/components/ui';
 import { onceUnderWay } from '@/lib/itinerary/progress';
 import { standingOf } from '@/lib/itinerary/standing';
-import { totalsOf } from '@/lib/quest/drivePlan';
-import { describeStops } from '@/lib/quest/stops';
 import type { Stop } from '@/lib/quest/types';
 
 import { PlanAgainButton } from '../PlanAgainButton';
@@ -32,8 +27,8 @@ import { NightDialog } from './NightDialog';
 import { PassedStop } from './PassedStop';
 import { PlanTools } from './PlanTools';
 import { RoadsNotice } from './PreviewList';
+import { QuestHeading } from './QuestHeading';
 import { QuestMap } from './QuestMap';
-import { Recap } from './Recap';
 import { SpareDialog } from './SpareDialog';
 import { StopDialog } from './StopDialog';
 import { StopSearchDialog } from './StopSearchDialog';
@@ -41,7 +36,7 @@ import { useQuestEnding } from './useQuestEnding';
 
 /** Of the window. The small map leaves room for five stops on a usual phone. */
 const MAP_SHARES = { small: 0.24, large: 0.62 };
-const LEAST_MAP = 140;
+const LEAST_MAP = 150;
 
 type OpenDialog = 'search' | 'spare' | 'days' | 'departure' | { stopId: string } | { night: number } | null;
 
@@ -50,7 +45,6 @@ export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...p
 function QuestDetail(props: QuestProps) {
   const { quest, open } = props;
   const styles = useStyles();
-  const units = useUnits();
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
@@ -62,8 +56,8 @@ function QuestDetail(props: QuestProps) {
   const answer = useItinerary(props);
   const progress = useProgress(props);
   const { data: itinerary } = answer;
-  const { id, stops, status, completedAt } = quest;
-  const { passed, nextId, today, ahead } = standingOf(stops, itinerary?.days ?? [], progress);
+  const { id, stops, status } = quest;
+  const { passed, next, today, ahead } = standingOf(stops, itinerary?.days ?? [], progress);
   const underWay = onceUnderWay(progress);
   const isCompleted = status === 'completed';
   const mapHeight = Math.max(top + LEAST_MAP, height * MAP_SHARES[isMapLarge ? 'large' : 'small']);
@@ -74,12 +68,10 @@ function QuestDetail(props: QuestProps) {
   const openStop = ({ id: stopId, place }: Stop) =>
     isCompleted ? openPlaceDetail({ place, questId: id }) : setDialog({ stopId });
 
-  const [second, main] =
-    status === 'active' && !underWay ? [ending.complete, ending.save] : [ending.save, ending.complete];
-  const isDriving = progress !== null && nextId !== undefined;
-  // On the road the bar keeps Save Quest, and what it has no room for follows the list.
-  const [besideNext, belowList] =
-    status === 'active' ? [ending.save, ending.complete] : [ending.complete, ending.save];
+  const nextId = progress ? next?.id : undefined;
+  const { save, complete } = ending;
+  // What the Quest lacks comes first. On the road the other moves below the list, to make room for Navigate.
+  const [first, second] = status === 'active' && (!underWay || nextId) ? [save, complete] : [complete, save];
 
   return (
     <MapPage
@@ -114,50 +106,29 @@ function QuestDetail(props: QuestProps) {
         />
       }
       buttons={
-        isCompleted ? (
-          <>
-            <ActionButton {...ending.save} kind="outlined" style={styles.button} />
+        <>
+          <ActionButton {...(nextId ? first : second)} kind="outlined" style={styles.button} />
+          {isCompleted ? (
             <PlanAgainButton quest={quest} style={styles.button} />
-          </>
-        ) : (
-          <>
-            <ActionButton {...(isDriving ? besideNext : second)} kind="outlined" style={styles.button} />
-            {isDriving ? (
-              <ActionButton
-                label="Navigate to next"
-                busy={nav.isBusy([nextId])}
-                onPress={() => nav.open([nextId])}
-                style={styles.button}
-              />
-            ) : (
-              <ActionButton {...main} style={styles.button} />
-            )}
-          </>
-        )
+          ) : (
+            <ActionButton
+              {...(nextId
+                ? { label: 'Navigate to next', busy: nav.isBusy([nextId]), onPress: () => nav.open([nextId]) }
+                : first)}
+              style={styles.button}
+            />
+          )}
+        </>
       }
     >
       <View style={styles.body}>
-        <View>
-          {completedAt !== null && (
-            <Type variant="kicker" color="clayInk">
-              Completed {formatDate(completedAt)}
-            </Type>
-          )}
-          <Type variant="screenHead" role="heading">
-            {quest.name}
-          </Type>
-          {isCompleted ? (
-            <Recap {...props} />
-          ) : (
-            <Type variant="aside" color="inkSoft">
-              {joinFacts(
-                `${formatDrive(totalsOf(quest), units)} driving`,
-                describeStops(quest),
-                status === 'saved' && 'Saved',
-              )}
-            </Type>
-          )}
-        </View>
+        <QuestHeading
+          {...props}
+          next={
+            underWay &&
+            next && { name: next.name || quest.destination.label, aheadM: ahead?.get(next.id) ?? 0 }
+          }
+        />
         {!isCompleted && (
           <PlanTools
             quest={quest}
@@ -177,7 +148,7 @@ function QuestDetail(props: QuestProps) {
           nav={nav}
           scrollRef={scrollRef}
           ahead={ahead}
-          nextId={progress ? nextId : undefined}
+          nextId={nextId}
           passedIds={passed.map((stop) => stop.id)}
           onOpenStop={openStop}
           onSetDeparture={() => setDialog('departure')}
@@ -192,7 +163,7 @@ function QuestDetail(props: QuestProps) {
               label="Search for a stop"
               onPress={() => setDialog('search')}
             />
-            {isDriving && <ActionButton {...belowList} kind="plain" size="small" />}
+            {nextId && <ActionButton {...second} kind="plain" size="small" />}
           </View>
         )}
       </View>

@@ -8,7 +8,7 @@ import { stayOf } from '@/lib/itinerary/stays';
 import type { LegTimes } from '@/lib/itinerary/types';
 import type { Stop } from '@/lib/quest/types';
 
-import { RowButton, TILE, TILE_INSET } from './Timeline';
+import { ROW_NAME, RowButton, TILE, TILE_INSET } from './Timeline';
 import { describeAhead, describeDarkness, describeStay } from './wording';
 
 const SPOKEN_ACTIONS = [
@@ -81,7 +81,12 @@ export function StopRow({
           )}
         </View>
         <View style={styles.words}>
-          <Type variant="rowHead" color={outcome === 'skipped' ? 'inkSoft' : 'ink'} numberOfLines={3}>
+          <Type
+            variant="trayHeadSmall"
+            color={outcome === 'skipped' ? 'inkSoft' : 'ink'}
+            numberOfLines={3}
+            style={styles.name}
+          >
             {place.name}
           </Type>
           <Type variant="caption" color="inkSoft">
@@ -160,6 +165,7 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     backgroundColor: colors.clay,
   },
   skippedTile: { backgroundColor: colors.cardPressed },
+  name: ROW_NAME,
   words: { flex: 1 },
   remark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   grip: { width: size.target, height: size.button, alignItems: 'center', justifyContent: 'center' },

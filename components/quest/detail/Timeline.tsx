@@ -17,6 +17,8 @@ import type { TimedLeg } from '@/lib/itinerary/types';
 
 import { describeLeg } from './wording';
 
+/** The narrow face keeps most names on one line beside the row's buttons. */
+export const ROW_NAME = { fontSize: 19, lineHeight: 22 };
 export const TILE = 28;
 /** From a row's edge to its tile. The thread runs through the tiles' middles. */
 export const TILE_INSET = 10;
@@ -105,7 +107,9 @@ export function EndRow({ mark, name, detail, children }: EndRowProps) {
         )}
       </View>
       <View accessible style={styles.words}>
-        <Type variant="rowHead">{name}</Type>
+        <Type variant="trayHeadSmall" style={styles.name}>
+          {name}
+        </Type>
         <Type variant="caption" color="inkSoft">
           {detail}
         </Type>
@@ -157,5 +161,6 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.ink,
   },
+  name: ROW_NAME,
   words: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import { formatAhead, formatClock } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
 import { formatMinutes } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
-import { AT_STOP_M } from '@/lib/itinerary/progress';
+import { AT_STOP_M } from '@/lib/itinerary/standing';
 import type { LegTimes, TimedLeg } from '@/lib/itinerary/types';
 
 /** "1 h 12 min · 64 mi · clocks go back 1 h" */

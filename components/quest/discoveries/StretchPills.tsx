@@ -21,7 +21,11 @@ interface StretchPillsProps {
 }
 
 /** Narrows the places to what is ahead or to one day's drive. Neither shows until it applies. */
-export function StretchPills({ quest, listing: { filter, setFilter }, hereM }: StretchPillsProps) {
+export function StretchPills({
+  quest,
+  listing: { filter, setFilter, sort, setSort },
+  hereM,
+}: StretchPillsProps) {
   const units = useUnits();
   const { questSearch } = useApp();
   const { overnights = [], destination } = quest;
@@ -32,6 +36,8 @@ export function StretchPills({ quest, listing: { filter, setFilter }, hereM }: S
 
   function choose(next: typeof choice, stretch: Stretch | undefined) {
     setLatestChoice(next);
+    // A driver wants what comes first at the top.
+    if (next === 'ahead' && sort === 'closest') setSort('route');
     setFilter({ segment: null, stretch: stretch ?? null });
   }
 
