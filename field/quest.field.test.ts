@@ -5,8 +5,10 @@ import { promisify } from 'node:util';
 import { distanceM, toLatLon } from '@/lib/geo/point';
 import { decodePath } from '@/lib/geo/polyline';
 import { createRouteLine } from '@/lib/geo/routeLine';
+import { bundledGuide } from '@/lib/places/atlas/guide';
 import { createOsmService } from '@/lib/places/osm/service';
 import { readRouteFile } from '@/scripts/cli/routeFile';
+import { bundledRoads } from '@/testing/atlas';
 import { environmentFor } from '@/testing/environment';
 import { createFastClock } from '@/testing/fakePlaces';
 import { findAlong, repositoryOf, within } from '@/testing/findAlong';
@@ -18,7 +20,7 @@ const routeFile = (name) => join(data, 'routes', `${name}.geojson`);
 const pathOf = (name) => decodePath(readRouteFile(routeFile(name)).geometry);
 const gnis = readGnis(data);
 let standIn;
-afterEach(() => standIn.close());
+afterEach(() => standIn?.close());
 
 async function serve(name, options) {
   // The stand-in scans all that it holds for each query, so it gets only what lies within 80 km.
@@ -50,7 +52,7 @@ test('Virginia: the quest tool is within 0.5% of brute force, and lists what the
   const repository = await serve('virginia');
   const { stdout } = await promisify(execFile)(
     'npm',
-    ['run', '-s', 'quest', '--', '--route', routeFile('virginia'), '--json'],
+    ['run', '-s', 'quest', '--', '--route', routeFile('virginia'), '--sources', 'servers', '--json'],
     { env: environmentFor(standIn.servers) },
   );
   const { discoveries, unsearched, found } = JSON.parse(stdout);
@@ -70,7 +72,7 @@ test('Virginia: the quest tool is within 0.5% of brute force, and lists what the
   ]);
 });
 
-test('coast to coast: the 300 keep the waterfalls, arches, states and twentieths, and little is received twice', async () => {
+test('coast to coast: the 300 keep every waterfall, arch, state and twentieth, and little is received twice', async () => {
   const repository = await serve('san-francisco-to-washington');
   const path = pathOf('san-francisco-to-washington');
   const { seen: best } = await findAlong(repository, path, { scope: within(25) });
@@ -81,11 +83,11 @@ test('coast to coast: the 300 keep the waterfalls, arches, states and twentieths
   const twentieth = ({ alongRouteM }) => Math.min(19, Math.floor((20 * alongRouteM) / routeM));
 
   expect([best.discoveries.length, best.found]).toEqual([300, all.discoveries.length]);
-  expect(count(all, 'waterway', 'waterfall')).toBeGreaterThan(30);
-  expect(count(best, 'waterway', 'waterfall')).toBeGreaterThanOrEqual(
-    0.9 * count(all, 'waterway', 'waterfall'),
-  );
-  expect(count(best, 'natural', 'arch')).toBeGreaterThanOrEqual(0.9 * count(all, 'natural', 'arch'));
+  for (const { key, value, total } of [
+    { key: 'waterway', value: 'waterfall', total: 41 },
+    { key: 'natural', value: 'arch', total: 10 },
+  ])
+    expect([count(best, key, value), count(all, key, value)]).toEqual([total, total]);
   expect(setOf(best, ({ state }) => state)).toEqual(setOf(all, ({ state }) => state));
   expect(setOf(best, twentieth)).toEqual(setOf(all, twentieth));
   const sent = standIn.requests.flatMap((request) => request.sent);
@@ -107,4 +109,14 @@ test('with three requests in four failing, every place arrives or lies in a name
     seen.unsearched.some(([fromM, toM]) => alongRouteM > fromM - 8000 && alongRouteM < toM + 8000);
   expect(arrived.size).toBeGreaterThan(whole.found / 2);
   expect(whole.discoveries.filter((place) => !arrived.has(place.id) && !isNamed(place))).toEqual([]);
+});
+
+test('Virginia on the guide alone opens on Shenandoah and the Blue Ridge, each pick worth a detour', async () => {
+  const drive = { roads: bundledRoads, month: 7 };
+  const { picks } = (await findAlong(undefined, pathOf('virginia'), { guide: bundledGuide, drive })).seen;
+  expect(picks[0].place).toMatchObject({
+    name: expect.stringMatching(/Shenandoah|Skyline Drive/),
+    guide: { tier: 3 },
+  });
+  expect(picks.filter(({ place }) => place.guide.tier < 2)).toEqual([]);
 });

@@ -75,5 +75,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   overAction: { marginRight: -40 },
   action: { paddingTop: space.xxl, paddingBottom: space.xs },
   name: { flexShrink: 1 },
-  reason: { flexGrow: 1 },
+  // Two lines, so that the rail keeps its height from card to card.
+  reason: { flexGrow: 1, minHeight: 34 },
 }));

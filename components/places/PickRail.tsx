@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
@@ -24,10 +24,17 @@ export function PickRail({ groups, renderCard }: PickRailProps) {
   const cards = groups.flatMap(({ title, picks }) =>
     picks.map((pick, index) => ({ pick, title: index === 0 ? title : undefined })),
   );
+  const rail = useRef<FlatList<(typeof cards)[number]>>(null);
+  const firstId = cards[0]?.pick.place.id;
+  useEffect(() => {
+    rail.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstId]);
   if (cards.length === 0) return null;
   return (
     <FlatList
+      ref={rail}
       horizontal
+      windowSize={5}
       data={cards}
       initialNumToRender={2}
       maxToRenderPerBatch={2}

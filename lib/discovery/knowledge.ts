@@ -58,7 +58,9 @@ export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) 
 
   /** Resolves whether any was missing. */
   async function learnDetours(places: readonly Discovery[]) {
-    const isNews = (await detours?.learn(places)) ?? false;
+    // When the roads cannot be read the places stay listed without times, and the next change tries again.
+    const [learnt] = await Promise.allSettled([detours?.learn(places)]);
+    const isNews = learnt.status === 'fulfilled' && learnt.value === true;
     if (isNews) derived = undefined;
     return isNews;
   }

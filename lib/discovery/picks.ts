@@ -38,6 +38,8 @@ const EASE: Record<Effort, number> = {
 /** What is left of a place's appeal after each pick of its category, and right beside a pick. */
 const AFTER_SAME_CATEGORY = 0.7;
 const BESIDE_A_PICK = 0.3;
+/** A waterfall and the park around it are one stop. */
+const SAME_STOP_M = 1500;
 
 const EFFORT_WORDS: Record<Effort, string> = {
   roadside: 'with little or no walking',
@@ -86,7 +88,9 @@ export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
     picked.push(best.place);
     for (const other of open) {
       if (other.place.category === best.place.category) other.appeal *= AFTER_SAME_CATEGORY;
-      other.room = Math.min(other.room, distanceM(other.place, best.place) / spacingM);
+      const apartM = distanceM(other.place, best.place);
+      other.room = Math.min(other.room, apartM / spacingM);
+      if (apartM < Math.min(SAME_STOP_M, spacingM)) open.delete(other);
     }
   }
   return picked.map((place) => ({ place, reason: reasonFor(place, places) }));

@@ -170,6 +170,12 @@ test('every row has its detour, and the sort by it puts a near place across the 
   ]);
 });
 
+test('when the roads cannot be read, the places are listed with no time', async () => {
+  const drive = { roads: { detours: () => Promise.reject(new Error('Unreadable')) }, month: 7 };
+  const { discoveries } = await along([guidePlace('Falls', 'waterfall', 44.01, -120.5)], { drive });
+  expect(discoveries.map(({ name, detour }) => [name, detour])).toEqual([['Falls', undefined]]);
+});
+
 describe('picks', () => {
   const falls = (name, lon, facts) => guidePlace(name, 'waterfall', 44.01, lon, { tier: 2, ...facts });
 
@@ -191,10 +197,15 @@ describe('picks', () => {
     const lake = (name, lat, lon) => guidePlace(name, 'lake', lat, lon, { tier: 2 });
     const others = [
       falls('Other Falls', -119.5),
-      lake('Lake Beside', 44.001, -120.5),
+      lake('Lake Beside', 44.01, -120.47),
       lake('Lake Away', 44.02, -120),
     ];
     expect(picked(await along([best, ...others])).slice(0, 2)).toEqual(['Best', 'Lake Away']);
+  });
+
+  test('one sight under two names is one pick', async () => {
+    const park = guidePlace('Great Falls Park', 'park', 44.02, -120.5, { tier: 3 });
+    expect(picked(await along([falls('Great Falls', -120.5, { tier: 3 }), park]))).toEqual(['Great Falls']);
   });
 
   test('there are six, more on a long drive, each with its reason, and they follow the filter', async () => {

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
@@ -52,6 +52,11 @@ function Discoveries({ quest, open }: QuestProps) {
   const routes = useMemo(() => [line.path], [line]);
   const stopPins = useMemo(() => quest.stops.map(({ place }) => place), [quest.stops]);
 
+  // Starting the map is the slowest thing here, so the first rows are drawn before it.
+  const [hasListed, setHasListed] = useState(false);
+  if (!hasListed && (rows.length > 0 || !progress.isRunning || progress.isAskingServer)) setHasListed(true);
+  const hasMap = useDeferredValue(hasListed, false);
+
   // The camera follows what the user asks for, not each batch of places that arrives.
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
   if (camera.revision !== listing.revision)
@@ -91,22 +96,24 @@ function Discoveries({ quest, open }: QuestProps) {
 
   return (
     <View style={styles.page}>
-      <OutdoorMap
-        label={`Map of the places along ${quest.name}`}
-        routes={routes}
-        chosenRoute={0}
-        places={rows}
-        selectedPlaceId={selected?.id}
-        stops={stopPins}
-        start={quest.start}
-        destination={quest.destination}
-        you={here?.fix}
-        outlinedState={filter.state}
-        fitTo={camera.fitTo}
-        hasTopBar
-        bottomInset={trayHeight}
-        onPressPlace={pressPin}
-      />
+      {hasMap && (
+        <OutdoorMap
+          label={`Map of the places along ${quest.name}`}
+          routes={routes}
+          chosenRoute={0}
+          places={rows}
+          selectedPlaceId={selected?.id}
+          stops={stopPins}
+          start={quest.start}
+          destination={quest.destination}
+          you={here?.fix}
+          outlinedState={filter.state}
+          fitTo={camera.fitTo}
+          hasTopBar
+          bottomInset={trayHeight}
+          onPressPlace={pressPin}
+        />
+      )}
       <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
       <ScopeBar quest={quest} open={open} listing={listing} />
       <MapTray

@@ -72,7 +72,6 @@ export function DiscoveryList({ quest, listing, here, selected }: DiscoveryListP
           ListHeaderComponent={
             hasPicks ? (
               <Picks
-                key={revision}
                 quest={quest}
                 hereM={here?.alongRouteM}
                 picks={picks}

@@ -3,11 +3,15 @@ import { IconButton, themedStyles, Type, useTokens } from '@/components/ui';
 import { usePauseSeconds } from '@/components/ui/usePause';
 import type { SearchProgress } from '@/lib/discovery/types';
 
-function phaseOf({ failure, hasTimedOut, chunksDone, chunksTotal }: SearchProgress, pauseS: number): string {
-  const next = pauseS > 0 ? `Trying again in ${pauseS} s` : 'Trying again';
-  if (hasTimedOut) return `No answer in 15 s. ${next}`;
-  if (failure) return `${failure === 'offline' ? 'No connection' : 'Service busy'}. ${next}`;
-  if (pauseS > 0) return `Waiting ${pauseS} s for the map service`;
+function titleOf({ failure, hasTimedOut }: SearchProgress): string {
+  if (hasTimedOut) return 'No answer in 15 s';
+  if (failure) return failure === 'offline' ? 'No connection' : 'Map service busy';
+  return 'Finding places';
+}
+
+function phaseOf({ failure, chunksDone, chunksTotal }: SearchProgress, pauseS: number): string {
+  if (failure) return pauseS > 0 ? `Trying again in ${pauseS} s` : 'Trying again';
+  if (pauseS > 0) return `Going on in ${pauseS} s`;
   return chunksTotal > 0 ? `${chunksDone} of ${chunksTotal} stretches` : 'Highlights first';
 }
 
@@ -19,7 +23,7 @@ export function SearchStatus({ progress, onCancel }: { progress: SearchProgress;
     <View style={styles.card}>
       <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
       <View role={pauseS > 0 ? 'timer' : 'status'} style={styles.words}>
-        <Type variant="asideBold">Finding places</Type>
+        <Type variant="asideBold">{titleOf(progress)}</Type>
         <Type variant="caption" color="inkSoft">
           {phaseOf(progress, pauseS)}
         </Type>
