@@ -10,6 +10,7 @@ import {
   openQuest,
   planAtlasDrive,
   planPlainsDrive,
+  routeCards,
   startPlainsStandIn,
   startQuest,
 } from './support/quest';
@@ -132,6 +133,7 @@ test('a gap is named and retried, touched rows hold still, and a place opens in 
   });
   await launch(page, '/', { ownServers: standIn.servers });
   await planPlainsDrive(page);
+  await expect(routeCards(page).first()).toHaveAccessibleName(/waterfall|Early Falls/);
   await button(page, 'Start Quest').click();
   await expect(text(page, 'Miles 0–77 not searched')).toBeVisible();
   await expect(discoveryRows(page)).toHaveText([/Early Falls/]);

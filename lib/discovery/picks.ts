@@ -90,7 +90,7 @@ export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
       if (other.place.category === best.place.category) other.appeal *= AFTER_SAME_CATEGORY;
       const apartM = distanceM(other.place, best.place);
       other.room = Math.min(other.room, apartM / spacingM);
-      if (apartM < Math.min(SAME_STOP_M, spacingM)) open.delete(other);
+      if (apartM < SAME_STOP_M) open.delete(other);
     }
   }
   return picked.map((place) => ({ place, reason: reasonFor(place, places) }));
