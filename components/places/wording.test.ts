@@ -17,6 +17,10 @@ test.each([
   ]);
 });
 
+test('a road that is closed for the season is not called unknown', () => {
+  expect(describeTravel({ detour: null, isBehindClosure: true }, 'detour')).toBe('Seasonal road closure');
+});
+
 test.each([
   ['620 ft', guidePlace('Falls', 'waterfall', 0, 0, { effort: 'walk', figureM: 189 })],
   ['Short walk', guidePlace('Falls', 'waterfall', 0, 0, { effort: 'walk' })],

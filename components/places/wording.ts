@@ -30,9 +30,12 @@ const FIGURES: Partial<Record<Category, string>> = {
 };
 
 /** "+14 min" or "14 min drive". Nothing until the roads have been asked. */
-export function describeTravel({ detour }: Pick<Discovery, 'detour'>, travel: Travel): string | undefined {
+export function describeTravel(
+  { detour, isBehindClosure }: Pick<Discovery, 'detour' | 'isBehindClosure'>,
+  travel: Travel,
+): string | undefined {
   if (detour === undefined) return undefined;
-  if (detour === null) return 'No known road';
+  if (detour === null) return isBehindClosure ? 'Seasonal road closure' : 'No known road';
   if (travel === 'drive') return `${formatMinutes(Math.max(60, detour.durationS))} drive`;
   return detour.durationS < 30 ? 'On the way' : `+${formatMinutes(detour.durationS)}`;
 }

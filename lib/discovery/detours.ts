@@ -4,6 +4,8 @@ import type { RoadDetour, RoadOptions, Roads } from '@/lib/roads/types';
 
 import type { Discovery } from './types';
 
+const ALL_OPEN_MONTH = 8;
+
 const targetOf = (place: Discovery) => place.guide?.driveTo ?? place;
 /** The roads know the coast only roughly, and can take a small island for the shore. */
 const isOffshore = ({ guide }: Discovery) => guide?.effort === 'boat' && !guide.driveTo;
@@ -12,31 +14,52 @@ const keyOf = (place: Discovery) => `${targetOf(place).lat},${targetOf(place).lo
 /** The road detours to places from one line, or the drives to them from one point. Each is worked out once. */
 export function createDetours(roads: Roads, line: RouteLine, options: RoadOptions) {
   const known = new Map<string, RoadDetour | null>();
+  /** For each place with no road in the drive's month, whether it has one in summer. */
+  const hasSummerRoad = new Map<string, boolean>();
   const rows = new WeakMap<Discovery, Discovery>();
 
-  async function measure(places: readonly Discovery[]) {
-    if (line.lengthM > 0) return roads.detours(line, places.map(targetOf), options);
-    const drives = await roads.driveTimes(toLatLon(line.path[0]!), places.map(targetOf), options);
+  async function measure(places: readonly Discovery[], month: number) {
+    const [targets, asked] = [places.map(targetOf), { ...options, month }];
+    if (line.lengthM > 0) return roads.detours(line, targets, asked);
+    const drives = await roads.driveTimes(toLatLon(line.path[0]!), targets, asked);
     return drives.map((drive) => drive && { ...drive, leavesAtM: 0, sideRoad: null });
   }
 
   return {
     /** The place with its detour, if that is known yet. */
     attach(place: Discovery): Discovery {
-      if (!rows.has(place) && known.has(keyOf(place)))
-        rows.set(place, { ...place, detour: known.get(keyOf(place)) });
-      return rows.get(place) ?? place;
+      const key = keyOf(place);
+      const [detour, isBehindClosure] = [known.get(key), hasSummerRoad.get(key) || undefined];
+      const row = rows.get(place) ?? place;
+      if (row.detour === detour && row.isBehindClosure === isBehindClosure) return row;
+      rows.set(place, { ...place, detour, isBehindClosure });
+      return rows.get(place)!;
     },
 
     /** Resolves whether any was missing. */
     async learn(places: readonly Discovery[]): Promise<boolean> {
-      const missing = places.filter((place) => place.detour === undefined && !known.has(keyOf(place)));
+      const missing = places.filter((place) => !known.has(keyOf(place)));
       if (missing.length === 0) return false;
-      const detours = await measure(missing);
+      const detours = await measure(missing, options.month);
       missing.forEach((place, index) =>
         known.set(keyOf(place), isOffshore(place) ? null : (detours[index] ?? null)),
       );
       return true;
+    },
+
+    /** Resolves whether any was found. It searches the roads again, so it is for the guide's places alone. */
+    async learnClosures(places: readonly Discovery[]): Promise<boolean> {
+      const cutOff = places.filter(
+        (place) =>
+          place.guide &&
+          !isOffshore(place) &&
+          known.get(keyOf(place)) === null &&
+          !hasSummerRoad.has(keyOf(place)),
+      );
+      if (cutOff.length === 0 || options.month === ALL_OPEN_MONTH) return false;
+      const detours = await measure(cutOff, ALL_OPEN_MONTH);
+      cutOff.forEach((place, index) => hasSummerRoad.set(keyOf(place), Boolean(detours[index])));
+      return detours.some(Boolean);
     },
   };
 }

@@ -56,17 +56,20 @@ export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) 
     return { ...selected, discoveries, sideTrips, picks: choosePicks(discoveries) };
   }
 
-  /** Resolves whether any was missing. */
-  async function learnDetours(places: readonly Discovery[]) {
-    // When the roads cannot be read the places stay listed without times, and the next change tries again.
-    const [learnt] = await Promise.allSettled([detours?.learn(places)]);
-    const isNews = learnt.status === 'fulfilled' && learnt.value === true;
-    if (isNews) derived = undefined;
-    return isNews;
+  /** When the roads cannot be read the places stay listed without times, and the next change tries again. */
+  async function isNews(learning: Promise<boolean> | undefined) {
+    const [learnt] = await Promise.allSettled([learning]);
+    if (learnt.status === 'rejected' || !learnt.value) return false;
+    derived = undefined;
+    return true;
   }
+  /** Both resolve whether the findings have changed. */
+  const learnDetours = (places: readonly Discovery[]) => isNews(detours?.learn(places));
+  const learnClosures = (places: readonly Discovery[]) => isNews(detours?.learnClosures(places));
 
   return {
     learnDetours,
+    learnClosures,
     findings(query: Query): Findings {
       if (derived?.query !== query) derived = { query, findings: derive(query) };
       return derived.findings;

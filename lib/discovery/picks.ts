@@ -71,7 +71,9 @@ function reasonFor({ guide, kind, category }: Discovery, among: readonly Discove
 /** A few places that are good, easy to reach, unlike each other and spread out. The most appealing comes first. */
 export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
   const contenders = sortPlaces(
-    places.filter((place) => rankOf(worthBehind(place)) !== 'ordinary' && !isUnnamed(place)),
+    places.filter(
+      (place) => rankOf(worthBehind(place)) !== 'ordinary' && !isUnnamed(place) && !place.isBehindClosure,
+    ),
     'best',
   ).slice(0, MOST_CONTENDERS);
   const [fromM = 0, toM = 0] = extent(places, ({ alongRouteM }) => alongRouteM);

@@ -91,6 +91,7 @@ export function searchPlaces(options: SearchOptions) {
     await systemClock.sleep(0);
     stopIfAborted(life.signal);
     if (await knowledge.learnDetours(listed())) show();
+    if (await knowledge.learnClosures(listed())) show();
   }
 
   function requestFor(signal: AbortSignal): SourceRequest {

@@ -2,7 +2,9 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { createRouteLine } from '@/lib/geo/routeLine';
+import { bundledGuide } from '@/lib/places/atlas/guide';
 import { CATEGORIES } from '@/lib/places/types';
+import { bundledRoads } from '@/testing/atlas';
 import { eastward, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 import { guideOf, guidePlace, within } from '@/testing/findAlong';
 
@@ -168,6 +170,22 @@ test('every row has its detour, and the sort by it puts a near place across the 
     ['Island', null],
     ['Islet', null],
   ]);
+});
+
+test('in January, Glacier Point is behind a closure and no pick; in July it has its time', async () => {
+  const line = createRouteLine([[-119.6, 37.745]]);
+  async function inMonth(month) {
+    const drive = { roads: bundledRoads, month };
+    const { findings } = await findPlaces({ line, guide: bundledGuide, scope: within(5), drive });
+    const { detour, isBehindClosure } = findings.discoveries.find(({ name }) => name === 'Glacier Point');
+    return { isBehindClosure, isReached: detour !== null, picks: picked(findings) };
+  }
+  expect(await inMonth(1)).toEqual({
+    isBehindClosure: true,
+    isReached: false,
+    picks: expect.not.arrayContaining(['Glacier Point']),
+  });
+  expect(await inMonth(7)).toMatchObject({ isBehindClosure: undefined, isReached: true });
 });
 
 test('when the roads cannot be read, the places are listed with no time', async () => {

@@ -30,6 +30,8 @@ export interface Discovery extends MeasuredPlace {
    * null where no road is known.
    */
   detour?: RoadDetour | null;
+  /** It has no detour because its road is usually closed in the drive's month. */
+  isBehindClosure?: boolean;
   /** How many minor places are listed under this one. `Filter.under` shows them. */
   foldedCount?: number;
 }

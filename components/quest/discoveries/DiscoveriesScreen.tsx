@@ -61,6 +61,8 @@ function Discoveries({ quest, open }: QuestProps) {
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
   if (camera.revision !== listing.revision)
     setCamera({ revision: listing.revision, fitTo: groundToShow(line, filter, rows) });
+  // The list answers the tap before the map sets off.
+  const fitTo = useDeferredValue(camera.fitTo);
 
   function select(id: string) {
     listing.hold();
@@ -108,7 +110,7 @@ function Discoveries({ quest, open }: QuestProps) {
           destination={quest.destination}
           you={here?.fix}
           outlinedState={filter.state}
-          fitTo={camera.fitTo}
+          fitTo={fitTo}
           hasTopBar
           bottomInset={trayHeight}
           onPressPlace={pressPin}

@@ -1,7 +1,11 @@
 import { NO_FILTER, segmentAt } from '@/lib/discovery/filter';
 import { NO_FINDINGS } from '@/lib/discovery/knowledge';
 import type { Discovery, Findings } from '@/lib/discovery/types';
-import { gapsWithin, listingOf, whyEmpty } from './listing';
+import { createRouteLine } from '@/lib/geo/routeLine';
+import { boundsOf } from '@/lib/geo/bounds';
+import { eastward } from '@/testing/fakePlaces';
+
+import { gapsWithin, groundToShow, listingOf, tallyOf, whyEmpty } from './listing';
 
 const ROUTE_M = 90_000;
 
@@ -46,4 +50,23 @@ it('tells an unsearched third from one that the filters empty', () => {
 
 it('says that nothing was found only when the search is over', () => {
   expect([whyEmpty(0, [], true), whyEmpty(0, [], false)]).toEqual(['searching', 'nothingFound']);
+});
+
+it('says what the count of rows leaves out', () => {
+  const tally = (change, isFiltered = false) =>
+    tallyOf(listingOf({ ...findings(early, late), ...change }, null, 'closest'), isFiltered);
+  expect([
+    tally({}),
+    tally({ found: 2190 }),
+    tally({ found: 3, folded: [nearest] }),
+    tally({ counts: { inScope: 86 } }, true),
+  ]).toEqual([undefined, 'best of 2,190', 'and 1 inside', 'of 86']);
+});
+
+it('fits the map to the road of a third with its places, and to the whole route for a category', () => {
+  const line = createRouteLine(eastward(3));
+  const rows = [{ ...late, lat: 44.2, lon: -118.5 }];
+  const box = boundsOf(groundToShow(line, { ...NO_FILTER, segment: 'last' }, rows));
+  expect(box.map((edge) => Number(edge.toFixed(2)))).toEqual([-119, 44, -118, 44.2]);
+  expect(groundToShow(line, { ...NO_FILTER, categories: ['lake'] }, rows)).toBe(line.path);
 });

@@ -14,8 +14,10 @@ const STRETCH_SAMPLES = 32;
 function withLatestFacts(held: Findings, latest: Findings): Findings {
   const byId = new Map(latest.discoveries.map((place) => [place.id, place]));
   const refresh = (place: Discovery) => {
-    const { state, detour } = byId.get(place.id) ?? place;
-    return state === place.state && detour === place.detour ? place : { ...place, state, detour };
+    const { state, detour, isBehindClosure } = byId.get(place.id) ?? place;
+    const isSame =
+      state === place.state && detour === place.detour && isBehindClosure === place.isBehindClosure;
+    return isSame ? place : { ...place, state, detour, isBehindClosure };
   };
   return {
     ...held,

@@ -179,3 +179,14 @@ test('a completed Quest keeps its range, categories and route', async () => {
   await app.settle();
   expect([app.quest(), app.ids()]).toEqual([quest, ids]);
 });
+
+test('a park around the start is still on the route when the Quest opens with no network and no cache', async () => {
+  const { places, control, phone, launch } = setUp([]);
+  places.parksAround = async () => [feature('Vast Park', { boundary: 'national_park' }, 44.6, -121)];
+  const { id } = await launch();
+  phone.cached.clear();
+  control.fault = places.parksAround = goOffline;
+  expect((await launch(id)).state().findings.discoveries).toMatchObject([
+    { name: 'Vast Park', offRouteM: 0 },
+  ]);
+});

@@ -21,6 +21,8 @@ const asKnown = (place: Discovery): KnownPlace => ({
   ...place,
   name: isUnnamed(place) ? '' : place.name,
   state: place.guide && place.state,
+  // A park around the start is pinned at its middle, which may lie far out of range.
+  holdsStart: place.category === 'park' && place.offRouteM === 0 && place.alongRouteM === 0,
   listedAs: { name: place.name, worth: worthBehind(place) },
 });
 
