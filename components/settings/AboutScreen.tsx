@@ -58,8 +58,8 @@ export function AboutScreen() {
           url="https://www.geonames.org/about.html"
         />
         <Type variant="aside" color="inkSoft">
-          State borders are from the US Census Bureau. Titles are set in Barlow Condensed (SIL Open Font
-          License). Icons are Ionicons (MIT License).
+          State borders are from the US Census Bureau, and time zones from OpenStreetMap. Titles are set in
+          Barlow (SIL Open Font License). Icons are Ionicons (MIT License).
         </Type>
       </SettingGroup>
       {config?.version && (

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import { codes } from 'zipcodes';
+
 import type { LatLon } from '@/lib/geo/point';
 import { STATE_NAMES } from '@/lib/geo/stateNames';
 
@@ -77,15 +79,6 @@ export function readGeoNames(): SourceTown[] {
   });
 }
 
-interface ZipRow {
-  zip: string;
-  city: string;
-  state: string;
-  country: string;
-  latitude: number;
-  longitude: number;
-}
-
 /** The list capitalises each word and nothing else: "Mc Grath", "Hill Afb", "Isle Of Palms". */
 const respell = (city: string) =>
   city
@@ -94,7 +87,6 @@ const respell = (city: string) =>
     .replace(/ (Of|The)(?= )/g, (word) => word.toLowerCase());
 
 export function readZips() {
-  const { codes } = require('zipcodes') as { codes: Record<string, ZipRow> };
   return Object.values(codes)
     .filter(({ country, state }) => country === 'US' && state in STATE_NAMES)
     .map(({ zip, city, state, latitude, longitude }) => ({
