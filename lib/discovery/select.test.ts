@@ -2,15 +2,12 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { createRouteLine } from '@/lib/geo/routeLine';
-import { bundledGuide } from '@/lib/places/atlas/guide';
 import { CATEGORIES } from '@/lib/places/types';
-import { bundledRoads } from '@/testing/atlas';
 import { eastward, feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
-import { guideOf, guidePlace, within } from '@/testing/findAlong';
+import { guidePlace, within } from '@/testing/findAlong';
 
 import { createCandidateIndex } from './candidateIndex';
-import { NO_FILTER, sortPlaces, toggleCategory } from './filter';
-import { findPlaces } from './search';
+import { NO_FILTER, toggleCategory } from './filter';
 import { selectPlaces } from './select';
 import { RANGES, SEGMENTS } from './types';
 
@@ -115,6 +112,42 @@ test('a state whose only place is a poor one keeps it, and so does a category', 
   expect(names(choose(index, 5).discoveries)).toEqual(expect.arrayContaining(['Border Pond', 'Hill']));
 });
 
+test('every place worth a trip is kept before the lesser ones of the guide', async () => {
+  const known = (tier) =>
+    range(5).map((n) => guidePlace(`Tier ${tier} ${n}`, 'lake', 44.01, -120.52 + n / 500, { tier }));
+  const { discoveries } = choose(await indexOf([...known(2), ...known(3)]), 5);
+  expect(discoveries.map(({ guide }) => guide.tier)).toEqual([3, 3, 3, 3, 3]);
+});
+
+test('waterfalls take two thirds of the room that the leaders leave, however crowded they are, and no more', async () => {
+  const falls = range(60).map((n) => feature(`Falls ${n}`, WATERFALL, 44.01, -120.54 + n / 2000));
+  const lakes = range(100).map((n) => feature(`Lake ${n}`, LAKE, 44.01, -120.995 + n / 100));
+  const { discoveries } = choose(await indexOf([...falls, ...lakes]), 50);
+  // One leads its twentieth, and 20 follow in the 30 rows that the 20 leaders leave.
+  expect(discoveries.filter(({ category }) => category === 'waterfall')).toHaveLength(21);
+});
+
+test('a minor trail folds under its park, and has a row when the park is filtered out, unfolded or not named', async () => {
+  const park = feature('Fern Park', { boundary: 'national_park' }, 44.05, -120.5, {
+    bounds: [-120.6, 44, -120.4, 44.1],
+  });
+  const index = await indexOf([
+    park,
+    feature('Moss Loop', { highway: 'path' }, 44.05, -120.45),
+    feature('Pond', LAKE, 44.2, -120.1),
+  ]);
+  const rows = (filter) =>
+    choose(index, 300, filter)
+      .discoveries.map(({ name, foldedCount = 0 }) => `${name} ${foldedCount}`)
+      .sort();
+  expect([{}, { categories: ['trail'] }, { under: park.id }, { name: 'moss' }].map(rows)).toEqual([
+    ['Fern Park 1', 'Pond 0'],
+    ['Moss Loop 0'],
+    ['Fern Park 0', 'Moss Loop 0'],
+    ['Moss Loop 0'],
+  ]);
+});
+
 test('on the way back, a third or a stretch lists a place at the mile where it is passed again', async () => {
   const line = createRouteLine([...eastward(), ...eastward().reverse()]);
   const index = await indexOf([feature('Early Falls', WATERFALL, 44.01, -120.75)], line);
@@ -142,118 +175,4 @@ test('one tap shows a category alone, a second adds to it, and the last one off 
   expect(toggleCategory(null, 'waterfall')).toEqual(['waterfall']);
   expect(toggleCategory(['waterfall'], 'lake')).toEqual(['waterfall', 'lake']);
   expect(toggleCategory(['waterfall'], 'waterfall')).toBeNull();
-});
-
-/** `minutes` gives the detour to the place at each longitude; any other has no known road. */
-async function along(places, { minutes, degrees = 2, ...options } = {}) {
-  const detours = async (_line, points) =>
-    points.map(({ lon }) => (lon in minutes ? { durationS: 60 * minutes[lon] } : null));
-  const drive = minutes && { roads: { detours }, month: 7 };
-  const line = createRouteLine(eastward(degrees));
-  return (await findPlaces({ line, guide: guideOf(places), scope: within(15), drive, ...options })).findings;
-}
-const picked = ({ picks }) => picks.map(({ place }) => place.name);
-
-test('every row has its detour, and the sort by it puts a near place across the river late, and an island last', async () => {
-  const { discoveries } = await along(
-    [
-      guidePlace('Island', 'beach', 44.001, -120.6),
-      guidePlace('Islet', 'beach', 44.002, -120.2, { effort: 'boat' }),
-      guidePlace('Across the River', 'park', 44.01, -120.4),
-      guidePlace('Up the Road', 'lake', 44.1, -120.2),
-    ],
-    { minutes: { '-120.4': 70, '-120.2': 20 } },
-  );
-  expect(sortPlaces(discoveries, 'detour').map(({ name, detour }) => [name, detour])).toEqual([
-    ['Up the Road', { durationS: 1200 }],
-    ['Across the River', { durationS: 4200 }],
-    ['Island', null],
-    ['Islet', null],
-  ]);
-});
-
-test('in January, Glacier Point is behind a closure and no pick; in July it has its time', async () => {
-  const line = createRouteLine([[-119.6, 37.745]]);
-  async function inMonth(month) {
-    const drive = { roads: bundledRoads, month };
-    const { findings } = await findPlaces({ line, guide: bundledGuide, scope: within(5), drive });
-    const { detour, isBehindClosure } = findings.discoveries.find(({ name }) => name === 'Glacier Point');
-    return { isBehindClosure, isReached: detour !== null, picks: picked(findings) };
-  }
-  expect(await inMonth(1)).toEqual({
-    isBehindClosure: true,
-    isReached: false,
-    picks: expect.not.arrayContaining(['Glacier Point']),
-  });
-  expect(await inMonth(7)).toMatchObject({ isBehindClosure: undefined, isReached: true });
-});
-
-test('when the roads cannot be read, the places are listed with no time', async () => {
-  const drive = { roads: { detours: () => Promise.reject(new Error('Unreadable')) }, month: 7 };
-  const { discoveries } = await along([guidePlace('Falls', 'waterfall', 44.01, -120.5)], { drive });
-  expect(discoveries.map(({ name, detour }) => [name, detour])).toEqual([['Falls', undefined]]);
-});
-
-describe('picks', () => {
-  const falls = (name, lon, facts) => guidePlace(name, 'waterfall', 44.01, lon, { tier: 2, ...facts });
-
-  test.each([
-    ['a higher tier', { tier: 3 }, {}],
-    ['less effort', {}, { effort: 'long-hike' }],
-  ])('%s goes first', async (_, better, worse) => {
-    expect(picked(await along([falls('A', -120.5, worse), falls('B', -119.5, better)]))).toEqual(['B', 'A']);
-  });
-
-  test('a shorter detour goes first, no known road last, and the start town after the drive', async () => {
-    const places = [falls('Home', -120.99), falls('A', -120.5), falls('B', -120), falls('C', -119.5)];
-    const minutes = { '-120.99': 1, '-120': 60, '-119.5': 5 };
-    expect(picked(await along(places, { minutes }))).toEqual(['C', 'B', 'Home', 'A']);
-  });
-
-  test('the second is of another category, and away from the first', async () => {
-    const best = falls('Best', -120.5, { tier: 3 });
-    const lake = (name, lat, lon) => guidePlace(name, 'lake', lat, lon, { tier: 2 });
-    const others = [
-      falls('Other Falls', -119.5),
-      lake('Lake Beside', 44.01, -120.47),
-      lake('Lake Away', 44.02, -120),
-    ];
-    expect(picked(await along([best, ...others])).slice(0, 2)).toEqual(['Best', 'Lake Away']);
-  });
-
-  test('one sight under two names is one pick', async () => {
-    const park = guidePlace('Great Falls Park', 'park', 44.02, -120.5, { tier: 3 });
-    expect(picked(await along([falls('Great Falls', -120.5, { tier: 3 }), park]))).toEqual(['Great Falls']);
-  });
-
-  test('there are six, more on a long drive, each with its reason, and they follow the filter', async () => {
-    const places = range(100).map((n) =>
-      falls(`Falls ${n}`, -120.9 + n / 5, n % 2 ? { line: 'A tall plunge' } : {}),
-    );
-    const [day, long, last] = [
-      await along(places, { degrees: 6 }),
-      await along(places, { degrees: 20 }),
-      await along(places, { degrees: 6, filter: { ...NO_FILTER, segment: 'last' } }),
-    ];
-    expect([day.picks.length, long.picks.length]).toEqual([6, 8]);
-    expect(new Set(last.picks.map(({ place }) => place.segment))).toEqual(new Set(['last']));
-    expect(new Set(long.picks.map(({ reason }) => reason))).toEqual(
-      new Set(['A tall plunge', 'Waterfall, with little or no walking']),
-    );
-  });
-});
-
-test('a place worth a trip just beyond the range is a side trip and no row, until the range holds it', async () => {
-  const places = [
-    guidePlace('Great Park', 'park', 44.3, -120.5, { tier: 3 }),
-    guidePlace('Good Park', 'park', 44.3, -120.2, { tier: 2 }),
-    guidePlace('Remote Park', 'park', 44.6, -120, { tier: 3 }),
-  ];
-  const listed = async (options) => {
-    const { discoveries, sideTrips } = await along(places, options);
-    return [names(discoveries), names(sideTrips)];
-  };
-  expect(await listed()).toEqual([[], ['Great Park']]);
-  expect(await listed({ filter: { ...NO_FILTER, categories: ['lake'] } })).toEqual([[], []]);
-  expect(await listed({ scope: within(25) })).toEqual([['Good Park', 'Great Park'], ['Remote Park']]);
 });
