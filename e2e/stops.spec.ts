@@ -4,25 +4,22 @@ import { osmNode } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
 import { expectAccessibleDialog } from './support/axe';
+import { addByName, shownDrive, stopRows } from './support/itinerary';
 import { openQuest, planDrive, planAtlasDrive, startPlainsStandIn, startQuest } from './support/quest';
 
 /** A drag is picked up and settled by animations, which leave nothing in the page to wait for. */
 const HOLD_MS = 600;
 
+const [FIRST, SECOND] = ['Vail Pass', 'Hanging Lake'];
+
 async function openQuestWithTwoStops(page: Page, isUnlocked = false) {
   await launch(page, '/', { isUnlocked });
   await planAtlasDrive(page);
   await startQuest(page);
-  for (const count of ['1 stop', '2 stops']) {
-    await button(page, /^Add /).first().click();
-    await expect(button(page, `Open the Quest, ${count}`)).toBeVisible();
-  }
+  await addByName(page, SECOND, FIRST);
   await openQuest(page);
-  await expect(button(page, /^Stop 2,/)).toBeVisible();
+  await expect(stopRows(page)).toContainText([FIRST, SECOND]);
 }
-
-const stopName = async (page: Page, number: number) =>
-  (await button(page, new RegExp(`^Stop ${number},`)).getAttribute('aria-label'))?.split(', ')[1] ?? '';
 
 async function drag(page: Page, handle: ReturnType<Page['locator']>, right: number, down: number) {
   await handle.hover();
@@ -35,33 +32,54 @@ async function drag(page: Page, handle: ReturnType<Page['locator']>, right: numb
   await page.mouse.up();
 }
 
-test('a dragged order survives a restart, and a removal can be undone', async ({ page, openedLinks }) => {
+test('a dragged order costs its time, survives a restart and is mended; a removal can be undone', async ({
+  page,
+  openedLinks,
+}) => {
   await openQuestWithTwoStops(page);
-  const name = await stopName(page, 1);
-  await drag(page, page.getByTestId(`Drag ${name}`), 0, 170);
-  await expect.poll(() => stopName(page, 2)).toBe(name);
+  const inOrder = await shownDrive(page);
+  await drag(page, page.getByTestId(`Drag ${FIRST}`), 0, 110);
+  await expect(stopRows(page)).toContainText([SECOND, FIRST]);
+  // The two are 65 miles apart.
+  await expect.poll(async () => Math.round(((await shownDrive(page)).miles - inOrder.miles) / 10)).toBe(13);
   await page.reload();
-  await expect.poll(() => stopName(page, 2)).toBe(name);
-  await button(page, 'Sort by route').click();
-  await expect.poll(() => stopName(page, 1)).toBe(name);
+  await expect(stopRows(page)).toContainText([SECOND, FIRST]);
+  await expect(text(page, 'This order doubles back')).toBeVisible();
+  await button(page, 'Reorder').click();
+  await expect(stopRows(page)).toContainText([FIRST, SECOND]);
+  await expect.poll(() => shownDrive(page)).toEqual(inOrder);
+  await expect(text(page, 'This order doubles back')).toBeHidden();
 
   // A mouse swipe ends with a click on whatever it began on, which must press nothing.
-  await drag(page, button(page, `Navigate to ${await stopName(page, 2)}`), -60, 0);
+  await drag(page, button(page, `Navigate to ${SECOND}`), -60, 0);
   await drag(page, button(page, /^Stop 1,/), -140, 0);
-  await button(page, `Remove ${name}`).click();
-  await expect(button(page, /^Stop 2,/)).toBeHidden();
+  await button(page, `Remove ${FIRST}`).click();
+  await expect(stopRows(page)).toHaveCount(1);
   await button(page, 'Undo').click();
-  await expect.poll(() => stopName(page, 1)).toBe(name);
+  await expect(stopRows(page)).toContainText([FIRST, SECOND]);
   expect(openedLinks).toEqual([]);
+
+  await button(page, 'Add stops').click();
+  for (const route of [/^Route 2/, /^Route 1/]) {
+    await button(page, /^Route: /).click();
+    await page.getByRole('radio', { name: route }).click();
+  }
+  await button(page, 'Back').click();
+  await expect(stopRows(page)).toContainText([FIRST, SECOND]);
+  await expect.poll(() => shownDrive(page)).toEqual(inOrder);
 });
 
-test('Navigate all leaves out a visited stop, and the Quest is saved and completed', async ({
+test('Navigate all leaves out a visited stop, and the completed Quest tells what was done', async ({
   page,
   openedLinks,
 }) => {
   await openQuestWithTwoStops(page, true);
+  const { miles } = await shownDrive(page);
   await button(page, 'Navigate all').click();
-  await page.getByRole('checkbox', { name: `Visited ${await stopName(page, 1)}` }).click();
+  await button(page, /^Stop 1,/).click();
+  await expectAccessibleDialog(page, FIRST);
+  await page.getByRole('radio', { name: 'Visited' }).click();
+  await button(page, 'Done').click();
   await button(page, 'Navigate all').click();
   await expect.poll(() => openedLinks.map((link) => link.split('%7C').length)).toEqual([2, 1]);
 
@@ -77,7 +95,13 @@ test('Navigate all leaves out a visited stop, and the Quest is saved and complet
   await button(page, 'Complete').click();
   await button(page, 'Complete Quest').click();
   await expect(page).toHaveURL(/history/);
-  await expect(text(page, 'Gorge weekend')).toBeVisible();
+  await button(page, new RegExp(`^Gorge weekend.*1 stop visited.*${miles} mi`)).click();
+  await expect(page.getByRole('group', { name: 'Visited: 1 of 2' })).toBeVisible();
+  await expect(page.getByRole('group', { name: `Distance: ${miles} mi` })).toBeVisible();
+  await expect(text(page, 'Colorado, Utah')).toBeVisible();
+  await expect(button(page, /^(Add stops|Spare time|Complete|Departure time)$/)).toHaveCount(0);
+  await button(page, 'Plan again').click();
+  await expect(button(page, 'Start Quest')).toBeEnabled();
 });
 
 test('"Save it first" keeps the active Quest and its stops when another starts', async ({ page }) => {
@@ -92,7 +116,7 @@ test('"Save it first" keeps the active Quest and its stops when another starts',
   await expect(button(page, /^Denver → Moab.*2 stops/)).toBeVisible();
 });
 
-test('odd names stay text up to the maps app, which takes a long Quest in legs or says that it did not open', async ({
+test('odd names stay text up to the maps app, which takes a long Quest in parts or says that it did not open', async ({
   page,
   openedLinks,
 }) => {
@@ -114,18 +138,16 @@ test('odd names stay text up to the maps app, which takes a long Quest in legs o
   });
   await page.setViewportSize({ width: 390, height: 1300 });
   await launch(page, '/', { ownServers: standIn.servers });
-  await planDrive(page, 'Olde Way', to);
+  await planDrive(page, `Olde Way ${from}`, to);
   await startQuest(page);
-  for (const name of names) await button(page, `Add ${name}`).click();
+  for (const name of names) await button(page, `Add ${name}`).last().click();
   await openQuest(page);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(`Olde Way ${from} → \u2068${to}\u2069`);
   await expect(button(page, /^Stop \d/)).toContainText(names);
   await expect(page.locator('b, img[src=x]')).toHaveCount(0);
 
   await button(page, 'Navigate all').click();
-  await expectAccessibleDialog(page, 'Navigate in legs');
-  await expect(button(page, /^Leg \d/)).toContainText([names[3]!, to]);
-  await button(page, /^Leg 1/).click();
+  await expect(button(page, 'Next part')).toBeVisible();
   const waypoints = ['-120.500000', '-120.250000', '-120.000000']
     .map((lon) => `44.010000,${lon}`)
     .join('%7C');

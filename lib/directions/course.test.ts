@@ -16,7 +16,7 @@ import {
 } from '@/testing/handOff';
 
 import { firstPart } from './course';
-import { DESTINATION, remainingRun } from './run';
+import { dayRun, DESTINATION, remainingRun } from './run';
 
 const DURANGO = { label: 'Durango', lat: 37.275, lon: -107.88 };
 const GLENWOOD = { label: 'Glenwood Springs', lat: 39.55, lon: -107.325 };
@@ -84,6 +84,21 @@ describe('keeping the road', () => {
     expect(points.filter(({ alongM }) => alongM < stopM)).toEqual([]);
     expect((await partOf(drive, { run: [STOPS[2]] }, ANDROID)).points.length).toBeGreaterThan(1);
   });
+});
+
+test('a day’s link ends at its overnight, with no waypoint from the day before', async () => {
+  const drive = await slowest([DENVER, MOAB]);
+  const { line, quest } = drive;
+  const nightAt = (share) => ({
+    ...line.pointAt(share * line.lengthM),
+    label: 'Town',
+    alongRouteM: share * line.lengthM,
+  });
+  const overnights = [nightAt(0.4), nightAt(0.8)];
+  const inDays = { ...quest, overnights };
+  const points = await linked({ ...drive, quest: inDays }, { run: dayRun(inDays, [], 1) }, ANDROID);
+  expect(distanceM(points.at(-1), overnights[1])).toBeLessThan(1);
+  expect(points.filter((each) => line.locate(each).alongM < overnights[0].alongRouteM)).toEqual([]);
 });
 
 describe('vias', () => {

@@ -30,7 +30,7 @@ test.each([3, 6, 10])(
     expect(max(days, hoursOf)).toBeLessThan(1.05 * hours + 0.5);
     expect(min(days, hoursOf)).toBeGreaterThan(0.4 * hours);
     expect(sum(days, hoursOf)).toBeCloseTo(hoursOf(itinerary));
-    expect(overnights.map(({ label }) => label)).not.toContain('On the way');
+    expect(overnights.map(({ label }) => label)).not.toContain('Overnight stop');
     expect(stopsByDay(filled.stops, overnights, days).flat()).toEqual(filled.stops);
     // The drive into town is not charged to the stops.
     expect(itinerary.extraS).toBeLessThan(filled.itinerary.extraS + 0.25 * HOUR_S);
@@ -44,7 +44,7 @@ test('a drive that fits one day has no overnight', async () => {
 test('where no town is listed, the day ends by the road', async () => {
   const { planWith } = await atlasDrive(SEATTLE, { label: 'Anchorage', lat: 61.218, lon: -149.9 });
   const { overnights, days } = await split(planWith(), 8);
-  expect(overnights.map(({ label }) => label)).toContain('On the way');
+  expect(overnights.map(({ label }) => label)).toContain('Overnight stop');
   expect(max(days, ({ driveS }) => driveS)).toBeLessThan(8.5 * HOUR_S);
 });
 

@@ -76,7 +76,7 @@ function byTheRoad(line: RouteLine, milestones: readonly Milestone[], sinceS: nu
     milestones.slice(1, -1).filter((milestone) => milestone.driveS > sinceS),
     (milestone: Milestone) => Math.abs(milestone.driveS - sinceS - wantedS),
   ) ?? { alongM: line.lengthM, driveS: Infinity };
-  return { overnight: { ...line.pointAt(alongM), label: 'On the way', alongRouteM: alongM }, driveS };
+  return { overnight: { ...line.pointAt(alongM), label: 'Overnight stop', alongRouteM: alongM }, driveS };
 }
 
 const dayCount = (driveS: number, dayS: number) => Math.max(1, Math.ceil(driveS / (dayS * (1 + TOLERANCE))));
