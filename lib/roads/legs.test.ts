@@ -1,4 +1,4 @@
-import { max, pairs, sum } from 'd3-array';
+import { max, pairs, range, sum } from 'd3-array';
 import fc from 'fast-check';
 
 import { bundledRoads as roads, DENVER, MOAB } from '@/testing/atlas';
@@ -59,6 +59,17 @@ test('the legs keep to the chosen road, where a quicker one joins two stops', as
   const legs = await legsOf(scenic, [at(39.74, -105.51), ARCHES[0]]);
   expect(secondsOf(legs)).toBeGreaterThan(scenic.durationS);
   expect(shareOn(lineOf(scenic), createRouteLine(legs.flatMap(({ path }) => path)))).toBe(1);
+});
+
+test('a stop beside a scenic road cuts at most a few minutes from it', async () => {
+  const routes = await roads.routes([TOWNS.washington, TOWNS.asheville], JULY);
+  const parkway = routes.find(({ kind }) => kind === 'scenic');
+  for (const town of [at(36.911, -80.32), at(36.47, -81.362), at(36.4, -81.459)]) {
+    const driven = createRouteLine((await legsOf(parkway, [town])).flatMap(({ path }) => path));
+    const line = lineOf(parkway);
+    const missedKm = range(0, line.lengthM, 1000).filter((m) => driven.locate(line.pointAt(m)).offM > 100);
+    expect(missedKm.length).toBeLessThanOrEqual(4);
+  }
 });
 
 test('on a road driven twice, a stop is on the way out or the way back', async () => {

@@ -56,7 +56,7 @@ async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: Place
       : null;
 
   const legs = new Map<PlacedStop, DirectLeg>();
-  for (const to of neighbours) {
+  await mapInSlices(neighbours, sideRoads.signal, (to) => {
     const local = localTravel(graph, from.point, to.point, from.gapM + to.gapM);
     const way = tree && from.road && to.road && wayInTree(sideRoads, tree, from.road, to.road);
     // Judged by this pair's own limit, so that a leg does not depend on which other stops were asked for.
@@ -65,7 +65,7 @@ async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: Place
     for (const leg of [byRoad, local && { ...local, way: [] }]) {
       if (leg && leg.durationS < (legs.get(to) ?? byLine(from, to)).durationS) legs.set(to, leg);
     }
-  }
+  });
   await pause(sideRoads.signal);
   return legs;
 }

@@ -9,6 +9,7 @@ import { distanceM, toLatLon } from '../geo/point';
 import { lineOf } from '../geo/routeLine';
 import { shareOn } from './overlap';
 import { createRoads } from './roads';
+import { gapTravel } from './travel';
 import { MAX_VIAS } from './types';
 
 const { sanFrancisco, mammothLakes, seattle, durango } = TOWNS;
@@ -190,6 +191,13 @@ describe('a road that is usually closed', () => {
     expect(route.line.locate(TUOLUMNE_MEADOWS).offM).toBeGreaterThan(20_000);
   });
 
+  test('does not take in a destination beside its gate', async () => {
+    const pastTheGate = at(37.948, -119.202);
+    const gapIn = async (options) =>
+      (await fastestRoute([mammothLakes, pastTheGate], options)).destinationGapM;
+    expect(await gapIn(JANUARY)).toBeGreaterThan((await gapIn(JULY)) + 300);
+  });
+
   test("is found on a server's line", async () => {
     const { geometry, scenicM } = await fastestRoute([sanFrancisco, mammothLakes]);
     const described = await roads.describe(geometry, JANUARY);
@@ -210,6 +218,13 @@ describe('vias', () => {
       expect(Math.max(first.offM, second.offM)).toBeLessThan(1000);
       expect(first.alongM).toBeLessThan(second.alongM);
     }
+  });
+
+  test('that lie off the road add the way there and back', async () => {
+    const route = await fastestRoute([DENVER, at(39.72, -106.405), MOAB]);
+    expect(route.viaGapsM[0]).toBeGreaterThan(5000);
+    const offRoadM = route.distanceM - route.line.lengthM;
+    expect(offRoadM / gapTravel(route.viaGapsM[0]).distanceM).toBeCloseTo(2, 0);
   });
 
   test('on a round trip are left by another road, unless that is much slower', async () => {
