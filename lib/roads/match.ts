@@ -7,7 +7,7 @@ import { edgePart } from './shape';
 import { mapInSlices } from './slices';
 
 /** A stretch of a line that drives the whole of an edge. */
-export interface Span {
+interface Span {
   edge: number;
   fromM: number;
   toM: number;

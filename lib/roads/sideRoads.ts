@@ -14,14 +14,14 @@ import { sumOver, toEnd, type Way } from './way';
 import { sideTripWeights } from './weights';
 
 /** A node by which a side trip leaves the line. `way` leads to it from a point between two junctions. */
-export interface Exit {
+interface Exit {
   node: number;
   alongM: number;
   way: Way;
 }
 
 /** A tree that is grown from all exits at once. */
-export interface ExitTree extends Tree {
+interface ExitTree extends Tree {
   /** By node: the index of the exit that it is reached from. */
   exitOf: Int32Array;
 }
