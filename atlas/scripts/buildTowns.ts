@@ -6,7 +6,7 @@ import { least, rollups, sort } from 'd3-array';
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import { nameKey } from '@/lib/search/spelling';
 import {
-  cellOf,
+  degreeCellOf,
   GATEWAY_FAME,
   RADIX,
   ROW_END,
@@ -128,7 +128,7 @@ const file: TownsFile = {
   areas: [...areas.keys()].join(ROW_END),
   towns: inParts(townRows),
   zips: inParts(zipRows),
-  cells: inParts(atHome.map((town) => ({ part: cellOf(town), row: references.get(town)! }))),
+  cells: inParts(atHome.map((town) => ({ part: degreeCellOf(town), row: references.get(town)! }))),
 };
 writeFileSync('lib/search/towns.json', `${JSON.stringify(file, null, 1)}\n`);
 console.log(

@@ -2,10 +2,11 @@ import type { Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { RouteOutline, useUnits } from '@/components/ui';
+import { formatElapsed } from '@/lib/format/time';
 import { formatHeight } from '@/lib/format/units';
 import type { Position } from '@/lib/geo/point';
 import type { CardTheme, Hike } from '@/lib/hike/types';
-import { formatElapsed, formatGain, formatHikeDate, formatWalked } from '@/lib/hike/wording';
+import { formatGain, formatHikeDate, formatWalked } from '@/lib/hike/wording';
 import { TYPE_STYLES, type TypeVariant } from '@/lib/theme';
 import { CARD_COLORS } from '@/lib/theme/cards';
 

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { ActionButton, Screen, StatTiles, Type, useUnits } from '@/components/ui';
-import { formatElapsed, formatHikeDate, formatWalked } from '@/lib/hike/wording';
+import { formatElapsed } from '@/lib/format/time';
+import { formatHikeDate, formatWalked } from '@/lib/hike/wording';
 
 import { ClimbTiles } from './ClimbTiles';
 import { ElevationChart } from './ElevationChart';

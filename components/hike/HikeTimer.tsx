@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { themedStyles, Type, useNow } from '@/components/ui';
+import { formatElapsed } from '@/lib/format/time';
 import type { Recording } from '@/lib/hike/recorder';
 import { elapsedSeconds } from '@/lib/hike/spans';
 import { hikeTime } from '@/lib/hike/timeline';
-import { formatElapsed } from '@/lib/hike/wording';
 
 const WEAK_AFTER_MS = 20_000;
 

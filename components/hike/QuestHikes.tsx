@@ -9,7 +9,7 @@ import type { Hike } from '@/lib/hike/types';
 import { hikeFacts } from '@/lib/hike/wording';
 
 /** The finished hikes that were started from a Quest's stops, newest first. */
-export const useQuestHikes = (questId: string): Hike[] =>
+const useQuestHikes = (questId: string): Hike[] =>
   useStore(
     useApp().hikes.store,
     useShallow(({ history }) => history.filter((hike) => hike.questId === questId)),

@@ -28,10 +28,10 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
   const { title, feature, items, describe, empty, words, onOpen, onDelete } = props;
   const styles = useStyles();
   const isUnlocked = useIsUnlocked();
-  const [doomed, setDoomed] = useState<{ item: Item; hasFailed?: true } | null>(null);
+  const [deleting, setDeleting] = useState<{ item: Item; hasFailed?: true } | null>(null);
 
   async function erase(item: Item) {
-    setDoomed((await onDelete(item)) ? null : { item, hasFailed: true });
+    setDeleting((await onDelete(item)) ? null : { item, hasFailed: true });
   }
 
   function renderRow({ item }: { item: Item }) {
@@ -44,7 +44,7 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
         facts={joinFacts(...facts.map(unbroken))}
         lines={outline.map(decodePath)}
         onPress={() => onOpen(item)}
-        onDelete={() => setDoomed({ item })}
+        onDelete={() => setDeleting({ item })}
       />
     );
   }
@@ -61,17 +61,17 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
       ) : (
         <LockedNotice feature={feature} />
       )}
-      {doomed && (
+      {deleting && (
         <Dialog
           visible
           title={`Delete this ${words.item}?`}
           message={
-            doomed.hasFailed
+            deleting.hasFailed
               ? 'It could not be erased. Try again.'
-              : `“${describe(doomed.item).name}” and its ${words.parts} will be erased.`
+              : `“${describe(deleting.item).name}” and its ${words.parts} will be erased.`
           }
-          action={{ label: 'Delete', destructive: true, onPress: () => void erase(doomed.item) }}
-          onClose={() => setDoomed(null)}
+          action={{ label: 'Delete', destructive: true, onPress: () => void erase(deleting.item) }}
+          onClose={() => setDeleting(null)}
         />
       )}
     </Screen>

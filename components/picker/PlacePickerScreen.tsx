@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useApp } from '@/components/AppContext';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchResults } from '@/components/search/SearchResults';
-import { ResultRow } from '@/components/search/SearchRow';
+import { SearchResultRow } from '@/components/search/SearchRow';
 import { useTextSearch } from '@/components/search/useTextSearch';
 import { ActionButton, goBack, themedStyles, Screen, useServers, useUnits } from '@/components/ui';
 import { formatWholeDistance } from '@/lib/format/units';
@@ -53,7 +53,7 @@ export function PlacePickerScreen() {
   }
 
   const renderRow = (result: SearchResult) => (
-    <ResultRow
+    <SearchResultRow
       result={result}
       isRecent={search.query.kind === 'empty'}
       distance={near[0] && formatWholeDistance(distanceM(near[0], result), units)}

@@ -1,7 +1,8 @@
+import { isOnTheWay } from '@/lib/format/route';
 import { nameAndState, type PlaceInState } from '@/lib/places/target';
 import { stateOf } from '@/lib/discovery/filter';
 import { isolate, joinFacts } from '@/lib/format/text';
-import { formatMinutes } from '@/lib/format/time';
+import { formatDriveMinutes } from '@/lib/format/time';
 import { formatDistance, formatWholeDistance, type UnitSystem } from '@/lib/format/units';
 import { distanceM } from '@/lib/geo/point';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
@@ -9,11 +10,10 @@ import type { Credited } from '@/lib/places/credits';
 import { factsOf } from '@/lib/places/facts';
 import type { ParkingLookup } from '@/lib/places/parking';
 import type { AccessPoint, Effort, Fact, Place } from '@/lib/places/types';
+import { isNotableGap } from '@/lib/planner/routeWarnings';
 import type { RoadTravel } from '@/lib/quest/detour';
 import type { Town } from '@/lib/search/townList';
 
-/** The atlas has highways only, and most places lie a little way up a local road. */
-const NOTABLE_GAP_M = { atlas: 3000, osm: 800 };
 const FIGURE_WORDS = new Map([
   ['Height', 'high'],
   ['Length', 'long'],
@@ -95,23 +95,20 @@ export function describeRoad(travel: RoadTravel | null, isDetour: boolean, units
       message: 'It may be across water, up a small road, or behind a road that closes for the season.',
     };
   const { durationS, gapM, source, hasFerry } = travel;
-  const [time, length] = [
-    formatMinutes(Math.max(60, durationS)),
-    formatWholeDistance(travel.distanceM, units),
-  ];
-  const isOnTheWay = isDetour && durationS < 30;
-  const gap = gapM > NOTABLE_GAP_M[source] && formatDistance(gapM, units);
+  const [time, length] = [formatDriveMinutes(durationS), formatWholeDistance(travel.distanceM, units)];
+  const isPassed = isDetour && isOnTheWay(travel);
+  const gap = isNotableGap(gapM, travel) && formatDistance(gapM, units);
   // A server moves a place across the water onto the nearest road, which may be the route itself.
-  if (isOnTheWay && gap) return { title: 'No road to it', message: `The road ends ${gap} short of it.` };
+  if (isPassed && gap) return { title: 'No road to it', message: `The road ends ${gap} short of it.` };
   const remarks = [
-    isOnTheWay && 'Your route passes it',
-    !isOnTheWay && (isDetour ? `${length} more than your route` : `${length} by road`),
+    isPassed && 'Your route passes it',
+    !isPassed && (isDetour ? `${length} more than your route` : `${length} by road`),
     hasFerry && 'It takes a ferry',
     gap && (source === 'atlas' ? `The last ${gap} are estimated` : `The road ends ${gap} short of it`),
   ];
   const about = source === 'atlas' ? 'About ' : '';
   return {
-    title: isOnTheWay ? 'On the way' : `${about}${time} ${isDetour ? 'of extra driving' : 'to drive there'}`,
+    title: isPassed ? 'On the way' : `${about}${time} ${isDetour ? 'of extra driving' : 'to drive there'}`,
     message: `${remarks.filter(Boolean).join('. ')}.`,
   };
 }

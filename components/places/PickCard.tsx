@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { CategoryTile, themedStyles, Type, useIsCramped, useSingleTap } from '@/components/ui';
 import type { PickedPlace } from '@/lib/discovery/types';
-import { joinFacts } from '@/lib/format/text';
+import { joinFacts, joinWithCommas } from '@/lib/format/text';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 
 import { TierMark } from './TierMark';
@@ -32,7 +32,7 @@ export function PickCard({ place, reason, travel, where, onPress, action }: Pick
     <View style={[styles.card, isPressed && styles.pressed]}>
       <Pressable
         role="button"
-        aria-label={`Recommended: ${sentence.filter(Boolean).join(', ')}`}
+        aria-label={`Recommended: ${joinWithCommas(...sentence)}`}
         onPress={press}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}

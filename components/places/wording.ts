@@ -1,5 +1,6 @@
 import type { Discovery } from '@/lib/discovery/types';
-import { formatMinutes } from '@/lib/format/time';
+import { isOnTheWay } from '@/lib/format/route';
+import { formatDriveMinutes, formatMinutes } from '@/lib/format/time';
 import type { UnitSystem } from '@/lib/format/units';
 import { cautionOf, factsOf } from '@/lib/places/facts';
 import type { Category, Effort, Tier } from '@/lib/places/types';
@@ -36,8 +37,8 @@ export function describeTravel(
 ): string | undefined {
   if (detour === undefined) return undefined;
   if (detour === null) return isBehindClosure ? 'Seasonal road closure' : 'No known road';
-  if (travel === 'drive') return `${formatMinutes(Math.max(60, detour.durationS))} drive`;
-  return detour.durationS < 30 ? 'On the way' : `+${formatMinutes(detour.durationS)}`;
+  if (travel === 'drive') return `${formatDriveMinutes(detour.durationS)} drive`;
+  return isOnTheWay(detour) ? 'On the way' : `+${formatMinutes(detour.durationS)}`;
 }
 
 /** The one fact that decides: what stands in the way, else the place's figure, else the effort or the kind. */

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CategoryTile, Choice, Icon, SIDE_PANEL, themedStyles, Type, useUnits } from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
-import { countOf, joinFacts } from '@/lib/format/text';
+import { countOf, joinFacts, joinWithCommas } from '@/lib/format/text';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
@@ -72,12 +72,7 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
   ];
 
   return (
-    <Choice
-      label={spoken.filter(Boolean).join(', ')}
-      isChosen={isChosen}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Choice label={joinWithCommas(...spoken)} isChosen={isChosen} onPress={onPress} style={styles.card}>
       <View style={styles.line}>
         <Icon
           name={isChosen ? 'radio-button-on' : 'radio-button-off'}

@@ -1,3 +1,5 @@
+import { minIndex } from 'd3-array';
+
 import type { LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 
@@ -14,6 +16,6 @@ export function pressedRoute(
   const gaps = lines.map(
     (line, index) => line.locate(at).offM - (index === chosen ? CLEARLY_NEARER * reachM : 0),
   );
-  const least = Math.min(...gaps);
-  return least < reachM ? gaps.indexOf(least) : chosen;
+  const nearest = minIndex(gaps);
+  return (gaps[nearest] ?? Infinity) < reachM ? nearest : chosen;
 }

@@ -1,4 +1,4 @@
-import { range, sort } from 'd3-array';
+import { least, range, sort } from 'd3-array';
 
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf, describeTrip, isolate, joinFacts } from '@/lib/format/text';
@@ -15,7 +15,7 @@ const CLEARLY_MORE = 1.2;
 /** "Fastest" or "+0:28". Null when there is nothing to compare with. */
 export function describePace(route: Route, routes: readonly Route[]): string | null {
   if (routes.length < 2) return null;
-  const fastest = routes.reduce((best, other) => (other.durationS < best.durationS ? other : best));
+  const fastest = least(routes, ({ durationS }) => durationS)!;
   if (route === fastest) return 'Fastest';
   // Whole minutes, so that the figure is the difference of the two times shown.
   const extraMinutes = Math.round(route.durationS / 60) - Math.round(fastest.durationS / 60);

@@ -1,7 +1,7 @@
 import type { PlannerState } from '@/lib/planner/plannerState';
 import { describeAvoided, describeEndGaps, describeViaGaps } from '@/lib/planner/routeWarnings';
-import { MAX_ROUTES } from '@/lib/planner/serverRoutes';
 import { toTrip } from '@/lib/planner/trip';
+import { MAX_ROUTES } from '@/lib/roads/types';
 
 const HEIGHTS = { header: 72, line: 21, card: 92, chosenCard: 24, note: 48, failure: 90 };
 const HEADING_LINE_LENGTH = 32;

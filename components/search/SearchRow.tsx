@@ -49,7 +49,7 @@ interface ResultRowProps extends Pick<SearchRowProps, 'distance' | 'onPress'> {
   isRecent?: boolean;
 }
 
-export function ResultRow({ result, isRecent, ...row }: ResultRowProps) {
+export function SearchResultRow({ result, isRecent, ...row }: ResultRowProps) {
   return (
     <SearchRow
       {...row}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnfinishedHike } from '@/components/hike/useUnfinishedHike';
 import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
-import { Arriving } from './Arriving';
+import { DeferredScreen } from './DeferredScreen';
 
 const BAR_HEIGHT = 64;
 const LABEL_HEIGHT = 16;
@@ -28,7 +28,7 @@ export function MainTabs() {
   return (
     <Tabs
       screenLayout={({ route, children }) =>
-        route.name === 'index' ? children : <Arriving>{children}</Arriving>
+        route.name === 'index' ? children : <DeferredScreen>{children}</DeferredScreen>
       }
       screenOptions={{
         headerShown: false,

@@ -16,7 +16,7 @@ import { StorageBanner } from '@/components/settings/StorageBanner';
 import { themedStyles, useTokens } from '@/components/ui';
 import { FONTS } from '@/lib/theme';
 
-import { Arriving } from './Arriving';
+import { DeferredScreen } from './DeferredScreen';
 import { ScreenCrash } from './CrashScreen';
 import { PRESENTATION, StackLayer } from './StackLayer';
 
@@ -41,7 +41,7 @@ export function RootLayout() {
 }
 
 const layOutScreen = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
-  <StackLayer>{route.name === '(tabs)' ? children : <Arriving>{children}</Arriving>}</StackLayer>
+  <StackLayer>{route.name === '(tabs)' ? children : <DeferredScreen>{children}</DeferredScreen>}</StackLayer>
 );
 
 function Screens() {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { joinWithCommas } from '@/lib/format/text';
 import type { ColorName } from '@/lib/theme';
 import { RowWords } from './RowWords';
 import { useIsCramped } from './textScale';
@@ -43,7 +44,7 @@ export function ListLine({ tile, title, titleColor, detail, value, children, ...
   return (
     <Pressable
       role="button"
-      aria-label={[title, detail, value].filter(Boolean).join(', ')}
+      aria-label={joinWithCommas(title, detail, value)}
       style={({ pressed }) => [styles.line, pressed && styles.pressed]}
       {...button}
       onPress={press}

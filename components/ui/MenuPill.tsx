@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
+import { joinWithCommas } from '@/lib/format/text';
 import { Choice } from './Choice';
 import { Dialog } from './Dialog';
 import { Icon, type IconName } from './Icon';
@@ -43,7 +45,7 @@ export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, o
             return (
               <Choice
                 key={option.label}
-                label={[option.label, option.detail].filter(Boolean).join(', ')}
+                label={joinWithCommas(option.label, option.detail)}
                 isChosen={isChosen}
                 onPress={() => choose(option.value)}
                 style={styles.option}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { joinWithCommas } from '@/lib/format/text';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import type { Category } from '@/lib/places/types';
 import { CategoryTile } from './CategoryTile';
@@ -33,9 +34,7 @@ export function PlaceRow({
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
   const tileSize = useIsCramped() ? 32 : 44;
-  const sentence = [name, category && CATEGORY_LABELS[category].one, distance, detail]
-    .filter(Boolean)
-    .join(', ');
+  const sentence = joinWithCommas(name, category && CATEGORY_LABELS[category].one, distance, detail);
   return (
     <View style={[styles.card, selected && styles.selected, isPressed && styles.pressed]}>
       <Pressable

@@ -1,4 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { joinWithCommas } from '@/lib/format/text';
 import { Choice } from './Choice';
 import { themedStyles } from './theme';
 import { Type } from './Type';
@@ -20,7 +22,7 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
       {options.map((option) => (
         <Choice
           key={option.label}
-          label={[option.label, option.spokenDetail ?? option.detail].filter(Boolean).join(', ')}
+          label={joinWithCommas(option.label, option.spokenDetail ?? option.detail)}
           isChosen={option.value === value}
           onPress={() => option.value !== value && onChange(option.value)}
           style={styles.segment}

@@ -1,6 +1,5 @@
 export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
-export { CategoryIcon } from './CategoryIcon';
 export { CategoryPills } from './CategoryPills';
 export { CategoryTile } from './CategoryTile';
 export { Choice } from './Choice';

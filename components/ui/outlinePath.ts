@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import simplify from 'simplify-js';
 import { RADIANS, wrapLon, type Position } from '@/lib/geo/point';
 
@@ -18,13 +19,8 @@ export function outlinePath(
     line.map(([lon, lat]) => ({ x: wrapLon(lon - origin[0]) * squeeze, y: origin[1] - lat })),
   );
 
-  let [left, top, right, bottom] = [0, 0, 0, 0];
-  for (const { x, y } of flat.flat()) {
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
-  }
+  const [left = 0, right = 0] = extent(flat.flat(), ({ x }) => x);
+  const [top = 0, bottom = 0] = extent(flat.flat(), ({ y }) => y);
   const fit = Math.min((width - 2 * margin) / (right - left), (height - 2 * margin) / (bottom - top));
   const scale = Number.isFinite(fit) ? fit : 1;
   const place = ({ x, y }: { x: number; y: number }) =>

@@ -1,5 +1,5 @@
+import { wellFormed } from '@/lib/format/text';
 import { latLonText } from '@/lib/geo/coordinatesText';
-import { wellFormed } from '@/lib/places/wellFormed';
 
 import type { Target } from '@/lib/places/target';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { joinFacts } from './text';
-import { formatDriveTime } from './time';
+import { formatDriveTime, twoDigits } from './time';
 import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
 
 const WHOLE_FROM_M = 8000;
@@ -23,7 +23,7 @@ const localDay = (local: number) => dayjs(new Date(local).toISOString().slice(0,
 /** "8:05 AM". With `since` on another date, "Fri 8:05 AM". */
 export function formatClock(local: number, since = local): string {
   const time = new Date(local);
-  const [hour, minute] = [time.getUTCHours(), String(time.getUTCMinutes()).padStart(2, '0')];
+  const [hour, minute] = [time.getUTCHours(), twoDigits(time.getUTCMinutes())];
   const weekday = localDay(local).isSame(localDay(since)) ? '' : localDay(local).format('ddd ');
   return `${weekday}${hour % 12 || 12}:${minute}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }

@@ -1,13 +1,11 @@
-import { METRES_PER_MILE } from '@/lib/geo/point';
-
 import { formatMinutes } from './time';
-import { formatDistance, formatWholeDistance, type UnitSystem } from './units';
+import { DISTANCE_UNITS, formatDistance, formatWholeDistance, type UnitSystem } from './units';
 
 type Stretch = readonly [fromM: number, toM: number];
 
 const MARKERS = {
-  imperial: { metres: METRES_PER_MILE, one: 'mile', many: 'Miles' },
-  metric: { metres: 1000, one: 'km', many: 'Kilometers' },
+  imperial: { one: 'mile', many: 'Miles' },
+  metric: { one: 'km', many: 'Kilometers' },
 };
 
 /** "1.2 mi off route" */
@@ -16,7 +14,7 @@ export const formatOffRoute = (metres: number, units: UnitSystem) =>
 
 /** The mile that a place lies in, so a place in the last third never reads as before it. */
 export function markerAt(alongM: number, routeDistanceM: number, units: UnitSystem): number {
-  const { metres } = MARKERS[units];
+  const { metres } = DISTANCE_UNITS[units];
   return Math.min(Math.ceil(alongM / metres), Math.round(routeDistanceM / metres));
 }
 
@@ -25,15 +23,18 @@ export const formatMarker = (alongM: number, routeDistanceM: number, units: Unit
   `${MARKERS[units].one} ${markerAt(alongM, routeDistanceM, units)}`;
 
 /** "31–62" */
-export const formatSpan = (stretch: Stretch, units: UnitSystem) =>
-  stretch.map((metres) => Math.round(metres / MARKERS[units].metres)).join('–');
+const formatSpan = (stretch: Stretch, units: UnitSystem) =>
+  stretch.map((metres) => Math.round(metres / DISTANCE_UNITS[units].metres)).join('–');
 
 /** "Miles 31–62, 93–124" */
 export const formatStretches = (stretches: readonly Stretch[], units: UnitSystem) =>
   `${MARKERS[units].many} ${stretches.map((stretch) => formatSpan(stretch, units)).join(', ')}`;
 
+/** A detour that rounds to no minutes. */
+export const isOnTheWay = ({ durationS }: { durationS: number }) => durationS < 30;
+
 /** "+24 min, 14 mi of driving" */
 export function formatDetour(detour: { distanceM: number; durationS: number }, units: UnitSystem): string {
-  if (detour.durationS < 30) return 'On the way';
+  if (isOnTheWay(detour)) return 'On the way';
   return `+${formatMinutes(detour.durationS)}, ${formatWholeDistance(detour.distanceM, units)} of driving`;
 }

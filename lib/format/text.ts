@@ -26,3 +26,20 @@ export const withCommas = (figure: number | string) => String(figure).replace(/\
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${withCommas(count)} ${count === 1 ? one : many}`;
 }
+
+/** "Denver, Colorado", without the parts that are missing. */
+export const joinWithCommas = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(', ');
+
+/** Cuts the text to this length, its ellipsis included, and never inside a character. */
+export const shorten = (text: string, length: number) =>
+  text.length <= length
+    ? text
+    : `${text
+        .slice(0, length - 1)
+        .replace(/[\ud800-\udbff]$/, '')
+        .trimEnd()}…`;
+
+/** Drops half an emoji, which a length limit can leave behind and which no URL can carry. */
+export const wellFormed = (text: string) =>
+  text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, (_, pair = '') => pair);

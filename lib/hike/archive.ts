@@ -54,7 +54,7 @@ export interface StoredTrack {
 export const isUnfinished = ({ status }: Hike) => status !== 'finished';
 
 /** One record for each hike, and its track in small pages: Android cannot read back a value over 2 MB. */
-export function createArchive(records: Records) {
+export function createHikeArchive(records: Records) {
   async function removeUnder(prefix: string) {
     await Promise.all((await records.keys(prefix)).map((key) => records.remove(key)));
   }
@@ -152,4 +152,4 @@ export function createArchive(records: Records) {
   };
 }
 
-export type Archive = ReturnType<typeof createArchive>;
+export type Archive = ReturnType<typeof createHikeArchive>;

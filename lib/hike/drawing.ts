@@ -1,3 +1,5 @@
+import { extent } from 'd3-array';
+
 import type { ProfilePoint } from './trackStats';
 
 /** A flat walk is drawn flat instead of having its noise stretched over the chart. */
@@ -7,8 +9,7 @@ const LEAST_HEIGHT_RANGE_M = 30;
 export function drawProfile(profile: readonly (readonly ProfilePoint[])[], width: number, height: number) {
   const points = profile.flat();
   if (points.length < 2) return null;
-  const altitudes = points.map(([, altitude]) => altitude);
-  const [lowM, highM] = [Math.min(...altitudes), Math.max(...altitudes)];
+  const [lowM = 0, highM = 0] = extent(points, ([, altitude]) => altitude);
   const rangeM = Math.max(highM - lowM, LEAST_HEIGHT_RANGE_M) * 1.1;
   const topM = (highM + lowM + rangeM) / 2;
   const lengthM = Math.max(1, ...points.map(([distance]) => distance));

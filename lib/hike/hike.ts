@@ -1,3 +1,4 @@
+import { shorten } from '@/lib/format/text';
 import { encodePath } from '@/lib/geo/polyline';
 
 import type { TrackStats } from './trackStats';
@@ -37,12 +38,10 @@ export function newHike(id: string, now: number): Hike {
 }
 
 /** A hike named after one of a Quest's stops. */
-export function planHike(questId: string, stopName: string): HikePlan {
-  const name = stopName.trim() || 'Hike';
-  // The cut may not fall inside a character of two code units.
-  const shortened = `${name.slice(0, TITLE_LIMIT - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-  return { questId, title: name.length > TITLE_LIMIT ? shortened : name };
-}
+export const planHike = (questId: string, stopName: string): HikePlan => ({
+  questId,
+  title: shorten(stopName.trim() || 'Hike', TITLE_LIMIT),
+});
 
 export const pausedHike = (hike: Hike, at = hike.timeline.seenAt): Hike => ({
   ...hike,

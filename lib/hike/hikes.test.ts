@@ -5,7 +5,7 @@ import { createRecords } from '@/lib/storage/records';
 import { fixAt, walk } from '@/testing/hikeFixes';
 import { createPhone, startHike } from '@/testing/hikePhone';
 
-import { createArchive } from './archive';
+import { createHikeArchive } from './archive';
 import { planHike } from './hike';
 
 test('nothing is counted or drawn across a pause', async () => {
@@ -167,7 +167,7 @@ test('a hike planned at a stop takes its name and Quest, and the next one does n
 describe('damaged storage', () => {
   const PAGE = 'track/id-0/1';
   const readTrack = (values: Map<string, string>) =>
-    createArchive(createRecords(createMemoryStore(values))).readTrack('id-0');
+    createHikeArchive(createRecords(createMemoryStore(values))).readTrack('id-0');
 
   /** Three pages of track, 1,794 m in all, left behind by a kill. */
   async function killedHike() {

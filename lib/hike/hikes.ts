@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 
-import { createArchive, isUnfinished } from './archive';
+import { createHikeArchive, isUnfinished } from './archive';
 import { createRecorder } from './recorder';
 import { measureInSlices } from './track';
 import { hikeSchema, type CardTheme, type Hike, type Tracker } from './types';
@@ -20,7 +20,7 @@ interface HikesDependencies {
 
 export function createHikes(dependencies: HikesDependencies) {
   const { records, clock, newId, tracker, removeCardImage, removeSharedFiles } = dependencies;
-  const archive = createArchive(records);
+  const archive = createHikeArchive(records);
   /** Finished hikes, newest first. */
   const store = createStore<{ history: Hike[] }>(() => ({ history: [] }));
   const setHistory = (change: (history: Hike[]) => Hike[]) =>

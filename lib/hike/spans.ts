@@ -1,7 +1,9 @@
+import { sum } from 'd3-array';
+
 import type { Span } from './types';
 
 export function elapsedSeconds(spans: readonly Span[], now: number): number {
-  return Math.floor(spans.reduce((sum, { from, to }) => sum + Math.max(0, (to ?? now) - from), 0) / 1000);
+  return Math.floor(sum(spans, ({ from, to }) => Math.max(0, (to ?? now) - from)) / 1000);
 }
 
 export function closeSpans(spans: readonly Span[], at: number): Span[] {

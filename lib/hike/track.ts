@@ -67,5 +67,3 @@ export function createTrack(stored: readonly TrackPoint[] = [], measured?: Track
     },
   };
 }
-
-export type Track = ReturnType<typeof createTrack>;

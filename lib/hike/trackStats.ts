@@ -6,8 +6,8 @@ import { deriveProgress, walkedTo } from './distance';
 import { createElevation } from './elevation';
 import { countUntil, hasAltitude } from './fixes';
 import { createLeapFilter, READINGS_TO_BELIEVE } from './leapFilter';
+import { canReach, countOutliers } from './outliers';
 import { spacedIndexes } from './series';
-import { canReach, countStrays } from './strays';
 import type { Figures, Fix, TrackPoint } from './types';
 
 export type ProfilePoint = [distanceM: number, altitudeM: number];
@@ -46,9 +46,9 @@ export function createTrackStats() {
     return checked.length > 0 ? checked : all;
   }
 
-  function dropStraysBefore(point: TrackPoint) {
+  function dropOutliersBefore(point: TrackPoint) {
     const { points, elevation } = lines.at(-1)!;
-    const count = countStrays(points, point);
+    const count = countOutliers(points, point);
     if (count === 0) return;
     points.length -= count;
     elevation.forgetAfter(points.at(-1)!.t);
@@ -59,7 +59,7 @@ export function createTrackStats() {
     add(point: TrackPoint): void {
       const isNewSegment = point.segment !== lastPoint()?.segment;
       if (isNewSegment) judge = createLeapFilter(canReach);
-      else dropStraysBefore(point);
+      else dropOutliersBefore(point);
       const verdict = judge(point);
       if (verdict === 'drop') return;
       if (isNewSegment || verdict === 'restart') lines.push(createLine());

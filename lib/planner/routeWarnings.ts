@@ -5,10 +5,8 @@ import { formatDistance, type UnitSystem } from '@/lib/format/units';
 import type { Route, Spot } from '@/lib/places/types';
 import type { SeasonalRoad } from '@/lib/roads/types';
 
-/** Towns and parks are often mapped this far from a road without the driver minding. */
-const NOTABLE_GAP_M = 800;
-/** Most homes are this near a highway. */
-const NOTABLE_ATLAS_GAP_M = 3000;
+/** Towns and parks are often mapped this far from a road, and most places lie this near one of the atlas's highways. */
+const NOTABLE_GAP_M = { road: 800, highway: 3000 };
 
 const present = (...sentences: (string | false | undefined)[]) =>
   sentences.flatMap((sentence) => sentence || []);
@@ -25,13 +23,13 @@ export function describeClosure({ name, fromMonth, toMonth }: SeasonalRoad): str
 export const describeAvoided = (route: Route) =>
   route.avoidedClosures.map((road) => `${describeClosure(road)}, so this route avoids it`);
 
-const isNotable = (gapM: number, { source }: Route) =>
-  gapM > (source === 'atlas' ? NOTABLE_ATLAS_GAP_M : NOTABLE_GAP_M);
+export const isNotableGap = (gapM: number, { source }: Pick<Route, 'source'>) =>
+  gapM > NOTABLE_GAP_M[source === 'atlas' ? 'highway' : 'road'];
 
 /** The atlas has highways only, so on its routes it is the map that ends, not the road. */
 export function describeEndGaps(route: Route, units: UnitSystem): string[] {
   const [first, last] = [route.startGapM, route.destinationGapM].map(
-    (gapM) => isNotable(gapM, route) && formatDistance(gapM, units),
+    (gapM) => isNotableGap(gapM, route) && formatDistance(gapM, units),
   );
   if (route.source !== 'atlas')
     return present(
@@ -47,7 +45,7 @@ export function describeViaGaps(route: Route, vias: readonly Spot[], units: Unit
   return vias.flatMap(({ label }, index) => {
     const gapM = route.viaGapsM[index] ?? 0;
     return present(
-      isNotable(gapM, route) &&
+      isNotableGap(gapM, route) &&
         `The nearest ${road} passes ${formatDistance(gapM, units)} from ${isolate(label)}`,
     );
   });

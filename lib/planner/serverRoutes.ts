@@ -6,12 +6,11 @@ import { failureKindOf } from '@/lib/places/failure';
 import type { Route } from '@/lib/places/types';
 import { shareOn } from '@/lib/roads/overlap';
 import { mapInSlices } from '@/lib/roads/slices';
-import type { RoadOptions, RoadRoute } from '@/lib/roads/types';
+import { MAX_ROUTES, type RoadOptions, type RoadRoute } from '@/lib/roads/types';
 
 import { shapedRoute, type RouteServices } from './shapedRoute';
 import { isSamePlace } from './trip';
 
-export const MAX_ROUTES = 3;
 /** Two routes that each lie on the other for this share of their length would be one card twice. */
 const SAME_ROUTE = 0.95;
 /** The share of the atlas's scenic miles that a server's route must keep to be called scenic. */

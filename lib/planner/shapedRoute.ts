@@ -5,7 +5,7 @@ import { createRouteLine, lineOf } from '@/lib/geo/routeLine';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { doublesBack, shareOn } from '@/lib/roads/overlap';
 import { mapInSlices } from '@/lib/roads/slices';
-import type { RoadOptions, RoadRoute, Roads } from '@/lib/roads/types';
+import { ALL_OPEN_MONTH, type RoadOptions, type RoadRoute, type Roads } from '@/lib/roads/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
 export interface RouteServices {
@@ -15,8 +15,7 @@ export interface RouteServices {
 
 /** Shared between the legs of a route. */
 const SHAPING_POINTS = 12;
-/** A server knows no seasons, so it is steered as in a month when no road is closed. */
-const SNOWLESS_MONTH = 8;
+
 /** A server's route that keeps less of the wanted one is some other route. */
 const LEAST_FOLLOWED = 0.7;
 /** Routers round the gap between a via and its road. */
@@ -52,8 +51,9 @@ export async function shapedRoute(
   if (!wantedLegs) return null;
   const max = Math.ceil(SHAPING_POINTS / wantedLegs.length);
   const shaping: LatLon[][] = [];
+  // A server knows no seasons, so it is steered as if every road were open.
   for (const leg of wantedLegs)
-    shaping.push(await roads.shapingPoints(leg, { ...options, month: SNOWLESS_MONTH, max }));
+    shaping.push(await roads.shapingPoints(leg, { ...options, month: ALL_OPEN_MONTH, max }));
   const asked = points.flatMap((point, leg) => [point, ...(shaping[leg] ?? [])]);
   if (asked.length === points.length) return null;
 

@@ -83,8 +83,6 @@ export function toForm(trip: Trip): TripForm {
   };
 }
 
-const insertAt = <T>(items: T[], at: number, item: T) => [...items.slice(0, at), item, ...items.slice(at)];
-
 /** Puts the via where it lengthens the drive least. A place that is in the trip already is not added again. */
 export function withVia(form: TripForm, via: PickedSpot): TripForm {
   const { start, vias, destination, isRoundTrip, viasHome } = form;
@@ -97,8 +95,8 @@ export function withVia(form: TripForm, via: PickedSpot): TripForm {
   );
   const leg = leastIndex(addedM) ?? 0;
   return leg <= vias.length
-    ? { ...form, vias: insertAt(vias, leg, via) }
-    : { ...form, viasHome: insertAt(viasHome, leg - vias.length - 1, via) };
+    ? { ...form, vias: vias.toSpliced(leg, 0, via) }
+    : { ...form, viasHome: viasHome.toSpliced(leg - vias.length - 1, 0, via) };
 }
 
 export function withoutVia(form: TripForm, via: PickedSpot): TripForm {
@@ -111,11 +109,7 @@ export function withViaMoved(form: TripForm, via: PickedSpot, step: -1 | 1): Tri
   const order = form.isRoundTrip ? [...form.vias, null, ...form.viasHome] : form.vias;
   const to = order.indexOf(via) + step;
   if (!order.includes(via) || to < 0 || to >= order.length) return null;
-  const moved = insertAt(
-    order.filter((other) => other !== via),
-    to,
-    via,
-  );
+  const moved = order.filter((other) => other !== via).toSpliced(to, 0, via);
   const turn = form.isRoundTrip ? moved.indexOf(null) : moved.length;
   const spots = moved.filter((spot) => spot !== null);
   return { ...form, vias: spots.slice(0, turn), viasHome: spots.slice(turn) };
@@ -125,8 +119,8 @@ export const swapped = (form: TripForm): TripForm => ({
   ...form,
   start: form.destination,
   destination: form.start,
-  vias: [...form.vias].reverse(),
-  viasHome: [...form.viasHome].reverse(),
+  vias: form.vias.toReversed(),
+  viasHome: form.viasHome.toReversed(),
 });
 
 /** Without a way home, its vias join the way out. */

@@ -21,7 +21,7 @@ interface Entry {
  * Quests on the device. Every edit is one write, and routes are written before their Quest and removed
  * after it, so a kill never leaves half of anything. Calls must not overlap.
  */
-export function createArchive(records: Records) {
+export function createQuestArchive(records: Records) {
   const entries = new Map<string, Entry>();
 
   function entryOf(id: string): Entry {

@@ -1,3 +1,5 @@
+import { max } from 'd3-array';
+
 import type { Plan } from '@/lib/planner/plan';
 import { succeeds } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
@@ -72,7 +74,7 @@ export function createLifecycle(
       const all = await queue.add(archive.readAll);
       store.setState({ all: all.sort((a, b) => b.createdAt - a.createdAt) });
       // A kill may have come between storing a Quest and charging for it.
-      await unlock.recordFreeStart(all.reduce((most, { freeStart }) => Math.max(most, freeStart ?? 0), 0));
+      await unlock.recordFreeStart(max(all, ({ freeStart }) => freeStart) ?? 0);
       // Nothing says that these were replaced, so they are kept.
       for (const { id } of activeQuests().slice(1)) await quests.edit(id, { status: 'saved' });
     },

@@ -1,18 +1,9 @@
 import { sort } from 'd3-array';
 
-import { isolate } from '@/lib/format/text';
+import { isolate, shorten } from '@/lib/format/text';
 import { farEnd, isLoop, type Trip } from '@/lib/planner/trip';
 
 import { MAX_QUEST_NAME } from './types';
-
-/** Cuts the text to this length, its ellipsis included, and never inside a character. */
-export const shorten = (text: string, length: number) =>
-  text.length <= length
-    ? text
-    : `${text
-        .slice(0, length - 1)
-        .replace(/[\ud800-\udbff]$/, '')
-        .trimEnd()}…`;
 
 const join = (labels: readonly string[]) => labels.map(isolate).join(' → ');
 

@@ -4,7 +4,8 @@ import { segmentAt } from '@/lib/discovery/filter';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
-import type { Place, Route } from '@/lib/places/types';
+import type { PlaceInState } from '@/lib/places/target';
+import type { Route } from '@/lib/places/types';
 
 import type { Quest, Stop } from './types';
 
@@ -16,7 +17,7 @@ const movedToPass = (place: MeasuredPlace, alongRouteM: number, routeDistanceM: 
 
 /** Measures the place against the route. Where that passes it more than once, the lowest `cost` decides. */
 export function measureOnPass(
-  place: Place & { state: string | null },
+  place: PlaceInState,
   route: Route,
   cost: (alongM: number) => number,
 ): MeasuredPlace {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { succeeds, type Records } from '@/lib/storage/records';
 
-import { createArchive } from './archive';
+import { createQuestArchive } from './archive';
 import type { OpenQuest, Quest } from './types';
 import type { UndoStep } from './undo';
 
@@ -18,7 +18,7 @@ export interface QuestsState {
 /** The Quests in memory, and the two ways in which a change reaches the device. */
 export function createQuestStore(records: Records) {
   const store = createStore<QuestsState>(() => ({ all: [], open: null, undoSteps: [] }));
-  const archive = createArchive(records);
+  const archive = createQuestArchive(records);
   // Each task looks its Quest up when its turn comes, so nothing is written for one that has gone.
   const queue = new PQueue({ concurrency: 1 });
   const find = (id: string) => store.getState().all.find((quest) => quest.id === id);

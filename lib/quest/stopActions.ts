@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import { lineOf } from '@/lib/geo/routeLine';
-import type { Place } from '@/lib/places/types';
+import type { PlaceInState } from '@/lib/places/target';
 
 import { onPass, otherPass, passBetween } from './passes';
 import type { QuestRoutes } from './questRoutes';
@@ -79,7 +79,7 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
     unplacedStopIds,
 
     /** For any other place, and for a Quest that is not open. */
-    async measureAndAddStop(id: string, place: Place & { state: string | null }): Promise<AddOutcome> {
+    async measureAndAddStop(id: string, place: PlaceInState): Promise<AddOutcome> {
       const quest = findEditable(id);
       if (!quest) return 'closed';
       const routes = await routesOf(quest).catch(() => []);

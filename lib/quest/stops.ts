@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { MeasuredPlace } from '@/lib/discovery/types';
 import { countOf } from '@/lib/format/text';
 import { isOutdoors } from '@/lib/places/place';
@@ -22,8 +24,7 @@ export function insertByRoute(stops: readonly Stop[], stop: Stop): Stop[] {
   return stops.toSpliced(previous + 1, 0, stop);
 }
 
-export const sortByRoute = (stops: readonly Stop[]) =>
-  [...stops].sort((a, b) => a.place.alongRouteM - b.place.alongRouteM);
+export const sortByRoute = (stops: readonly Stop[]) => sort(stops, ({ place }) => place.alongRouteM);
 
 export const isInRouteOrder = (stops: readonly Stop[]) =>
   sortByRoute(stops).every((stop, index) => stop === stops[index]);

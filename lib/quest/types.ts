@@ -12,7 +12,7 @@ const MOST_STORED_ROUTES = 20;
 export const MAX_STOPS = 300;
 export const MAX_STOP_NOTE = 500;
 
-const scope = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
+export const scopeFields = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 
 export const measuredPlaceSchema = placeSchema.extend({
   offRouteM: z.number(),
@@ -52,7 +52,7 @@ const layoutSchema = z.object({
 
 /** All that a list needs. Routes and findings are large, so they are stored apart. */
 export const questSchema = z.object({
-  ...scope,
+  ...scopeFields,
   id: z.string(),
   name: z.string(),
   status: z.enum(['draft', 'active', 'saved', 'completed']),

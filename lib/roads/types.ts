@@ -2,6 +2,11 @@ import type { LatLon, Position } from '../geo/point';
 import type { RouteLine } from '../geo/routeLine';
 
 export const MAX_VIAS = 10;
+export const MAX_ROUTES = 3;
+/** The longest route that a server or a file may give. */
+export const MAX_ROUTE_M = 10_000_000;
+/** No seasonal road is closed in August. */
+export const ALL_OPEN_MONTH = 8;
 
 export interface RoadOptions {
   /** The month of the drive, 1 to 12. It decides which seasonal roads are avoided. */

@@ -2,7 +2,7 @@ import { failureKindOf } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
 
 import { readQuery } from './query';
-import { isSamePlace } from './results';
+import { isSameResult } from './results';
 import type { Search } from './search';
 
 /** The one place that the text means, for callers that cannot offer a list. It throws rather than guess. */
@@ -18,7 +18,7 @@ export async function bestMatch(search: Search, text: string): Promise<SearchRes
   let hint = first ? ` Did you mean ${[first.name, first.state ?? first.country].join(', ')}?` : '';
   try {
     const answers = await search.askServer(query);
-    const isAgreed = own && fit === 'whole' && answers.some((answer) => isSamePlace(own, answer));
+    const isAgreed = own && fit === 'whole' && answers.some((answer) => isSameResult(own, answer));
     if (answers[0] && !isAgreed) return answers[0];
   } catch (error) {
     if (failureKindOf(error) !== 'noServer' && !own) throw error;

@@ -5,7 +5,7 @@ import { placeSchema } from '@/lib/places/placeSchema';
 import type { SearchResult } from '@/lib/places/types';
 import type { RecordKey } from '@/lib/storage/recordKey';
 
-import { isSamePlace, withoutTwins } from './results';
+import { isSameResult, withoutTwins } from './results';
 import { wordsOf } from './spelling';
 
 const MAX_RECENTS = 8;
@@ -42,6 +42,6 @@ export function withMatchingRecents(
   const spaced = (words: string) => ` ${wordsOf(words).join(' ')}`;
   const matching = recents
     .filter(({ name, state }) => spaced(`${name} ${state ?? ''}`).includes(spaced(text)))
-    .map((recent) => results.find((result) => isSamePlace(result, recent)) ?? recent);
+    .map((recent) => results.find((result) => isSameResult(result, recent)) ?? recent);
   return withoutTwins([...results.slice(0, isWhole ? 1 : 0), ...matching, ...results]);
 }

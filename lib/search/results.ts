@@ -1,4 +1,4 @@
-import { joinFacts } from '@/lib/format/text';
+import { joinFacts, joinWithCommas } from '@/lib/format/text';
 import { distanceM } from '@/lib/geo/point';
 import { cautionOf } from '@/lib/places/facts';
 import type { SearchResult, Spot } from '@/lib/places/types';
@@ -23,7 +23,7 @@ function twinReachM(a: SearchResult, b: SearchResult): number {
     : SAME_FEATURE_M;
 }
 
-export function isSamePlace(a: SearchResult, b: SearchResult): boolean {
+export function isSameResult(a: SearchResult, b: SearchResult): boolean {
   if (a.id === b.id) return true;
   // Kansas City and Texarkana each have a namesake across the street.
   if (a.category === null && a.state && b.state && a.state !== b.state) return false;
@@ -35,7 +35,7 @@ export function withoutTwins(results: readonly SearchResult[], limit = Infinity)
   const kept: SearchResult[] = [];
   for (const result of results) {
     if (kept.length === limit) break;
-    if (!kept.some((other) => isSamePlace(other, result))) kept.push(result);
+    if (!kept.some((other) => isSameResult(other, result))) kept.push(result);
   }
   return kept;
 }
@@ -43,7 +43,7 @@ export function withoutTwins(results: readonly SearchResult[], limit = Infinity)
 /** "Town · Wayne County, Utah" */
 export function describeResult(result: SearchResult): string {
   const { kind, name, locality, state, country } = result;
-  const where = [locality !== name && locality, state, country].filter(Boolean).join(', ');
+  const where = joinWithCommas(locality !== name && locality, state, country);
   return joinFacts(cautionOf(result), kind, where);
 }
 

@@ -10,7 +10,7 @@ import { searchName, searchParts, type Matcher } from './nameSearch';
 import { landmarkTown } from './nearbyTowns';
 import { readPlusCode, type Query } from './query';
 import { allRegions, regionNamed } from './regions';
-import { isSamePlace, withoutTwins } from './results';
+import { isSameResult, withoutTwins } from './results';
 import { findZip, GATEWAY_FAME, townKeys, townLetters } from './townList';
 import { matchTowns } from './townMatches';
 
@@ -115,12 +115,12 @@ export async function loadSuggestions(guide: Guide): Promise<Suggest> {
  */
 export function joinAnswers({ results, fit }: Suggestions, answers: readonly SearchResult[]): SearchResult[] {
   if (answers.length === 0) return results;
-  const twinOf = (place: SearchResult) => answers.find((answer) => isSamePlace(place, answer));
+  const twinOf = (place: SearchResult) => answers.find((answer) => isSameResult(place, answer));
   const own = results.map((place): SearchResult => {
     const twin = place.source === 'guide' && twinOf(place);
     return twin ? { ...place, source: 'guide+osm', tags: twin.tags } : place;
   });
-  const theirs = answers.map((answer) => own.find((place) => isSamePlace(place, answer)) ?? answer);
+  const theirs = answers.map((answer) => own.find((place) => isSameResult(place, answer)) ?? answer);
   return withoutTwins([
     ...(fit === 'whole' ? own.slice(0, 1) : []),
     ...theirs,

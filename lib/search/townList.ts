@@ -33,7 +33,7 @@ export const GATEWAY_FAME = 100_000;
 const HAMLET_FAME = 200;
 const CITY_POPULATION = 50_000;
 
-export const cellOf = ({ lat, lon }: LatLon) => `${Math.floor(lat)},${Math.floor(lon)}`;
+export const degreeCellOf = ({ lat, lon }: LatLon) => `${Math.floor(lat)},${Math.floor(lon)}`;
 
 // Required on first use, to keep the list out of the app's launch.
 const file = () => require('./towns.json') as TownsFile;
@@ -89,7 +89,7 @@ const byLatitude = bisector((reference: string) => degreesIn(rowAt(reference).sp
 export function townsWithin([west, south, east, north]: Bounds): Town[] {
   const degrees = (from: number, to: number) => range(Math.floor(from), Math.floor(to) + 1);
   return cross(degrees(south, north), degrees(west, east))
-    .map(([lat, lon]) => split(file().cells[cellOf({ lat, lon })]))
+    .map(([lat, lon]) => split(file().cells[degreeCellOf({ lat, lon })]))
     .flatMap((cell) => cell.slice(byLatitude.left(cell, south), byLatitude.right(cell, north)))
     .map(rowAt)
     .filter((row) => {

@@ -5,11 +5,11 @@ import { encodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
 import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
+import { MAX_ROUTE_M } from '@/lib/roads/types';
 
 import { FileRefusal } from './fileRefusal';
 import type { FilePoint, FileShape, GeoFile } from './geoFile';
 
-const MAX_ROUTE_M = 10_000_000;
 const MAX_LINES = 500;
 /** One day's track ends at the motel, and the next begins a few streets away. */
 const TOUCHING_M = 2000;

@@ -2,7 +2,7 @@ import { greatest, greatestIndex } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { targetOf } from '@/lib/places/target';
-import { countOf } from '@/lib/format/text';
+import { countOf, shorten } from '@/lib/format/text';
 import { latLonText } from '@/lib/geo/coordinatesText';
 import { distanceM, toPosition, type LatLon } from '@/lib/geo/point';
 import { createRouteLine } from '@/lib/geo/routeLine';
@@ -11,7 +11,7 @@ import type { Spot } from '@/lib/places/types';
 import type { PlannedStop, PlanSource } from '@/lib/planner/plan';
 import { isLoop } from '@/lib/planner/trip';
 import { CURRENT_LOCATION } from '@/lib/position/currentLocation';
-import { defaultName, shorten } from '@/lib/quest/name';
+import { defaultName } from '@/lib/quest/name';
 import { MAX_QUEST_NAME, MAX_STOP_NOTE, MAX_STOPS } from '@/lib/quest/types';
 import { MAX_VIAS } from '@/lib/roads/types';
 import { landmarkTown } from '@/lib/search/nearbyTowns';

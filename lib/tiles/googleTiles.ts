@@ -2,7 +2,7 @@ import axios, { isAxiosError } from 'axios';
 import { z, ZodError } from 'zod';
 
 import type { Bounds } from '@/lib/geo/point';
-import type { Records } from '@/lib/storage/records';
+import { succeeds, type Records } from '@/lib/storage/records';
 import type { Clock } from '@/lib/time/clock';
 
 export const GOOGLE_TILES_URL = 'https://tile.googleapis.com';
@@ -87,16 +87,13 @@ export function createGoogleTiles({ key, headers, clock, records, url = GOOGLE_T
 
   /** Tries a tile on the equator, which says nothing of the user; another each time, so that no cache answers. */
   const servesTiles = ({ tileUrl }: BaseMap) =>
-    axios
-      .get(tileUrl.replace('{z}/{x}/{y}', `10/${probes++ % 1024}/512`), {
+    succeeds(
+      axios.get(tileUrl.replace('{z}/{x}/{y}', `10/${probes++ % 1024}/512`), {
         timeout: TIMEOUT_MS,
         headers,
         responseType: 'arraybuffer',
-      })
-      .then(
-        () => true,
-        () => false,
-      );
+      }),
+    );
 
   return {
     latest: () => latest,

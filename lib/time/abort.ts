@@ -1,5 +1,5 @@
 /** React Native's signals have neither `reason` nor `throwIfAborted`. */
-export const abortError = () => Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+const abortError = () => Object.assign(new Error('Cancelled'), { name: 'AbortError' });
 
 export const isAbort = (error: unknown) => (error as Error | undefined)?.name === 'AbortError';
 

@@ -2,8 +2,8 @@ import { pairs, sum } from 'd3-array';
 
 import { distanceM } from '@/lib/geo/point';
 import { isUsable } from '@/lib/hike/fixes';
+import { canReach, TOP_SPEED_M_PER_S } from '@/lib/hike/outliers';
 import { elapsedSeconds } from '@/lib/hike/spans';
-import { canReach, TOP_SPEED_M_PER_S } from '@/lib/hike/strays';
 import { createTrack } from '@/lib/hike/track';
 import type { Fix, Span } from '@/lib/hike/types';
 

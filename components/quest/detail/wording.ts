@@ -1,6 +1,6 @@
 import { formatAhead, formatClock } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
-import { formatMinutes } from '@/lib/format/time';
+import { formatDriveMinutes, formatMinutes } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
 import { AT_STOP_M } from '@/lib/itinerary/standing';
 import type { LegTimes, TimedLeg } from '@/lib/itinerary/types';
@@ -9,7 +9,7 @@ import type { LegTimes, TimedLeg } from '@/lib/itinerary/types';
 export function describeLeg({ durationS, distanceM, times }: TimedLeg, units: UnitSystem): string {
   const changeS = times?.clockChangeS ?? 0;
   return joinFacts(
-    formatMinutes(Math.max(60, durationS)),
+    formatDriveMinutes(durationS),
     formatWholeDistance(distanceM, units),
     changeS !== 0 && `clocks go ${changeS > 0 ? 'forward' : 'back'} ${formatMinutes(Math.abs(changeS))}`,
   );

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import { distanceM, type LatLon } from '@/lib/geo/point';
 import { stemOf } from '@/lib/places/names';
 import type { AccessPoint, Feature } from '@/lib/places/types';
@@ -45,5 +47,5 @@ export function chooseAccess(elements: Element[], place: Place): AccessPoint | n
 
   const cost = (point: AccessPoint) =>
     distanceM(point, place) - (point.kind === 'trailhead' ? TRAILHEAD_BONUS_M : 0);
-  return best.sort((a, b) => cost(a) - cost(b))[0] ?? null;
+  return least(best, cost) ?? null;
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { joinWithCommas, wellFormed } from '@/lib/format/text';
 import { wrapLon, type LatLon } from '@/lib/geo/point';
 import { spokenStateName } from '@/lib/geo/stateNames';
 import type { PlaceService, SearchResult, Tags } from '@/lib/places/types';
-import { wellFormed } from '@/lib/places/wellFormed';
 
 import { kindOf, taggedKind } from './kinds';
 import type { RateLimitedClient } from './rateLimitedClient';
@@ -83,7 +83,7 @@ function toResult(hit: Hit, all: Hit[]): SearchResult {
     category: kindOf({ ...tags, name })?.category ?? null,
     source: 'osm',
     state: stateIn(address),
-    locality: [street, town].filter(Boolean).join(', ') || undefined,
+    locality: joinWithCommas(street, town) || undefined,
     country: address.country_code === 'us' ? undefined : address.country,
     lat,
     lon,

@@ -1,3 +1,4 @@
+import { rollups, sort, sum } from 'd3-array';
 import { z } from 'zod';
 
 import { lonLatText } from '@/lib/geo/coordinatesText';
@@ -6,13 +7,12 @@ import { decodePath } from '@/lib/geo/polyline';
 import { ServiceFailure } from '@/lib/places/failure';
 import { plainRoute } from '@/lib/places/route';
 import type { PlaceService, Route } from '@/lib/places/types';
+import { MAX_ROUTE_M, MAX_ROUTES } from '@/lib/roads/types';
 import { forEachInSlices } from '@/lib/time/clock';
 
 import type { RateLimitedClient } from './rateLimitedClient';
 import { busy, check, readJson, type Reply } from './replies';
 
-const MAX_ROUTES = 3;
-const MAX_ROUTE_M = 10_000_000;
 const ROADS_NAMED = 2;
 const LENGTH_SLACK = { share: 0.05, metres: 100 };
 /** The public server answers `InvalidOptions` to a point at 0,0. */
@@ -44,13 +44,13 @@ const routesSchema = z.object({
 
 /** The roads that carry most of the drive, in driving order. */
 function mainRoads(steps: z.infer<typeof stepSchema>[]): string[] {
-  const lengths = new Map<string, number>();
-  for (const { ref, name, distance } of steps) {
-    const road = ref?.split(';')[0]?.trim() || name;
-    if (road) lengths.set(road, (lengths.get(road) ?? 0) + distance);
-  }
-  const longest = new Map([...lengths].sort((a, b) => b[1] - a[1]).slice(0, ROADS_NAMED));
-  return [...lengths.keys()].filter((road) => longest.has(road));
+  const lengths = rollups(
+    steps,
+    (part) => sum(part, ({ distance }) => distance),
+    ({ ref, name }) => ref?.split(';')[0]?.trim() || name || '',
+  ).filter(([road]) => road);
+  const longest = sort(lengths, ([, metres]) => -metres).slice(0, ROADS_NAMED);
+  return lengths.filter((entry) => longest.includes(entry)).map(([road]) => road);
 }
 
 /** A damaged polyline still decodes, to a line that leaves the globe or is not as long as the route. */

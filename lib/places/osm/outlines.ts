@@ -29,9 +29,11 @@ const lanesOf = (cells: readonly number[]): Run[] =>
 function stacksOf(runs: Run[], maxBoxCells: number): Stack[] {
   const stacks: Stack[] = [];
   for (const run of runs) {
-    const stack = stacks.find(({ runs: held, last, from, to }) => {
+    const stack = stacks.find(({ runs: stacked, last, from, to }) => {
       const touches = last.lane === run.lane - 1 && last.from < run.to && run.from < last.to;
-      return touches && (held.length + 1) * (Math.max(to, run.to) - Math.min(from, run.from)) < maxBoxCells;
+      return (
+        touches && (stacked.length + 1) * (Math.max(to, run.to) - Math.min(from, run.from)) < maxBoxCells
+      );
     });
     if (!stack) {
       stacks.push({ runs: [run], last: run, from: run.from, to: run.to });

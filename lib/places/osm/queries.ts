@@ -65,7 +65,7 @@ function exactSelectors(kinds: Kind[], area: string): string[] {
 
 /** One statement for each element type. Keys and values cross-multiply, so the phone drops the strays. */
 function regexSelectors(kinds: Kind[], area: string): string[] {
-  const heldAlready = KINDS.filter((kind) => kind.isHighlight && !kinds.includes(kind));
+  const askedSeparately = KINDS.filter((kind) => kind.isHighlight && !kinds.includes(kind));
   return ELEMENT_TYPES.flatMap((type) => {
     const wanted = kinds.filter(({ types }) => types.includes(type));
     if (wanted.length === 0) return [];
@@ -76,7 +76,10 @@ function regexSelectors(kinds: Kind[], area: string): string[] {
         '==',
       ),
     ].join('||');
-    const unwanted = [...tagTests(heldAlready, '!='), ...NOT_LAKES.map((water) => `t["water"]!="${water}"`)];
+    const unwanted = [
+      ...tagTests(askedSeparately, '!='),
+      ...NOT_LAKES.map((water) => `t["water"]!="${water}"`),
+    ];
     return `${type}${anyOf(wanted)}${area}(if:(${named})&&${unwanted.join('&&')});`;
   });
 }

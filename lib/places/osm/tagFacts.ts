@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { wellFormed } from '@/lib/format/text';
 import { formatDistance, formatHeight, METRES_PER_FOOT, type UnitSystem } from '@/lib/format/units';
 import type { Fact, Tags } from '@/lib/places/types';
-import { wellFormed } from '@/lib/places/wellFormed';
 
 import { readConditions } from './conditions';
 

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import { isFiltering, isWithin } from '@/lib/discovery/filter';
-import { RANGES, type Query, type RangeMiles } from '@/lib/discovery/types';
+import type { Query, RangeMiles } from '@/lib/discovery/types';
 import { CATEGORIES } from '@/lib/places/types';
 
 import { FINDINGS_MIGRATIONS } from '../migrations';
-import { measuredPlaceSchema } from '../types';
+import { measuredPlaceSchema, scopeFields } from '../types';
 
-const scopeFields = { rangeMiles: z.literal(RANGES), categories: z.array(z.enum(CATEGORIES)).min(1) };
 const placesSchema = z.array(measuredPlaceSchema.extend({ category: z.enum(CATEGORIES) }));
 
 const listSchema = z.object({

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { themedStyles, Placeholder } from '@/components/ui';
 
 /** Shows loading blocks for one frame, so that a tap starts its transition before the screen is built. */
-export function Arriving({ children }: { children: ReactNode }) {
+export function DeferredScreen({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [hasPainted, setHasPainted] = useState(false);
   useEffect(() => {
