@@ -7,6 +7,7 @@ import type { Guide } from '@/lib/places/atlas/guide';
 import { createParking } from '@/lib/places/parking';
 import { followServers, type CreatePlaceService } from '@/lib/places/serverChoice';
 import type { Servers } from '@/lib/places/types';
+import { keepForm } from '@/lib/planner/keptForm';
 import { createPlanner } from '@/lib/planner/planner';
 import { createPosition } from '@/lib/position/position';
 import type { DeviceLocation } from '@/lib/position/types';
@@ -63,7 +64,7 @@ export function createApp(ports: Ports) {
   const explore = createExplore({ ...shared, repository });
   const directions = createDirections(shared);
   let loading: Promise<void> | undefined;
-  const unloaded = [settings, unlock, quests, hikes];
+  const unloaded = [settings, unlock, quests, hikes, keepForm({ ...shared, planner })];
 
   /** After a failure it goes on from the store that failed, so that none is loaded twice. */
   async function load() {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { RangeMiles } from '@/lib/discovery/types';
+import type { RangeMiles, Scope } from '@/lib/discovery/types';
 import { formatDay, monthOf } from '@/lib/format/time';
 import type { ServerChoice } from '@/lib/places/serverChoice';
 import { CATEGORIES, type Category, type Route, type Spot } from '@/lib/places/types';
@@ -143,6 +143,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
       given = source.route ? { route: source.route, trip: JSON.stringify(toTrip(form)) } : null;
       editVias({ ...NO_ROUTES, ...form, stops, name, prefersScenic, categories, rangeMiles, startDate });
     },
+    restore: (form: RouteRequest & Scope) => editVias(form),
     setStart: (start: PickedSpot) => setEnd({ start }),
     setDestination: (destination: PickedSpot) => setEnd({ destination }),
     startFromHere(position: Spot) {
