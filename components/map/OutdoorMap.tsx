@@ -45,6 +45,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
     height,
     topInset: topInset ?? statusBar + space.md + size.target,
     middleTopInset: hasTopBar ? undefined : (topInset ?? statusBar + space.lg),
+    cornerButtons: props.cornerButtons,
     bottomInset: bottomInset ?? 0,
     leftInset: hasSidePanel ? SIDE_PANEL.left + SIDE_PANEL.width : 0,
   };

@@ -5,6 +5,7 @@ import type { Position } from '@/lib/geo/point';
 
 import { fitCamera, type CameraView, type Frame } from './camera';
 import { ringOutline } from './ring';
+import { trayHeights } from './snapPoints';
 
 const PHONE: Frame = { width: 390, height: 844, topInset: 47, bottomInset: 490, leftInset: 0 };
 
@@ -80,4 +81,24 @@ test('a side panel wider than the map, as while a window widens, still gives a v
   const frame = { width: 390, height: 844, topInset: 56, bottomInset: 0, leftInset: 412 };
   const { center, zoom } = fitCamera([], frame, 14);
   expect([...center, zoom].map(Number.isFinite)).toEqual([true, true, true]);
+});
+
+test('a drive that rises between the buttons keeps clear of a second one in the corner', () => {
+  const frame = { width: 375, height: 160, topInset: 56, middleTopInset: 16, bottomInset: 0, leftInset: 0 };
+  const ends: Position[] = [
+    [-115.1, 36.2],
+    [-110, 37.9],
+  ];
+  const { x, y } = onScreen(ends[1]!, fitCamera(ends, { ...frame, cornerButtons: 2 }, 14), frame);
+  const [buttonsLeft, buttonsBottom, pinAndAStepAside] = [375 - 108, 56, 13 + 26];
+  expect(x + pinAndAStepAside < buttonsLeft || y - 13 > buttonsBottom).toBe(true);
+});
+
+test("Explore's ring is at least 120 points wide on the smallest phone", () => {
+  const height = 568 - 74;
+  const frame = { width: 320, height, topInset: 64, bottomInset: trayHeights(height, 0)[1], leftInset: 0 };
+  const ring = { centre: { lat: 35.6, lon: -82.55 }, radiusM: 24_140 };
+  const view = fitCamera(ring, frame, 14);
+  const [left, right] = extent(ringOutline(ring), (position) => onScreen(position, view, frame).x);
+  expect(right! - left!).toBeGreaterThan(120);
 });

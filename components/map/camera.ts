@@ -21,6 +21,8 @@ export interface Frame {
   leftInset: number;
   /** Where the controls stand only in the corners, what is hidden between them. */
   middleTopInset?: number;
+  /** How many buttons stand side by side in the top right corner. */
+  cornerButtons?: number;
 }
 
 /** Room for a pin, and for its name beneath it. On a large map it grows to a share of each side. */
@@ -28,6 +30,7 @@ const PIN_MARGIN = { top: 22, side: 44, bottom: 46, share: 0.09 };
 const RING_MARGIN = { top: 8, side: 8, bottom: 8, share: 0 };
 /** A corner's button, with its margins. */
 const CORNER = 64;
+const NEXT_BUTTON = 52;
 const UNITED_STATES: Position[] = [
   [-124.7, 25],
   [-67, 49],
@@ -51,7 +54,7 @@ export function fitCamera(target: Path | MapRing, frame: Frame, closestZoom: num
   const between = {
     ...below,
     left: Math.max(below.left, CORNER),
-    right: below.right - CORNER,
+    right: below.right - CORNER - NEXT_BUTTON * ((frame.cornerButtons ?? 1) - 1),
     top: Math.min(below.top, frame.middleTopInset ?? below.top),
   };
   const isRing = 'radiusM' in target;

@@ -96,7 +96,10 @@ export function pinPoints(
 ) {
   const fixed = [
     ...vias.map((via) => ({ ...via, kind: 'via', mark: '' })),
-    ...(destination ? [{ ...destination, kind: 'end', mark: 'B' }] : []),
+    // A loop's two ends would print over each other.
+    ...(destination && !(start && distanceM(start, destination) < LEAST_GAP_M)
+      ? [{ ...destination, kind: 'end', mark: 'B' }]
+      : []),
     ...(start ? [{ ...start, kind: 'end', mark: 'A' }] : []),
   ];
   const [west, , east] = boundsOf([...fixed, ...stops].map(toPosition));
@@ -112,7 +115,8 @@ export function pinPoints(
     }),
   );
 
-  const { spots, areSmall } = spreadStops(stops.map(toPosition), fixed.map(toPosition), zoom);
+  const ends = fixed.filter(({ kind }) => kind === 'end').map(toPosition);
+  const { spots, areSmall } = spreadStops(stops.map(toPosition), ends, zoom);
   stops.forEach((stop, index) => {
     const [spot, position] = [spots[index]!, toPosition(stop)];
     const isMoved = String(spot) !== String(position);

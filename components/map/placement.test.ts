@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import type { Position } from '@/lib/geo/point';
-import { pointsBetween, project } from '@/lib/tiles/mercator';
+import { pointsBetween, project, unproject } from '@/lib/tiles/mercator';
 
+import { pinPoints } from './features';
 import { routeLabelSpots, runsUpright } from './placement';
 import { PIN_SIZES, spreadStops } from './spreadStops';
 
@@ -61,4 +62,23 @@ test("a route's label lies where it runs alone", () => {
 
 test("a single route's label lies halfway", () => {
   expect(routeLabelSpots([[START, END]])[0]![0]).toBeCloseTo(-120);
+});
+
+test('stops just south of the start are not thrown north of it to spare its name', () => {
+  const south = (points: number) => unproject({ ...project(START, 4), y: project(START, 4).y + points }, 4);
+  const { spots } = spreadStops([south(26), south(28)], [START], 4);
+  expect(project(spots[1]!, 4).y).toBeGreaterThan(project(START, 4).y + 20);
+  expect(pointsBetween(project(spots[1]!, 4), project(south(28), 4))).toBeLessThan(PIN_SIZES.stop + 3);
+});
+
+test('a loop has one end, and a stop at a via keeps its position', () => {
+  const [home, turn] = [START, END].map(([lon, lat]) => ({ lon, lat, label: 'Town' }));
+  const stops = [{ ...turn!, id: 'falls', name: 'Falls' }];
+  const trip = { start: home, destination: home, vias: [turn!], stops };
+  const { features } = pinPoints({ ...trip, selectedPlace: undefined, centre: undefined }, 7);
+  expect(features.map(({ properties, geometry }) => [properties!.mark, geometry])).toMatchObject([
+    ['', { coordinates: END }],
+    ['A', { coordinates: START }],
+    ['1', { coordinates: END }],
+  ]);
 });

@@ -13,13 +13,16 @@ const STEPS_PER_DISC = 3;
 /** Around a pin, the circle that a stop's middle must keep out of. */
 type Room = ScreenPoint & { radius: number };
 
+const isFree = (rooms: Room[], { x, y }: ScreenPoint) =>
+  rooms.every((room) => (room.x - x) ** 2 + (room.y - y) ** 2 >= room.radius ** 2);
+
 /** The stops that can keep their positions, the earlier first. */
 function settle(stops: ScreenPoint[], fixed: ScreenPoint[], size: number) {
   const rooms = fixed.map(({ x, y }): Room => ({ x, y, radius: (size + PIN_SIZES.fixed) / 2 }));
   const stays = stops.map(({ x, y }) => {
-    const isFree = rooms.every((room) => (room.x - x) ** 2 + (room.y - y) ** 2 >= room.radius ** 2);
-    if (isFree) rooms.push({ x, y, radius: size });
-    return isFree;
+    const hasRoom = isFree(rooms, { x, y });
+    if (hasRoom) rooms.push({ x, y, radius: size });
+    return hasRoom;
   });
   return { size, rooms, stays };
 }
@@ -58,17 +61,23 @@ function createLattice(rooms: Room[], size: number) {
   };
 }
 
-/** Where to draw each stop so that none covers another or a fixed pin. One that has room keeps its own position. */
-export function spreadStops(stops: Path, fixed: Path, zoom: number) {
+/** A stop that steps aside keeps off the name beneath a pin, unless stops lie there anyway and the name moves. */
+function roomForName({ x, y }: ScreenPoint, stops: ScreenPoint[], size: number): Room[] {
+  const rooms = [-20, 0, 20].map((across) => ({ x: x + across, y: y + 24, radius: size / 2 + 15 }));
+  return stops.some((stop) => stop.y > y + size / 4 && !isFree(rooms, stop)) ? [] : rooms;
+}
+
+/**
+ * Where to draw each stop so that none covers another or an end. One that has room keeps its own position.
+ * A via is only a dot on the route, which a stop may cover.
+ */
+export function spreadStops(stops: Path, ends: Path, zoom: number) {
   const onScreen = (path: Path) => path.map((position) => project(position, zoom));
-  const [points, pins] = [onScreen(stops), onScreen(fixed)];
+  const [points, pins] = [onScreen(stops), onScreen(ends)];
   const full = settle(points, pins, PIN_SIZES.stop);
   const areSmall = full.stays.filter((stays) => !stays).length > MOST_MOVED;
   const { size, rooms, stays } = areSmall ? settle(points, pins, PIN_SIZES.smallStop) : full;
-  // The start and the destination have their names beneath them.
-  const names = pins.flatMap(({ x, y }) =>
-    [-20, 0, 20].map((across) => ({ x: x + across, y: y + 24, radius: size / 2 + 15 })),
-  );
+  const names = pins.flatMap((pin) => roomForName(pin, points, size));
   const nearestFree = createLattice([...rooms, ...names], size);
   return {
     areSmall,

@@ -55,6 +55,8 @@ export interface OutdoorMapProps {
   topInset?: number;
   /** Something stands between the corner buttons too, so a route may not rise there. */
   hasTopBar?: boolean;
+  /** In the top right corner, where there are more than one. */
+  cornerButtons?: number;
   /** What `MapTray` reports. Give it only with a tray: in a wide window it makes room for the side panel. */
   bottomInset?: number;
   /** A tap that met no pin, with the ground that the finger covered around it. */

@@ -39,6 +39,7 @@ export function QuestMap({ quest, open: { line }, drive, you, height, onOpenStop
       vias={waypoints}
       destination={quest.destination}
       you={you}
+      cornerButtons={2}
       fitTo={camera.fitTo}
       onPressStop={(placeId) => {
         const stop = findStopAt(stops, placeId);
