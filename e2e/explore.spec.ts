@@ -36,7 +36,7 @@ async function visibleMap(page: Page) {
 test('acceptance 3: with no free starts left, Explore shows the upgrade prompt', async ({ page }) => {
   await launch(page, '/explore', { freeQuestStartsUsed: 5 });
   await expect(text(page, 'Explore needs the full version')).toBeVisible();
-  await button(page, 'See the full version').click();
+  await button(page, 'Upgrade').click();
   await expect(button(page, 'Restore purchase')).toBeVisible();
 });
 

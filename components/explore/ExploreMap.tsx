@@ -79,7 +79,8 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
     <OutdoorMap
       {...layers}
       label="Map of nearby places"
-      selectedPlaceId={selectedId}
+      // A town of the same name would otherwise cover the best match.
+      selectedPlaceId={selectedId ?? results?.[0]?.id}
       you={fix}
       topInset={top + space.md + (hasSidePanel ? 0 : size.field)}
       bottomInset={trayHeight}

@@ -11,7 +11,7 @@ export function ExploreScreen() {
   if (isUnlocked || freeStartsLeft > 0) return <Explorer />;
   return (
     <Screen title="Explore">
-      <LockedNotice feature="explore" label="See the full version" />
+      <LockedNotice feature="explore" />
     </Screen>
   );
 }

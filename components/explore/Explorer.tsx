@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
@@ -17,12 +17,16 @@ import { NearbyList } from './NearbyList';
 import { useExplore } from './useExplore';
 import { useIsMapDue } from './useIsMapDue';
 
+/** Room for the words about location, their button and the towns to look around instead. */
+const NOTICE_HEIGHT = 440;
+
 export function Explorer() {
   const { explore } = useApp();
   const { centre } = useExplore('centre');
   const hasSidePanel = useHasSidePanel();
   const isMapDue = useIsMapDue();
   const { scheme } = useTokens();
+  const { fontScale } = useWindowDimensions();
   const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -75,7 +79,12 @@ export function Explorer() {
         />
       )}
       <ExploreControls pannedTo={pannedTo} search={search} />
-      <MapTray ref={tray} header={header} onHeightChange={setTrayHeight}>
+      <MapTray
+        ref={tray}
+        header={header}
+        midHeight={centre || isSearching ? undefined : NOTICE_HEIGHT * fontScale}
+        onHeightChange={setTrayHeight}
+      >
         {isSearching ? (
           <FoundPlaces search={search} selectedId={selectedId} />
         ) : (

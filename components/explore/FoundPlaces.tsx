@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
+import { PlaceRow } from '@/components/search/PlaceRow';
 import { SearchResults } from '@/components/search/SearchResults';
 import type { TextSearch } from '@/components/search/useTextSearch';
-import { ActionButton, IconButton, PlaceRow, themedStyles, useIsCramped, useUnits } from '@/components/ui';
+import { RowButton, themedStyles, useUnits } from '@/components/ui';
 import { formatDistance } from '@/lib/format/units';
 import { distanceM } from '@/lib/geo/point';
 import type { SearchResult } from '@/lib/places/types';
-import { describeResult } from '@/lib/search/results';
 
 export function FoundPlaces({ search, selectedId }: { search: TextSearch; selectedId: string | null }) {
   const styles = useStyles();
@@ -34,10 +34,8 @@ export function FoundPlaces({ search, selectedId }: { search: TextSearch; select
 function FoundRow({ place, isSelected }: { place: SearchResult; isSelected: boolean }) {
   const units = useUnits();
   const { explore, position } = useApp();
-  const isCramped = useIsCramped();
   const you = useStore(position.store, ({ fix }) => fix);
   const awayM = you ? distanceM(you, place) : undefined;
-  const label = `Explore around ${place.name}`;
 
   function lookAround() {
     Keyboard.dismiss();
@@ -46,29 +44,22 @@ function FoundRow({ place, isSelected }: { place: SearchResult; isSelected: bool
 
   return (
     <PlaceRow
-      name={place.name}
-      category={place.category}
+      result={place}
       distance={awayM === undefined ? undefined : `${formatDistance(awayM, units)} away`}
-      detail={describeResult(place)}
       selected={isSelected}
       onPress={() => openPlaceDetail({ place, distanceM: awayM, from: you ?? undefined })}
       action={
-        isCramped ? (
-          <IconButton icon="compass-outline" color="clayInk" label={label} onPress={lookAround} />
-        ) : (
-          <ActionButton
-            kind="outlined"
-            size="small"
-            label="Explore"
-            aria-label={label}
-            onPress={lookAround}
-          />
-        )
+        <RowButton
+          icon="compass-outline"
+          label="Explore"
+          aria-label={`Explore around ${place.name}`}
+          onPress={lookAround}
+        />
       }
     />
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  content: { paddingHorizontal: space.tray, paddingBottom: space.lg, gap: space.sm },
+  content: { paddingHorizontal: space.tray, paddingBottom: space.lg },
 }));

@@ -64,6 +64,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   const list = useRef<FlashListRef<Discovery>>(null);
   const rows = useMemo(() => [...places, ...beyond], [places, beyond]);
   const hasRoads = rows.length === 0 || rows.some(({ detour }) => detour !== null);
+  const crossesStates = rows.some(({ state }) => state !== rows[0]?.state);
 
   const reveal = useEffectEvent((id: string | null) => {
     const index = rows.findIndex((place) => place.id === id);
@@ -78,6 +79,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
     place,
     centre,
     hasRoads,
+    crossesStates,
     hasQuest: questId !== undefined,
     isOpening: place.id === busyId,
     onDirections,

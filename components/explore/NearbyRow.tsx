@@ -23,6 +23,7 @@ interface NearbyRowProps {
   centre: Centre;
   /** False where the atlas has no roads at all, which is said once and not on every row. */
   hasRoads: boolean;
+  crossesStates: boolean;
   /** Whether a Quest is active, to add the place to. */
   hasQuest: boolean;
   isSelected?: boolean;
@@ -31,7 +32,8 @@ interface NearbyRowProps {
 }
 
 export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
-  const { place, reason, centre, hasRoads, hasQuest, isSelected, isOpening, onDirections } = props;
+  const { place, reason, centre, hasRoads, crossesStates, hasQuest, isSelected, isOpening, onDirections } =
+    props;
   const units = useUnits();
   const isCramped = useIsCramped();
   const { quests } = useApp();
@@ -71,6 +73,7 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
     <OutingRow
       {...shared}
       where={joinFacts(where, offRoute)}
+      namesState={crossesStates}
       selected={isSelected}
       action={hasQuest ? both : directions}
     />

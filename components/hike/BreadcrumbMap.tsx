@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MapButton } from '@/components/map/MapButton';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { themedStyles } from '@/components/ui';
-import type { LatLon, Position } from '@/lib/geo/point';
+import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
 
 interface BreadcrumbMapProps {
   lines: readonly (readonly Position[])[] | undefined;
@@ -13,7 +13,8 @@ interface BreadcrumbMapProps {
 
 export function BreadcrumbMap({ lines, you }: BreadcrumbMapProps) {
   const styles = useStyles();
-  const whole = useMemo(() => lines?.flat() ?? [], [lines]);
+  const walked = useMemo(() => lines?.flat() ?? [], [lines]);
+  const whole = useMemo(() => (walked.length === 0 && you ? [toPosition(you)] : walked), [walked, you]);
   // Once the user moves the map, it stops following the hike until asked to.
   const [held, setHeld] = useState<Position[] | null>(null);
   return (

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
+import { usePosition } from '@/components/position/usePosition';
 import { ActionButton, themedStyles, Screen, StatTiles, useUnits } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
@@ -26,6 +27,7 @@ export function HikeRecorderScreen() {
   const isUnlocked = useIsUnlocked();
   const recording = useStore(useApp().hikes.recorder.store, (state) => state.recording);
   const figures = recording?.figures ?? NO_FIGURES;
+  const { fix } = usePosition({ enabled: isUnlocked && !recording });
   useScreenAwake(recording?.hike.status === 'recording');
 
   if (!isUnlocked && !recording) {
@@ -51,7 +53,7 @@ export function HikeRecorderScreen() {
       }
       footer={<RecorderControls status={recording?.hike.status} />}
     >
-      <BreadcrumbMap key={recording?.hike.id} lines={recording?.lines} you={recording?.latest} />
+      <BreadcrumbMap key={recording?.hike.id} lines={recording?.lines} you={recording?.latest ?? fix} />
       <ScrollView style={styles.panel} contentContainerStyle={styles.figures} tabIndex={0}>
         <RecorderNotices />
         <HikeTimer recording={recording} />

@@ -1,7 +1,7 @@
 import { feature, LAKE, WATERFALL } from '@/testing/fakePlaces';
 import { guidePlace } from '@/testing/findAlong';
 
-import { describeRoad, describeTarget, detailsOf, figureOf } from './describePlace';
+import { describeRoad, describeTarget, detailsOf, figureOf, kickerOf } from './describePlace';
 
 const MILE = 1609.34;
 const road = (durationS, more) => ({ source: 'atlas', durationS, distanceM: 14 * MILE, gapM: 0, ...more });
@@ -66,4 +66,12 @@ test('a figure leads only when it is a number, and links stand apart from the fa
     ],
     linked: [{ label: 'Website', value: 'blm.gov', url: 'https://blm.gov/' }],
   });
+});
+
+test.each([
+  ['park', 'National park', 'National park'],
+  ['park', 'Wildlife refuge', 'Park · Wildlife refuge'],
+  ['waterfall', 'Waterfall', 'Waterfall'],
+])('a %s of the kind %s is headed "%s"', (category, kind, kicker) => {
+  expect(kickerOf({ category, kind }).replaceAll('\u00a0', ' ')).toBe(kicker);
 });

@@ -38,8 +38,11 @@ export const ACCESS_KINDS: Record<AccessPoint['kind'], string> = {
 };
 
 /** "Landmark · Natural arch", or "City". */
-export const kickerOf = ({ category, kind }: Place) =>
-  joinFacts(...new Set([category && CATEGORY_LABELS[category].one, kind]));
+/** The category leads only where the kind does not name it already, as "National park" does. */
+export function kickerOf({ category, kind }: Place): string {
+  const group = category && CATEGORY_LABELS[category].one;
+  return joinFacts(group && !kind?.toLowerCase().includes(group.toLowerCase()) && group, kind);
+}
 
 /** "620 ft high". A figure that the map gives in words stays among the facts. */
 export function figureOf(place: Place, units: UnitSystem): string | undefined {

@@ -16,6 +16,8 @@ interface OutingRowProps {
   where: string;
   /** On the road: "in 12 mi". It takes the state's room. */
   ahead?: string;
+  /** False where the whole list lies in one state. */
+  namesState?: boolean;
   selected?: boolean;
   onPress: () => void;
   /** One or two compact buttons at the right. */
@@ -30,6 +32,7 @@ export function OutingRow({
   travel,
   where,
   ahead,
+  namesState = true,
   selected,
   onPress,
   action,
@@ -56,19 +59,20 @@ export function OutingRow({
         >
           <CategoryTile category={category} size={isCramped ? 28 : 36} />
           <View style={styles.words}>
-            <View style={styles.title}>
-              <Type variant="rowHead" numberOfLines={isCramped ? 4 : 2} style={styles.name}>
-                {name}
-              </Type>
+            <Type variant="rowHead" numberOfLines={isCramped ? 4 : 2}>
+              {name}
+              {tier && '\u00a0'}
               <TierMark tier={guide?.tier} />
-            </View>
+            </Type>
             <Type variant="caption" color="inkSoft">
               {time !== '' && (
                 <Type variant="caption" style={styles.time}>
                   {time}
                 </Type>
               )}
-              {joinFacts(time, fact, !ahead && state?.replace(/ /g, '\u00a0')).slice(time.length)}
+              {joinFacts(time, fact, namesState && !ahead && state?.replace(/ /g, '\u00a0')).slice(
+                time.length,
+              )}
             </Type>
             <Type variant="caption" color="inkSoft">
               {where}
@@ -90,8 +94,6 @@ const useStyles = themedStyles(({ colors, space }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 5 },
   words: { flex: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flexShrink: 1 },
   time: { fontWeight: '700' },
   rule: { height: 1, marginRight: space.sm, backgroundColor: colors.rule },
 }));

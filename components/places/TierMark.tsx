@@ -1,17 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Icon } from '@/components/ui';
+import { Type } from '@/components/ui';
 import type { Tier } from '@/lib/places/types';
 
-/** Two stars for a place worth a trip and one for a detour. The row around it says so in words. */
+/** Two stars for a place worth a trip and one for a detour. It is text, so it follows a name that wraps. */
 export function TierMark({ tier = 1 }: { tier?: Tier }) {
   if (tier === 1) return null;
   return (
-    <View style={styles.stars}>
-      <Icon name="star" size={12} color="clayInk" />
-      {tier === 3 && <Icon name="star" size={12} color="clayInk" />}
-    </View>
+    <Type variant="caption" color="clayInk" aria-hidden>
+      {'★'.repeat(tier - 1)}
+    </Type>
   );
 }
-
-const styles = StyleSheet.create({ stars: { flexDirection: 'row', gap: 1 } });

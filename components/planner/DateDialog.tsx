@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Choice, Dialog, IconButton, themedStyles, Type, useIsCramped } from '@/components/ui';
+import { BarText, Choice, Dialog, IconButton, themedStyles, Type } from '@/components/ui';
 import { daysOfMonth } from '@/lib/planner/calendar';
 
 const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+/** Seven targets and the dialog's margins. */
+const WEEK_WIDTH = 352;
 
 interface DateDialogProps {
   value: string;
@@ -17,7 +19,7 @@ interface DateDialogProps {
 /** A month at a time. Where seven targets do not fit across, the days to come flow in rows and name their weekday. */
 export function DateDialog({ value, today, onChange, onClose }: DateDialogProps) {
   const styles = useStyles();
-  const hasWeeks = !useIsCramped();
+  const hasWeeks = useWindowDimensions().width >= WEEK_WIDTH;
   const [monthsLater, setMonthsLater] = useState(0);
   const days = daysOfMonth(value, monthsLater);
   const first = dayjs(days[0]);
@@ -83,21 +85,23 @@ export function DateDialog({ value, today, onChange, onClose }: DateDialogProps)
         />
       </View>
       <View role="radiogroup" aria-label="Day" style={[styles.days, hasWeeks ? styles.weeks : styles.flow]}>
-        {hasWeeks &&
-          WEEKDAYS.map((weekday) => (
-            <Type
-              key={weekday}
-              variant="tag"
-              color="inkSoft"
-              aria-hidden
-              style={[styles.inWeek, styles.weekday]}
-            >
-              {weekday}
-            </Type>
-          ))}
-        {hasWeeks &&
-          WEEKDAYS.slice(0, first.day()).map((weekday) => <View key={weekday} style={styles.inWeek} />)}
-        {days.map((day) => (day < today ? pastDay(day) : comingDay(day)))}
+        <BarText>
+          {hasWeeks &&
+            WEEKDAYS.map((weekday) => (
+              <Type
+                key={weekday}
+                variant="tag"
+                color="inkSoft"
+                aria-hidden
+                style={[styles.inWeek, styles.weekday]}
+              >
+                {weekday}
+              </Type>
+            ))}
+          {hasWeeks &&
+            WEEKDAYS.slice(0, first.day()).map((weekday) => <View key={weekday} style={styles.inWeek} />)}
+          {days.map((day) => (day < today ? pastDay(day) : comingDay(day)))}
+        </BarText>
       </View>
     </Dialog>
   );
@@ -106,10 +110,10 @@ export function DateDialog({ value, today, onChange, onClose }: DateDialogProps)
 const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   month: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   monthName: { flex: 1 },
-  days: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
+  days: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', marginHorizontal: -space.lg },
   // Every month is as tall as the longest, so that the arrows stay under the finger.
-  weeks: { minHeight: 6 * size.target + space.xxl, marginHorizontal: -space.lg },
-  flow: { minHeight: 7 * (size.target + space.xs), gap: space.xs },
+  weeks: { minHeight: 6 * size.target + space.xxl },
+  flow: { minHeight: 6 * size.target },
   weekday: { textAlign: 'center', paddingVertical: space.sm },
   day: {
     minHeight: size.target,
@@ -118,6 +122,6 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     borderRadius: radius.button,
   },
   inWeek: { width: '14.28%', minWidth: 0 },
-  inFlow: { minWidth: size.target, paddingHorizontal: space.sm, backgroundColor: colors.inset },
+  inFlow: { width: '16.66%', minWidth: 0 },
   past: { textDecorationLine: 'line-through' },
 }));

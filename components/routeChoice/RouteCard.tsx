@@ -1,6 +1,16 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { CategoryTile, Choice, Icon, SIDE_PANEL, themedStyles, Type, useUnits } from '@/components/ui';
+import {
+  BarText,
+  CategoryTile,
+  Choice,
+  Icon,
+  SIDE_PANEL,
+  themedStyles,
+  Type,
+  useIsCramped,
+  useUnits,
+} from '@/components/ui';
 import { countByCategory } from '@/lib/discovery/filter';
 import type { RoutePreview } from '@/lib/discovery/preview';
 import { countOf, joinFacts, joinWithCommas } from '@/lib/format/text';
@@ -36,6 +46,7 @@ interface RouteCardProps {
 export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteCardProps) {
   const styles = useStyles();
   const units = useUnits();
+  const isCramped = useIsCramped();
   const index = routes.indexOf(route);
   const time = formatDriveTime(route.durationS);
   const distance = formatWholeDistance(route.distanceM, units);
@@ -115,15 +126,17 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
         <Type variant="aside">{nameHighlights(index, previews, (isChosen ? 1.8 : 1) * lineLength)}</Type>
       )}
       {isChosen && found.length > 0 && (
-        <View style={[styles.line, styles.counts]}>
-          {found.map((category) => (
-            <View key={category} style={styles.count}>
-              <CategoryTile category={category} size={20} />
-              <Type variant="caption" color="inkSoft">
-                {totals[category]}
-              </Type>
-            </View>
-          ))}
+        <View style={[styles.line, styles.counts, isCramped && styles.tight]}>
+          <BarText>
+            {found.map((category) => (
+              <View key={category} style={styles.count}>
+                <CategoryTile category={category} size={isCramped ? 16 : 20} />
+                <Type variant="caption" color="inkSoft">
+                  {totals[category]}
+                </Type>
+              </View>
+            ))}
+          </BarText>
         </View>
       )}
     </Choice>
@@ -150,5 +163,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     backgroundColor: colors.clay,
   },
   counts: { rowGap: space.xs, paddingVertical: space.xxs },
+  tight: { columnGap: space.xs },
   count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));

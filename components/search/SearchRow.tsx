@@ -10,6 +10,8 @@ const ICONS: Partial<Record<SearchResult['source'], IconName>> = {
   user: 'locate-outline',
 };
 
+export const iconOf = ({ source }: SearchResult) => ICONS[source] ?? 'location-outline';
+
 interface SearchRowProps {
   icon: IconName;
   /** Shown in place of the icon. */
@@ -53,7 +55,7 @@ export function SearchResultRow({ result, isRecent, ...row }: ResultRowProps) {
   return (
     <SearchRow
       {...row}
-      icon={isRecent ? 'time-outline' : (ICONS[result.source] ?? 'location-outline')}
+      icon={isRecent ? 'time-outline' : iconOf(result)}
       category={isRecent ? null : result.category}
       name={result.name}
       detail={describeResult(result)}

@@ -102,5 +102,11 @@ const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
   },
   slim: { padding: 6 },
   words: { flex: 1 },
-  footnotes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+  footnotes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+  },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from './ActionButton';
 import { IsInBar } from './textScale';
 import { themedStyles } from './theme';
@@ -37,6 +38,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   const isStill = useReducedMotion();
   return (
     <Modal
@@ -51,7 +53,10 @@ export function Dialog({
       {/* A dialog scrolls, even when a bar opens it. */}
       <IsInBar value={false}>
         <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.centre, { paddingTop: top, paddingBottom: bottom }]}
+          >
             <View style={styles.card} onAccessibilityEscape={onClose}>
               <Type variant="trayHead" role="heading">
                 {title}
@@ -83,11 +88,11 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.lg,
-    paddingVertical: space.xxxl,
   },
   card: {
     width: '100%',
     maxWidth: 420,
+    marginVertical: space.md,
     gap: space.md,
     padding: space.tray,
     borderRadius: radius.dialog,

@@ -9,11 +9,10 @@ interface RowWordsProps {
   /** A bold line under the title. */
   figure?: string;
   detail?: string;
-  detailVariant?: 'aside' | 'caption';
 }
 
 /** The words of a list row, filling the room between its tile and its control. */
-export function RowWords({ title, titleColor, figure, detail, detailVariant = 'aside' }: RowWordsProps) {
+export function RowWords({ title, titleColor, figure, detail }: RowWordsProps) {
   const isCramped = useIsCramped();
   return (
     <View style={styles.words}>
@@ -26,7 +25,7 @@ export function RowWords({ title, titleColor, figure, detail, detailVariant = 'a
         </Type>
       ) : null}
       {detail ? (
-        <Type variant={detailVariant} color="inkSoft">
+        <Type variant="aside" color="inkSoft">
           {detail}
         </Type>
       ) : null}

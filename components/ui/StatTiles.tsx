@@ -1,14 +1,24 @@
 import { View } from 'react-native';
+import { BAR_TEXT_SCALE, useIsCramped } from './textScale';
 import { themedStyles } from './theme';
 import { Type } from './Type';
 
 export function StatTiles({ stats }: { stats: readonly { label: string; value: string }[] }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-          <Type variant="trayHeadSmall">{value}</Type>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, isCramped && styles.tight]}
+        >
+          <Type variant="trayHeadSmall" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {value}
+          </Type>
           <Type variant="caption" color="inkSoft">
             {label}
           </Type>
@@ -20,6 +30,8 @@ export function StatTiles({ stats }: { stats: readonly { label: string; value: s
 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   row: { flexDirection: 'row', gap: space.sm },
+  // Leaves a height of five digits one line.
+  tight: { paddingLeft: space.sm, paddingRight: space.xxs },
   tile: {
     flex: 1,
     minHeight: 58,

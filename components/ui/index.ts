@@ -18,7 +18,6 @@ export { Notice } from './Notice';
 export { Pill } from './Pill';
 export { PillRail } from './PillRail';
 export { Placeholder } from './Placeholder';
-export { PlaceRow } from './PlaceRow';
 export { RangePicker } from './RangePicker';
 export { RouteOutline } from './RouteOutline';
 export { RowButton } from './RowButton';

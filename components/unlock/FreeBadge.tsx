@@ -6,13 +6,14 @@ import { describeFreeStarts } from '@/lib/unlock/freeStarts';
 import { useFreeStartsLeft } from './useFreeStartsLeft';
 import { useIsUnlocked } from './useIsUnlocked';
 
-export function FreeBadge() {
+/** `plain` leaves out the pill, for a line of small print. */
+export function FreeBadge({ plain = false }: { plain?: boolean }) {
   const styles = useStyles();
   const isUnlocked = useIsUnlocked();
   const left = useFreeStartsLeft();
   if (isUnlocked) return null;
   return (
-    <View style={styles.badge}>
+    <View style={!plain && styles.badge}>
       <Type variant="caption" color="clayInk">
         {describeFreeStarts(left)}
       </Type>

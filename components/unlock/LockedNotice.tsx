@@ -2,12 +2,12 @@ import { Notice } from '@/components/ui';
 
 import { LOCKED_FEATURES, openUpgrade, type LockedFeature } from './lockedFeatures';
 
-export function LockedNotice({ feature, label = 'Upgrade' }: { feature: LockedFeature; label?: string }) {
+export function LockedNotice({ feature }: { feature: LockedFeature }) {
   return (
     <Notice
       kind="locked"
       {...LOCKED_FEATURES[feature]}
-      action={{ label, onPress: () => openUpgrade(feature) }}
+      action={{ label: 'Upgrade', onPress: () => openUpgrade(feature) }}
     />
   );
 }

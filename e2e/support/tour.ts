@@ -73,7 +73,7 @@ export async function tourLocked(page: Page, visit: Visit) {
   await visit('locked list');
   await follow(page, visit, [['Upgrade', 'Buy', 'upgrade']]);
   await page.goto('/explore');
-  await expect(button(page, 'See the full version')).toBeVisible();
+  await expect(button(page, 'Upgrade')).toBeVisible();
   await visit('locked explore');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await follow(page, visit, [

@@ -1,15 +1,16 @@
 import { range } from 'd3-array';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
+import { PlaceRow } from '@/components/search/PlaceRow';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchResults } from '@/components/search/SearchResults';
 import { useTextSearch } from '@/components/search/useTextSearch';
-import { Dialog, PlaceRow, themedStyles, useUnits } from '@/components/ui';
+import { Dialog, useUnits } from '@/components/ui';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
 import type { SearchResult } from '@/lib/places/types';
-import { describeResult } from '@/lib/search/results';
 
 import type { QuestProps } from '../QuestGate';
 
@@ -17,7 +18,6 @@ import type { QuestProps } from '../QuestGate';
 const STRETCHES = 12;
 
 export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps & { onClose: () => void }) {
-  const styles = useStyles();
   const { quests } = useApp();
   const units = useUnits();
   const near = useMemo(
@@ -34,10 +34,8 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
 
   const renderRow = (result: SearchResult) => (
     <PlaceRow
-      name={result.name}
-      category={result.category}
+      result={result}
       distance={formatOffRoute(line.locate(result).offM, units)}
-      detail={describeResult(result)}
       onPress={() => add(result)}
     />
   );
@@ -45,18 +43,10 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
   return (
     <Dialog visible title="Search for a stop" onClose={onClose}>
       <SearchField search={search} label="Place name" placeholder="Town, place or map link" autoFocus />
-      <SearchResults
-        search={search}
-        renderRow={renderRow}
-        style={styles.list}
-        contentContainerStyle={styles.rows}
-      />
+      <SearchResults search={search} renderRow={renderRow} style={styles.list} />
     </Dialog>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  // A fixed height keeps the box still under the finger while the rows change.
-  list: { height: 280 },
-  rows: { gap: space.sm },
-}));
+// A fixed height keeps the box still under the finger while the rows change.
+const styles = StyleSheet.create({ list: { height: 280 } });

@@ -107,6 +107,7 @@ function Discoveries({ quest, open }: QuestProps) {
           selectedPlaceId={selected?.id}
           stops={stopPins}
           start={quest.start}
+          vias={quest.vias}
           destination={quest.destination}
           you={here?.fix}
           outlinedState={filter.state}
@@ -145,7 +146,7 @@ function Discoveries({ quest, open }: QuestProps) {
       >
         <DiscoveryList quest={quest} listing={listing} here={underWay} selected={selected} />
       </MapTray>
-      <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge />}>
+      <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge plain />}>
         <RouteStrip
           line={line}
           places={rows}
