@@ -9,7 +9,7 @@ import type { Discovery } from './types';
 const MAX_QUESTIONS = 12;
 const OUTSIDE_US_M = 1e6;
 
-export type StateAnswers = Readonly<Record<string, string | null>>;
+type StateAnswers = Readonly<Record<string, string | null>>;
 
 /** Where the search server's answers are kept, so that no place is asked about twice. */
 export interface StateAnswerStore {

@@ -10,7 +10,7 @@ import { selectPlaces } from './select';
 import { findSideTrips } from './sideTrips';
 import type { Discovery, Findings, Query, Scope } from './types';
 
-export const QUEST_CAP = 300;
+const QUEST_CAP = 300;
 
 export const NO_FINDINGS: Findings = {
   discoveries: [],

@@ -21,7 +21,7 @@ export function cellBounds(cell: number): Bounds {
 }
 
 /** The cell and its eight neighbours. */
-export const cellsAround = (cell: number) =>
+const cellsAround = (cell: number) =>
   [-1, 0, 1].flatMap((up) => [-1, 0, 1].map((across) => cellOf(rowOf(cell) + up, columnOf(cell) + across)));
 
 /** The unbroken runs of cells in each row, in rising order. */

@@ -13,7 +13,7 @@ import {
 } from './stateEdges';
 import { spokenStateName } from './stateNames';
 
-export type StateOutlines = FeatureCollection<Geometry, { name: string }>;
+type StateOutlines = FeatureCollection<Geometry, { name: string }>;
 
 export interface StateAtlas {
   /** The enclosing state, or the nearest one just off a coast. Null abroad, at sea and on the banks of the Rio Grande. */
