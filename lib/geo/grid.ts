@@ -20,10 +20,6 @@ export function cellBounds(cell: number): Bounds {
   return [west, south, west + 1 / CELLS_PER_DEGREE, south + 1 / CELLS_PER_DEGREE];
 }
 
-/** The cell and its eight neighbours. */
-const cellsAround = (cell: number) =>
-  [-1, 0, 1].flatMap((up) => [-1, 0, 1].map((across) => cellOf(rowOf(cell) + up, columnOf(cell) + across)));
-
 /** The unbroken runs of cells in each row, in rising order. */
 export function runsOf(cells: readonly number[]): [first: number, last: number][] {
   const runs: [number, number][] = [];
