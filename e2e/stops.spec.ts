@@ -104,8 +104,14 @@ test('Navigate all leaves out a visited stop, and the completed Quest tells what
   await expect(button(page, 'Start Quest')).toBeEnabled();
 });
 
-test('"Save it first" keeps the active Quest and its stops when another starts', async ({ page }) => {
+test('"Hike here" names a hike, and "Save it first" keeps the active Quest and its stops when another starts', async ({
+  page,
+}) => {
   await openQuestWithTwoStops(page, true);
+  await button(page, /^Stop 2,/).click();
+  await button(page, 'Hike here').click();
+  await expect(text(page, SECOND)).toBeVisible();
+  await expect(page).toHaveURL(/hike$/);
   await page.goto('/');
   await button(page, /^Big Sur Coast/).click();
   await button(page, 'Start Quest').click();

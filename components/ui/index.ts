@@ -38,3 +38,4 @@ export { useServers } from './useServers';
 export { useNow } from './useNow';
 export { useSingleTap } from './useSingleTap';
 export { useUnits } from './useUnits';
+export { useStableCallback } from './useStableCallback';

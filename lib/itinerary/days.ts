@@ -15,13 +15,17 @@ export interface Day extends ReturnType<typeof totalOf> {
 }
 
 /** One day unless the drive has overnights. */
-export function daysOf(legs: readonly TimedLeg[], startDate: string): Day[] {
+export function legsByDay(legs: readonly TimedLeg[]): TimedLeg[][] {
   const days: TimedLeg[][] = [];
   for (const leg of legs) {
     if (leg.from.kind === 'start' || leg.from.kind === 'overnight') days.push([]);
     days.at(-1)!.push(leg);
   }
-  return days.map((ofDay, index) => ({
+  return days;
+}
+
+export function daysOf(legs: readonly TimedLeg[], startDate: string): Day[] {
+  return legsByDay(legs).map((ofDay, index) => ({
     ...totalOf(ofDay),
     index,
     legs: ofDay,

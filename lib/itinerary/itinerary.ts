@@ -1,6 +1,8 @@
 import { pairs, sum } from 'd3-array';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Position } from '@/lib/geo/point';
+import type { Route } from '@/lib/places/types';
 
 import { findLegs } from './legs';
 import type { DrivePlan, Itinerary, Leg } from './types';
@@ -12,6 +14,17 @@ export const totalOf = (legs: readonly Leg[]) => ({
   stayS: sum(legs, ({ to }) => to.stayS),
 });
 
+const latestLines = new WeakMap<Route, { parts: Position[][]; path: Position[] }>();
+
+/** The same legs give the very same line, so that a new stay sends nothing to the map. */
+function joinLegs(route: Route, legs: readonly Leg[]): Position[] {
+  const parts = legs.map(({ path }) => path);
+  const latest = latestLines.get(route);
+  const path = latest && shallow(latest.parts, parts) ? latest.path : ([] as Position[]).concat(...parts);
+  latestLines.set(route, { parts, path });
+  return path;
+}
+
 /** The drive through the stops in their order, keeping to the route between them. Every total comes from here. */
 export async function planItinerary(plan: DrivePlan): Promise<Itinerary> {
   const fixed = fixedWaypoints(plan);
@@ -22,7 +35,7 @@ export async function planItinerary(plan: DrivePlan): Promise<Itinerary> {
   return {
     ...total,
     legs,
-    path: ([] as Position[]).concat(...legs.map(({ path }) => path)),
+    path: joinLegs(plan.route, legs),
     extraS: Math.max(0, total.driveS - withoutStops) + total.stayS,
   };
 }

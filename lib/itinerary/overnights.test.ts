@@ -57,7 +57,7 @@ test('another town can be chosen, and the day is as long as was said', async () 
   );
   for (const { overnight, driveS } of choices) {
     const [first] = daysOf((await planItinerary({ ...plan, overnights: [overnight] })).legs, '2027-07-01');
-    expect(Math.abs(first.driveS - driveS)).toBeLessThan(0.25 * HOUR_S);
+    expect(first.driveS).toBe(driveS);
   }
 });
 

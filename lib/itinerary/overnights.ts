@@ -7,7 +7,9 @@ import { townsNear } from '@/lib/search/nearbyTowns';
 import type { Town } from '@/lib/search/townList';
 import { forEachInSlices } from '@/lib/time/clock';
 
+import { legsByDay } from './days';
 import { driveAt, findMilestones, type Milestone } from './driveClock';
+import { planItinerary, totalOf } from './itinerary';
 import type { DrivePlan, Overnight } from './types';
 
 const HOUR_S = 3600;
@@ -120,5 +122,10 @@ export async function overnightChoices(plan: DrivePlan, night: number): Promise<
   for (const town of sort(towns, (each) => (isChosen(each) ? -Infinity : -each.appeal))) {
     if (choices.every(({ driveS }) => Math.abs(driveS - town.driveS) >= CHOICES_APART_S)) choices.push(town);
   }
-  return sort(choices.slice(0, MOST_CHOICES), ({ driveS }) => driveS);
+  const timed: OvernightChoice[] = [];
+  for (const { overnight, town } of choices.slice(0, MOST_CHOICES)) {
+    const { legs } = await planItinerary({ ...plan, overnights: plan.overnights?.with(night, overnight) });
+    timed.push({ overnight, town, driveS: totalOf(legsByDay(legs)[night]!).driveS });
+  }
+  return sort(timed, ({ driveS }) => driveS);
 }

@@ -6,13 +6,14 @@ import Sortable from 'react-native-sortables';
 
 import { useApp } from '@/components/AppContext';
 import type { QuestDirections } from '@/components/place/useQuestDirections';
-import { useTokens } from '@/components/ui';
+import { useStableCallback, useTokens, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { legsLeadingTo, type Day } from '@/lib/itinerary/days';
 import type { Quest, Stop } from '@/lib/quest/types';
 
-import { StopRow } from './StopRow';
+import { StopRow, type StopAction } from './StopRow';
 import { LegLines } from './Timeline';
+import { describeStop } from './wording';
 
 /** As many as a screen shows. The rest are drawn after the tap that opened it has been answered. */
 const FIRST_ROWS = 8;
@@ -36,30 +37,35 @@ interface DayStopsProps extends StopListProps {
 /** One day's stops, each under the drive to it, and then the drive to the day's end. */
 export function DayStops({ quest, stops, day, nav, scrollRef, ahead, nextId, onOpenStop }: DayStopsProps) {
   const { size } = useTokens();
+  const units = useUnits();
+  const isReadOnly = quest.status === 'completed';
   const { quests } = useApp();
   const shown = stops.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const first = quest.stops.indexOf(stops[0]!);
   const leads = legsLeadingTo(day?.legs ?? []);
   const move = (stop: Stop, index: number) => void quests.moveStop(quest.id, stop.id, first + index);
 
+  const onAction = useStableCallback((stop: Stop, action: StopAction) => {
+    if (action === 'open') onOpenStop(stop);
+    else if (action === 'navigate') nav.open([stop.id]);
+    else if (action === 'remove') void quests.removeStop(quest.id, stop.id);
+    else move(stop, stops.indexOf(stop) + (action === 'earlier' ? -1 : 1));
+  });
+
   function renderStop({ item: stop, index }: { item: Stop; index: number }) {
     const legs = leads.get(stop.id) ?? [];
+    const approach = { times: legs.at(-1)?.times, since: day?.start, aheadM: ahead?.get(stop.id) };
     return (
       <View>
         <LegLines legs={legs} since={day?.start} />
         <StopRow
+          {...describeStop(stop, isReadOnly ? null : approach, units)}
           stop={stop}
           number={first + index + 1}
-          times={legs.at(-1)?.times}
-          since={day?.start}
-          aheadM={ahead?.get(stop.id)}
           isNext={stop.id === nextId}
-          isReadOnly={quest.status === 'completed'}
+          isReadOnly={isReadOnly}
           isNavigating={nav.isBusy([stop.id])}
-          onOpen={() => onOpenStop(stop)}
-          onNavigate={() => nav.open([stop.id])}
-          onMove={(by) => move(stop, index + by)}
-          onRemove={() => void quests.removeStop(quest.id, stop.id)}
+          onAction={onAction}
         />
       </View>
     );

@@ -13,7 +13,9 @@ export function DoublingBack({ quest, open }: QuestProps) {
   const { quests } = useApp();
   const { stops } = quest;
   const marks = stops.map(({ id, outcome }) => outcome && id).join();
-  const { data: mend, isFetching } = useDriveQuery({ quest, open }, ['mend', marks], mendOrder);
+  // No stay changes the best order, so none starts the search again.
+  const driven = { ...quest, stops: stops.map((stop) => ({ ...stop, stayS: 0 })) };
+  const { data: mend, isFetching } = useDriveQuery({ quest: driven, open }, ['mend', marks], mendOrder);
   if (!mend) return null;
 
   function apply() {

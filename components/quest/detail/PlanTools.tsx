@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 
 import { ActionButton, themedStyles, Type, useIsCramped, useSingleTap } from '@/components/ui';
 import { countOf } from '@/lib/format/text';
@@ -27,7 +27,12 @@ export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
   const small = { kind: 'outlined', size: 'small', style: styles.tool } as const;
   const days = countOf(overnights.length + 1, 'day');
   return (
-    <View style={styles.tools}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.rail}
+      contentContainerStyle={styles.tools}
+    >
       <ActionButton
         {...small}
         icon={isCramped ? undefined : 'add'}
@@ -67,12 +72,14 @@ export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
           />
         )
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(({ colors, space, radius, size }) => ({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // With large text they scroll sideways, since a second row would push the stops out of view.
+  rail: { flexGrow: 0, marginHorizontal: -space.lg },
+  tools: { flexGrow: 1, gap: 6, paddingHorizontal: space.lg },
   tool: { flexGrow: 1, paddingHorizontal: space.sm },
   meter: {
     minHeight: size.target,

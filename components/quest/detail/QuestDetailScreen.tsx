@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -9,6 +9,8 @@ import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
 import { ActionButton, themedStyles, useHasSidePanel } from '@/components/ui';
+import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
+import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { onceUnderWay } from '@/lib/itinerary/progress';
 import { standingOf } from '@/lib/itinerary/standing';
 import type { Stop } from '@/lib/quest/types';
@@ -18,27 +20,19 @@ import { QuestGate, type QuestProps } from '../QuestGate';
 import { ShareQuest } from '../share/ShareQuest';
 import { StopUndo } from '../StopUndo';
 import { useItinerary, useProgress } from '../useItinerary';
-import { DaysDialog } from './DaysDialog';
-import { DepartureDialog } from './DepartureDialog';
 import { DoublingBack } from './DoublingBack';
 import { Itinerary } from './Itinerary';
 import { NextHour } from './NextHour';
-import { NightDialog } from './NightDialog';
 import { PassedStop } from './PassedStop';
 import { PlanTools } from './PlanTools';
 import { RoadsNotice } from './PreviewList';
+import { QuestDialogs, type QuestDialog } from './QuestDialogs';
 import { QuestHeading } from './QuestHeading';
 import { QuestMap } from './QuestMap';
-import { SpareDialog } from './SpareDialog';
-import { StopDialog } from './StopDialog';
-import { StopSearchDialog } from './StopSearchDialog';
-import { useQuestEnding } from './useQuestEnding';
 
 /** Of the window. The small map leaves room for five stops on a usual phone. */
 const MAP_SHARES = { small: 0.24, large: 0.62 };
 const LEAST_MAP = 150;
-
-type OpenDialog = 'search' | 'spare' | 'days' | 'departure' | { stopId: string } | { night: number } | null;
 
 export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...props} />}</QuestGate>;
 
@@ -49,9 +43,11 @@ function QuestDetail(props: QuestProps) {
   const { top } = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const nav = useQuestDirections(quest);
-  const ending = useQuestEnding(quest);
+  const isUnlocked = useIsUnlocked();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [dialog, setDialog] = useState<OpenDialog>(null);
+  const dialogs = useRef<(dialog: QuestDialog) => void>(null);
+  const show = (dialog: QuestDialog) => dialogs.current?.(dialog);
+  const upgradeThenSave = useUpgradeThen(() => show('save'), 'saved');
   const [isMapLarge, setIsMapLarge] = useState(false);
   const answer = useItinerary(props);
   const progress = useProgress(props);
@@ -62,16 +58,35 @@ function QuestDetail(props: QuestProps) {
   const isCompleted = status === 'completed';
   const mapHeight = Math.max(top + LEAST_MAP, height * MAP_SHARES[isMapLarge ? 'large' : 'small']);
 
-  const asked = { ...props, onClose: () => setDialog(null) };
-  const chosen = typeof dialog === 'object' ? dialog : null;
-  const chosenStop = chosen && 'stopId' in chosen && stops.find((stop) => stop.id === chosen.stopId);
   const openStop = ({ id: stopId, place }: Stop) =>
-    isCompleted ? openPlaceDetail({ place, questId: id }) : setDialog({ stopId });
+    isCompleted ? openPlaceDetail({ place, questId: id }) : show({ stopId });
 
   const nextId = progress ? next?.id : undefined;
-  const { save, complete } = ending;
+  const save = {
+    label: status === 'active' ? 'Save Quest' : 'Rename',
+    icon: isUnlocked ? undefined : ('lock-closed-outline' as const),
+    onPress: () => (isUnlocked ? show('save') : upgradeThenSave()),
+  };
+  const complete = { label: 'Complete', onPress: () => show('complete') };
   // What the Quest lacks comes first. On the road the other moves below the list, to make room for Navigate.
   const [first, second] = status === 'active' && (!underWay || nextId) ? [save, complete] : [complete, save];
+
+  // A long list follows a moment later, so that the tap that changed it is answered first.
+  const list = useDeferredValue(
+    <Itinerary
+      quest={quest}
+      days={itinerary?.days ?? []}
+      today={today}
+      nav={nav}
+      scrollRef={scrollRef}
+      ahead={ahead}
+      nextId={nextId}
+      passedIds={passed.map((stop) => stop.id)}
+      onOpenStop={openStop}
+      onSetDeparture={() => show('departure')}
+      onChangeNight={(night) => show({ night })}
+    />,
+  );
 
   return (
     <MapPage
@@ -133,27 +148,15 @@ function QuestDetail(props: QuestProps) {
           <PlanTools
             quest={quest}
             usedS={itinerary?.extraS}
-            onSpare={() => setDialog('spare')}
-            onDays={() => setDialog('days')}
+            onSpare={() => show('spare')}
+            onDays={() => show('days')}
           />
         )}
         {answer.isError && <RoadsNotice answer={answer} />}
         {passed[0] && <PassedStop questId={id} stop={passed[0]} othersCount={passed.length - 1} />}
         {!isCompleted && <DoublingBack {...props} />}
         {underWay && <NextHour quest={quest} progress={underWay} />}
-        <Itinerary
-          quest={quest}
-          days={itinerary?.days ?? []}
-          today={today}
-          nav={nav}
-          scrollRef={scrollRef}
-          ahead={ahead}
-          nextId={nextId}
-          passedIds={passed.map((stop) => stop.id)}
-          onOpenStop={openStop}
-          onSetDeparture={() => setDialog('departure')}
-          onChangeNight={(night) => setDialog({ night })}
-        />
+        {list}
         {!isCompleted && (
           <View style={styles.footer}>
             <ActionButton
@@ -161,19 +164,13 @@ function QuestDetail(props: QuestProps) {
               size="small"
               icon="search"
               label="Search for a stop"
-              onPress={() => setDialog('search')}
+              onPress={() => show('search')}
             />
             {nextId && <ActionButton {...second} kind="plain" size="small" />}
           </View>
         )}
       </View>
-      {dialog === 'search' && <StopSearchDialog {...asked} />}
-      {dialog === 'spare' && <SpareDialog {...asked} fromM={underWay?.alongRouteM ?? 0} />}
-      {dialog === 'days' && <DaysDialog {...asked} />}
-      {dialog === 'departure' && <DepartureDialog {...asked} />}
-      {chosenStop && <StopDialog {...asked} stop={chosenStop} />}
-      {chosen && 'night' in chosen && <NightDialog {...asked} night={chosen.night} />}
-      {ending.dialogs}
+      <QuestDialogs {...props} ref={dialogs} doneM={underWay?.alongRouteM ?? 0} />
     </MapPage>
   );
 }

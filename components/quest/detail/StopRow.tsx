@@ -1,63 +1,38 @@
+import { memo } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Icon, SwipeRow, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
-import { formatClock } from '@/lib/format/drive';
-import { joinFacts } from '@/lib/format/text';
-import { stayOf } from '@/lib/itinerary/stays';
-import type { LegTimes } from '@/lib/itinerary/types';
+import { Icon, SwipeRow, themedStyles, Type, useSingleTap } from '@/components/ui';
 import type { Stop } from '@/lib/quest/types';
 
 import { ROW_NAME, RowButton, TILE, TILE_INSET } from './Timeline';
-import { describeAhead, describeDarkness, describeStay } from './wording';
+import type { describeStop } from './wording';
 
 const SPOKEN_ACTIONS = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
   { name: 'remove', label: 'Remove' },
 ];
-const OUTCOMES = { visited: 'Visited', skipped: 'Skipped' };
 
-interface StopRowProps {
+export type StopAction = 'open' | 'navigate' | 'earlier' | 'later' | 'remove';
+
+interface StopRowProps extends ReturnType<typeof describeStop> {
   stop: Stop;
   number: number;
-  times?: LegTimes;
-  /** When its day starts. An arrival on another date names its weekday. */
-  since?: number;
-  aheadM?: number;
   isNext: boolean;
   isReadOnly: boolean;
   isNavigating: boolean;
-  onOpen: () => void;
-  onNavigate: () => void;
-  onMove: (by: 1 | -1) => void;
-  onRemove: () => void;
+  onAction: (stop: Stop, action: StopAction) => void;
 }
 
-export function StopRow({
-  stop,
-  number,
-  times,
-  since,
-  aheadM,
-  isNext,
-  isReadOnly,
-  isNavigating,
-  ...on
-}: StopRowProps) {
+/** It takes words rather than legs, so that it is drawn again only when it reads differently. */
+export const StopRow = memo(function StopRow(props: StopRowProps) {
+  const { stop, number, detail, darkness, isNext, isReadOnly, isNavigating, onAction } = props;
   const styles = useStyles();
-  const units = useUnits();
-  const open = useSingleTap(on.onOpen);
+  const open = useSingleTap(() => onAction(stop, 'open'));
   const { place, outcome, note } = stop;
-  const isOpen = !outcome && !isReadOnly;
-  const ahead = aheadM !== undefined && describeAhead(aheadM, units);
-  const arrival = times && formatClock(times.arrival, since);
-  const detail = isOpen
-    ? joinFacts(ahead, arrival, !ahead && !arrival && place.kind, describeStay(stayOf(stop)))
-    : joinFacts(outcome && OUTCOMES[outcome], place.kind);
-  const darkness = isOpen && times?.darkness && describeDarkness(times.darkness);
-  const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
-    actionName === 'remove' ? on.onRemove() : on.onMove(actionName === 'earlier' ? -1 : 1);
+  const act = ({ nativeEvent }: AccessibilityActionEvent) =>
+    onAction(stop, nativeEvent.actionName as StopAction);
 
   const card = (
     <View style={[styles.card, isNext && styles.next]}>
@@ -117,7 +92,7 @@ export function StopRow({
             label="Navigate"
             spokenLabel={`Navigate to ${place.name}`}
             busy={isNavigating}
-            onPress={on.onNavigate}
+            onPress={() => onAction(stop, 'navigate')}
           />
           <Sortable.Handle>
             <View testID={`Drag ${place.name}`} style={styles.grip}>
@@ -130,11 +105,11 @@ export function StopRow({
   );
   if (isReadOnly) return card;
   return (
-    <SwipeRow actionLabel="Remove" itemName={place.name} onAction={on.onRemove}>
+    <SwipeRow actionLabel="Remove" itemName={place.name} onAction={() => onAction(stop, 'remove')}>
       {card}
     </SwipeRow>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, space, radius, size }) => ({
   card: {
