@@ -14,9 +14,9 @@ async function follow(page: Page, visit: Visit, steps: Step[]) {
   }
 }
 
-/** Walks through the main screens on the atlas, and calls `visit` on each. */
-export async function tour(page: Page, visit: Visit) {
-  await launch(page, '/', { isUnlocked: true });
+/** From the Planner to a place's page, through every filter. Each tour calls `visit` on each of its screens. */
+export async function tourDiscoveries(page: Page, visit: Visit) {
+  await launch(page, '/');
   await follow(page, visit, [
     [/^Start date/, 'Next month', 'start date'],
     ['Cancel', 'Find routes', 'planner'],
@@ -26,24 +26,59 @@ export async function tour(page: Page, visit: Visit) {
   await visit('routes');
   await startQuest(page);
   await button(page, /^Add /).first().click();
-  await button(page, /^Add /).first().click();
   await visit('discoveries');
+  await follow(page, visit, [
+    [/^State/, 'Cancel', 'state filter'],
+    ['Cancel', /^Route/],
+    [/^Route/, 'Cancel', 'route switch'],
+    ['Cancel', 'What to look for'],
+    ['What to look for', 'Done', 'categories'],
+    ['Done', 'Find by name'],
+    ['Find by name', 'Cancel', 'name filter'],
+    ['Cancel', 'Find by name'],
+  ]);
   await discoveryRows(page).first().click();
   await expect(text(page, 'Before you go')).toBeVisible();
   await visit('place');
-  await page.goBack();
-  await openQuest(page);
-  await expect(page).toHaveURL(/quest\/[^/]+$/);
-  await visit('quest');
+}
 
-  await page.goto('/explore');
+/** Fills a Quest, parts it into days and completes it. */
+export async function tourQuest(page: Page, visit: Visit) {
+  await launch(page, '/', { isUnlocked: true });
+  await planAtlasDrive(page);
+  await startQuest(page);
+  await openQuest(page);
+  await follow(page, visit, [
+    ['Spare time', /^Add \d+ stops/, 'spare time'],
+    [/^Add \d+ stops/, 'Undo', 'quest'],
+    [/^Stop 1,/, 'Done', 'stop dialog'],
+    ['Done', 'Departure time'],
+    ['Departure time', 'Show times', 'departure'],
+    ['Show times', 'Split into days'],
+    ['Split into days', /^Plan \d days/, 'split into days'],
+    [/^Plan \d days/, 'Navigate today', 'days'],
+    [/^Change the night/, 'Cancel', 'night'],
+    ['Cancel', 'Share'],
+    ['Share', 'Share GPX file', 'share'],
+    ['Close', 'Complete'],
+    ['Complete', 'Complete Quest'],
+    ['Complete Quest', /^Denver → Moab/, 'history'],
+    [/^Denver → Moab/, 'Plan again', 'completed quest'],
+  ]);
+}
+
+export async function tourExplore(page: Page, visit: Visit) {
+  await launch(page, '/explore');
+  await expect(button(page, 'Use my location')).toBeVisible();
+  await visit('explore with no position');
   await searchFor(page, 'Multnomah Falls');
-  await button(page, 'Explore around Multnomah Falls').click();
-  await expect(button(page, 'Directions to Wahkeena Falls')).toBeVisible();
-  await visit('explore');
+  await expect(button(page, 'Explore around Multnomah Falls')).toBeVisible();
+  await visit('search results');
+  await follow(page, visit, [['Explore around Multnomah Falls', 'Directions to Wahkeena Falls', 'explore']]);
 
   await page.goto('/pick?field=start');
-  await expect(page.getByRole('textbox')).toBeVisible();
+  await page.getByRole('textbox').fill('Portl');
+  await expect(button(page, /^Portland,/).first()).toBeVisible();
   await visit('pick');
 }
 
