@@ -41,11 +41,11 @@ interface MapTrayProps {
   ref?: Ref<MapTrayHandle>;
 }
 
-// The sheet takes its handle as a component, which would remount the header if it were made at each render.
+// The sheet is costly to draw again, so what it holds goes round it.
 const HandleContent = createContext<ReactNode>(null);
-function Handle() {
-  return use(HandleContent);
-}
+const BodyContent = createContext<ReactNode>(null);
+const Handle = () => use(HandleContent);
+const Body = () => use(BodyContent);
 
 /** Rises over the bottom of its parent, or stands at its side in a wide window. */
 export function MapTray(props: MapTrayProps) {
@@ -116,29 +116,33 @@ function Sheet({ header, children, midHeight, onHeightChange, ref }: MapTrayProp
   return (
     <View style={styles.parent} onLayout={({ nativeEvent: { layout } }) => setParentHeight(layout.height)}>
       <HandleContent value={handle}>
-        <BottomSheet
-          ref={sheet}
-          index={FIRST_INDEX}
-          snapPoints={heights}
-          animatedPosition={sheetTop}
-          animationConfigs={SPRING}
-          animateOnMount={false}
-          activeOffsetY={DRAG_THRESHOLD}
-          // Leaves the clipping to the parent.
-          detached
-          enableOverDrag={false}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={false}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={Handle}
-          backgroundComponent={null}
-          style={styles.sheet}
-          onChange={settleAt}
-        >
-          <Animated.View style={[styles.column, bodyStyle]}>{children}</Animated.View>
-        </BottomSheet>
+        <BodyContent value={children}>
+          <BottomSheet
+            ref={sheet}
+            index={FIRST_INDEX}
+            snapPoints={heights}
+            animatedPosition={sheetTop}
+            animationConfigs={SPRING}
+            animateOnMount={false}
+            activeOffsetY={DRAG_THRESHOLD}
+            // Leaves the clipping to the parent.
+            detached
+            enableOverDrag={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={styles.sheet}
+            onChange={settleAt}
+          >
+            <Animated.View style={[styles.column, bodyStyle]}>
+              <Body />
+            </Animated.View>
+          </BottomSheet>
+        </BodyContent>
       </HandleContent>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIDE_PANEL, useHasSidePanel, useTokens } from '@/components/ui';
+import { SIDE_PANEL, useHasSidePanel, useHeld, useTokens } from '@/components/ui';
 import { wrapLon, type LatLon } from '@/lib/geo/point';
 import { MAP_COLORS } from '@/lib/theme/mapColors';
 import { metresPerPoint } from '@/lib/tiles/mercator';
@@ -54,8 +54,7 @@ export function OutdoorMap(props: OutdoorMapProps) {
   const { view, current } = camera;
   const isOnScreen = useIsOnScreen();
   // A camera that followed a hike while out of sight would go on fetching tiles.
-  const [shownView, setShownView] = useState(view);
-  if (isOnScreen && shownView !== view) setShownView(view);
+  const shownView = useHeld(view, !isOnScreen);
   const google = useGoogleMap(isOnScreen ? current : null, frame);
   const sources = {
     ...useSources(props, state.outline, current?.zoom ?? 0),

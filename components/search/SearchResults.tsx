@@ -45,7 +45,7 @@ export function SearchResults({ search, renderRow, children, ...list }: SearchRe
   );
   return (
     <ScrollView
-      key={search.text}
+      key={search.answeredText}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       nestedScrollEnabled

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
-import { useServers } from '@/components/ui';
+import { useAfterPaint, useServers } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
 import { failureKindOf } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
@@ -26,9 +26,11 @@ export function useTextSearch({ near, recents = NONE }: Options) {
   const hasServer = Boolean(useServers()?.nominatimUrl);
   const [isWanted, setIsWanted] = useState(false);
   // A submitted search keeps its `near`, so that moving the map neither asks again nor reorders the rows.
-  const [{ text, submittedNear }, setInput] = useState<{ text: string; submittedNear?: Options['near'] }>({
+  const [typed, setInput] = useState<{ text: string; submittedNear?: Options['near'] }>({
     text: '',
   });
+  // The field shows a key before its matches are looked up.
+  const { text, submittedNear } = useAfterPaint(typed);
   const query = useMemo(() => readQuery(text), [text]);
   const serverText = hasServer ? serverTextOf(query) : undefined;
 
@@ -66,7 +68,9 @@ export function useTextSearch({ near, recents = NONE }: Options) {
   const isAnswered = suggest !== undefined && query.kind !== 'empty' && query.kind !== 'invalid';
 
   return {
-    text,
+    text: typed.text,
+    /** The text that the results are for. */
+    answeredText: text,
     query,
     results,
     hasServer,

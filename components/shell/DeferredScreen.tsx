@@ -1,21 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles, Placeholder } from '@/components/ui';
+import { themedStyles, Placeholder, useAfterPaint } from '@/components/ui';
 
 /** Shows loading blocks for one frame, so that a tap starts its transition before the screen is built. */
 export function DeferredScreen({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setHasPainted(true))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
-
+  const hasPainted = useAfterPaint(true, false);
   if (hasPainted) return children;
   return (
     <View style={styles.page}>

@@ -1,5 +1,6 @@
 export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
+export { AfterPaint, useAfterPaint } from './AfterPaint';
 export { CategoryPills } from './CategoryPills';
 export { CategoryTile } from './CategoryTile';
 export { Choice } from './Choice';
@@ -35,6 +36,7 @@ export { themedStyles, useTokens } from './theme';
 export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
 export { useServers } from './useServers';
+export { useHeld } from './useHeld';
 export { useNow } from './useNow';
 export { useSingleTap } from './useSingleTap';
 export { useUnits } from './useUnits';

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
@@ -9,7 +9,7 @@ import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { MAX_MID_SHARE } from '@/components/map/snapPoints';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, themedStyles, useUnits } from '@/components/ui';
+import { ActionBar, ActionButton, AfterPaint, themedStyles, useAfterPaint, useUnits } from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 import { formatDrive } from '@/lib/format/drive';
 import { countOf } from '@/lib/format/text';
@@ -55,14 +55,12 @@ function Discoveries({ quest, open }: QuestProps) {
   // Starting the map is the slowest thing here, so the first rows are drawn before it.
   const [hasListed, setHasListed] = useState(false);
   if (!hasListed && (rows.length > 0 || !progress.isRunning || progress.isAskingServer)) setHasListed(true);
-  const hasMap = useDeferredValue(hasListed, false);
+  const hasMap = useAfterPaint(hasListed, false);
 
   // The camera follows what the user asks for, not each batch of places that arrives.
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
   if (camera.revision !== listing.revision)
     setCamera({ revision: listing.revision, fitTo: groundToShow(line, filter, rows) });
-  // The list answers the tap before the map sets off.
-  const fitTo = useDeferredValue(camera.fitTo);
 
   function select(id: string) {
     listing.hold();
@@ -98,25 +96,27 @@ function Discoveries({ quest, open }: QuestProps) {
 
   return (
     <View style={styles.page}>
-      {hasMap && (
-        <OutdoorMap
-          label={`Map of the places along ${quest.name}`}
-          routes={routes}
-          chosenRoute={0}
-          places={rows}
-          selectedPlaceId={selected?.id}
-          stops={stopPins}
-          start={quest.start}
-          vias={quest.vias}
-          destination={quest.destination}
-          you={here?.fix}
-          outlinedState={filter.state}
-          fitTo={fitTo}
-          hasTopBar
-          bottomInset={trayHeight}
-          onPressPlace={pressPin}
-        />
-      )}
+      <AfterPaint>
+        {hasMap && (
+          <OutdoorMap
+            label={`Map of the places along ${quest.name}`}
+            routes={routes}
+            chosenRoute={0}
+            places={rows}
+            selectedPlaceId={selected?.id}
+            stops={stopPins}
+            start={quest.start}
+            vias={quest.vias}
+            destination={quest.destination}
+            you={here?.fix}
+            outlinedState={filter.state}
+            fitTo={camera.fitTo}
+            hasTopBar
+            bottomInset={trayHeight}
+            onPressPlace={pressPin}
+          />
+        )}
+      </AfterPaint>
       <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
       <ScopeBar quest={quest} open={open} listing={listing} />
       <MapTray
@@ -144,7 +144,9 @@ function Discoveries({ quest, open }: QuestProps) {
           </>
         }
       >
-        <DiscoveryList quest={quest} listing={listing} here={underWay} selected={selected} />
+        <AfterPaint>
+          <DiscoveryList quest={quest} listing={listing} here={underWay} selected={selected} />
+        </AfterPaint>
       </MapTray>
       <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge plain />}>
         <RouteStrip

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+/**
+ * The value as it was before the latest frame, so that a tap is answered before its costly part is drawn.
+ * Not `useDeferredValue`, because FlashList cannot be drawn in a transition.
+ */
+export function useAfterPaint<T>(value: T, first = value): T {
+  const [shown, setShown] = useState(() => first);
+  const catchUp = useEffectEvent(() => setShown(() => value));
+  const isBehind = shown !== value;
+  useEffect(() => {
+    if (!isBehind) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => catchUp())));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [isBehind, shown]);
+  return shown;
+}
+
+/** Draws each change to its children a frame late. */
+export function AfterPaint({ children }: { children: ReactNode }) {
+  return useAfterPaint(children);
+}
