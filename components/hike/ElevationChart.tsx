@@ -51,13 +51,11 @@ export function ElevationChart({ stats }: { stats: TrackStats }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   card: {
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
 }));

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -27,25 +28,20 @@ function CardMaker({ hike, stats }: { hike: Hike; stats: TrackStats }) {
   const card = useRef<View>(null);
   const lines = useMemo(() => stats.lines(OUTLINE_POINTS), [stats]);
   const [theme, setTheme] = useState<CardTheme>(hike.card?.theme ?? 'forest');
-  const [sharing, setSharing] = useState<'idle' | 'busy' | 'failed'>('idle');
-
-  async function share() {
-    if (!card.current) return;
-    setSharing('busy');
-    const imagePath = `hike-${hike.id}.png`;
-    try {
+  const sharing = useMutation({
+    async mutationFn() {
+      if (!card.current) return;
+      const imagePath = `hike-${hike.id}.png`;
       // Noted first, so that no image exists which deleting the hike would miss.
       await hikes.keepCard(hike.id, theme, imagePath);
       await shareCardImage(card.current, imagePath);
-      setSharing('idle');
-    } catch {
-      setSharing('failed');
-    }
-  }
+    },
+    gcTime: 0,
+  });
 
   const footer = (
     <>
-      {sharing === 'failed' && (
+      {sharing.isError && (
         <Notice
           compact
           kind="error"
@@ -58,8 +54,8 @@ function CardMaker({ hike, stats }: { hike: Hike; stats: TrackStats }) {
         label="Share"
         icon="share-outline"
         size="large"
-        busy={sharing === 'busy'}
-        onPress={() => void share()}
+        busy={sharing.isPending}
+        onPress={() => sharing.mutate()}
       />
     </>
   );

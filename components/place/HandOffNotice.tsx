@@ -51,16 +51,13 @@ export function HandOffNotice({ message, drive, pending, onOpen, onDismiss }: Ha
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius, shadow, size }) => ({
+const useStyles = themedStyles(({ space, radius, size, surface }) => ({
   card: {
     width: '100%',
     maxWidth: size.content,
     padding: space.xs,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.ruleBold,
-    backgroundColor: colors.cardLifted,
-    boxShadow: shadow.mapButton,
+    ...surface.toast,
   },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
   message: { flex: 1, paddingTop: space.sm },

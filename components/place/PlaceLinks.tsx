@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, themedStyles, Type, useSingleTap, type IconName } from '@/components/ui';
+import { Icon, Tappable, themedStyles, Type, type IconName } from '@/components/ui';
 import { listingLinks, webSearchLink } from '@/lib/directions/links';
 import { nameAndState, type PlaceInState } from '@/lib/places/target';
 import { isUnnamed } from '@/lib/discovery/neighbours';
@@ -22,13 +22,12 @@ function LinkRow({ icon, title, detail, links }: LinkRowProps) {
   const styles = useStyles();
   const { directions } = useApp();
   const [hasOpened, setHasOpened] = useState(true);
-  const press = useSingleTap(() => void directions.openLink(links).then(setHasOpened));
   return (
-    <Pressable
+    <Tappable
       role="link"
       aria-label={`${title}, ${detail}`}
-      onPress={press}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      onPress={() => void directions.openLink(links).then(setHasOpened)}
+      style={styles.row}
     >
       <Icon name={icon} color="clayInk" />
       <View style={styles.words}>
@@ -38,7 +37,7 @@ function LinkRow({ icon, title, detail, links }: LinkRowProps) {
         </Type>
       </View>
       <Icon name="open-outline" size={16} color="inkSoft" />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -79,8 +78,7 @@ export function PlaceLinks({ place, linked }: { place: PlaceInState; linked: rea
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  pressed: { backgroundColor: colors.cardPressed },
   words: { flex: 1 },
 }));

@@ -29,14 +29,12 @@ export function RowCard({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius, surface }) => ({
   section: { gap: space.sm, marginTop: space.sm },
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   parted: { borderTopWidth: 1, borderColor: colors.rule },
 }));

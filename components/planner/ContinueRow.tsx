@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, RouteOutline, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { Icon, RouteOutline, Tappable, themedStyles, Type, useUnits } from '@/components/ui';
 import { formatDrive } from '@/lib/format/drive';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { decodePath } from '@/lib/geo/polyline';
@@ -28,16 +28,9 @@ function QuestRow({ quest }: { quest: Quest }) {
     formatDrive(totalsOf(quest), units),
     hasStops ? countOf(quest.stops.length, 'stop') : 'No stops yet',
   );
-  const press = useSingleTap(() =>
-    router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`),
-  );
+  const press = () => router.navigate(hasStops ? `/quest/${quest.id}` : `/quest/${quest.id}/discoveries`);
   return (
-    <Pressable
-      role="button"
-      aria-label={`Continue ${quest.name}, ${facts}`}
-      onPress={press}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <Tappable aria-label={`Continue ${quest.name}, ${facts}`} onPress={press} style={styles.row}>
       <RouteOutline lines={lines} width={56} strokeWidth={2} hasEnds />
       <View style={styles.words}>
         <Type variant="kicker" color="clayInk">
@@ -51,7 +44,7 @@ function QuestRow({ quest }: { quest: Quest }) {
         </Type>
       </View>
       <Icon name="chevron-forward" color="clayInk" />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -65,6 +58,5 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.clayWash,
   },
-  pressed: { backgroundColor: colors.cardPressed },
   words: { flex: 1 },
 }));

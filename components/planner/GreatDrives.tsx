@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { Tappable, themedStyles, Type, useUnits } from '@/components/ui';
 import { joinFacts } from '@/lib/format/text';
 import { formatWholeDistance } from '@/lib/format/units';
 import { GREAT_DRIVES, type GreatDrive } from '@/lib/planner/greatDrives';
@@ -35,17 +35,12 @@ function DriveCard({ drive }: { drive: GreatDrive }) {
   const { title, region } = drive;
   const width = CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), WIDEST_SCALE);
   const facts = joinFacts(formatWholeDistance(drive.distanceM, useUnits()), region);
-  const press = useSingleTap(() => {
+  const press = () => {
     planner.fill(drive);
     router.navigate('/routes');
-  });
+  };
   return (
-    <Pressable
-      role="button"
-      aria-label={`${title}, ${facts}`}
-      onPress={press}
-      style={({ pressed }) => [styles.card, { width }, pressed && styles.pressed]}
-    >
+    <Tappable aria-label={`${title}, ${facts}`} onPress={press} style={[styles.card, { width }]}>
       <DrivePicture drive={drive} width={width} />
       <View style={styles.words}>
         <Type variant="asideBold">{title}</Type>
@@ -53,20 +48,17 @@ function DriveCard({ drive }: { drive: GreatDrive }) {
           {facts}
         </Type>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   rail: { flexGrow: 0, marginHorizontal: -space.lg },
   cards: { gap: space.sm, paddingHorizontal: space.lg },
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
-  pressed: { backgroundColor: colors.cardPressed },
   words: { paddingHorizontal: 10, paddingVertical: space.sm },
 }));

@@ -1,8 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, IconButton, themedStyles, Type, useSingleTap, type IconName } from '@/components/ui';
+import { Icon, IconButton, Tappable, themedStyles, Type, type IconName } from '@/components/ui';
 import { labelIn, type PickedSpot } from '@/lib/planner/trip';
 import type { TypeVariant } from '@/lib/theme';
 
@@ -58,14 +58,8 @@ interface EndFieldProps {
 function EndField({ end, value, variant }: EndFieldProps) {
   const styles = useStyles();
   const { label, hint, icon } = ENDS[end];
-  const press = useSingleTap(() => pickPlace(end));
   return (
-    <Pressable
-      role="button"
-      aria-label={`${label}: ${value ?? hint}`}
-      onPress={press}
-      style={({ pressed }) => [styles.field, pressed && styles.pressed]}
-    >
+    <Tappable aria-label={`${label}: ${value ?? hint}`} onPress={() => pickPlace(end)} style={styles.field}>
       <Icon name={icon} color="clayInk" />
       <Type
         variant={variant}
@@ -75,7 +69,7 @@ function EndField({ end, value, variant }: EndFieldProps) {
       >
         {value ?? hint}
       </Type>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -98,6 +92,5 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     paddingVertical: space.md,
   },
   value: { flex: 1 },
-  pressed: { backgroundColor: colors.cardPressed },
   rule: { height: 1, marginLeft: space.xxxl, backgroundColor: colors.rule },
 }));

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, themedStyles, Type, useSingleTap, type IconName } from '@/components/ui';
+import { Icon, Tappable, themedStyles, Type, type IconName } from '@/components/ui';
 import { describeDay } from '@/lib/planner/calendar';
 import { startDay } from '@/lib/planner/plannerState';
 import { viasLeft } from '@/lib/planner/trip';
@@ -58,21 +58,20 @@ interface OptionProps {
 
 function Option({ icon, label, spokenLabel = label, isOn, onPress }: OptionProps) {
   const styles = useStyles();
-  const press = useSingleTap(onPress);
   const ink = isOn ? 'clayInk' : 'inkSoft';
   return (
-    <Pressable
+    <Tappable
       role={isOn === undefined ? 'button' : 'checkbox'}
       aria-checked={isOn}
       aria-label={spokenLabel}
-      onPress={press}
-      style={({ pressed }) => [styles.option, pressed && styles.pressed]}
+      onPress={onPress}
+      style={styles.option}
     >
       <Icon name={icon} size={16} color={ink} />
       <Type variant="asideBold" color={ink}>
         {label}
       </Type>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -87,5 +86,4 @@ const useStyles = themedStyles(({ colors, space, size }) => ({
     gap: 6,
     paddingHorizontal: space.sm,
   },
-  pressed: { backgroundColor: colors.cardPressed },
 }));

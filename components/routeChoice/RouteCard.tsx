@@ -4,7 +4,7 @@ import {
   BarText,
   CategoryTile,
   Choice,
-  Icon,
+  RadioMark,
   SIDE_PANEL,
   themedStyles,
   Type,
@@ -85,10 +85,7 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
   return (
     <Choice label={joinWithCommas(...spoken)} isChosen={isChosen} onPress={onPress} style={styles.card}>
       <View style={styles.line}>
-        <Icon
-          name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-          color={isChosen ? 'clayInk' : 'inkSoft'}
-        />
+        <RadioMark isChosen={isChosen} />
         <Type variant="trayHead">{time}</Type>
         <Type variant="proseBold" color="inkSoft" style={styles.grow}>
           {distance}

@@ -4,9 +4,8 @@ import { useApp } from '@/components/AppContext';
 import { useServers } from '@/components/ui';
 import { previewRoutes, type RoutePreview } from '@/lib/discovery/preview';
 import type { Scope } from '@/lib/discovery/types';
-import { failureKindOf } from '@/lib/places/failure';
+import { queryFailure } from '@/lib/places/failure';
 import type { Route } from '@/lib/places/types';
-import { isAbort } from '@/lib/time/abort';
 
 const NONE: readonly RoutePreview[] = [];
 
@@ -31,7 +30,7 @@ export function useRoutePreviews(routes: readonly Route[], { rangeMiles, categor
   });
   return {
     all: data ?? fromGuide.data ?? NONE,
-    failure: error && !isFetching && !isAbort(error) ? failureKindOf(error) : null,
+    failure: queryFailure(error, isFetching),
     retry: () => void refetch(),
   };
 }

@@ -4,13 +4,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { useApp } from '@/components/AppContext';
 import { useAfterPaint, useServers } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
-import { failureKindOf } from '@/lib/places/failure';
+import { queryFailure } from '@/lib/places/failure';
 import type { SearchResult } from '@/lib/places/types';
 import { readQuery } from '@/lib/search/query';
 import { withMatchingRecents } from '@/lib/search/recents';
 import { serverTextOf } from '@/lib/search/search';
 import { joinAnswers, NO_SUGGESTIONS } from '@/lib/search/suggestions';
-import { isAbort } from '@/lib/time/abort';
 
 interface Options {
   /** One point, or a few along a route. Places near them rank higher. */
@@ -85,7 +84,7 @@ export function useTextSearch({ near, recents = NONE }: Options) {
       suggestions.fit === 'nearby' &&
       !answers?.length &&
       results.length === suggestions.results.length,
-    failure: error && !isFetching && !isAbort(error) ? failureKindOf(error) : null,
+    failure: queryFailure(error, isFetching),
     prepare: () => setIsWanted(true),
     setText,
     submit: () => (error ? void refetch() : setInput((input) => ({ submittedNear: near, ...input }))),

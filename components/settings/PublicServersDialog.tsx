@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Linking, Pressable, View } from 'react-native';
+import { Linking, View } from 'react-native';
 
-import { Dialog, Icon, TextField, themedStyles, Type, useSingleTap } from '@/components/ui';
+import { Dialog, Icon, Tappable, TextField, themedStyles, Type } from '@/components/ui';
 import publicServers from '@/lib/places/publicServers.json';
 import { publicServersFor } from '@/lib/places/servers';
 import type { Servers } from '@/lib/places/types';
@@ -15,9 +15,9 @@ interface PublicServersDialogProps {
 function Policy({ title, policy, policyUrl }: (typeof publicServers.servers)[number]) {
   const styles = useStyles();
   const [showsAddress, setShowsAddress] = useState(false);
-  const open = useSingleTap(() => void Linking.openURL(policyUrl).catch(() => setShowsAddress(true)));
+  const open = () => void Linking.openURL(policyUrl).catch(() => setShowsAddress(true));
   return (
-    <Pressable role="link" onPress={open} style={({ pressed }) => [styles.policy, pressed && styles.pressed]}>
+    <Tappable role="link" onPress={open} style={styles.policy}>
       <View style={styles.words}>
         <Type variant="asideBold" color="clayInk">
           {title} policy
@@ -27,7 +27,7 @@ function Policy({ title, policy, policyUrl }: (typeof publicServers.servers)[num
         </Type>
       </View>
       <Icon name="open-outline" size={16} color="clayInk" />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -63,8 +63,7 @@ export function PublicServersDialog({ visible, onAccept, onClose }: PublicServer
   );
 }
 
-const useStyles = themedStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ space, size }) => ({
   policy: { minHeight: size.button, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  pressed: { backgroundColor: colors.cardPressed },
   words: { flex: 1 },
 }));

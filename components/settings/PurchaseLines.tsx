@@ -1,6 +1,5 @@
-import { SettingLine } from '@/components/ui';
+import { Outcome, SettingLine } from '@/components/ui';
 import { openUpgrade } from '@/components/unlock/lockedFeatures';
-import { Outcome } from '@/components/unlock/Outcome';
 import { useFreeStartsLeft } from '@/components/unlock/useFreeStartsLeft';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { usePurchase } from '@/components/unlock/usePurchase';

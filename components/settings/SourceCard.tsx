@@ -29,14 +29,12 @@ export function SourceCard({ icon, title, status, gives }: SourceCardProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   card: {
     gap: space.xs,
     padding: space.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   title: { flexGrow: 1, flexShrink: 1 },

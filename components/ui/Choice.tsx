@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { haptics } from '@/lib/device/haptics';
+import { Icon } from './Icon';
 import { themedStyles } from './theme';
 import { useSingleTap } from './useSingleTap';
 
@@ -32,6 +33,10 @@ export function Choice({ label, isChosen, onPress, style, children }: ChoiceProp
     </Pressable>
   );
 }
+
+export const RadioMark = ({ isChosen }: { isChosen: boolean }) => (
+  <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} color={isChosen ? 'clayInk' : 'inkSoft'} />
+);
 
 const useStyles = themedStyles(({ colors, size }) => ({
   choice: { minHeight: size.target, minWidth: size.target, borderWidth: 1, borderColor: 'transparent' },

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { joinWithCommas } from '@/lib/format/text';
-import { Choice } from './Choice';
+import { Choice, RadioMark } from './Choice';
 import { Dialog } from './Dialog';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Pill } from './Pill';
 import { themedStyles } from './theme';
 import { Type } from './Type';
@@ -50,10 +50,7 @@ export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, o
                 onPress={() => choose(option.value)}
                 style={styles.option}
               >
-                <Icon
-                  name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-                  color={isChosen ? 'clayInk' : 'inkSoft'}
-                />
+                <RadioMark isChosen={isChosen} />
                 <View style={styles.words}>
                   <Type variant="proseBold" color={isChosen ? 'clayInk' : 'ink'}>
                     {option.label}

@@ -73,7 +73,7 @@ export function Notice({
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   block: { alignItems: 'center', gap: space.md, padding: space.xl },
   blockWords: { maxWidth: 360, gap: space.xs },
   main: { minWidth: 160, marginTop: space.xs },
@@ -86,9 +86,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     gap: space.md,
     padding: space.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   rowWords: { flex: 1, minWidth: 120, gap: space.xxs },
 }));

@@ -64,7 +64,7 @@ export function Pill({
   );
 }
 
-const useStyles = themedStyles(({ colors, space, size }) => ({
+const useStyles = themedStyles(({ colors, space, size, surface }) => ({
   pill: {
     minHeight: size.target,
     minWidth: size.target,
@@ -75,9 +75,7 @@ const useStyles = themedStyles(({ colors, space, size }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: size.target / 2,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   selected: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
   pressed: { backgroundColor: colors.cardPressed },

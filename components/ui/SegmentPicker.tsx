@@ -45,13 +45,11 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   segment: {
     flex: 1,

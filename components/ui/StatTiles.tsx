@@ -28,7 +28,7 @@ export function StatTiles({ stats }: { stats: readonly { label: string; value: s
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ space, radius, surface }) => ({
   row: { flexDirection: 'row', gap: space.sm },
   // Leaves a height of five digits one line.
   tight: { paddingLeft: space.sm, paddingRight: space.xxs },
@@ -39,8 +39,6 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
 }));

@@ -1,18 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, themedStyles, Type } from '@/components/ui';
+import { ActionButton, Outcome, themedStyles, Type } from '@/components/ui';
 
-import { Outcome } from './Outcome';
 import { usePurchase } from './usePurchase';
 
 export function PurchaseControls() {
   const styles = useStyles();
   const { unlock } = useApp();
   const { running, message, buy, restore } = usePurchase();
-  const [price, setPrice] = useState<string | null>(null);
-  useEffect(() => void unlock.getPrice().then(setPrice), [unlock]);
+  const { data: price } = useQuery({ queryKey: ['price'], queryFn: unlock.getPrice, gcTime: 0 });
   const terms = unlock.isTestPurchase
     ? 'Test purchase. Nothing is charged.'
     : 'One purchase. No ads and no subscription.';

@@ -1,3 +1,5 @@
+import { isAbort } from '@/lib/time/abort';
+
 /**
  * - `offline`: no answer at all
  * - `busy`: throttled, overloaded or a broken reply; the same request may work later
@@ -31,3 +33,7 @@ export function failureKindOf(error: unknown): FailureKind {
   if (error instanceof ServiceFailure) return error.kind;
   throw error;
 }
+
+/** Why a query failed. Null while it is being asked again, and when it was only cancelled. */
+export const queryFailure = (error: unknown, isFetching: boolean) =>
+  error && !isFetching && !isAbort(error) ? failureKindOf(error) : null;

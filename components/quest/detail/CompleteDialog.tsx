@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useApp } from '@/components/AppContext';
-import { Dialog } from '@/components/ui';
-import { Outcome } from '@/components/unlock/Outcome';
+import { Dialog, Outcome } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { haptics } from '@/lib/device/haptics';
 import type { Quest } from '@/lib/quest/types';

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { MapButton } from '@/components/map/MapButton';
-import { Dialog, useUnits } from '@/components/ui';
-import { Outcome } from '@/components/unlock/Outcome';
+import { Dialog, Outcome, useUnits } from '@/components/ui';
 import { shareFile } from '@/lib/device/shareFile';
 import { shareText } from '@/lib/device/shareText';
 import type { Day } from '@/lib/itinerary/days';

@@ -1,6 +1,7 @@
 import type { StyleProp, TextStyle } from 'react-native';
 
-import { Type, useAnnouncement } from '@/components/ui';
+import { Type } from './Type';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OutcomeProps {
   message: string;
