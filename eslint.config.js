@@ -6,10 +6,20 @@ const NOT_ON_PHONES = 'This passes in Node and browsers but is missing on phones
 const missingProperties = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
+  ...['isWellFormed', 'toWellFormed', 'transferToFixedLength'].map((property) => ({ property })),
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({
     object: 'Intl',
     property,
   })),
@@ -20,14 +30,29 @@ const missingGlobals = [
   'Atomics',
   'WebAssembly',
   'crypto',
+  'Buffer',
   'Iterator',
 ];
+const browserGlobals = ['document', 'indexedDB', 'localStorage', 'navigator', 'sessionStorage', 'window'];
+const browserPackages = ['idb-keyval', 'maplibre-gl', 'pmtiles'];
 const missingSyntax = [
+  // A phone decodes only UTF-8.
+  'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
   'Literal[regex.flags=/v/]',
   // Iterator helpers, such as `map.values().filter(…)`.
   'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
     '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name="Object"])',
 ];
+
+const staleEffectEvent = {
+  selector: 'CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name="useEffectEvent"]',
+  message: 'Inside memo or forwardRef, React 19.2 keeps the effect event of the first render.',
+};
+
+const APP_FILES = ['index.ts', '{app,components,lib}/**/*.{ts,tsx}'];
+const TESTS = '**/*.test.{ts,tsx}';
+const WEB_FILES = ['**/*.web.{ts,tsx}', 'components/map/{BrowserMap.tsx,browserFiles.ts}'];
+const notOnPhones = (names) => names.map((name) => ({ name, message: NOT_ON_PHONES }));
 
 const OUTSIDE_TEXT = 'JSXElement[openingElement.name.name!=/^(Type|Text)$/], JSXFragment';
 const strayText = ['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal[value=type(string)]'].map(
@@ -58,19 +83,31 @@ module.exports = defineConfig([
   },
   { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
   {
-    files: ['index.ts', '{app,components,lib}/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.{ts,tsx}'],
+    files: APP_FILES,
+    ignores: [TESTS],
     rules: {
       'no-restricted-properties': [
         'error',
         ...missingProperties.map((ban) => ({ ...ban, message: NOT_ON_PHONES })),
         { object: 'Alert', property: 'alert', message: 'It does nothing on the web. Use Dialog.' },
       ],
-      'no-restricted-globals': ['error', ...missingGlobals.map((name) => ({ name, message: NOT_ON_PHONES }))],
+      'no-restricted-globals': ['error', ...notOnPhones(missingGlobals)],
       'no-restricted-syntax': [
         'error',
         ...missingSyntax.map((selector) => ({ selector, message: NOT_ON_PHONES })),
         ...strayText,
+        staleEffectEvent,
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: [TESTS, ...WEB_FILES],
+    rules: {
+      'no-restricted-globals': ['error', ...notOnPhones([...missingGlobals, ...browserGlobals])],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: `^(node:|(${browserPackages.join('|')})(/|$))`, message: NOT_ON_PHONES }] },
       ],
     },
   },
