@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
 import { FailureNotice, Notice, Placeholder, themedStyles, useServers, useUnits } from '@/components/ui';
-import { RANGES, type RangeMiles } from '@/lib/discovery/types';
+import { widerRange } from '@/lib/discovery/filter';
+import type { RangeMiles } from '@/lib/discovery/types';
 import { describeGap } from '@/lib/explore/wording';
 import { formatRange } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
@@ -55,7 +56,7 @@ export function NothingInRange({ rangeMiles }: { rangeMiles: RangeMiles }) {
       />
     );
   }
-  const wider = RANGES.find((miles) => miles > rangeMiles);
+  const wider = widerRange(rangeMiles);
   return (
     <Notice
       compact={compact}

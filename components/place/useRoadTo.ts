@@ -3,9 +3,11 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { useServers } from '@/components/ui';
+import { measureDetours } from '@/lib/discovery/detours';
+import { createRouteLine } from '@/lib/geo/routeLine';
 import { targetOf } from '@/lib/places/target';
 import { formatDay, monthOf } from '@/lib/format/time';
-import type { LatLon } from '@/lib/geo/point';
+import { toPosition, type LatLon } from '@/lib/geo/point';
 import { askDetour, type RoadTravel } from '@/lib/quest/detour';
 import type { Quest } from '@/lib/quest/types';
 
@@ -29,9 +31,8 @@ export function useRoadTo({ place, from }: ShownPlace, quest: Quest | undefined,
     queryKey: ['roadTo', route ?? from, point, month],
     enabled: listed === undefined && Boolean(line ?? from),
     queryFn: async ({ signal }) => {
-      if (line) return (await roads.detours(line, [point], { month, signal }))[0] ?? null;
-      const [drive] = from ? await roads.driveTimes(from, [point], { month, signal }) : [];
-      return drive ? { ...drive, leavesAtM: 0, sideRoad: null } : null;
+      const origin = line ?? createRouteLine([toPosition(from!)]);
+      return (await measureDetours(roads, origin, [point], { month, signal }))[0] ?? null;
     },
   });
   const { data: served } = useQuery({

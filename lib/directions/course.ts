@@ -1,7 +1,7 @@
-import { greatest, range } from 'd3-array';
+import { range } from 'd3-array';
 
 import { monthOf } from '@/lib/format/time';
-import { distanceM } from '@/lib/geo/point';
+import { farthestFrom } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { isLoop } from '@/lib/planner/trip';
 import type { Quest } from '@/lib/quest/types';
@@ -38,7 +38,7 @@ function viasOf({ quest, line }: CourseRequest): CoursePoint[] {
   // Release 1.1 stored a round trip without its via.
   if (isLoop(quest) && quest.vias.length === 0) {
     const marks = range(0, line.lengthM + 1, FAR_END_STEP_M).map((alongM) => onLine(line, alongM));
-    return [greatest(marks, (mark) => distanceM(quest.start, mark))!];
+    return [farthestFrom(quest.start, marks)!];
   }
   let alongM = 0;
   return quest.vias.map(({ lat, lon, label }) => {

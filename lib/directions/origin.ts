@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 
-import { distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
+import { bearingTo, distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { isLoop } from '@/lib/planner/trip';
 import type { Fix } from '@/lib/position/types';
@@ -38,8 +38,7 @@ export const nextPass = (line: RouteLine, point: LatLon, fromM: number) =>
 
 function runsToward(line: RouteLine, alongM: number, heading: number): boolean {
   const [from, to] = [line.pointAt(alongM - HEADING_OVER_M), line.pointAt(alongM + HEADING_OVER_M)];
-  const east = (to.lon - from.lon) * Math.cos(from.lat * RADIANS);
-  return east * Math.sin(heading * RADIANS) + (to.lat - from.lat) * Math.cos(heading * RADIANS) > 0;
+  return Math.cos((bearingTo(from, to) - heading) * RADIANS) > 0;
 }
 
 function atStop(line: RouteLine, stop: Stop | undefined): Origin {

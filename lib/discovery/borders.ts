@@ -1,7 +1,7 @@
 import { loadStateAtlas } from '@/lib/geo/states';
 import { unlessUnavailable } from '@/lib/places/unavailable';
 import { stopIfAborted } from '@/lib/time/abort';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { PlaceRepository } from './placeRepository';
 import type { Discovery } from './types';

@@ -5,16 +5,15 @@ import { foldText } from '@/lib/format/text';
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { loadStateAtlas, type StateAtlas } from '@/lib/geo/states';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
-import { combineFeatures, rangeOf } from './combine';
-import { segmentAt } from './filter';
+import { combineFeatures } from './combine';
+import { rangeOf, segmentAt } from './filter';
 import { projectFeature } from './measure';
 import { createMerger, type Group, type KnownPlace, type Part } from './merge';
 import { createNeighbours, labelUnnamed } from './neighbours';
-import { scoreOf } from './score';
+import { placeWorth, rankOf, scoreOf, type Rank } from './score';
 import type { Discovery, Segment, Stretch } from './types';
-import { placeWorth, rankOf, type Rank } from './worth';
 
 export type Pass = Pick<Discovery, 'alongRouteM' | 'segment'>;
 

@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { Bucket, Candidate } from './candidateIndex';
-import type { Rank } from './worth';
+import type { Rank } from './score';
 
 /** Even where the prized are many, a third of the room is left for the other kinds. */
 const PRIZED_SHARE = 2 / 3;

@@ -5,7 +5,7 @@ import { cellOf, columnOf, rowOf } from '@/lib/geo/grid';
 import { METRES_PER_MILE, toLatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import type { Layer } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { Area } from './placeRepository';
 import { RANGES, type RangeMiles, type Scope, type Stretch } from './types';

@@ -1,31 +1,21 @@
 import { ascending, least, max } from 'd3-array';
 
-import { METRES_PER_MILE, type Bounds } from '@/lib/geo/point';
+import { unionOf } from '@/lib/geo/bounds';
 import { isTrailhead } from '@/lib/places/osm/roles';
 import { mergeTags } from '@/lib/places/osm/tags';
 import { CATEGORIES } from '@/lib/places/types';
 
+import { rangeOf } from './filter';
 import type { KnownPlace, Part } from './merge';
-import { RANGES } from './types';
-
-/** The narrowest range that reaches this far, if any does. */
-export const rangeOf = (offM: number) => RANGES.find((miles) => offM <= miles * METRES_PER_MILE);
 
 const byId = (a: Part, b: Part) => ascending(a.feature.id, b.feature.id);
 const isMapped = ({ source }: KnownPlace) => source === 'osm' || source === 'guide+osm';
 
 /** Lowest first: today's guide, a stored copy of it, then by category, with a trail before its trailhead. */
-const standing = ({ feature }: Part) =>
+const precedence = ({ feature }: Part) =>
   feature.guide
     ? Number(feature.listedAs !== undefined) - 2
     : 2 * CATEGORIES.indexOf(feature.category) + Number(isTrailhead(feature));
-
-const union = (a: Bounds, b: Bounds): Bounds => [
-  Math.min(a[0], b[0]),
-  Math.min(a[1], b[1]),
-  Math.max(a[2], b[2]),
-  Math.max(a[3], b[3]),
-];
 
 /** The guide's point or a trailhead, unless another part brings the place into a narrower range. */
 function pointAmong(parts: readonly Part[]) {
@@ -43,8 +33,8 @@ export function combineFeatures(parts: readonly Part[]): Part {
   if (parts.length === 1) return parts[0]!;
   const exact = parts.filter(({ feature }) => feature.source !== 'sample');
   const ranked = (exact.length > 0 ? exact : parts)
-    .map((part) => ({ part, standing: standing(part) }))
-    .sort((a, b) => a.standing - b.standing || b.part.worth - a.part.worth || byId(a.part, b.part))
+    .map((part) => ({ part, precedence: precedence(part) }))
+    .sort((a, b) => a.precedence - b.precedence || b.part.worth - a.part.worth || byId(a.part, b.part))
     .map(({ part }) => part);
   const lead = ranked[0]!;
   const { guide, category } = lead.feature;
@@ -58,7 +48,7 @@ export function combineFeatures(parts: readonly Part[]): Part {
       ...lead.feature,
       source: guide && features.some(isMapped) ? 'guide+osm' : lead.feature.source,
       tags: mergeTags(freshFirst),
-      bounds: boxes.length > 0 ? boxes.reduce(union) : undefined,
+      bounds: boxes.length > 0 ? boxes.reduce(unionOf) : undefined,
     },
     point: pointAmong(own),
     worth: guide ? lead.worth : max(own, ({ worth }) => worth)!,

@@ -5,7 +5,7 @@ import { columnOf, rowOf, runsOf } from '@/lib/geo/grid';
 import type { Bounds } from '@/lib/geo/point';
 import { boundsOf } from '@/lib/geo/bounds';
 import { CATEGORIES, type Layer } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 export const coverageSchema = z.object({
   server: z.string(),

@@ -1,15 +1,25 @@
-import { toLatLon } from '@/lib/geo/point';
+import { toLatLon, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
-import type { RoadDetour, RoadOptions, Roads } from '@/lib/roads/types';
+import { ALL_OPEN_MONTH, type RoadDetour, type RoadOptions, type Roads } from '@/lib/roads/types';
 
 import type { Discovery } from './types';
-
-const ALL_OPEN_MONTH = 8;
 
 const targetOf = (place: Discovery) => place.guide?.driveTo ?? place;
 /** The roads know the coast only roughly, and can take a small island for the shore. */
 const isOffshore = ({ guide }: Discovery) => guide?.effort === 'boat' && !guide.driveTo;
 const keyOf = (place: Discovery) => `${targetOf(place).lat},${targetOf(place).lon}`;
+
+/** What a visit to each target adds to the line. From a line of one point, it is the drive there. */
+export async function measureDetours(
+  roads: Roads,
+  line: RouteLine,
+  targets: readonly LatLon[],
+  options: RoadOptions,
+) {
+  if (line.lengthM > 0) return roads.detours(line, targets, options);
+  const drives = await roads.driveTimes(toLatLon(line.path[0]!), targets, options);
+  return drives.map((drive) => drive && { ...drive, leavesAtM: 0, sideRoad: null });
+}
 
 /** The road detours to places from one line, or the drives to them from one point. Each is worked out once. */
 export function createDetours(roads: Roads, line: RouteLine, options: RoadOptions) {
@@ -18,12 +28,8 @@ export function createDetours(roads: Roads, line: RouteLine, options: RoadOption
   const hasSummerRoad = new Map<string, boolean>();
   const rows = new WeakMap<Discovery, Discovery>();
 
-  async function measure(places: readonly Discovery[], month: number) {
-    const [targets, asked] = [places.map(targetOf), { ...options, month }];
-    if (line.lengthM > 0) return roads.detours(line, targets, asked);
-    const drives = await roads.driveTimes(toLatLon(line.path[0]!), targets, asked);
-    return drives.map((drive) => drive && { ...drive, leavesAtM: 0, sideRoad: null });
-  }
+  const measure = (places: readonly Discovery[], month: number) =>
+    measureDetours(roads, line, places.map(targetOf), { ...options, month });
 
   return {
     /** The place with its detour, if that is known yet. */

@@ -1,7 +1,16 @@
 import { METRES_PER_MILE } from '@/lib/geo/point';
 import { CATEGORIES, type Category } from '@/lib/places/types';
 
-import { SEGMENTS, type Discovery, type Filter, type Scope, type Segment, type Stretch } from './types';
+import {
+  RANGES,
+  SEGMENTS,
+  type Discovery,
+  type Filter,
+  type RangeMiles,
+  type Scope,
+  type Segment,
+  type Stretch,
+} from './types';
 
 export const UNKNOWN_STATE = 'Unknown';
 
@@ -36,6 +45,15 @@ export function stretchOf(segment: Segment, routeDistanceM: number): Stretch {
   const third = SEGMENTS.indexOf(segment);
   return [(routeDistanceM * third) / 3, (routeDistanceM * (third + 1)) / 3];
 }
+
+/** The part of the route that the filter has chosen, if any. */
+export const chosenStretch = ({ stretch, segment }: Filter, routeDistanceM: number) =>
+  stretch ?? (segment && stretchOf(segment, routeDistanceM));
+
+/** The narrowest range that reaches this far, if any does. */
+export const rangeOf = (offM: number) => RANGES.find((miles) => offM <= miles * METRES_PER_MILE);
+
+export const widerRange = (rangeMiles: RangeMiles) => RANGES.find((miles) => miles > rangeMiles);
 
 export const isInScope = (
   place: Pick<Discovery, 'offRouteM' | 'category'>,

@@ -57,15 +57,15 @@ export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) 
   }
 
   /** When the roads cannot be read the places stay listed without times, and the next change tries again. */
-  async function isNews(learning: Promise<boolean> | undefined) {
+  async function hasChanged(learning: Promise<boolean> | undefined) {
     const [learnt] = await Promise.allSettled([learning]);
     if (learnt.status === 'rejected' || !learnt.value) return false;
     derived = undefined;
     return true;
   }
   /** Both resolve whether the findings have changed. */
-  const learnDetours = (places: readonly Discovery[]) => isNews(detours?.learn(places));
-  const learnClosures = (places: readonly Discovery[]) => isNews(detours?.learnClosures(places));
+  const learnDetours = (places: readonly Discovery[]) => hasChanged(detours?.learn(places));
+  const learnClosures = (places: readonly Discovery[]) => hasChanged(detours?.learnClosures(places));
 
   return {
     learnDetours,

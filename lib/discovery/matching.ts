@@ -1,4 +1,4 @@
-import { groups } from 'd3-array';
+import { groups, sum } from 'd3-array';
 
 import { foldText } from '@/lib/format/text';
 
@@ -6,11 +6,10 @@ import type { Bucket, Candidate, CandidateIndex } from './candidateIndex';
 import { countByCategory, stateOf, UNKNOWN_STATE } from './filter';
 import { SEGMENTS, type Counts, type Filter, type Stretch } from './types';
 
-export const sizeOf = (buckets: readonly Bucket[]) =>
-  buckets.reduce((sum, { candidates }) => sum + candidates.length, 0);
+export const sizeOf = (buckets: readonly Bucket[]) => sum(buckets, ({ candidates }) => candidates.length);
 
 /** Looks at single places only in the buckets that `isMixed`. The buckets given are left as they are. */
-export const thinOut = (
+export const filterCandidates = (
   buckets: readonly Bucket[],
   isMixed: (bucket: Bucket) => boolean,
   isKept: (candidate: Candidate) => boolean,
@@ -32,7 +31,7 @@ function partsWithin(bucket: Bucket, stretch: Stretch): Bucket[] {
   const passesInside = ({ passes }: Candidate) =>
     passes.filter(({ alongRouteM }) => isInside(alongRouteM, stretch));
   if (bucket.segments.length === 1)
-    return thinOut(
+    return filterCandidates(
       [bucket],
       () => true,
       ({ place }) => isInside(place.alongRouteM, stretch),
@@ -52,7 +51,7 @@ export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch,
   let buckets = stretch ? all.flatMap((bucket) => partsWithin(bucket, stretch)) : all;
   if (under !== null) {
     const parent = index.find(under);
-    buckets = thinOut(
+    buckets = filterCandidates(
       buckets.filter((bucket) => parent && (bucket.hasParents || bucket.category === parent.place.category)),
       () => true,
       (candidate) => candidate === parent || parentOf(index, candidate) === parent,
@@ -61,7 +60,7 @@ export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch,
   // The last word is the one being typed, and rules out the most.
   for (const word of foldText(name).split(' ').filter(Boolean).reverse()) {
     const wordStart = ` ${word}`;
-    buckets = thinOut(
+    buckets = filterCandidates(
       buckets,
       () => true,
       ({ words }) => words.includes(wordStart),

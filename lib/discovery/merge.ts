@@ -77,7 +77,7 @@ function gapM(a: Bounds, b: Bounds): number {
   return Math.hypot(east, Math.max(0, a[1] - b[3], b[1] - a[3])) * METRES_PER_DEGREE;
 }
 
-function isSamePlace(a: Feature, b: Feature): boolean {
+function isSameFeature(a: Feature, b: Feature): boolean {
   const apartM = gapM(boxOf(a), boxOf(b));
   if (a.category === b.category || isLoose(a) || isLoose(b)) return apartM <= Math.max(reachM(a), reachM(b));
   return !a.lines && !b.lines && apartM <= SAME_SPOT_M;
@@ -141,7 +141,7 @@ export function createMerger() {
       else groupsById.set(feature.id, group);
       meetNamesakes(feature, (namesake) => {
         const other = groupsById.get(namesake.id)!;
-        if (other !== group && !(other.hasGuide && group.hasGuide) && isSamePlace(feature, namesake))
+        if (other !== group && !(other.hasGuide && group.hasGuide) && isSameFeature(feature, namesake))
           absorb(other);
       });
       return changed;

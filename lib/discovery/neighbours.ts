@@ -5,7 +5,7 @@ import { distanceM, type Bounds, type LatLon, type Position } from '@/lib/geo/po
 import { isInsideOutline, isWholeOutline } from '@/lib/geo/ray';
 import { isMinorTrail } from '@/lib/places/osm/roles';
 import type { Place } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { Part } from './merge';
 

@@ -5,8 +5,8 @@ import type { Effort } from '@/lib/places/types';
 
 import { sortPlaces } from './filter';
 import { isUnnamed } from './neighbours';
+import { rankOf, worthFromScore } from './score';
 import type { Discovery, PickedPlace } from './types';
-import { rankOf, worthBehind } from './worth';
 
 const USUAL_PICKS = 6;
 const MOST_PICKS = 12;
@@ -41,7 +41,7 @@ const BESIDE_A_PICK = 0.3;
 /** A waterfall and the park around it are one stop. */
 const SAME_STOP_M = 1500;
 
-const EFFORT_WORDS: Record<Effort, string> = {
+const EFFORT_REASONS: Record<Effort, string> = {
   roadside: 'with little or no walking',
   walk: 'a short walk from the car',
   hike: 'reached by a hike',
@@ -55,13 +55,13 @@ function appealOf(place: Discovery): number {
   const detourS =
     detour === null ? NO_ROAD_DETOUR_S : (detour?.durationS ?? offRouteM * GUESSED_SECONDS_PER_METRE);
   const ease = EASE[guide?.effort ?? 'hike'] / (1 + detourS / HALVING_DETOUR_S);
-  return worthBehind(place) ** WORTH_EXPONENT * ease * (alongRouteM < NEAR_START_M ? NEAR_START : 1);
+  return worthFromScore(place) ** WORTH_EXPONENT * ease * (alongRouteM < NEAR_START_M ? NEAR_START : 1);
 }
 
 function reasonFor({ guide, kind, category }: Discovery, among: readonly Discovery[]): string {
   if (guide?.line) return guide.line;
   if (guide)
-    return category === 'trail' ? 'A trail worth stopping for' : `${kind}, ${EFFORT_WORDS[guide.effort]}`;
+    return category === 'trail' ? 'A trail worth stopping for' : `${kind}, ${EFFORT_REASONS[guide.effort]}`;
   const isAlone = among.filter((other) => other.kind === kind).length === 1;
   return isAlone
     ? `The only ${kind.toLowerCase()} listed here`
@@ -72,7 +72,7 @@ function reasonFor({ guide, kind, category }: Discovery, among: readonly Discove
 export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
   const contenders = sortPlaces(
     places.filter(
-      (place) => rankOf(worthBehind(place)) !== 'ordinary' && !isUnnamed(place) && !place.isBehindClosure,
+      (place) => rankOf(worthFromScore(place)) !== 'ordinary' && !isUnnamed(place) && !place.isBehindClosure,
     ),
     'best',
   ).slice(0, MOST_CONTENDERS);

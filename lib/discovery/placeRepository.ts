@@ -32,17 +32,17 @@ export function createPlaceRepository({ places, servers, cacheFiles, clock }: De
   const cache = createResponseCache(cacheFiles, clock);
   const turns = new PQueue({ concurrency: 1 });
   const server = () => servers.current()?.overpassUrl;
-  let begunSoFar = new AbortController();
+  let inFlight = new AbortController();
 
   function cancelAll() {
-    begunSoFar.abort();
-    begunSoFar = new AbortController();
+    inFlight.abort();
+    inFlight = new AbortController();
   }
   servers.onChange(cancelAll);
 
   /** One at a time, so that each sees what those before it fetched. */
   const inTurn = <T>(signal: AbortSignal, work: (signal: AbortSignal) => Promise<T>) =>
-    withSignals([signal, begunSoFar.signal], (either) =>
+    withSignals([signal, inFlight.signal], (either) =>
       unlessAborted(
         turns.add(() => work(either)),
         either,

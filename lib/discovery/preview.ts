@@ -4,7 +4,7 @@ import type { Guide } from '@/lib/places/atlas/guide';
 import { isHighlight } from '@/lib/places/osm/roles';
 import type { Feature, Route } from '@/lib/places/types';
 import { stopIfAborted } from '@/lib/time/abort';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { createCandidateIndex } from './candidateIndex';
 import { highlightCells } from './chunks';

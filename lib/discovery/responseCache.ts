@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { outdoorPlaceSchema } from '@/lib/places/placeSchema';
 import type { Feature } from '@/lib/places/types';
 import type { KeyValueStore } from '@/lib/storage/keyValue';
-import { forEachInSlices, type Clock } from '@/lib/time/clock';
+import type { Clock } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { coverageSchema, type Coverage } from './coverage';
 

@@ -3,8 +3,8 @@ import { sort } from 'd3-array';
 import { distanceM } from '@/lib/geo/point';
 import type { Place } from '@/lib/places/types';
 
+import { worthFromScore } from './score';
 import type { Discovery } from './types';
-import { worthBehind } from './worth';
 
 /** A side road can run on for hours, and what lies further than this is a detour of its own. */
 const REACH_M = 30_000;
@@ -23,5 +23,5 @@ export function sameDetour(
   );
   const others = new Map([...folded, ...upTheRoad].map((other) => [other.id, other]));
   others.delete(place.id);
-  return sort(others.values(), (other) => -worthBehind(other) / (HALVING_M + distanceM(place, other)));
+  return sort(others.values(), (other) => -worthFromScore(other) / (HALVING_M + distanceM(place, other)));
 }

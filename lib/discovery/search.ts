@@ -4,7 +4,7 @@ import { systemClock } from '@/lib/time/clock';
 
 import { checkBorders, type StateAnswerStore } from './borders';
 import type { Coverage } from './coverage';
-import { isWithin, NO_FILTER, stretchOf } from './filter';
+import { chosenStretch, isWithin, NO_FILTER } from './filter';
 import { createKnowledge, type KnowledgeOptions } from './knowledge';
 import type { PlaceRepository } from './placeRepository';
 import { createCacheSource } from './sources/cacheSource';
@@ -191,9 +191,7 @@ export function searchPlaces(options: SearchOptions) {
     setFilter(filter: Filter) {
       const wasAnswered = isAnswered();
       query = { ...query, filter };
-      focus =
-        filter.stretch ??
-        (filter.segment && stretchOf(filter.segment, options.routeDistanceM ?? line.lengthM));
+      focus = chosenStretch(filter, options.routeDistanceM ?? line.lengthM);
       // A stored list holds the best of everything, which is not the best of one state or category.
       if (wasAnswered && !isAnswered() && progress.unsearched.length > 0 && !progress.isAskingServer)
         restart();

@@ -1,13 +1,13 @@
 import type { Candidate, CandidateIndex } from './candidateIndex';
 import { chooseBest } from './choose';
 import { isInScope } from './filter';
-import { countChoices, isMatch, narrow, parentOf, passWithin, sizeOf, thinOut } from './matching';
+import { countChoices, isMatch, narrow, parentOf, passWithin, sizeOf, filterCandidates } from './matching';
 import type { Discovery, Filter, Query } from './types';
 
 /** The last row made of each candidate. An unchanged row stays the same object, and so is not drawn again. */
 const rows = new WeakMap<Candidate, Discovery>();
 
-export function rowOf(
+export function toRow(
   candidate: Candidate,
   filter: Filter,
   id = candidate.place.id,
@@ -56,13 +56,13 @@ export function selectPlaces(
 
   // Someone who asks for a name, or for what is under a place, is shown every match, as is a list with no cap.
   const isFolding = cap < Infinity && filter.under === null && filter.name.trim() === '';
-  const listed = thinOut(matching, ({ hasParents }) => hasParents && isFolding, standsAlone);
+  const listed = filterCandidates(matching, ({ hasParents }) => hasParents && isFolding, standsAlone);
   const chosen =
     sizeOf(listed) <= cap
       ? listed.flatMap(({ candidates }) => candidates)
       : chooseBest(listed, cap, [...kept.keys()].filter((one) => one !== undefined).filter(isMatching));
   return {
-    discoveries: chosen.map((one) => rowOf(one, filter, kept.get(one), foldedCounts.get(one))),
+    discoveries: chosen.map((one) => toRow(one, filter, kept.get(one), foldedCounts.get(one))),
     folded,
     found: sizeOf(matching),
     counts: { ...countChoices(narrowed, filter), inScope: sizeOf(inScope) },

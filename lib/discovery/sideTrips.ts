@@ -3,7 +3,7 @@ import { METRES_PER_MILE } from '@/lib/geo/point';
 import type { CandidateIndex } from './candidateIndex';
 import { sortPlaces } from './filter';
 import { isMatch, narrow } from './matching';
-import { rowOf } from './select';
+import { toRow } from './select';
 import type { Discovery, Query } from './types';
 
 /** How far beyond the range a side trip may lie. */
@@ -21,7 +21,7 @@ export function findSideTrips(index: CandidateIndex, { scope, filter }: Query): 
     );
   const places = narrow(index, beyond, filter)
     .filter((bucket) => isMatch(bucket, filter))
-    .flatMap(({ candidates }) => candidates.map((candidate) => rowOf(candidate, filter)))
+    .flatMap(({ candidates }) => candidates.map((candidate) => toRow(candidate, filter)))
     .filter(({ offRouteM }) => offRouteM <= rangeM + SIDE_TRIP_MILES * METRES_PER_MILE);
   return sortPlaces(places, 'closest').slice(0, MOST_SIDE_TRIPS);
 }

@@ -90,9 +90,9 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
     scope: scopeOf(choices),
     filter: filterOf(choices),
     onChange(findings, progress) {
-      const isNews = findings !== latest?.findings;
+      const hasChanged = findings !== latest?.findings;
       latest = { findings, progress };
-      if (isNews) list(findings);
+      if (hasChanged) list(findings);
       else report();
     },
   });

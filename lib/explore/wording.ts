@@ -2,18 +2,12 @@ import { HERE_M } from '@/lib/discovery/measure';
 import type { Discovery, SearchProgress } from '@/lib/discovery/types';
 import { withCommas } from '@/lib/format/text';
 import { formatDistance, formatWholeDistance, type UnitSystem } from '@/lib/format/units';
-import { METRES_PER_MILE, RADIANS, type LatLon } from '@/lib/geo/point';
+import { bearingTo, METRES_PER_MILE, type LatLon } from '@/lib/geo/point';
 
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
-export function compassDirection(from: LatLon, to: LatLon) {
-  const [fromLat, toLat, east] = [from.lat * RADIANS, to.lat * RADIANS, (to.lon - from.lon) * RADIANS];
-  const bearing = Math.atan2(
-    Math.sin(east) * Math.cos(toLat),
-    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(east),
-  );
-  return COMPASS.at(Math.round(bearing / (Math.PI / 4)))!;
-}
+export const compassDirection = (from: LatLon, to: LatLon) =>
+  COMPASS.at(Math.round(bearingTo(from, to) / 45))!;
 
 export const isHere = ({ offRouteM }: Discovery) => offRouteM < HERE_M;
 

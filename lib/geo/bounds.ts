@@ -20,3 +20,10 @@ export function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   const east = Math.min(179, north / Math.cos(lat * RADIANS));
   return [wrapLon(lon) - east, Math.max(-90, lat - north), wrapLon(lon) + east, Math.min(90, lat + north)];
 }
+
+export const unionOf = (a: Bounds, b: Bounds): Bounds => [
+  Math.min(a[0], b[0]),
+  Math.min(a[1], b[1]),
+  Math.max(a[2], b[2]),
+  Math.max(a[3], b[3]),
+];

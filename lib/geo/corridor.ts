@@ -1,4 +1,4 @@
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { cellAt, cellOf, CELLS_PER_DEGREE, columnOf, rowOf, ROWS } from './grid';
 import { METRES_PER_DEGREE, RADIANS, toLatLon } from './point';

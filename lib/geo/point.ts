@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+
 export interface LatLon {
   lat: number;
   lon: number;
@@ -19,6 +21,16 @@ export function distanceM(a: LatLon, b: LatLon): number {
   const haversine = north * north + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** The direction in which to set off, in degrees clockwise from north, from -180 to 180. */
+export function bearingTo(from: LatLon, to: LatLon): number {
+  const [fromLat, toLat, east] = [from.lat * RADIANS, to.lat * RADIANS, (to.lon - from.lon) * RADIANS];
+  const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(east);
+  return Math.atan2(Math.sin(east) * Math.cos(toLat), north) / RADIANS;
+}
+
+export const farthestFrom = <T extends LatLon>(origin: LatLon, points: readonly T[]) =>
+  greatest(points, (point) => distanceM(origin, point));
 
 export function wrapLon(lon: number): number {
   return lon >= -180 && lon <= 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180;

@@ -1,6 +1,6 @@
-import { bisectRight } from 'd3-array';
+import { bisectRight, range } from 'd3-array';
 
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { distanceM, EARTH_RADIUS_M, RADIANS, toLatLon, type LatLon, type Position } from './point';
 import { decodePath, decodePathInSlices } from './polyline';
@@ -230,6 +230,10 @@ export function createRouteLine(path: readonly Position[]): RouteLine {
     if (step.done) return step.value;
   }
 }
+
+/** The ends of `steps` equal parts of the line, or of a stretch of it. */
+export const pointsAlong = (line: RouteLine, steps: number, [fromM, toM] = [0, line.lengthM]): LatLon[] =>
+  range(steps + 1).map((step) => line.pointAt(fromM + ((toM - fromM) * step) / steps));
 
 const lines = new WeakMap<object, RouteLine>();
 

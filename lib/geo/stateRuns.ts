@@ -1,4 +1,4 @@
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { RouteLine } from './routeLine';
 import { loadStateAtlas } from './states';

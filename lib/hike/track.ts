@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { byTime, countUntil, isSampleDue, isUsable } from './fixes';
 import { createTrackStats, type TrackStats } from './trackStats';

@@ -4,7 +4,7 @@ import { lineOf } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
 import type { LegTable, RoadLeg } from '@/lib/roads/types';
 import { stopIfAborted } from '@/lib/time/abort';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { DrivePlan, Leg, Waypoint } from './types';
 

@@ -1,7 +1,7 @@
 import { cross, least, range, sort } from 'd3-array';
 
 import { stopIfAborted } from '@/lib/time/abort';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { planItinerary } from './itinerary';
 import { legTableOf } from './legs';

@@ -5,7 +5,7 @@ import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
 import { gapTravel } from '@/lib/roads/travel';
 import { townsNear } from '@/lib/search/nearbyTowns';
 import type { Town } from '@/lib/search/townList';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { legsByDay } from './days';
 import { driveAt, findMilestones, type Milestone } from './driveClock';

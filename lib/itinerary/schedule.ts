@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc';
 
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { Leg, LegTimes, TimedLeg, Waypoint } from './types';
 import { DAY_MS, fromLocal, toLocal } from './zones';

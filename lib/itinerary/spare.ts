@@ -1,11 +1,11 @@
 import { min, sort } from 'd3-array';
 
+import { worthFromScore } from '@/lib/discovery/score';
 import type { Discovery, MeasuredPlace } from '@/lib/discovery/types';
-import { worthBehind } from '@/lib/discovery/worth';
 import { distanceM } from '@/lib/geo/point';
 import { warningOf } from '@/lib/places/facts';
 import { gapTravel } from '@/lib/roads/travel';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { planItinerary } from './itinerary';
 import { legTableOf } from './legs';
@@ -32,7 +32,7 @@ const IN_TOWN = { start: 0.15, destination: 0.5 };
 function valueOf(place: MeasuredPlace, { legs }: Itinerary): number {
   const isNear = (end: Waypoint) => distanceM(place, end) < TOWN_M;
   const share = isNear(legs[0]!.from) ? IN_TOWN.start : isNear(legs.at(-1)!.to) ? IN_TOWN.destination : 1;
-  return share * Math.max(1, worthBehind(place)) ** 1.5 * Math.sqrt(usualStayS(place) / 3600);
+  return share * Math.max(1, worthFromScore(place)) ** 1.5 * Math.sqrt(usualStayS(place) / 3600);
 }
 
 /** Nobody takes a boat or gets a permit on the way past. */

@@ -1,7 +1,7 @@
 import { greatest, range } from 'd3-array';
 
 import { stopIfAborted } from '@/lib/time/abort';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { cheapestSlot, type LegSeconds } from './tour';
 

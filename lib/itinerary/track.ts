@@ -2,7 +2,7 @@ import { least, range, sum } from 'd3-array';
 
 import { RADIANS, type LatLon } from '@/lib/geo/point';
 import { createRouteLine, type RouteLine } from '@/lib/geo/routeLine';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { Itinerary, Leg } from './types';
 

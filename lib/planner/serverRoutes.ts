@@ -1,12 +1,13 @@
-import { range, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
 import type { LatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import { failureKindOf } from '@/lib/places/failure';
 import type { Route } from '@/lib/places/types';
-import { shareOn } from '@/lib/roads/overlap';
-import { mapInSlices } from '@/lib/roads/slices';
+import { retracedShare, shareOn } from '@/lib/roads/overlap';
+import { scenicBudgetS } from '@/lib/roads/scenic';
 import { MAX_ROUTES, type RoadOptions, type RoadRoute } from '@/lib/roads/types';
+import { mapInSlices } from '@/lib/time/slices';
 
 import { shapedRoute, type RouteServices } from './shapedRoute';
 import { isSamePlace } from './trip';
@@ -15,7 +16,7 @@ import { isSamePlace } from './trip';
 const SAME_ROUTE = 0.95;
 /** The share of the atlas's scenic miles that a server's route must keep to be called scenic. */
 const SCENERY_KEPT = 0.75;
-const SCENIC_BUDGET = { factor: 1.5, extraS: 3600 };
+
 /** Another road home must spare a round trip this share of its length in roads driven twice. */
 const LESS_RETRACED = 0.1;
 
@@ -45,16 +46,6 @@ async function twinOf(route: RoadRoute, offers: readonly Offer[], { signal }: Ro
     Math.min(shareOn(lineOf(route), lineOf(other)), shareOn(lineOf(other), lineOf(route))),
   );
   return offers[shares.findIndex((share) => share >= SAME_ROUTE)];
-}
-
-/** `locate` answers with the first pass, so an answer from far behind means a second one. */
-function retracedShare(route: Route): number {
-  const line = lineOf(route);
-  const samplesM = range(0.005, 1, 0.01).map((share) => share * line.lengthM);
-  return (
-    samplesM.filter((alongM) => line.locate(line.pointAt(alongM)).alongM < alongM - 1000).length /
-    samplesM.length
-  );
 }
 
 /** The atlas's routes that a server would not think of. Through vias it gives one route only. */
@@ -96,7 +87,7 @@ async function gatherOffers(
 function preferLoop(offers: Offer[]): Offer[] {
   const [own, ...others] = offers;
   const loop = others.find(({ model }) => model?.kind === 'fastest');
-  return own && loop && retracedShare(own.route) - retracedShare(loop.route) >= LESS_RETRACED
+  return own && loop && retracedShare(lineOf(own.route)) - retracedShare(lineOf(loop.route)) >= LESS_RETRACED
     ? others
     : offers;
 }
@@ -127,9 +118,7 @@ export async function completeServerRoutes(
     const isUsed = (road: { name: string }) => route.closures.some(({ name }) => name === road.name);
     const [fastest] = routes;
     const isWorthTheTime =
-      !fastest ||
-      (route.scenicM > fastest.scenicM &&
-        route.durationS <= SCENIC_BUDGET.factor * fastest.durationS + SCENIC_BUDGET.extraS);
+      !fastest || (route.scenicM > fastest.scenicM && route.durationS <= scenicBudgetS(fastest.durationS));
     routes.push({
       ...route,
       isScenic: Boolean(model?.isScenic && route.scenicM >= SCENERY_KEPT * model.scenicM && isWorthTheTime),

@@ -4,9 +4,8 @@ import { distanceM, toLatLon, type LatLon, type Position } from '@/lib/geo/point
 import { createRouteLine, lineOf } from '@/lib/geo/routeLine';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { doublesBack, shareOn } from '@/lib/roads/overlap';
-import { mapInSlices } from '@/lib/roads/slices';
 import { ALL_OPEN_MONTH, type RoadOptions, type RoadRoute, type Roads } from '@/lib/roads/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices, mapInSlices } from '@/lib/time/slices';
 
 export interface RouteServices {
   roads: Pick<Roads, 'routes' | 'describe' | 'shapingPoints'>;

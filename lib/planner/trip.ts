@@ -1,6 +1,6 @@
-import { greatest, leastIndex, pairs } from 'd3-array';
+import { leastIndex, pairs } from 'd3-array';
 
-import { distanceM, type LatLon } from '@/lib/geo/point';
+import { distanceM, farthestFrom, type LatLon } from '@/lib/geo/point';
 import type { Spot } from '@/lib/places/types';
 import { MAX_VIAS } from '@/lib/roads/types';
 
@@ -30,7 +30,7 @@ export interface TripForm {
 
 export const isSamePlace = (a: LatLon, b: LatLon) => distanceM(a, b) < SAME_PLACE_M;
 export const isLoop = ({ start, destination }: Omit<Trip, 'vias'>) => isSamePlace(start, destination);
-export const farEnd = ({ start, vias }: Trip) => greatest(vias, (via) => distanceM(start, via));
+export const farEnd = ({ start, vias }: Trip) => farthestFrom(start, vias);
 export const pointsOf = ({ start, vias, destination }: Trip) => [start, ...vias, destination];
 export const allVias = ({ vias, viasHome }: TripForm) => [...vias, ...viasHome];
 

@@ -1,9 +1,8 @@
 // From format 1, which release 1.1 wrote, to format 2.
-import { greatest } from 'd3-array';
 import { z } from 'zod';
 
 import { formatDay } from '@/lib/format/time';
-import { distanceM, toLatLon } from '@/lib/geo/point';
+import { distanceM, farthestFrom, toLatLon } from '@/lib/geo/point';
 import { decodePath } from '@/lib/geo/polyline';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { sourceOfId } from '@/lib/places/formatOne';
@@ -47,8 +46,7 @@ const quest = z
   })
   .transform((old) => {
     // No via was stored, and a round trip cannot be planned again without one.
-    const farEnd =
-      isLoop(old) && greatest(decodePath(old.outline).map(toLatLon), (point) => distanceM(old.start, point));
+    const farEnd = isLoop(old) && farthestFrom(old.start, decodePath(old.outline).map(toLatLon));
     return {
       ...old,
       vias: farEnd ? [{ ...farEnd, label: 'Turning point' }] : [],

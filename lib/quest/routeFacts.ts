@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { toLatLon, toPosition } from '@/lib/geo/point';
 import { decodePath, encodePath } from '@/lib/geo/polyline';
-import { lineOf } from '@/lib/geo/routeLine';
+import { lineOf, pointsAlong } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
 
 import { measureOnPass } from './passes';
@@ -13,10 +13,7 @@ const OUTLINE_STEPS = 40;
 
 /** What a Quest's own record keeps of its route. */
 export function routeFacts(route: Route, routeIndex: number) {
-  const line = lineOf(route);
-  const outline = Array.from({ length: OUTLINE_STEPS + 1 }, (_, step) =>
-    toPosition(line.pointAt((line.lengthM * step) / OUTLINE_STEPS)),
-  );
+  const outline = pointsAlong(lineOf(route), OUTLINE_STEPS).map(toPosition);
   return {
     routeIndex,
     routeDistanceM: route.distanceM,

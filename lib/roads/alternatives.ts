@@ -1,11 +1,12 @@
 import { sort } from 'd3-array';
 
+import { findIndexInSlices, mapInSlices } from '@/lib/time/slices';
+
 import { wayInTree } from './fastest';
 import type { Graph } from './graph';
 import { landmarkEstimate } from './landmarks';
 import { search, seedsOf, totalsAlong, type Network, type Tree } from './search';
 import type { Snap } from './shape';
-import { findIndexInSlices, mapInSlices } from './slices';
 import { edgesOf, meetsItself, reversed, stepsOn, sumOver, wayToNode, type Way } from './way';
 import { isShutIn } from './weights';
 

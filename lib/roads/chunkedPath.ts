@@ -1,10 +1,11 @@
 import Flatbush from 'flatbush';
 
+import { mapInSlices } from '@/lib/time/slices';
+
 import { boundsAround, boundsOf } from '../geo/bounds';
 import { METRES_PER_DEGREE, RADIANS, toLatLon, type Bounds, type LatLon, type Position } from '../geo/point';
 import type { RoutePosition } from '../geo/routeLine';
 import { positionAlong, slicePath } from './shape';
-import { mapInSlices } from './slices';
 
 /** A path in short chunks, which finds every pass by a point where `RouteLine` finds only the nearest. */
 export interface ChunkedPath {

@@ -1,12 +1,13 @@
-import { pairs, range } from 'd3-array';
+import { pairs } from 'd3-array';
 
-import { createRouteLine } from '../geo/routeLine';
+import { decodePathInSlices } from '@/lib/geo/polyline';
+import { mapInSlices } from '@/lib/time/slices';
+
+import { createRouteLine, pointsAlong } from '../geo/routeLine';
 import { chunkPath, type ChunkedPath } from './chunkedPath';
 import { Flag, hasFlag, type Graph } from './graph';
-import { decodeInSlices } from './longPolyline';
 import { edgesNear, ON_LINE_M } from './match';
 import { edgeShape } from './shape';
-import { mapInSlices } from './slices';
 import { sceneryOf } from './summary';
 import type { RoadOptions, RoadScenery } from './types';
 import type { Way } from './way';
@@ -20,9 +21,7 @@ function drivenParts(graph: Graph, edge: number, path: ChunkedPath): Way {
   const shape = createRouteLine(edgeShape(graph, edge));
   const count = Math.ceil(shape.lengthM / SAMPLE_M);
   const withinM = hasFlag(graph, edge, Flag.sketched) ? ON_SKETCH_M : ON_LINE_M;
-  const isDriven = range(count + 1).map(
-    (sample) => path.passesNear(shape.pointAt((shape.lengthM * sample) / count), withinM).length > 0,
-  );
+  const isDriven = pointsAlong(shape, count).map((point) => path.passesNear(point, withinM).length > 0);
   return pairs(isDriven).flatMap(([first, second], sample) =>
     first && second ? { edge, from: sample / count, to: (sample + 1) / count } : [],
   );
@@ -33,7 +32,7 @@ export async function describeLine(
   geometry: string,
   { month, signal }: RoadOptions,
 ): Promise<RoadScenery> {
-  const path = await chunkPath(await decodeInSlices(geometry, signal), signal);
+  const path = await chunkPath(await decodePathInSlices(geometry, signal), signal);
   const listed = (await edgesNear(graph, path, signal)).filter(
     (edge) => graph.scenicName[edge] || graph.season[edge],
   );

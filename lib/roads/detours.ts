@@ -1,7 +1,8 @@
+import { mapInSlices } from '@/lib/time/slices';
+
 import type { LatLon } from '../geo/point';
 import { Flag, hasFlag } from './graph';
 import type { SideRoads } from './sideRoads';
-import { mapInSlices } from './slices';
 import { roundTravel } from './travel';
 import type { RoadDetour } from './types';
 import { addedBy, findVisit } from './visit';

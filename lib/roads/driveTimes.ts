@@ -1,11 +1,12 @@
 import { least, max } from 'd3-array';
 
+import { mapInSlices } from '@/lib/time/slices';
+
 import { distanceM, type LatLon } from '../geo/point';
 import { accessRoads, accessTravel, localTravel } from './access';
 import { wayInTree } from './fastest';
 import type { Graph } from './graph';
 import { search, seedsOf } from './search';
-import { mapInSlices } from './slices';
 import { snapPoint } from './snap';
 import { gapTravel, roundTravel, totalTravel } from './travel';
 import type { RoadDrive, RoadOptions } from './types';

@@ -1,11 +1,12 @@
 import { max, pairs } from 'd3-array';
 
+import { mapInSlices, yieldIfDue } from '@/lib/time/slices';
+
 import { toPosition, type Position } from '../geo/point';
 import { localTravel } from './access';
 import { wayInTree } from './fastest';
 import { search, seedsOf } from './search';
 import type { SideRoads } from './sideRoads';
-import { mapInSlices, pause } from './slices';
 import { placeOnLine, placeStops, type PlacedStop } from './stops';
 import { totalTravel, type Travel } from './travel';
 import type { LegTable, RoadLeg, RoadStop } from './types';
@@ -66,7 +67,7 @@ async function directLegs(sideRoads: SideRoads, from: PlacedStop, targets: Place
       if (leg && leg.durationS < (legs.get(to) ?? byLine(from, to)).durationS) legs.set(to, leg);
     }
   });
-  await pause(sideRoads.signal);
+  await yieldIfDue(sideRoads.signal);
   return legs;
 }
 

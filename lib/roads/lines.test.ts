@@ -1,10 +1,9 @@
 import { range } from 'd3-array';
 import fc from 'fast-check';
 
-import { decodePath, encodePath } from '../geo/polyline';
+import { decodePath, decodePathInSlices, encodePath, encodePathInSlices } from '../geo/polyline';
 import { createRouteLine } from '../geo/routeLine';
 import { chunkPath } from './chunkedPath';
-import { decodeInSlices, encodeInSlices } from './longPolyline';
 import { doublesBack, shareOn } from './overlap';
 
 /** Due north, at about 111 m a step. */
@@ -14,9 +13,9 @@ test('a polyline in slices is the whole polyline', () =>
   fc.assert(
     fc.asyncProperty(fc.constantFrom(1, 1499, 1500, 1501, 3001), fc.nat(99), async (count, phase) => {
       const path = range(count).map((step) => [-105 + Math.sin(step + phase), 39 + step / 777]);
-      const text = await encodeInSlices(path);
+      const text = await encodePathInSlices(path);
       expect(text).toBe(encodePath(path));
-      expect(encodePath(await decodeInSlices(text))).toBe(encodePath(decodePath(text)));
+      expect(encodePath(await decodePathInSlices(text))).toBe(encodePath(decodePath(text)));
     }),
     { seed: 1, numRuns: 15 },
   ));

@@ -1,10 +1,11 @@
+import { mapInSlices } from '@/lib/time/slices';
+
 import { toLatLon } from '../geo/point';
 import type { RoutePosition } from '../geo/routeLine';
 import type { ChunkedPath } from './chunkedPath';
 import { Flag, hasFlag, nodePoint, type Graph } from './graph';
 import { edgesAround } from './nearby';
 import { edgePart } from './shape';
-import { mapInSlices } from './slices';
 
 /** A stretch of a line that drives the whole of an edge. */
 interface Span {

@@ -17,13 +17,20 @@ export function shareOn(line: RouteLine, other: RouteLine): number {
   return range(0.5, SHARE_SAMPLES).filter(isOn).length / SHARE_SAMPLES;
 }
 
+/** `locate` answers with the first pass, so an answer from over `apartM` behind means a second one. */
+const isSecondPass = (line: RouteLine, alongM: number, apartM: number) =>
+  line.locate(line.pointAt(alongM)).alongM < alongM - apartM;
+
+/** The share of a line's length, from 0 to 1, that drives a road again. */
+export function retracedShare(line: RouteLine): number {
+  const shares = range(0.005, 1, 0.01);
+  return shares.filter((share) => isSecondPass(line, share * line.lengthM, 1000)).length / shares.length;
+}
+
 /** True if a line drives some stretch again, as a router does to reach a waypoint on a spur or the wrong side of a road. */
 export function doublesBack(line: RouteLine): boolean {
-  // `locate` answers with the first pass, so an answer from far behind means a second one.
-  const isSecondPass = (alongM: number) =>
-    line.locate(line.pointAt(alongM)).alongM < alongM - LEAST_DOUBLED_M / 2;
   const stepM = Math.max(LEAST_DOUBLED_M / 2, line.lengthM / MOST_SAMPLES);
   return range(0, line.lengthM - LEAST_DOUBLED_M, stepM).some((alongM) =>
-    [0, 0.5, 1].every((share) => isSecondPass(alongM + share * LEAST_DOUBLED_M)),
+    [0, 0.5, 1].every((share) => isSecondPass(line, alongM + share * LEAST_DOUBLED_M, LEAST_DOUBLED_M / 2)),
   );
 }

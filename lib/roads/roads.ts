@@ -1,3 +1,5 @@
+import { yieldIfDue } from '@/lib/time/slices';
+
 import type { RouteLine } from '../geo/routeLine';
 import { describeLine } from './describe';
 import { findDetours } from './detours';
@@ -7,7 +9,6 @@ import { buildLegTable, findLegs } from './legs';
 import { findRoutes } from './routes';
 import { findShapingPoints } from './shaping';
 import { findSideRoads, type SideRoads } from './sideRoads';
-import { pause } from './slices';
 import type { RoadOptions, Roads } from './types';
 
 /** Routing on the bundled highways. `read` gives roads.bin, and is called on first use and after a failure. */
@@ -24,7 +25,7 @@ export function createRoads(read: () => Promise<ArrayBuffer>): Roads {
         throw error;
       });
     const graph = await loading;
-    await pause(signal);
+    await yieldIfDue(signal);
     return graph;
   }
 

@@ -1,20 +1,19 @@
 import { least, pairs, sort, sum } from 'd3-array';
 
+import { yieldIfDue } from '@/lib/time/slices';
+
 import { alternativeWays, isNearCopy } from './alternatives';
 import type { Graph } from './graph';
-import { sceneryM, scenicWay } from './scenic';
+import { sceneryM, scenicBudgetS, scenicWay } from './scenic';
 import type { Network } from './search';
 import type { Snap } from './shape';
-import { pause } from './slices';
-import type { RoadRoute } from './types';
+import { MAX_ROUTES, type RoadRoute } from './types';
 import { edgesOf, stepsOn, sumOver, type Way } from './way';
 
 export interface Choice extends Pick<RoadRoute, 'kind' | 'isScenic'> {
   way: Way;
 }
 
-const MOST_ROUTES = 3;
-const SCENIC_BUDGET = { factor: 1.5, extraS: 3600 };
 /** A scenic route is offered if it beats the fastest's scenery by this length and by this share. */
 const CLEARLY_BETTER = { metres: 8000, share: 0.25 };
 /** A fastest route with this much scenery for its length is itself scenic. */
@@ -25,7 +24,7 @@ const REPEAT_PENALTY = 0.6;
 const OFFERED_PENALTY = 0.6;
 
 /** Picks one way for each leg, paying extra for roads that this round trip or the `offered` routes already use. */
-function chain({ graph, weights }: Network, legs: Way[][], isRoundTrip: boolean, offered: Way = []): Way {
+function joinLegs({ graph, weights }: Network, legs: Way[][], isRoundTrip: boolean, offered: Way = []): Way {
   const offeredEdges = edgesOf(offered);
   return legs.reduce<Way>((soFar, ways) => {
     const driven = edgesOf(isRoundTrip ? soFar : []);
@@ -41,7 +40,7 @@ function chain({ graph, weights }: Network, legs: Way[][], isRoundTrip: boolean,
 const distinctSceneryM = (graph: Graph, way: Way) =>
   sceneryM(graph, [...new Map(way.map((step) => [`${step.edge} ${step.from + step.to}`, step])).values()]);
 
-async function scenicChain(
+async function scenicRoute(
   network: Network,
   snaps: Snap[],
   legs: Way[][],
@@ -49,7 +48,7 @@ async function scenicChain(
 ): Promise<Way | null> {
   const { graph } = network;
   const leastS = legs.map((ways) => sumOver(ways[0]!, graph.seconds));
-  let leftS = SCENIC_BUDGET.factor * sumOver(fastest, graph.seconds) + SCENIC_BUDGET.extraS;
+  let leftS = scenicBudgetS(sumOver(fastest, graph.seconds));
   const chosen: Way[] = legs.map(() => []);
   // Short legs choose first, so that a long one does not go out of its way for the scenery beside them.
   const order = sort(legs.keys(), (leg) => leastS[leg]);
@@ -74,20 +73,20 @@ export async function chooseRoutes(network: Network, snaps: Snap[], isRoundTrip:
   if (legs.some((ways) => ways.length === 0)) return [];
 
   const secondsOf = (way: Way) => sumOver(way, graph.seconds);
-  const fastest = chain(network, legs, isRoundTrip);
+  const fastest = joinLegs(network, legs, isRoundTrip);
   // A way can be quicker than the fastest only by what that one avoids, such as gravel or Canada.
   const isSlower = (way: Way) => secondsOf(way) >= secondsOf(fastest);
   const others: Choice[] = [];
-  const scenic = await scenicChain(network, snaps, legs, fastest);
+  const scenic = await scenicRoute(network, snaps, legs, fastest);
   if (scenic && isSlower(scenic)) others.push({ way: scenic, kind: 'scenic', isScenic: true });
   const isScenic =
     others.length === 0 && sceneryM(graph, fastest) > SCENIC_SHARE * sumOver(fastest, graph.metres);
 
-  while (others.length < MOST_ROUTES - 1) {
-    await pause(network.signal);
+  while (others.length < MAX_ROUTES - 1) {
+    await yieldIfDue(network.signal);
     const offered = [fastest, ...others.map(({ way }) => way)];
     const isNew = (way: Way) => isSlower(way) && !offered.some((other) => isNearCopy(graph, way, other));
-    const way = (legs.length === 1 ? legs[0]! : [chain(network, legs, isRoundTrip, offered.flat())]).find(
+    const way = (legs.length === 1 ? legs[0]! : [joinLegs(network, legs, isRoundTrip, offered.flat())]).find(
       isNew,
     );
     if (!way) break;

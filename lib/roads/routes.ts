@@ -1,14 +1,15 @@
 import { pairs } from 'd3-array';
 
+import { encodePathInSlices } from '@/lib/geo/polyline';
+import { yieldIfDue } from '@/lib/time/slices';
+
 import { distanceM, toPosition, type LatLon } from '../geo/point';
 import { fastestWay } from './fastest';
 import type { Graph } from './graph';
-import { encodeInSlices } from './longPolyline';
 import { chooseRoutes } from './routeChoice';
 import type { Snap } from './shape';
-import { pause } from './slices';
 import { snapTogether } from './snap';
-import { factsOf, sceneryOf } from './summary';
+import { roadFactsOf, sceneryOf } from './summary';
 import { gapTravel, roundTravel, totalTravel } from './travel';
 import { MAX_VIAS, type RoadOptions, type RoadRoute, type SeasonalRoad } from './types';
 import { pathOf, travelOf, type Way } from './way';
@@ -54,12 +55,12 @@ export async function findRoutes(
   const routes: RoadRoute[] = [];
   for (const { way, kind, isScenic } of choices) {
     const path = pathOf(graph, way);
-    await pause(signal);
+    await yieldIfDue(signal);
     const scenery = sceneryOf(graph, way, month);
     routes.push({
-      geometry: await encodeInSlices(path.length > 1 ? path : snaps.map(toPosition), signal),
+      geometry: await encodePathInSlices(path.length > 1 ? path : snaps.map(toPosition), signal),
       ...roundTravel(totalTravel(travelOf(graph, way), ...gaps)),
-      ...factsOf(graph, way),
+      ...roadFactsOf(graph, way),
       ...scenery,
       startGapM: Math.round(snaps[0]!.gapM),
       destinationGapM: Math.round(snaps[snaps.length - 1]!.gapM),

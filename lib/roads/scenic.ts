@@ -1,10 +1,11 @@
 import { greatest, sort } from 'd3-array';
 
+import { mapInSlices, yieldIfDue } from '@/lib/time/slices';
+
 import { findChoices, type Choices } from './alternatives';
 import { BEST_SCENERY, type Graph } from './graph';
 import type { Network } from './search';
 import type { Snap } from './shape';
-import { mapInSlices, pause } from './slices';
 import { meetsItself, stepM, sumOver, type Way } from './way';
 import { scenicWeights } from './weights';
 
@@ -14,6 +15,9 @@ const DISCOUNTS = [0.85, 0.6, 0.35];
 const SCENERY_M_PER_HOUR = 11_000;
 const MOST_SLACK_S = 3600;
 const PLATEAUS_TRIED = 8;
+
+/** The longest that a scenic route may take. */
+export const scenicBudgetS = (fastestS: number) => 1.5 * fastestS + 3600;
 
 /** The length of the best kind of scenic road that a way is worth. */
 export function sceneryM(graph: Graph, way: Way): number {
@@ -54,7 +58,7 @@ export async function scenicWay(
   const ways = plain.filter(fits);
   for (const discount of DISCOUNTS) {
     const weights = scenicWeights(graph, network.weights, discount);
-    await pause(signal);
+    await yieldIfDue(signal);
     const slack = Math.min(MOST_SLACK_S, budgetS / 4);
     const choices = await findChoices({ graph, weights, signal }, from, to, slack, 1 - discount);
     if (!choices) break;

@@ -1,8 +1,9 @@
 import FlatQueue from 'flatqueue';
 
+import { yieldIfDue } from '@/lib/time/slices';
+
 import type { Graph } from './graph';
 import type { Snap } from './shape';
-import { pause } from './slices';
 import type { Weights } from './weights';
 
 /** What every search of one call shares. */
@@ -70,7 +71,7 @@ export async function search({ graph, weights, signal }: Network, query: Query):
   let limit = Math.min(query.limit ?? Infinity, Number.MAX_VALUE);
   while (queue.length > 0) {
     limit = settleBatch(graph, weights, query, tree, queue, limit);
-    await pause(signal);
+    await yieldIfDue(signal);
   }
   return tree;
 }

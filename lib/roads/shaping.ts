@@ -25,7 +25,7 @@ interface Span {
 /** The share of a path that the fastest way may miss. */
 const MOST_MISSED = 0.04;
 /** A shorter difference is a choice of streets, which the maps app knows better. */
-const LEAST_STRAY_M = 2000;
+const LEAST_MISSED_M = 2000;
 /** Where along a missed stretch a waypoint is tried. */
 const TRIED_AT = [0.5, 0.25, 0.75];
 /** On a shorter edge, the maps app could take a waypoint for one on the crossing road. */
@@ -108,20 +108,20 @@ export async function findShapingPoints(
   const weights = monthWeights(graph, month, [...new Set(spans.map(({ edge }) => graph.season[edge]!))]);
 
   /** The stretches of the path that the fastest way through the points misses. */
-  async function straysOf(points: Waypoint[]): Promise<Span[][]> {
-    const strays: Span[][] = [];
+  async function missedStretches(points: Waypoint[]): Promise<Span[][]> {
+    const missed: Span[][] = [];
     for (const [from, to] of pairs(points)) {
       const steps = group((await fastestWay({ graph, weights, signal }, from, to)) ?? [], ({ edge }) => edge);
       const isDriven = ({ edge, fraction }: Span) =>
         steps.get(edge)?.some((step) => (step.from - fraction) * (step.to - fraction) <= 0);
-      strays.push([]);
+      missed.push([]);
       for (const span of spans) {
         if (span.fromM < from.alongM || span.toM > to.alongM) continue;
-        if (!isDriven(span)) strays[strays.length - 1]!.push(span);
-        else if (strays[strays.length - 1]!.length > 0) strays.push([]);
+        if (!isDriven(span)) missed[missed.length - 1]!.push(span);
+        else if (missed[missed.length - 1]!.length > 0) missed.push([]);
       }
     }
-    return strays.filter((stretch) => lengthOf(stretch) >= LEAST_STRAY_M);
+    return missed.filter((stretch) => lengthOf(stretch) >= LEAST_MISSED_M);
   }
 
   const missedM = (stretches: Span[][]) => sum(stretches, lengthOf);
@@ -132,29 +132,32 @@ export async function findShapingPoints(
     { ...start, alongM: 0 },
     { ...end, alongM: path.lengthM },
   ];
-  let strays = await straysOf(points);
+  let missed = await missedStretches(points);
 
-  while (points.length - 2 < max && missedM(strays) > allowedM) {
-    const worst = greatest(strays, lengthOf)!;
+  while (points.length - 2 < max && missedM(missed) > allowedM) {
+    const worst = greatest(missed, lengthOf)!;
     const at = points.findIndex(({ alongM }) => alongM > worst[0]!.fromM);
     const [from, to] = [points[at - 1]!, points[at]!];
     const trials = [];
     for (const point of waypointsFor(graph, worst)) {
-      trials.push({ point, strays: [...outside(strays, from, to), ...(await straysOf([from, point, to]))] });
-      if (missedM(trials[trials.length - 1]!.strays) <= missedM(strays) - lengthOf(worst)) break;
+      trials.push({
+        point,
+        missed: [...outside(missed, from, to), ...(await missedStretches([from, point, to]))],
+      });
+      if (missedM(trials[trials.length - 1]!.missed) <= missedM(missed) - lengthOf(worst)) break;
     }
-    const best = least(trials, (trial) => missedM(trial.strays));
+    const best = least(trials, (trial) => missedM(trial.missed));
     if (best) points.splice(at, 0, best.point);
-    strays = best?.strays ?? strays.filter((stretch) => stretch !== worst);
+    missed = best?.missed ?? missed.filter((stretch) => stretch !== worst);
   }
 
   // A later waypoint can make an earlier one needless.
   for (let at = points.length - 2; at > 0 && points.length > 3; at--) {
     const [from, to] = [points[at - 1]!, points[at + 1]!];
-    const without = [...outside(strays, from, to), ...(await straysOf([from, to]))];
-    if (missedM(without) > Math.max(allowedM, missedM(strays))) continue;
+    const without = [...outside(missed, from, to), ...(await missedStretches([from, to]))];
+    if (missedM(without) > Math.max(allowedM, missedM(missed))) continue;
     points.splice(at, 1);
-    strays = without;
+    missed = without;
   }
   return points.slice(1, -1).map(({ lat, lon }) => ({ lat, lon }));
 }

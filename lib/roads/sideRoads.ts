@@ -1,5 +1,7 @@
 import { bisector } from 'd3-array';
 
+import { mapInSlices, yieldIfDue } from '@/lib/time/slices';
+
 import type { RouteLine } from '../geo/routeLine';
 import { chunkPath, type ChunkedPath } from './chunkedPath';
 import type { Graph } from './graph';
@@ -7,7 +9,6 @@ import { matchLine, ON_LINE_M, unmatchedStretches, type Match } from './match';
 import { nearestRoad } from './nearby';
 import { search, type Network, type Tree } from './search';
 import type { Snap } from './shape';
-import { mapInSlices, pause } from './slices';
 import { createTimeline, type Timeline } from './timeline';
 import type { RoadOptions } from './types';
 import { sumOver, toEnd, type Way } from './way';
@@ -89,7 +90,7 @@ async function growTrees(
 ): Promise<ExitTree[]> {
   const exitS = exits.map(({ alongM }) => timeline.secondsAt(alongM));
   const plainS = exits.map(({ alongM }) => timeline.plainSecondsAt(alongM));
-  await pause(network.signal);
+  await yieldIfDue(network.signal);
 
   /** With a `lean`, an exit costs more the later it comes, or the earlier if it is negative. */
   async function grow(
@@ -135,7 +136,7 @@ export async function findSideRoads(
   const lineEdges = new Set(match.spans.map(({ edge }) => edge));
   const weights = sideTripWeights(graph, month);
   for (const edge of lineEdges) weights[edge] = Infinity;
-  await pause(signal);
+  await yieldIfDue(signal);
   const trees = await growTrees({ graph, weights, signal }, exits, isOnLine, timeline);
   return { graph, weights, line, path, timeline, lineEdges, exits, isOnLine, looseEnds, trees };
 }

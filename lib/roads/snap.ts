@@ -1,10 +1,11 @@
 import { least, sum } from 'd3-array';
 
+import { mapInSlices } from '@/lib/time/slices';
+
 import type { LatLon } from '../geo/point';
 import type { Graph } from './graph';
 import { nearestRoad } from './nearby';
 import type { Snap } from './shape';
-import { mapInSlices } from './slices';
 import type { RoadOptions } from './types';
 import { overlandM } from './water';
 import { isClosed } from './weights';

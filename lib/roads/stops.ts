@@ -1,9 +1,10 @@
 import { least } from 'd3-array';
 
+import { yieldIfDue } from '@/lib/time/slices';
+
 import type { LatLon } from '../geo/point';
 import { fastestWay } from './fastest';
 import type { SideRoads } from './sideRoads';
-import { pause } from './slices';
 import { snapTogether } from './snap';
 import { gapTravel } from './travel';
 import type { RoadStop } from './types';
@@ -71,7 +72,7 @@ export async function placeStops(
       point: stop,
       approaches: onWantedPass(sideRoads, visit.approaches, stop.alongM),
     });
-    await pause(sideRoads.signal);
+    await yieldIfDue(sideRoads.signal);
   }
   return placed;
 }

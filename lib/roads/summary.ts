@@ -51,7 +51,7 @@ export function sceneryOf(graph: Graph, way: Way, month: number): RoadScenery {
 
 type RoadFacts = Pick<RoadRoute, 'roads' | 'hasFerry' | 'hasToll' | 'hasUnpaved' | 'entersCanada'>;
 
-export function factsOf(graph: Graph, way: Way): RoadFacts {
+export function roadFactsOf(graph: Graph, way: Way): RoadFacts {
   const metresOf = (flag: number) =>
     sumOver(
       way.filter(({ edge }) => hasFlag(graph, edge, flag)),

@@ -1,10 +1,11 @@
 import { bisectRight } from 'd3-array';
 
+import { mapInSlices } from '@/lib/time/slices';
+
 import type { ChunkedPath } from './chunkedPath';
 import { Flag, hasFlag, type Graph } from './graph';
 import { ON_LINE_M, unmatchedStretches, type Match } from './match';
 import { nearestRoad } from './nearby';
-import { mapInSlices } from './slices';
 
 /** How a line's driving time is spread along it, by the atlas's speeds. */
 export interface Timeline {

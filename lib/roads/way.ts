@@ -72,9 +72,7 @@ export function meetsItself(graph: Graph, way: Way): boolean {
     )
     .map(({ edge, to }) => graph.ends[edge * 2 + to]! * 2)
     .map((at) => graph.nodes[at]! * 1e6 + graph.nodes[at + 1]!);
-  return (
-    new Set(junctions).size < junctions.length || new Set(way.map((step) => step.edge)).size < way.length
-  );
+  return new Set(junctions).size < junctions.length || edgesOf(way).size < way.length;
 }
 
 /** Joins paths end to end, leaving out each position that repeats the one before. */

@@ -3,7 +3,7 @@ import { least, range, sort, sum } from 'd3-array';
 import type { Guide } from '@/lib/places/atlas/guide';
 import { GUIDE_KINDS } from '@/lib/places/atlas/guideKinds';
 import type { GuidePlace } from '@/lib/places/atlas/guideRow';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { DESIGNATIONS, isWholeName, MAX_CANDIDATES, weightOf, type Match, type NameQuery } from './match';
 import { isTypoOf, spellOut, wordsOf } from './spelling';

@@ -2,7 +2,7 @@ import type { LatLon } from '@/lib/geo/point';
 import { loadStateAtlas } from '@/lib/geo/states';
 import type { Guide } from '@/lib/places/atlas/guide';
 import type { SearchResult } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { bestOf, indexGuide } from './guideMatches';
 import { isWholeName, type Match } from './match';

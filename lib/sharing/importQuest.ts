@@ -1,10 +1,10 @@
-import { greatest, greatestIndex } from 'd3-array';
+import { greatestIndex } from 'd3-array';
 import simplify from 'simplify-js';
 
 import { targetOf } from '@/lib/places/target';
 import { countOf, shorten } from '@/lib/format/text';
 import { latLonText } from '@/lib/geo/coordinatesText';
-import { distanceM, toPosition, type LatLon } from '@/lib/geo/point';
+import { distanceM, farthestFrom, toPosition, type LatLon } from '@/lib/geo/point';
 import { createRouteLine } from '@/lib/geo/routeLine';
 import { loadStateAtlas, type StateAtlas } from '@/lib/geo/states';
 import type { Spot } from '@/lib/places/types';
@@ -135,6 +135,6 @@ export async function importQuest(bytes: Uint8Array): Promise<PlanSource> {
     return { ...trip, stops, vias: between.map((at) => spotAt(states, points[at]!, pointNames[at])) };
   }
   // The planner knows a round trip by its far end.
-  const farEnd = isLoop(trip) && greatest(points, (point) => distanceM(trip.start, point));
+  const farEnd = isLoop(trip) && farthestFrom(trip.start, points);
   return { ...trip, stops, route, vias: farEnd ? [spotAt(states, farEnd)] : [] };
 }

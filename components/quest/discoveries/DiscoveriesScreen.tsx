@@ -21,7 +21,7 @@ import { useProgress } from '../useItinerary';
 import { DiscoveryList } from './DiscoveryList';
 import { Filters } from './Filters';
 import { Heading } from './Heading';
-import { groundToShow } from './listing';
+import { positionsToFit } from './listing';
 import { NameFilter } from './NameFilter';
 import { RouteStrip } from './RouteStrip';
 import { ScopeBar } from './ScopeBar';
@@ -60,7 +60,7 @@ function Discoveries({ quest, open }: QuestProps) {
   // The camera follows what the user asks for, not each batch of places that arrives.
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
   if (camera.revision !== listing.revision)
-    setCamera({ revision: listing.revision, fitTo: groundToShow(line, filter, rows) });
+    setCamera({ revision: listing.revision, fitTo: positionsToFit(line, filter, rows) });
 
   function select(id: string) {
     listing.hold();

@@ -8,7 +8,7 @@ import { countOf, joinFacts, withCommas } from '@/lib/format/text';
 import { formatRange } from '@/lib/format/units';
 import type { Quest } from '@/lib/quest/types';
 
-import { tallyOf } from './listing';
+import { describeUnlisted } from './listing';
 import type { ListingControls } from './useListing';
 
 const TITLE = 'Part of the route';
@@ -39,7 +39,7 @@ export function Heading({ quest, listing }: { quest: Quest; listing: ListingCont
           {rows.length > 0 ? countOf(rows.length, 'place') : 'Discoveries'}
         </Type>
         <Type variant="caption" color="inkSoft">
-          {tallyOf(listing, isFiltering(filter)) ?? `within ${formatRange(quest.rangeMiles, units)}`}
+          {describeUnlisted(listing, isFiltering(filter)) ?? `within ${formatRange(quest.rangeMiles, units)}`}
         </Type>
       </View>
       {isCramped ? (

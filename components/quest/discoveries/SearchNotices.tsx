@@ -1,6 +1,6 @@
 import { FailureNotice, Notice, Placeholder, useUnits } from '@/components/ui';
-import { NO_FILTER } from '@/lib/discovery/filter';
-import { RANGES, type SearchProgress, type Stretch } from '@/lib/discovery/types';
+import { NO_FILTER, widerRange } from '@/lib/discovery/filter';
+import type { SearchProgress, Stretch } from '@/lib/discovery/types';
 import { formatStretches } from '@/lib/format/route';
 import { formatRange } from '@/lib/format/units';
 import { CATEGORIES } from '@/lib/places/types';
@@ -57,7 +57,7 @@ export function EmptyNotice({ quest, listing, gaps }: EmptyNoticeProps) {
     case 'nothingFound': {
       const title = `Nothing found within ${formatRange(quest.rangeMiles, units)}`;
       if (quest.status === 'completed') return <Notice compact title={title} />;
-      const wider = RANGES.find((range) => range > quest.rangeMiles);
+      const wider = widerRange(quest.rangeMiles);
       const hasAllCategories = quest.categories.length === CATEGORIES.length;
       return (
         <Notice

@@ -5,7 +5,7 @@ import { createRouteLine } from '@/lib/geo/routeLine';
 import { boundsOf } from '@/lib/geo/bounds';
 import { eastward } from '@/testing/fakePlaces';
 
-import { gapsWithin, groundToShow, listingOf, tallyOf, whyEmpty } from './listing';
+import { gapsWithin, positionsToFit, listingOf, describeUnlisted, whyEmpty } from './listing';
 
 const ROUTE_M = 90_000;
 
@@ -54,7 +54,7 @@ it('says that nothing was found only when the search is over', () => {
 
 it('says what the count of rows leaves out', () => {
   const tally = (change, isFiltered = false) =>
-    tallyOf(listingOf({ ...findings(early, late), ...change }, null, 'closest'), isFiltered);
+    describeUnlisted(listingOf({ ...findings(early, late), ...change }, null, 'closest'), isFiltered);
   expect([
     tally({}),
     tally({ found: 2190 }),
@@ -66,7 +66,7 @@ it('says what the count of rows leaves out', () => {
 it('fits the map to the road of a third with its places, and to the whole route for a category', () => {
   const line = createRouteLine(eastward(3));
   const rows = [{ ...late, lat: 44.2, lon: -118.5 }];
-  const box = boundsOf(groundToShow(line, { ...NO_FILTER, segment: 'last' }, rows));
+  const box = boundsOf(positionsToFit(line, { ...NO_FILTER, segment: 'last' }, rows));
   expect(box.map((edge) => Number(edge.toFixed(2)))).toEqual([-119, 44, -118, 44.2]);
-  expect(groundToShow(line, { ...NO_FILTER, categories: ['lake'] }, rows)).toBe(line.path);
+  expect(positionsToFit(line, { ...NO_FILTER, categories: ['lake'] }, rows)).toBe(line.path);
 });

@@ -1,10 +1,8 @@
-import { range } from 'd3-array';
-
-import { sortPlaces, stretchOf, type Sort } from '@/lib/discovery/filter';
+import { chosenStretch, sortPlaces, stretchOf, type Sort } from '@/lib/discovery/filter';
 import type { Discovery, Filter, Findings, Stretch } from '@/lib/discovery/types';
 import { withCommas } from '@/lib/format/text';
 import { toPosition, type Position } from '@/lib/geo/point';
-import type { RouteLine } from '@/lib/geo/routeLine';
+import { pointsAlong, type RouteLine } from '@/lib/geo/routeLine';
 
 /** A list this short is read at a glance, and picks would only repeat it. */
 const SHORT_LIST = 6;
@@ -61,14 +59,17 @@ export const leadsWithPicks = ({ rows, picks }: Pick<Listing, 'rows' | 'picks'>,
   picks.length > 0 && rows.length > SHORT_LIST && name.trim() === '' && under === null;
 
 /** What the count of rows leaves out, if anything: "best of 2,190", "and 12 inside", "of 86". */
-export function tallyOf({ rows, folded, found, counts }: Listing, isFiltered: boolean): string | undefined {
+export function describeUnlisted(
+  { rows, folded, found, counts }: Listing,
+  isFiltered: boolean,
+): string | undefined {
   if (found > rows.length + folded.length) return `best of ${withCommas(found)}`;
   if (folded.length > 0) return `and ${withCommas(folded.length)} inside`;
   return isFiltered && rows.length > 0 ? `of ${withCommas(counts.inScope)}` : undefined;
 }
 
 /** What the map should fit: the chosen part of the drive with its places, or else the whole route. */
-export function groundToShow(
+export function positionsToFit(
   line: RouteLine,
   filter: Filter,
   rows: readonly Discovery[],
@@ -76,9 +77,7 @@ export function groundToShow(
   const places = rows.map(toPosition);
   // The map adds a state's own stretch of the route.
   if ((filter.state ?? filter.under) !== null && rows.length > 0) return places;
-  const stretch = filter.stretch ?? (filter.segment && stretchOf(filter.segment, line.lengthM));
+  const stretch = chosenStretch(filter, line.lengthM);
   if (!stretch) return line.path;
-  const [fromM, toM] = stretch;
-  const road = range(STRETCH_SAMPLES + 1).map((step) => fromM + ((toM - fromM) * step) / STRETCH_SAMPLES);
-  return [...road.map((alongM) => toPosition(line.pointAt(alongM))), ...places];
+  return [...pointsAlong(line, STRETCH_SAMPLES, stretch).map(toPosition), ...places];
 }

@@ -5,7 +5,7 @@ import { METRES_PER_MILE, toPosition } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import type { Guide } from '@/lib/places/atlas/guide';
 import type { GuidePlace } from '@/lib/places/atlas/guideRow';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { KnownPlace } from '../merge';
 import { SIDE_TRIP_MILES } from '../sideTrips';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LatLon } from '@/lib/geo/point';
 import { ServiceFailure } from '@/lib/places/failure';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { ELEMENT_TYPES } from './kinds';
 import { busy, check, readJson, SHORT_PAUSE_MS, type Reply } from './replies';

@@ -1,8 +1,8 @@
-import { boundsAround, boundsOf } from '@/lib/geo/bounds';
+import { boundsAround, boundsOf, unionOf } from '@/lib/geo/bounds';
 import { cellAt } from '@/lib/geo/grid';
 import { toLatLon, type Bounds, type LatLon, type Position } from '@/lib/geo/point';
 import type { Feature, Layer, Tags } from '@/lib/places/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { isMilitaryGround } from './closures';
 import { idOf, type Element } from './elements';
@@ -93,14 +93,6 @@ export async function toFeatures(elements: Element[], wanted: Wanted): Promise<F
   return features;
 }
 
-const cornersOf = ({ bounds }: Feature): Position[] =>
-  bounds
-    ? [
-        [bounds[0], bounds[1]],
-        [bounds[2], bounds[3]],
-      ]
-    : [];
-
 /** One feature for each mapped object, where several replies each held a piece of its line. */
 export async function joinPieces(pieces: readonly Feature[]): Promise<Feature[]> {
   const byId = new Map<string, Feature>();
@@ -108,8 +100,8 @@ export async function joinPieces(pieces: readonly Feature[]): Promise<Feature[]>
     const first = byId.get(piece.id);
     if (!first) byId.set(piece.id, piece);
     else if (piece.lines) {
-      const corners = [first, piece].flatMap(cornersOf);
-      const bounds = corners.length > 0 ? boundsOf(corners) : undefined;
+      const bounds =
+        first.bounds && piece.bounds ? unionOf(first.bounds, piece.bounds) : (first.bounds ?? piece.bounds);
       byId.set(piece.id, { ...first, lines: [...(first.lines ?? []), ...piece.lines], bounds });
     }
   });

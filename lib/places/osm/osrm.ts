@@ -8,7 +8,7 @@ import { ServiceFailure } from '@/lib/places/failure';
 import { plainRoute } from '@/lib/places/route';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { MAX_ROUTE_M, MAX_ROUTES } from '@/lib/roads/types';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import type { RateLimitedClient } from './rateLimitedClient';
 import { busy, check, readJson, type Reply } from './replies';

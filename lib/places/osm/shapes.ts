@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 
 import type { LatLon, Position } from '@/lib/geo/point';
-import { forEachInSlices } from '@/lib/time/clock';
+import { forEachInSlices } from '@/lib/time/slices';
 
 import { idOf, middleOf, type Element, type Geometry } from './elements';
 import { MEMBERS_TAG } from './queries';

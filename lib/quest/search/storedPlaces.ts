@@ -3,9 +3,9 @@ import { range } from 'd3-array';
 import { isWithin } from '@/lib/discovery/filter';
 import type { KnownPlace } from '@/lib/discovery/merge';
 import { isUnnamed } from '@/lib/discovery/neighbours';
+import { worthFromScore } from '@/lib/discovery/score';
 import type { Search, StoredSource } from '@/lib/discovery/search';
 import { RANGES, type Discovery, type Scope } from '@/lib/discovery/types';
-import { worthBehind } from '@/lib/discovery/worth';
 import { isOutdoors } from '@/lib/places/place';
 import { CATEGORIES } from '@/lib/places/types';
 import type { RecordKey } from '@/lib/storage/recordKey';
@@ -23,7 +23,7 @@ const asKnown = (place: Discovery): KnownPlace => ({
   state: place.guide && place.state,
   // A park around the start is pinned at its middle, which may lie far out of range.
   holdsStart: place.category === 'park' && place.offRouteM === 0 && place.alongRouteM === 0,
-  listedAs: { name: place.name, worth: worthBehind(place) },
+  listedAs: { name: place.name, worth: worthFromScore(place) },
 });
 
 /** A Quest's stored lists and stops, as a source for the search of its current route. */

@@ -1,5 +1,19 @@
-import { stopIfAborted } from '../time/abort';
-import { forEachInSlices } from '../time/clock';
+import { stopIfAborted } from './abort';
+import { systemClock } from './clock';
+
+const SLICE_MS = 10;
+/** Shared, so that short loops run back to back do not add up to one long task. */
+let sliceEnd = 0;
+
+/** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
+export async function forEachInSlices<T>(items: Iterable<T>, visit: (item: T) => void): Promise<void> {
+  for (const item of items) {
+    visit(item);
+    if (Date.now() < sliceEnd) continue;
+    await systemClock.sleep(0);
+    sliceEnd = Date.now() + SLICE_MS;
+  }
+}
 
 /** Maps the items without holding the thread, until the signal cancels it. */
 export async function mapInSlices<Item, Result>(
@@ -23,13 +37,13 @@ export async function findIndexInSlices<Item>(
   isWanted: (item: Item) => boolean,
 ): Promise<number> {
   for (const [index, item] of items.entries()) {
-    await pause(signal);
+    await yieldIfDue(signal);
     if (isWanted(item)) return index;
   }
   return -1;
 }
 
 /** Hands the thread back if it has been held for long enough. */
-export async function pause(signal: AbortSignal | undefined): Promise<void> {
+export async function yieldIfDue(signal: AbortSignal | undefined): Promise<void> {
   await mapInSlices([null], signal, () => null);
 }
