@@ -4,6 +4,8 @@ import { clippedText, dialogButtonsOutOfView, smallTargets } from './support/lay
 import { tourDiscoveries, tourExplore, tourHike, tourLocked, tourQuest } from './support/tour';
 
 const SMALLEST_PHONE = { width: 320, height: 568 };
+/** Its button accepts policies, and so stands beneath all of them. */
+const READ_TO_THE_END = 'public servers dialog';
 const TOURS = {
   planning: tourDiscoveries,
   Quest: tourQuest,
@@ -27,7 +29,12 @@ for (const [screens, walk] of Object.entries(TOURS)) {
       // Only the colours differ in the dark.
       await page.emulateMedia({ colorScheme: 'dark' });
       expect.soft(await seriousFindings(page, { runOnly: ['color-contrast'] }), `dark ${screen}`).toEqual([]);
-      for (const faults of [smallTargets, clippedText, dialogButtonsOutOfView])
+      const checks = [
+        smallTargets,
+        clippedText,
+        ...(screen === READ_TO_THE_END ? [] : [dialogButtonsOutOfView]),
+      ];
+      for (const faults of checks)
         await expect
           .configure({ soft: true, timeout: 5000 })
           .poll(() => faults(page), `${faults.name} on a small ${screen}`)

@@ -35,9 +35,11 @@ const countHeading = (page: Page) => page.getByRole('heading', { name: /^\d+ pla
 const rowNames = async (page: Page) =>
   (await discoveryRows(page).evaluateAll((rows) => rows.map((row) => row.ariaLabel!.split(',')[0]!))).sort();
 
-async function wholeInView(page: Page, places = discoveryRows(page)) {
+async function wholeInView(page: Page) {
   const { y: barTop } = (await strip(page).boundingBox())!;
-  const bottoms = await places.evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().bottom));
+  const bottoms = await discoveryRows(page).evaluateAll((rows) =>
+    rows.map((row) => row.getBoundingClientRect().bottom),
+  );
   return bottoms.filter((bottom) => bottom <= barTop).length;
 }
 
@@ -187,7 +189,7 @@ test('"Nothing found" offers a wider range, which finds the place', async ({ pag
   await expect(discoveryRows(page)).toHaveText([/Far Falls/]);
 });
 
-test('on a small phone a pick or a whole row shows, the menus are accessible, and keys move along the strip', async ({
+test('on a small phone a whole row shows, the menus are accessible, and keys move along the strip', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
@@ -196,8 +198,10 @@ test('on a small phone a pick or a whole row shows, the menus are accessible, an
   await planPlainsDrive(page);
   await startQuest(page);
   await expect(strip(page)).toHaveAccessibleName('Places along the drive: Oregon');
+  expect(await wholeInView(page)).toBeGreaterThanOrEqual(1);
+  await button(page, 'Worth the stop').click();
   await expect(picks(page).first()).toBeVisible();
-  expect(await wholeInView(page, picks(page))).toBeGreaterThanOrEqual(1);
+  await button(page, 'Hide the picks').click();
 
   await button(page, 'What to look for').click();
   await expectAccessibleDialog(page, 'What to look for');

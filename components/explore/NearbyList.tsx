@@ -53,7 +53,12 @@ interface RowsProps extends NearbyListProps {
 function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   const styles = useStyles();
   const units = useUnits();
-  const { places, picks, beyond } = useExplore('places', 'picks', 'beyond');
+  const { places, picks, arePicksPending, beyond } = useExplore(
+    'places',
+    'picks',
+    'arePicksPending',
+    'beyond',
+  );
   const { open, busyId, dialog } = usePlaceDirections();
   // One function for the list's life, so that an unchanged row is not drawn again.
   const latestOpen = useRef(open);
@@ -108,6 +113,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
       {/* "Best first" already leads with them. */}
       {listed.sort === 'closest' && (
         <PickRail
+          isPending={arePicksPending}
           groups={[{ title: 'Worth the stop', picks }]}
           renderCard={({ place, reason }) => <NearbyRow {...rowOf(place)} reason={reason} />}
         />

@@ -47,7 +47,14 @@ export function OutingRow({
   const tier = guide && guide.tier > 1 && TIER_WORDS[guide.tier];
   const sentence = [name, CATEGORY_LABELS[category].one, tier, time, fact, where, state];
   return (
-    <View style={[styles.row, selected && styles.selected, isPressed && styles.pressed]}>
+    <View
+      style={[
+        styles.row,
+        isCramped && styles.tightRow,
+        selected && styles.selected,
+        isPressed && styles.pressed,
+      ]}
+    >
       <View style={styles.line}>
         <Pressable
           role="button"
@@ -55,7 +62,7 @@ export function OutingRow({
           onPress={press}
           onPressIn={() => setIsPressed(true)}
           onPressOut={() => setIsPressed(false)}
-          style={styles.main}
+          style={[styles.main, isCramped && styles.tightMain]}
         >
           <CategoryTile category={category} size={isCramped ? 28 : 36} />
           <View style={styles.words}>
@@ -89,6 +96,8 @@ export function OutingRow({
 
 const useStyles = themedStyles(({ colors, space }) => ({
   row: { paddingLeft: space.tray, paddingRight: space.md },
+  tightRow: { paddingRight: space.xs },
+  tightMain: { gap: space.sm },
   selected: { backgroundColor: colors.clayWash },
   pressed: { backgroundColor: colors.cardPressed },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

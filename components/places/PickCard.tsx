@@ -44,7 +44,7 @@ export function PickCard({ place, reason, travel, where, onPress, action }: Pick
             {name}
           </Type>
         </View>
-        <Type variant="caption" numberOfLines={isCramped ? 2 : undefined} style={styles.reason}>
+        <Type variant="caption" style={styles.reason}>
           {reason}
         </Type>
         <View style={styles.title}>

@@ -84,7 +84,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
         <Type variant="trayHead" role="heading">
           Choose a route
         </Type>
-        <Type variant="aside" color="inkSoft" numberOfLines={2}>
+        <Type variant="aside" color="inkSoft" numberOfLines={vias.length > 0 ? 3 : 2}>
           {trip}
         </Type>
       </View>

@@ -25,6 +25,7 @@ export async function tourDiscoveries(page: Page, visit: Visit) {
   await expect(button(page, 'Start Quest')).toBeEnabled();
   await visit('routes');
   await startQuest(page);
+  await expect(button(page, /^Recommended:/).first()).toBeVisible();
   await button(page, /^Add /).first().click();
   await visit('discoveries');
   await follow(page, visit, [

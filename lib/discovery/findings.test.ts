@@ -57,7 +57,9 @@ test('in January, Glacier Point is behind a closure and no pick; in July it has 
 
 test('when the roads cannot be read, the places are listed with no time', async () => {
   const drive = { roads: { detours: () => Promise.reject(new Error('Unreadable')) }, month: 7 };
-  const { discoveries } = await along([guidePlace('Falls', 'waterfall', 44.01, -120.5)], { drive });
+  const places = [guidePlace('Falls', 'waterfall', 44.01, -120.5)];
+  const { discoveries, arePicksPending } = await along(places, { drive });
+  expect(arePicksPending).toBe(false);
   expect(discoveries.map(({ name, detour }) => [name, detour])).toEqual([['Falls', undefined]]);
 });
 
@@ -75,6 +77,15 @@ describe('picks', () => {
     const places = [falls('Home', -120.99), falls('A', -120.5), falls('B', -120), falls('C', -119.5)];
     const minutes = { '-120.99': 1, '-120': 60, '-119.5': 5 };
     expect(picked(await along(places, { minutes }))).toEqual(['C', 'B', 'Home', 'A']);
+  });
+
+  test('they are not offered in one order and then, with their detours, in another', async () => {
+    const offered = new Set();
+    const onChange = (findings) =>
+      offered.add(findings.arePicksPending ? 'pending' : picked(findings).join());
+    const places = [falls('Island', -120.5, { tier: 3 }), falls('Roadside', -119.5)];
+    await along(places, { minutes: { '-119.5': 5 }, onChange });
+    expect([...offered]).toEqual(['pending', 'Roadside,Island']);
   });
 
   test('the second is of another category, and away from the first', async () => {

@@ -8,7 +8,7 @@ import type { KnownPlace } from './merge';
 import { choosePicks } from './picks';
 import { selectPlaces } from './select';
 import { findSideTrips } from './sideTrips';
-import type { Discovery, Findings, Query, Scope } from './types';
+import type { Discovery, Findings, PickedPlace, Query, Scope } from './types';
 
 const QUEST_CAP = 300;
 
@@ -23,6 +23,7 @@ export const NO_FINDINGS: Findings = {
     inScope: 0,
   },
   picks: [],
+  arePicksPending: false,
   sideTrips: [],
 };
 
@@ -48,18 +49,30 @@ export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) 
   const select = (query: Query) => selectPlaces(index, query, cap, keptIds?.());
   /** Progress is reported far more often than the places change. */
   let derived: { query: Query; findings: Findings } | undefined;
+  let settled: { query: Query; picks: PickedPlace[] } | undefined;
+  let haveRoadsFailed = false;
+
+  /** While new places wait for their detours, the picks stay as they were. */
+  function picksAmong(places: Discovery[], query: Query) {
+    const isGuess = Boolean(detours) && !haveRoadsFailed && places.some(({ detour }) => detour === undefined);
+    if (!isGuess) settled = { query, picks: choosePicks(places) };
+    return settled?.query === query
+      ? { picks: settled.picks, arePicksPending: false }
+      : { picks: choosePicks(places), arePicksPending: true };
+  }
 
   function derive(query: Query): Findings {
     const selected = select(query);
     const discoveries = withDetours(selected.discoveries);
     const sideTrips = withDetours(findSideTrips(index, query));
-    return { ...selected, discoveries, sideTrips, picks: choosePicks(discoveries) };
+    return { ...selected, discoveries, sideTrips, ...picksAmong(discoveries, query) };
   }
 
   /** When the roads cannot be read the places stay listed without times, and the next change tries again. */
   async function hasChanged(learning: Promise<boolean> | undefined) {
     const [learnt] = await Promise.allSettled([learning]);
-    if (learnt.status === 'rejected' || !learnt.value) return false;
+    if (learnt.status === 'rejected' ? haveRoadsFailed : !learnt.value) return false;
+    haveRoadsFailed ||= learnt.status === 'rejected';
     derived = undefined;
     return true;
   }

@@ -90,8 +90,9 @@ export function searchPlaces(options: SearchOptions) {
     // The rows are drawn first.
     await systemClock.sleep(0);
     stopIfAborted(life.signal);
-    if (await knowledge.learnDetours(listed())) show();
-    if (await knowledge.learnClosures(listed())) show();
+    // Both bear on the picks, which are shown once.
+    const news = [await knowledge.learnDetours(listed()), await knowledge.learnClosures(listed())];
+    if (news.includes(true)) show();
   }
 
   function requestFor(signal: AbortSignal): SourceRequest {

@@ -82,6 +82,8 @@ export interface Findings {
   found: number;
   counts: Counts;
   picks: PickedPlace[];
+  /** The picks are a guess that the detours will change, so a screen only keeps room for them. */
+  arePicksPending: boolean;
   /** Places worth a trip that lie just beyond the range. */
   sideTrips: Discovery[];
 }

@@ -23,6 +23,7 @@ export interface Nearby {
   /** Every place in range of the chosen categories, in the chosen order. `detour` is the drive there. */
   places: Discovery[];
   picks: PickedPlace[];
+  arePicksPending: boolean;
   /** The nearest good places outside the range, when it holds little. */
   beyond: Discovery[];
   /** Of all categories, chosen or not. */
@@ -33,6 +34,7 @@ export const NOTHING_NEARBY: Nearby = {
   listed: null,
   places: [],
   picks: [],
+  arePicksPending: false,
   beyond: [],
   counts: countByCategory([]),
 };
@@ -71,12 +73,13 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
     if (await drives?.learn(nearby.beyond)) report({ beyond: withDrives(nearby.beyond) });
   }
 
-  function list({ discoveries, picks, counts }: Findings) {
+  function list({ discoveries, picks, arePicksPending, counts }: Findings) {
     const holdsLittle = discoveries.length < FEW.places || picks.length < FEW.picks;
     report({
       listed: choices,
       places: sortPlaces(discoveries, choices.sort),
       picks: discoveries.length < LEAST_PLACES_FOR_PICKS ? [] : picks,
+      arePicksPending,
       beyond: holdsLittle && findBeyond ? withDrives(findBeyond(choices, discoveries)) : [],
       counts: counts.categories,
     });

@@ -34,7 +34,7 @@ export function Recap({ quest, open }: QuestProps) {
           { label: 'Driving', value: formatDriveTime(durationS) },
           isMarked
             ? { label: 'Visited', value: `${visited} of ${stops.length}` }
-            : { label: 'Stops', value: String(stops.length) },
+            : { label: stops.length === 1 ? 'Stop' : 'Stops', value: String(stops.length) },
         ]}
       />
       <QuestHikes questId={id} />

@@ -106,7 +106,6 @@ function Discoveries({ quest, open }: QuestProps) {
             selectedPlaceId={selected?.id}
             stops={stopPins}
             start={quest.start}
-            vias={quest.vias}
             destination={quest.destination}
             you={here?.fix}
             outlinedState={filter.state}

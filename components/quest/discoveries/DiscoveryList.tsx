@@ -75,6 +75,7 @@ export function DiscoveryList({ quest, listing, here, selected }: DiscoveryListP
                 quest={quest}
                 hereM={here?.alongRouteM}
                 picks={picks}
+                isPending={listing.arePicksPending}
                 nextHour={here && picksOfNextHour(rows, here)}
                 sideTrips={sideTrips}
               />

@@ -16,6 +16,7 @@ import { AddStopButton } from '../AddStopButton';
 interface PicksProps {
   quest: Quest;
   picks: readonly PickedPlace[];
+  isPending?: boolean;
   sideTrips: readonly Discovery[];
   /** On the road: where the phone is, and the picks of the next hour. */
   hereM?: number;
@@ -23,7 +24,7 @@ interface PicksProps {
 }
 
 /** "Worth the stop", and after it the side trips, which lie beyond the range and so are in no row. */
-export function Picks({ quest, picks, sideTrips, hereM, nextHour = [] }: PicksProps) {
+export function Picks({ quest, picks, isPending, sideTrips, hereM, nextHour = [] }: PicksProps) {
   const styles = useStyles();
   const units = useUnits();
   if (picks.length + sideTrips.length === 0) return null;
@@ -42,6 +43,7 @@ export function Picks({ quest, picks, sideTrips, hereM, nextHour = [] }: PicksPr
     <View style={styles.rail}>
       <PickRail
         groups={groups}
+        isPending={isPending}
         renderCard={({ place, reason }) => (
           <PickCard
             place={place}

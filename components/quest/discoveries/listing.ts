@@ -17,10 +17,12 @@ function withLatestFacts(held: Findings, latest: Findings): Findings {
       state === place.state && detour === place.detour && isBehindClosure === place.isBehindClosure;
     return isSame ? place : { ...place, state, detour, isBehindClosure };
   };
+  const { picks, arePicksPending } = held.arePicksPending ? latest : held;
   return {
     ...held,
     discoveries: held.discoveries.map(refresh),
-    picks: held.picks.map((pick) => ({ ...pick, place: refresh(pick.place) })),
+    picks: picks.map((pick) => ({ ...pick, place: refresh(pick.place) })),
+    arePicksPending,
     sideTrips: latest.sideTrips,
   };
 }
