@@ -11,7 +11,7 @@ export interface MapPlace extends LatLon {
   score?: number;
 }
 
-interface MapStop extends LatLon {
+export interface MapStop extends LatLon {
   /** Its place's id, so that the place is not drawn twice. */
   id: string;
   name: string;

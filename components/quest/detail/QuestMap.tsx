@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { toPosition, type LatLon, type Position } from '@/lib/geo/point';
-import { targetOf } from '@/lib/places/target';
 import { findStopAt } from '@/lib/quest/stops';
 import type { Stop } from '@/lib/quest/types';
 
 import type { QuestProps } from '../QuestGate';
+import { useStopPins } from '../useStopPins';
 
 interface QuestMapProps extends QuestProps {
   drive: readonly Position[] | undefined;
@@ -19,7 +19,7 @@ interface QuestMapProps extends QuestProps {
 export function QuestMap({ quest, open: { line }, drive, you, height, onOpenStop }: QuestMapProps) {
   const { stops, vias, overnights } = quest;
   const routes = useMemo(() => [line.path], [line]);
-  const pins = useMemo(() => stops.map((stop) => ({ ...stop.place, ...targetOf(stop) })), [stops]);
+  const pins = useStopPins(stops);
   const waypoints = useMemo(() => [...vias, ...(overnights ?? [])], [vias, overnights]);
 
   // A note or a tick leaves the camera where the user put it.

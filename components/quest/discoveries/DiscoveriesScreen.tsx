@@ -18,6 +18,7 @@ import { totalsOf } from '@/lib/quest/drivePlan';
 
 import { QuestGate, type QuestProps } from '../QuestGate';
 import { useProgress } from '../useItinerary';
+import { useStopPins } from '../useStopPins';
 import { DiscoveryList } from './DiscoveryList';
 import { Filters } from './Filters';
 import { Heading } from './Heading';
@@ -50,7 +51,7 @@ function Discoveries({ quest, open }: QuestProps) {
   const [selected, setSelected] = useState<{ id: string } | null>(null);
   const [isFindingByName, setIsFindingByName] = useState(false);
   const routes = useMemo(() => [line.path], [line]);
-  const stopPins = useMemo(() => quest.stops.map(({ place }) => place), [quest.stops]);
+  const stopPins = useStopPins(quest.stops);
 
   // Starting the map is the slowest thing here, so the first rows are drawn before it.
   const [hasListed, setHasListed] = useState(false);
