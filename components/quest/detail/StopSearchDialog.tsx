@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
@@ -12,6 +12,7 @@ import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
 import type { SearchResult } from '@/lib/places/types';
 
+import { AddRefusal } from '../AddStopButton';
 import type { QuestProps } from '../QuestGate';
 
 /** Nearness to the route is judged from the ends of this many equal stretches. */
@@ -20,6 +21,7 @@ const STRETCHES = 12;
 export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps & { onClose: () => void }) {
   const { quests } = useApp();
   const units = useUnits();
+  const [outcome, setOutcome] = useState<AddOutcome>('added');
   const near = useMemo(
     () => range(STRETCHES + 1).map((end) => line.pointAt((line.lengthM * end) / STRETCHES)),
     [line],
@@ -28,8 +30,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
 
   function add(result: SearchResult) {
     const place = measurePlace(result, line, quest.routeDistanceM);
-    void quests.addStop(quest.id, place);
-    onClose();
+    void quests.addStop(quest.id, place).then((next) => (next === 'added' ? onClose() : setOutcome(next)));
   }
 
   const renderRow = (result: SearchResult) => (
@@ -44,6 +45,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
     <Dialog visible title="Search for a stop" onClose={onClose}>
       <SearchField search={search} label="Place name" placeholder="Town, place or map link" autoFocus />
       <SearchResults search={search} renderRow={renderRow} style={styles.list} />
+      <AddRefusal outcome={outcome} onClose={onClose} />
     </Dialog>
   );
 }
