@@ -11,6 +11,7 @@ import { Dialog, useUnits } from '@/components/ui';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
 import type { SearchResult } from '@/lib/places/types';
+import type { AddOutcome } from '@/lib/quest/stopActions';
 
 import { AddRefusal } from '../AddStopButton';
 import type { QuestProps } from '../QuestGate';
