@@ -5,19 +5,7 @@ import { formatElapsed } from '@/lib/format/time';
 import type { Recording } from '@/lib/hike/recorder';
 import { elapsedSeconds } from '@/lib/hike/spans';
 import { hikeTime } from '@/lib/hike/timeline';
-
-const WEAK_AFTER_MS = 20_000;
-
-function statusOf(recording: Recording | null, now: number): { text: string; isWeak?: true } {
-  if (!recording) return { text: 'Your route stays on this phone.' };
-  const { hike, latest } = recording;
-  if (hike.status === 'paused') return { text: 'Paused' };
-  const silentSince = Math.max(latest?.t ?? 0, hike.spans.at(-1)?.from ?? 0);
-  if (now - silentSince > WEAK_AFTER_MS) {
-    return { text: 'Weak GPS signal. Find open sky, and check that precise location is on.', isWeak: true };
-  }
-  return { text: latest ? 'Recording' : 'Finding your position' };
-}
+import { describeRecording } from '@/lib/hike/wording';
 
 /** The only part that ticks, so that the map is not redrawn every second. */
 export function HikeTimer({ recording }: { recording: Recording | null }) {
@@ -26,7 +14,7 @@ export function HikeTimer({ recording }: { recording: Recording | null }) {
   const now = recording ? hikeTime(recording.hike.timeline, phoneTime) : phoneTime;
 
   const elapsed = formatElapsed(elapsedSeconds(recording?.hike.spans ?? [], now));
-  const status = statusOf(recording, now);
+  const status = describeRecording(recording, now);
   return (
     <View style={styles.timer}>
       <Type variant="figure" role="timer" aria-label={`Elapsed time ${elapsed}`}>

@@ -129,7 +129,7 @@ export function pinPoints(
         ...look,
         id: stop.id,
         mark: String(index + 1),
-        // Beside a huddle of stops, a name could be anyone's.
+        // Beside a cluster of stops, a name could be anyone's.
         half: isMoved ? 'none' : halfOf(stop),
         name: mapLabel(stop.name),
       }),

@@ -3,13 +3,12 @@ import { StatTiles, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { formatMarker, formatOffRoute } from '@/lib/format/route';
 import { joinFacts } from '@/lib/format/text';
-import { formatDistance, type UnitSystem } from '@/lib/format/units';
 import { accessIn } from '@/lib/places/parking';
 import { isOutdoors } from '@/lib/places/place';
 import type { RoadTravel } from '@/lib/quest/detour';
 import type { Quest, Stop } from '@/lib/quest/types';
 
-import { describeRoad, describeTarget, isApart, nameOfAccess } from './describePlace';
+import { describeRoad, describeTarget, distancesOf, isApart, nameOfAccess } from './describePlace';
 import { InfoRow } from './InfoRow';
 import type { ShownPlace } from './openPlaceDetail';
 import { RowCard, Section } from './Section';
@@ -24,19 +23,6 @@ interface GettingThereProps {
   travel: RoadTravel | null | undefined;
   parking: ReturnType<typeof useTarget>;
   onDriveToPlace: () => void;
-}
-
-function distancesOf(shown: ShownPlace, quest: Quest | undefined, units: UnitSystem) {
-  const { place, questId, distanceM, measuredFrom } = shown;
-  if (questId && quest && 'offRouteM' in place) {
-    return [
-      { label: 'Off route', value: formatDistance(place.offRouteM, units) },
-      { label: 'Along route', value: formatMarker(place.alongRouteM, quest.routeDistanceM, units) },
-    ];
-  }
-  const awayM = distanceM ?? ('offRouteM' in place ? place.offRouteM : undefined);
-  const label = measuredFrom ? `From ${measuredFrom}` : 'Distance';
-  return awayM === undefined ? [] : [{ label, value: formatDistance(awayM, units) }];
 }
 
 export function GettingThere({ shown, quest, stop, travel, parking, onDriveToPlace }: GettingThereProps) {

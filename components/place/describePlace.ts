@@ -1,4 +1,4 @@
-import { isOnTheWay } from '@/lib/format/route';
+import { formatMarker, isOnTheWay } from '@/lib/format/route';
 import { nameAndState, type PlaceInState } from '@/lib/places/target';
 import { stateOf } from '@/lib/discovery/filter';
 import { isolate, joinFacts } from '@/lib/format/text';
@@ -12,7 +12,10 @@ import type { ParkingLookup } from '@/lib/places/parking';
 import type { AccessPoint, Effort, Fact, Place } from '@/lib/places/types';
 import { isNotableGap } from '@/lib/planner/routeWarnings';
 import type { RoadTravel } from '@/lib/quest/detour';
+import type { Quest } from '@/lib/quest/types';
 import type { Town } from '@/lib/search/townList';
+
+import type { ShownPlace } from './openPlaceDetail';
 
 const FIGURE_WORDS = new Map([
   ['Height', 'high'],
@@ -88,6 +91,20 @@ export function describeTarget(
   if (arrival) return { title, message: arrival };
   const absence = lookup.status === 'known' ? 'No parking is mapped' : 'No parking is known';
   return { title, message: `${absence}, and it may be far from a road.` };
+}
+
+/** Against the place's Quest, or else from where it was searched around. */
+export function distancesOf(shown: ShownPlace, quest: Quest | undefined, units: UnitSystem) {
+  const { place, questId, distanceM, measuredFrom } = shown;
+  if (questId && quest && 'offRouteM' in place) {
+    return [
+      { label: 'Off route', value: formatDistance(place.offRouteM, units) },
+      { label: 'Along route', value: formatMarker(place.alongRouteM, quest.routeDistanceM, units) },
+    ];
+  }
+  const awayM = distanceM ?? ('offRouteM' in place ? place.offRouteM : undefined);
+  const label = measuredFrom ? `From ${measuredFrom}` : 'Distance';
+  return awayM === undefined ? [] : [{ label, value: formatDistance(awayM, units) }];
 }
 
 /** The road to a place, in words. Null travel means that no road is known. */

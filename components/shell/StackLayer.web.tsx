@@ -5,7 +5,7 @@ import { useTokens } from '@/components/ui';
 
 /**
  * Under a card, the router takes the covered screen out of the layout. A list whose rows then measure
- * nothing draws them all, and a tray loses its rest. So each screen keeps its size, and hides itself.
+ * nothing draws them all, and a tray loses its height. So each screen keeps its size, and hides itself.
  */
 export const PRESENTATION = 'transparentModal';
 

@@ -8,7 +8,7 @@ import { SEGMENTS, type Counts, type Filter, type Stretch } from './types';
 
 export const sizeOf = (buckets: readonly Bucket[]) => sum(buckets, ({ candidates }) => candidates.length);
 
-/** Looks at single places only in the buckets that `isMixed`. The buckets given are left as they are. */
+/** Filters the candidates of each bucket that `isMixed`, into a copy. The other buckets pass whole. */
 export const filterCandidates = (
   buckets: readonly Bucket[],
   isMixed: (bucket: Bucket) => boolean,

@@ -151,10 +151,12 @@ export function searchPlaces(options: SearchOptions) {
   }
 
   async function settled() {
-    for (let [ran, detoured]: unknown[] = []; ran !== running || detoured !== detouring;) {
+    let ran, detoured;
+    // A retry or new places can replace either promise while it is awaited.
+    do {
       await (ran = running);
       await (detoured = detouring);
-    }
+    } while (ran !== running || detoured !== detouring);
     return current();
   }
 

@@ -108,7 +108,7 @@ export function createExplore({ repository, guide, roads, position, clock }: Dep
   function needsPosition() {
     const { centre, locatedAt, locationStatus } = store.getState();
     if (locationStatus === 'locating') return false;
-    // Around a chosen place these stand only after the user has asked to be located.
+    // Around a chosen place, the position is tried again only if the user asked for it and could not get it.
     if (centre?.label) return locationStatus === 'denied' || locationStatus === 'off';
     return locatedAt === null || locationStatus === 'approximate' || clock.now() - locatedAt > STALE_FIX_MS;
   }

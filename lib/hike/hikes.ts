@@ -70,7 +70,7 @@ export function createHikes(dependencies: HikesDependencies) {
     remove: (id: string): Promise<void> =>
       changes.add(async () => {
         removeCardOf(find(id));
-        // An exported copy of its track may be among them.
+        // The shared files may hold an export of its track.
         removeSharedFiles?.();
         await archive.remove(id);
         setHistory((history) => history.filter((hike) => hike.id !== id));

@@ -132,7 +132,7 @@ export function createQuestArchive(records: Records) {
     removeFindings: (id: string) => sweep([`${partPrefix(id)}findings`]),
 
     async remove(quest: Quest) {
-      // They would come back without the record that names them.
+      // The Quests that it replaced go first, or the next launch would list them again.
       await removeReplaced(quest);
       await removeRecords(quest.id);
     },

@@ -75,7 +75,7 @@ export function createLifecycle(
       store.setState({ all: all.sort((a, b) => b.createdAt - a.createdAt) });
       // A kill may have come between storing a Quest and charging for it.
       await unlock.recordFreeStart(max(all, ({ freeStart }) => freeStart) ?? 0);
-      // Nothing says that these were replaced, so they are kept.
+      // Only one Quest may be active. Any other that was not replaced is saved, so that it is not lost.
       for (const { id } of activeQuests().slice(1)) await quests.edit(id, { status: 'saved' });
     },
 
@@ -116,7 +116,7 @@ export function createLifecycle(
       succeeds(
         queue.add(async () => {
           const quest = find(id);
-          // An exported copy of it may be among them.
+          // The shared files may hold an export of this Quest.
           removeSharedFiles?.();
           if (quest) await archive.remove(quest);
           quests.forget(id);

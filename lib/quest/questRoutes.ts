@@ -68,7 +68,7 @@ export function createQuestRoutes(quests: QuestStore, routers: Routers) {
       const route = open?.routes[routeIndex];
       if (open?.id !== id || !quest || !route || routeIndex === quest.routeIndex) return;
       void quests.edit(id, movedToRoute(quest, route, routeIndex));
-      // The stops that they would bring back were measured on the other route.
+      // Undo would bring back stops that were measured on the other route.
       store.setState({ undoSteps: [] });
       show(id, open.routes);
     },

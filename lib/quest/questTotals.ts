@@ -32,7 +32,7 @@ export function createQuestTotals({ quests, roads }: { quests: Quests; roads: Ro
         const placed = await placeByRoad(plan, stop.id);
         if (signal.aborted) return;
         quests.unplacedStopIds.delete(stop.id);
-        // The change starts this again.
+        // Changing the stops runs `refresh` again.
         if (placed) return void quests.setStops(id, placed);
       }
       const { distanceM, driveS } = await planItinerary(plan);

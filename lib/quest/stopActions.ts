@@ -46,7 +46,7 @@ export function createStopActions(quests: QuestStore, { newId, routesOf, activat
     return quests.edit(id, { stops });
   }
 
-  /** Adding a place again brings its stop back as it was, note and all, and settles that removal. */
+  /** Adding a place again brings its stop back as it was, note and all, and drops the removal's undo step. */
   function takeRemovedStop(id: string, placeId: string): Stop | undefined {
     const steps = stepsOf(id);
     for (const step of steps) {

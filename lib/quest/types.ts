@@ -44,7 +44,7 @@ const overnightsSchema = z.array(spotSchema.extend({ alongRouteM: z.number() }))
 
 /** How the Quest lay on a route that it has left, so that going back to that route restores it. */
 const layoutSchema = z.object({
-  /** Tells the route. */
+  /** Identifies the route. */
   routeDistanceM: z.number(),
   stops: z.array(z.object({ id: z.string(), alongRouteM: z.number() })),
   overnights: overnightsSchema.optional(),

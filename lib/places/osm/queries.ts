@@ -24,7 +24,7 @@ const ACCESS_REACH_M = 12_000;
 
 /** Overpass answers a body over 1 MB as a bad query, and those count toward a ban. */
 const MAX_FORM_BYTES = 1_000_000;
-/** `JSON.parse` cannot yield, and takes about 19 ms a megabyte. */
+/** `JSON.parse` cannot yield, so a larger reply would hold up a tap. */
 export const MAX_PLACES_BYTES = 2_000_000;
 /** The size of a reply, from the bytes that Overpass prints for an element, a tag, a vertex and a member. */
 const REPLY_BYTES = [
@@ -63,7 +63,7 @@ function exactSelectors(kinds: Kind[], area: string): string[] {
   );
 }
 
-/** One statement for each element type. Keys and values cross-multiply, so the phone drops the strays. */
+/** One statement for each element type. Keys and values cross-multiply, so the phone drops the extra matches. */
 function regexSelectors(kinds: Kind[], area: string): string[] {
   const askedSeparately = KINDS.filter((kind) => kind.isHighlight && !kinds.includes(kind));
   return ELEMENT_TYPES.flatMap((type) => {
