@@ -48,7 +48,7 @@ function UndoToast({ message, onUndo, onDismiss }: UndoToastProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius, shadow, size }) => ({
+const useStyles = themedStyles(({ space, radius, size, surface }) => ({
   toast: {
     width: '100%',
     maxWidth: size.content,
@@ -57,10 +57,7 @@ const useStyles = themedStyles(({ colors, space, radius, shadow, size }) => ({
     padding: space.xs,
     paddingLeft: space.lg,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.ruleBold,
-    backgroundColor: colors.cardLifted,
-    boxShadow: shadow.mapButton,
+    ...surface.toast,
   },
   message: { flex: 1 },
 }));

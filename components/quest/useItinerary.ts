@@ -6,7 +6,7 @@ import { daysOf } from '@/lib/itinerary/days';
 import { planItinerary } from '@/lib/itinerary/itinerary';
 import { progressOn } from '@/lib/itinerary/progress';
 import { scheduleLegs } from '@/lib/itinerary/schedule';
-import { createTrack } from '@/lib/itinerary/track';
+import { createDriveTrack } from '@/lib/itinerary/track';
 import type { DrivePlan } from '@/lib/itinerary/types';
 import { drivePlanOf, itineraryKey } from '@/lib/quest/drivePlan';
 import type { Stop } from '@/lib/quest/types';
@@ -59,7 +59,7 @@ export function useProgress({ quest, open }: QuestProps) {
   const { data: itinerary } = useItinerary({ quest, open }, isWanted);
   const { data: track } = useQuery({
     queryKey: ['track', itinerary?.key],
-    queryFn: isWanted && itinerary ? () => createTrack(itinerary, open.line) : skipToken,
+    queryFn: isWanted && itinerary ? () => createDriveTrack(itinerary, open.line) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: KEPT_MS,
   });

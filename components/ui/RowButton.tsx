@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { BAR_TEXT_SCALE } from './textScale';
@@ -8,15 +8,23 @@ import { useSingleTap } from './useSingleTap';
 
 interface RowButtonProps {
   icon: IconName;
-  /** One short word. */
-  label: string;
+  /** One short word. Without it the icon stands alone. */
+  label: string | undefined;
   'aria-label': string;
   busy?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An icon over a word, quiet enough to repeat down a list. */
-export function RowButton({ icon, label, 'aria-label': spokenLabel, busy = false, onPress }: RowButtonProps) {
+export function RowButton({
+  icon,
+  label,
+  'aria-label': spokenLabel,
+  busy = false,
+  onPress,
+  style,
+}: RowButtonProps) {
   const styles = useStyles();
   const { colors } = useTokens();
   const press = useSingleTap(onPress);
@@ -27,16 +35,18 @@ export function RowButton({ icon, label, 'aria-label': spokenLabel, busy = false
       aria-busy={busy}
       disabled={busy}
       onPress={press}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
     >
       {busy ? (
         <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
       ) : (
         <Icon name={icon} size={22} color="clayInk" />
       )}
-      <Type variant="tag" color="clayInk" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-        {label}
-      </Type>
+      {label !== undefined && (
+        <Type variant="tag" color="clayInk" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {label}
+        </Type>
+      )}
     </Pressable>
   );
 }

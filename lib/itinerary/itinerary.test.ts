@@ -6,7 +6,7 @@ import { bundledRoads, DENVER, MOAB } from '@/testing/atlas';
 import { atlasDrive } from '@/testing/testDrives';
 
 import { planItinerary } from './itinerary';
-import { mendOrder, placeByRoad } from './order';
+import { quickerOrder, placeByRoad } from './order';
 import { usualStayS } from './stays';
 
 const DURANGO = { label: 'Durango', lat: 37.275, lon: -107.88 };
@@ -64,17 +64,17 @@ test('a stop out of order costs the road twice more, and is mended', async () =>
   const inOrder = planWith('Loveland Pass', 'Vail Pass', 'Hanging Lake');
   const dragged = planWith('Loveland Pass', 'Hanging Lake', 'Vail Pass');
   const backM = dragged.stops[1].place.alongRouteM - dragged.stops[2].place.alongRouteM;
-  const mend = await mendOrder(dragged);
+  const mend = await quickerOrder(dragged);
   expect(ids(mend.stops)).toEqual(ids(inOrder.stops));
   expect(mend.savedM / (2 * backM)).toBeCloseTo(1, 1);
   expect(mend.savedS).toBeCloseTo((await extraDrivingS(dragged)) - (await extraDrivingS(inOrder)));
-  expect(await mendOrder(inOrder)).toBeNull();
+  expect(await quickerOrder(inOrder)).toBeNull();
 });
 
 test('mending leaves what was visited where it is', async () => {
   const plan = (await toMoab).planWith('Hanging Lake', 'Vail Pass', 'Delicate Arch', 'Rifle Arch');
   plan.stops[0].outcome = plan.stops[1].outcome = 'visited';
-  expect(ids((await mendOrder(plan)).stops)).toEqual([
+  expect(ids((await quickerOrder(plan)).stops)).toEqual([
     'Hanging Lake',
     'Vail Pass',
     'Rifle Arch',

@@ -6,7 +6,7 @@ import type { Route } from '@/lib/places/types';
 
 import { findLegs } from './legs';
 import type { DrivePlan, Itinerary, Leg } from './types';
-import { fixedWaypoints, weave } from './waypoints';
+import { fixedWaypoints, mergeWaypoints } from './waypoints';
 
 export const totalOf = (legs: readonly Leg[]) => ({
   distanceM: sum(legs, ({ distanceM }) => distanceM),
@@ -28,7 +28,7 @@ function joinLegs(route: Route, legs: readonly Leg[]): Position[] {
 /** The drive through the stops in their order, keeping to the route between them. Every total comes from here. */
 export async function planItinerary(plan: DrivePlan): Promise<Itinerary> {
   const fixed = fixedWaypoints(plan);
-  const legs = await findLegs(plan, pairs(await weave(plan, fixed)));
+  const legs = await findLegs(plan, pairs(await mergeWaypoints(plan, fixed)));
   const withoutStops =
     fixed.length > 2 ? totalOf(await findLegs(plan, pairs(fixed))).driveS : plan.route.durationS;
   const total = totalOf(legs);

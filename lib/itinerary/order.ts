@@ -10,7 +10,7 @@ import type { DrivePlan, ItineraryStop } from './types';
 import { isDriven, stopWaypoint } from './waypoints';
 
 /** Less than this is within what the estimates can tell apart. */
-const WORTH_MENDING_S = 300;
+const WORTH_REORDERING_S = 300;
 const WORTH_MOVING_S = 60;
 const LONGEST_RUN = 3;
 /** A new stop is tried this many places either side of where its mile puts it. */
@@ -44,16 +44,16 @@ async function improve(legSeconds: LegSeconds, first: number[], fixed: number, s
   return tour;
 }
 
-export interface Mend<Stop> {
+export interface QuickerOrder<Stop> {
   stops: Stop[];
   savedS: number;
   savedM: number;
 }
 
 /** A quicker order for the same stops, or null when theirs does not double back. */
-export async function mendOrder<Stop extends ItineraryStop>(
+export async function quickerOrder<Stop extends ItineraryStop>(
   plan: DrivePlan<Stop>,
-): Promise<Mend<Stop> | null> {
+): Promise<QuickerOrder<Stop> | null> {
   const driven = plan.stops.filter(isDriven);
   const fixed = doneCount(driven);
   if (driven.length - fixed < 2) return null;
@@ -65,9 +65,9 @@ export async function mendOrder<Stop extends ItineraryStop>(
   const tour = await improve(legSeconds, start, fixed, plan.signal);
 
   const stops = plan.stops.map((stop) => (isDriven(stop) ? driven[tour.shift()!]! : stop));
-  const [now, mended] = [await planItinerary(plan), await planItinerary({ ...plan, stops })];
-  const savedS = now.driveS - mended.driveS;
-  return savedS < WORTH_MENDING_S ? null : { stops, savedS, savedM: now.distanceM - mended.distanceM };
+  const [now, reordered] = [await planItinerary(plan), await planItinerary({ ...plan, stops })];
+  const savedS = now.driveS - reordered.driveS;
+  return savedS < WORTH_REORDERING_S ? null : { stops, savedS, savedM: now.distanceM - reordered.distanceM };
 }
 
 /**

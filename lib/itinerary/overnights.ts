@@ -73,7 +73,12 @@ async function townsBetween(
   return [...found.values()].filter((candidate) => candidate !== null);
 }
 
-function byTheRoad(line: RouteLine, milestones: readonly Milestone[], sinceS: number, wantedS: number) {
+function roadsideOvernight(
+  line: RouteLine,
+  milestones: readonly Milestone[],
+  sinceS: number,
+  wantedS: number,
+) {
   const { alongM, driveS } = least(
     milestones.slice(1, -1).filter((milestone) => milestone.driveS > sinceS),
     (milestone: Milestone) => Math.abs(milestone.driveS - sinceS - wantedS),
@@ -98,7 +103,7 @@ export async function proposeOvernights(plan: DrivePlan, dayS: number): Promise<
       await townsBetween(line, milestones, doneS, [evenS / 2, longestS]),
       (town) => town.appeal - (6 * Math.abs(town.driveS - evenS)) / dayS - 2 * Number(addsADay(town)),
     );
-    const { overnight } = best ?? byTheRoad(line, milestones, doneS, evenS);
+    const { overnight } = best ?? roadsideOvernight(line, milestones, doneS, evenS);
     if (overnight.alongRouteM >= line.lengthM) break;
     overnights.push(overnight);
     doneS = driveAt(milestones, overnight.alongRouteM);

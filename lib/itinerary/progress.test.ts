@@ -1,5 +1,6 @@
 import { max, range } from 'd3-array';
 
+import { bearingTo } from '@/lib/geo/point';
 import { createRouteLine, lineOf } from '@/lib/geo/routeLine';
 import { DENVER, MOAB } from '@/testing/atlas';
 import { atlasDrive } from '@/testing/testDrives';
@@ -7,8 +8,8 @@ import { atlasDrive } from '@/testing/testDrives';
 import { daysOf } from './days';
 import { planItinerary } from './itinerary';
 import { followDrive, picksOfNextHour } from './progress';
-import { standingOf } from './standing';
-import { createTrack, headingOf } from './track';
+import { driveStatus } from './status';
+import { createDriveTrack } from './track';
 
 const VAIL = { label: 'Vail', lat: 39.64, lon: -106.374 };
 const SALIDA = { label: 'Salida', lat: 38.535, lon: -105.999 };
@@ -17,7 +18,7 @@ const outAndBack = atlasDrive(DENVER, VAIL, DENVER);
 
 async function drive(plan) {
   const itinerary = await planItinerary(plan);
-  const track = await createTrack(itinerary, lineOf(plan.route));
+  const track = await createDriveTrack(itinerary, lineOf(plan.route));
   const line = createRouteLine(itinerary.path);
   let latest = null;
   return {
@@ -26,7 +27,7 @@ async function drive(plan) {
     follow(fix) {
       const progress = followDrive(track, plan.stops, fix, latest);
       latest = progress ?? latest;
-      return { progress, ...standingOf(plan.stops, daysOf(itinerary.legs, '2027-07-01'), progress) };
+      return { progress, ...driveStatus(plan.stops, daysOf(itinerary.legs, '2027-07-01'), progress) };
     },
   };
 }
@@ -69,7 +70,7 @@ describe('at 90% of an out-and-back', () => {
   }
 
   test.each([
-    ['the heading', (at) => [{ ...at(0.9), heading: headingOf(at(0.9), at(0.9003)) }], []],
+    ['the heading', (at) => [{ ...at(0.9), heading: bearingTo(at(0.9), at(0.9003)) }], []],
     ['two fixes', (at) => [at(0.899), at(0.9)], []],
     ['a fix of hours before', (at) => [at(0.4), at(0.9)], []],
     ['a visited stop', (at) => [at(0.9)], [0]],
@@ -79,7 +80,7 @@ describe('at 90% of an out-and-back', () => {
 
   test('one backward heading on the way out is not believed', async () => {
     const onward = (at) => range(0.097, 0.1, 0.0005).map(at);
-    const backward = (at) => ({ ...at(0.1), heading: headingOf(at(0.1), at(0.0997)) });
+    const backward = (at) => ({ ...at(0.1), heading: bearingTo(at(0.1), at(0.0997)) });
     expect(await shareAfter((at) => [...onward(at), backward(at)])).toBeCloseTo(0.1, 2);
   });
 });

@@ -2,10 +2,10 @@ import { least, min } from 'd3-array';
 
 import { choosePicks } from '@/lib/discovery/picks';
 import type { Discovery, PickedPlace, Stretch } from '@/lib/discovery/types';
-import { distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
+import { bearingTo, distanceM, RADIANS, type LatLon } from '@/lib/geo/point';
 import type { RouteLine } from '@/lib/geo/routeLine';
 
-import { headingOf, type Track, type TrackPosition } from './track';
+import type { Track, TrackPosition } from './track';
 import type { ItineraryStop } from './types';
 
 /** A short leg may be all car park. */
@@ -53,7 +53,7 @@ export function followDrive(
 ): Progress | null {
   const movedM = before ? distanceM(before.fix, fix) : 0;
   const isWatched = before !== null && movedM > MOVED_M && movedM < WATCHED_M;
-  const heading = fix.heading ?? (isWatched ? headingOf(before.fix, fix) : undefined);
+  const heading = fix.heading ?? (isWatched ? bearingTo(before.fix, fix) : undefined);
   const visited = new Set(stops.filter(({ outcome }) => outcome === 'visited').map(({ id }) => id));
   const lastVisited = track.legs.findLastIndex(({ to }) => visited.has(to.id));
   // Another itinerary counts its metres differently, but shares the route.

@@ -47,20 +47,20 @@ async function shortlist(
 ) {
   const freeS = spareS - before.extraS;
   const taken = new Set(stops.map(({ place }) => place.id));
-  const rated: { place: Discovery; promise: number }[] = [];
+  const rated: { place: Discovery; merit: number }[] = [];
   await forEachInSlices(places, (place) => {
     if (taken.has(place.id) || !isDropIn(place)) return;
     const nearestStopM = min(stops, (stop) => distanceM(stop.place, place)) ?? Infinity;
     const aloneS = place.detour?.durationS ?? 2 * gapTravel(place.offRouteM).durationS;
     const costS = usualStayS(place) + Math.min(aloneS, gapTravel(nearestStopM).durationS);
     if (costS <= freeS && nearestStopM > SAME_STOP_M)
-      rated.push({ place, promise: valueOf(place, before) / Math.sqrt(costS) });
+      rated.push({ place, merit: valueOf(place, before) / Math.sqrt(costS) });
   });
 
   const count = Math.min(room, MOST_CANDIDATES, FEWEST_CANDIDATES + (CANDIDATES_PER_HOUR * freeS) / 3600);
   const listed: Discovery[] = [];
   await forEachInSlices(
-    sort(rated, ({ promise }) => -promise),
+    sort(rated, ({ merit }) => -merit),
     ({ place }) => {
       if (listed.length < count && listed.every((other) => distanceM(other, place) > SAME_STOP_M))
         listed.push(place);

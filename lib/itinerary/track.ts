@@ -1,6 +1,6 @@
 import { least, range, sum } from 'd3-array';
 
-import { RADIANS, type LatLon } from '@/lib/geo/point';
+import { bearingTo, type LatLon } from '@/lib/geo/point';
 import { createRouteLine, type RouteLine } from '@/lib/geo/routeLine';
 import { forEachInSlices } from '@/lib/time/slices';
 
@@ -35,9 +35,6 @@ export interface Track {
   positionsNear(point: LatLon): TrackPosition[];
 }
 
-export const headingOf = (from: LatLon, to: LatLon) =>
-  Math.atan2((to.lon - from.lon) * Math.cos(from.lat * RADIANS), to.lat - from.lat) / RADIANS;
-
 const piecesByPath = new WeakMap<object, RouteLine[]>();
 
 async function piecesOf({ path }: Leg): Promise<RouteLine[]> {
@@ -51,7 +48,7 @@ async function piecesOf({ path }: Leg): Promise<RouteLine[]> {
 }
 
 /** Indexes the whole drive, side trips included, for following the phone along it. */
-export async function createTrack({ legs }: Itinerary, route: RouteLine): Promise<Track> {
+export async function createDriveTrack({ legs }: Itinerary, route: RouteLine): Promise<Track> {
   const pieces: { line: RouteLine; legIndex: number; fromM: number; scale: number }[] = [];
   const legEndsM: number[] = [];
   for (const [legIndex, leg] of legs.entries()) {
@@ -82,7 +79,7 @@ export async function createTrack({ legs }: Itinerary, route: RouteLine): Promis
           drivenM,
           offM,
           alongRouteM: least(routePasses, (routeM: number) => Math.abs(routeM - expectedM))!,
-          heading: headingOf(line.pointAt(passM - TANGENT_M), line.pointAt(passM + TANGENT_M)),
+          heading: bearingTo(line.pointAt(passM - TANGENT_M), line.pointAt(passM + TANGENT_M)),
         };
       }),
     );

@@ -78,7 +78,7 @@ async function slotFor(plan: DrivePlan, order: readonly Waypoint[], first: numbe
 }
 
 /** The stops in their order, with the fixed waypoints among them in theirs. */
-export async function weave(plan: DrivePlan, fixed: readonly Waypoint[]): Promise<Waypoint[]> {
+export async function mergeWaypoints(plan: DrivePlan, fixed: readonly Waypoint[]): Promise<Waypoint[]> {
   const order = [fixed[0]!, ...plan.stops.filter(isDriven).map(stopWaypoint), fixed.at(-1)!];
   let slot = 0;
   for (const waypoint of fixed.slice(1, -1)) {

@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, themedStyles, Type, useSingleTap, useUnits } from '@/components/ui';
+import { Icon, Tappable, themedStyles, Type, useUnits } from '@/components/ui';
 import { formatDrive, formatLocalDay } from '@/lib/format/drive';
 import { countOf, describeTrip, joinFacts } from '@/lib/format/text';
 import type { Day } from '@/lib/itinerary/days';
@@ -18,19 +18,17 @@ interface DayHeadingProps {
 export function DayHeading({ index, day, from, to, stopCount, isOpen, onToggle }: DayHeadingProps) {
   const styles = useStyles();
   const units = useUnits();
-  const toggle = useSingleTap(onToggle);
   const facts = joinFacts(
     day && formatLocalDay(day.start),
     day && formatDrive({ distanceM: day.distanceM, durationS: day.driveS }, units),
     stopCount > 0 && countOf(stopCount, 'stop'),
   );
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-expanded={isOpen}
       aria-label={`Day ${index + 1}, ${from} to ${to}, ${facts}`}
-      onPress={toggle}
-      style={({ pressed }) => [styles.card, isOpen && styles.open, pressed && styles.pressed]}
+      onPress={onToggle}
+      style={[styles.card, isOpen && styles.open]}
     >
       <View style={styles.number}>
         <Type variant="tag" color="clayInk" maxFontSizeMultiplier={1.3}>
@@ -47,23 +45,20 @@ export function DayHeading({ index, day, from, to, stopCount, isOpen, onToggle }
         </Type>
       </View>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
-    </Pressable>
+    </Tappable>
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space, radius, surface }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 6,
     paddingRight: space.md,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   open: { borderColor: colors.clayWash, backgroundColor: colors.clayWash },
-  pressed: { backgroundColor: colors.cardPressed },
   number: { minWidth: 47, alignItems: 'center' },
   words: { flex: 1 },
 }));

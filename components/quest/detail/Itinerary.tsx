@@ -9,7 +9,7 @@ import { stopsByDay, type Day } from '@/lib/itinerary/days';
 
 import { DayHeading } from './DayHeading';
 import { DayStops, type StopListProps } from './DayStops';
-import { EndRow, RowButton } from './Timeline';
+import { EndRow, TimelineButton } from './Timeline';
 import { describeAhead } from './wording';
 
 /** Up to this many days, those to come are all unfolded at first. */
@@ -94,18 +94,18 @@ export function Itinerary({
                   }
                 >
                   {canChange && (
-                    <RowButton
+                    <TimelineButton
                       icon="time-outline"
                       label="Time"
-                      spokenLabel="Departure time"
+                      aria-label="Departure time"
                       onPress={onSetDeparture}
                     />
                   )}
                   {canChange && (isSplit || run.length > 1) && (
-                    <RowButton
+                    <TimelineButton
                       icon="navigate"
                       label={runLabel}
-                      spokenLabel={runLabel}
+                      aria-label={runLabel}
                       busy={nav.isBusy(run)}
                       onPress={() => nav.open(run)}
                     />
@@ -115,10 +115,10 @@ export function Itinerary({
                 {night ? (
                   <EndRow mark="night" name={night.label} detail={describeEnd('Overnight', day)}>
                     {canChange && (
-                      <RowButton
+                      <TimelineButton
                         icon="swap-horizontal"
                         label="Change"
-                        spokenLabel={`Change the night in ${night.label}`}
+                        aria-label={`Change the night in ${night.label}`}
                         onPress={() => onChangeNight(index)}
                       />
                     )}
@@ -126,10 +126,10 @@ export function Itinerary({
                 ) : (
                   <EndRow mark="B" name={destination.label} detail={describeEnd('Destination', day)}>
                     {canChange && (
-                      <RowButton
+                      <TimelineButton
                         icon="navigate-outline"
                         label="Navigate"
-                        spokenLabel={`Navigate to ${destination.label}`}
+                        aria-label={`Navigate to ${destination.label}`}
                         busy={nav.isBusy([DESTINATION])}
                         onPress={() => nav.open([DESTINATION])}
                       />

@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { PickCard } from '@/components/places/PickCard';
 import { PickRail } from '@/components/places/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import { NO_FILTER } from '@/lib/discovery/filter';
@@ -12,10 +10,10 @@ import { formatAhead } from '@/lib/format/drive';
 import { picksOfNextHour, type Progress } from '@/lib/itinerary/progress';
 import type { Quest } from '@/lib/quest/types';
 
-import { AddStopButton } from '../AddStopButton';
+import { QuestPickCard } from '../QuestPickCard';
 
 const RELISTED_EVERY_M = 40_000;
-/** That, and an hour at any speed. */
+/** Covers the way to the next listing, and then an hour at any speed. */
 const LISTED_M = 180_000;
 
 /** The best places of the next hour's drive that are not stops yet. */
@@ -42,13 +40,11 @@ export function NextHour({ quest, progress }: { quest: Quest; progress: Progress
       <PickRail
         groups={[{ title: 'In the next hour', picks }]}
         renderCard={({ place, reason }) => (
-          <PickCard
+          <QuestPickCard
+            questId={quest.id}
             place={place}
             reason={reason}
-            travel="detour"
             where={formatAhead(place.alongRouteM - progress.alongRouteM, units)}
-            onPress={() => openPlaceDetail({ place, questId: quest.id })}
-            action={<AddStopButton compact questId={quest.id} place={place} />}
           />
         )}
       />

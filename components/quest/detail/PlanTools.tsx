@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { Pressable, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { ActionButton, themedStyles, Type, useIsCramped, useSingleTap } from '@/components/ui';
+import { ActionButton, Tappable, themedStyles, Type, useIsCramped } from '@/components/ui';
 import { countOf } from '@/lib/format/text';
 import { totalsOf } from '@/lib/quest/drivePlan';
 import type { Quest } from '@/lib/quest/types';
@@ -21,7 +21,6 @@ interface PlanToolsProps {
 export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const openSpare = useSingleTap(onSpare);
   const { id, spareS, overnights = [] } = quest;
   const spare = spareS !== undefined && usedS !== undefined && { spareS, usedS };
   const small = { kind: 'outlined', size: 'small', style: styles.tool } as const;
@@ -40,17 +39,16 @@ export function PlanTools({ quest, usedS, onSpare, onDays }: PlanToolsProps) {
         onPress={() => router.push(`/quest/${id}/discoveries?adding=1`)}
       />
       {spare ? (
-        <Pressable
-          role="button"
+        <Tappable
           aria-label={`Spare time: ${describeSpare(spare)}`}
-          onPress={openSpare}
-          style={({ pressed }) => [styles.tool, styles.meter, pressed && styles.pressed]}
+          onPress={onSpare}
+          style={[styles.tool, styles.meter]}
         >
           <Type variant="asideBold" color={isOver(spare) ? 'cautionInk' : 'ink'}>
             {describeSpare(spare)}
           </Type>
           <SpareMeter {...spare} />
-        </Pressable>
+        </Tappable>
       ) : (
         <ActionButton {...small} label="Spare time" onPress={onSpare} />
       )}
@@ -91,5 +89,4 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.ruleBold,
     backgroundColor: colors.card,
   },
-  pressed: { backgroundColor: colors.cardPressed },
 }));

@@ -12,7 +12,7 @@ import { ActionButton, themedStyles, useHasSidePanel } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { onceUnderWay } from '@/lib/itinerary/progress';
-import { standingOf } from '@/lib/itinerary/standing';
+import { driveStatus } from '@/lib/itinerary/status';
 import type { Stop } from '@/lib/quest/types';
 
 import { PlanAgainButton } from '../PlanAgainButton';
@@ -53,7 +53,7 @@ function QuestDetail(props: QuestProps) {
   const progress = useProgress(props);
   const { data: itinerary } = answer;
   const { id, stops, status } = quest;
-  const { passed, next, today, ahead } = standingOf(stops, itinerary?.days ?? [], progress);
+  const { passed, next, today, ahead } = driveStatus(stops, itinerary?.days ?? [], progress);
   const underWay = onceUnderWay(progress);
   const isCompleted = status === 'completed';
   const mapHeight = Math.max(top + LEAST_MAP, height * MAP_SHARES[isMapLarge ? 'large' : 'small']);

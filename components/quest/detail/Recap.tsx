@@ -1,15 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { QuestHikes } from '@/components/hike/QuestHikes';
 import { StatTiles, themedStyles, Type, useUnits } from '@/components/ui';
 import { formatDriveTime } from '@/lib/format/time';
 import { formatWholeDistance } from '@/lib/format/units';
-import { stateRuns } from '@/lib/geo/stateRuns';
 import { isDriven } from '@/lib/itinerary/waypoints';
 import { totalsOf } from '@/lib/quest/drivePlan';
 
 import type { QuestProps } from '../QuestGate';
+import { useStateRuns } from '../useStateRuns';
 
 /** What a completed Quest came to: its miles, visits, states and hikes. */
 export function Recap({ quest, open }: QuestProps) {
@@ -17,7 +16,7 @@ export function Recap({ quest, open }: QuestProps) {
   const units = useUnits();
   const { id, stops } = quest;
   const { distanceM, durationS } = totalsOf(quest);
-  const { data: runs = [] } = useQuery({ queryKey: ['states', id], queryFn: () => stateRuns(open.line) });
+  const runs = useStateRuns(open.line);
   const states = new Set(
     [...runs, ...stops.filter(isDriven).map(({ place }) => place)].flatMap(({ state }) => state ?? []),
   );

@@ -3,9 +3,10 @@ import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Icon, SwipeRow, themedStyles, Type, useSingleTap } from '@/components/ui';
+import { joinWithCommas } from '@/lib/format/text';
 import type { Stop } from '@/lib/quest/types';
 
-import { ROW_NAME, RowButton, TILE, TILE_INSET } from './Timeline';
+import { ROW_NAME, TimelineButton, TILE, TILE_INSET } from './Timeline';
 import type { describeStop } from './wording';
 
 const SPOKEN_ACTIONS = [
@@ -38,9 +39,14 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
     <View style={[styles.card, isNext && styles.next]}>
       <Pressable
         role="button"
-        aria-label={[`Stop ${number}`, place.name, detail, darkness, note, isNext && 'next stop']
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinWithCommas(
+          `Stop ${number}`,
+          place.name,
+          detail,
+          darkness,
+          note,
+          isNext && 'next stop',
+        )}
         accessibilityActions={isReadOnly ? [] : SPOKEN_ACTIONS}
         onAccessibilityAction={act}
         onPress={open}
@@ -87,10 +93,10 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
       </Pressable>
       {!isReadOnly && (
         <>
-          <RowButton
+          <TimelineButton
             icon="navigate-outline"
             label="Navigate"
-            spokenLabel={`Navigate to ${place.name}`}
+            aria-label={`Navigate to ${place.name}`}
             busy={isNavigating}
             onPress={() => onAction(stop, 'navigate')}
           />
@@ -111,14 +117,12 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
   );
 });
 
-const useStyles = themedStyles(({ colors, space, radius, size }) => ({
+const useStyles = themedStyles(({ colors, space, radius, size, surface }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    backgroundColor: colors.card,
+    ...surface.card,
   },
   next: { borderColor: colors.clayInk, backgroundColor: colors.clayWash },
   main: {

@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useTextSearch } from '@/components/search/useTextSearch';
 import { Dialog, useUnits } from '@/components/ui';
 import { measurePlace } from '@/lib/discovery/measurePlace';
 import { formatOffRoute } from '@/lib/format/route';
+import { pointsAlong } from '@/lib/geo/routeLine';
 import type { SearchResult } from '@/lib/places/types';
 import type { AddOutcome } from '@/lib/quest/stopActions';
 
@@ -23,10 +23,7 @@ export function StopSearchDialog({ quest, open: { line }, onClose }: QuestProps 
   const { quests } = useApp();
   const units = useUnits();
   const [outcome, setOutcome] = useState<AddOutcome>('added');
-  const near = useMemo(
-    () => range(STRETCHES + 1).map((end) => line.pointAt((line.lengthM * end) / STRETCHES)),
-    [line],
-  );
+  const near = useMemo(() => pointsAlong(line, STRETCHES), [line]);
   const search = useTextSearch({ near });
 
   function add(result: SearchResult) {

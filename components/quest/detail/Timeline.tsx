@@ -1,16 +1,7 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import {
-  Icon,
-  themedStyles,
-  Type,
-  useIsCramped,
-  useSingleTap,
-  useTokens,
-  useUnits,
-  type IconName,
-} from '@/components/ui';
+import { Icon, RowButton, themedStyles, Type, useIsCramped, useUnits } from '@/components/ui';
 import { formatClock } from '@/lib/format/drive';
 import { isolate, joinFacts } from '@/lib/format/text';
 import type { TimedLeg } from '@/lib/itinerary/types';
@@ -48,40 +39,16 @@ export function LegLines({ legs, since }: { legs: readonly TimedLeg[]; since?: n
   );
 }
 
-interface RowButtonProps {
-  icon: IconName;
-  label: string;
-  spokenLabel: string;
-  busy?: boolean;
-  onPress: () => void;
-}
-
-/** An icon over its word, or alone where a row has little room. */
-export function RowButton({ icon, label, spokenLabel, busy = false, onPress }: RowButtonProps) {
+/** A smaller `RowButton`, which drops its word where a row has little room. */
+export function TimelineButton({ label, ...button }: ComponentProps<typeof RowButton>) {
   const styles = useStyles();
-  const { colors } = useTokens();
   const isCramped = useIsCramped();
-  const press = useSingleTap(onPress);
   return (
-    <Pressable
-      role="button"
-      aria-label={spokenLabel}
-      aria-busy={busy}
-      disabled={busy}
-      onPress={press}
-      style={({ pressed }) => [styles.button, !isCramped && styles.wideButton, pressed && styles.pressed]}
-    >
-      {busy ? (
-        <ActivityIndicator size="small" color={colors.clayInk} aria-hidden />
-      ) : (
-        <Icon name={icon} color="clayInk" />
-      )}
-      {!isCramped && (
-        <Type variant="tag" color="clayInk">
-          {label}
-        </Type>
-      )}
-    </Pressable>
+    <RowButton
+      {...button}
+      label={isCramped ? undefined : label}
+      style={[styles.button, !isCramped && styles.wideButton]}
+    />
   );
 }
 
@@ -142,15 +109,8 @@ const useStyles = themedStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.ink,
     backgroundColor: colors.page,
   },
-  button: {
-    minWidth: size.target,
-    minHeight: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-  },
-  wideButton: { minWidth: 60, paddingHorizontal: space.xxs },
-  pressed: { backgroundColor: colors.cardPressed },
+  button: { minWidth: size.target, minHeight: size.target, borderRadius: radius.tile },
+  wideButton: { minWidth: 60 },
   end: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', paddingLeft: TILE_INSET },
   disc: {
     width: TILE,

@@ -2,7 +2,7 @@ import { formatAhead, formatClock } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
 import { formatDriveMinutes, formatMinutes } from '@/lib/format/time';
 import { formatWholeDistance, type UnitSystem } from '@/lib/format/units';
-import { AT_STOP_M } from '@/lib/itinerary/standing';
+import { AT_STOP_M } from '@/lib/itinerary/status';
 import { stayOf } from '@/lib/itinerary/stays';
 import type { LegTimes, TimedLeg } from '@/lib/itinerary/types';
 import type { Stop } from '@/lib/quest/types';

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { PickCard } from '@/components/places/PickCard';
 import { PickRail } from '@/components/places/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import type { Discovery, PickedPlace } from '@/lib/discovery/types';
@@ -11,7 +9,7 @@ import { joinFacts } from '@/lib/format/text';
 import { formatRange, formatWholeDistance } from '@/lib/format/units';
 import type { Quest } from '@/lib/quest/types';
 
-import { AddStopButton } from '../AddStopButton';
+import { QuestPickCard } from '../QuestPickCard';
 
 interface PicksProps {
   quest: Quest;
@@ -45,18 +43,16 @@ export function Picks({ quest, picks, isPending, sideTrips, hereM, nextHour = []
         groups={groups}
         isPending={isPending}
         renderCard={({ place, reason }) => (
-          <PickCard
+          <QuestPickCard
+            questId={quest.id}
             place={place}
             reason={reason}
-            travel="detour"
             where={joinFacts(
               hereM === undefined
                 ? formatMarker(place.alongRouteM, quest.routeDistanceM, units)
                 : formatAhead(place.alongRouteM - hereM, units),
               sideTrips.includes(place) && `${formatWholeDistance(place.offRouteM, units)} away`,
             )}
-            onPress={() => openPlaceDetail({ place, questId: quest.id })}
-            action={<AddStopButton compact questId={quest.id} place={place} />}
           />
         )}
       />

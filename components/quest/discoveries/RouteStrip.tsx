@@ -1,13 +1,15 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles, Type, useUnits } from '@/components/ui';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
 import { formatMarker } from '@/lib/format/route';
+import { joinWithCommas } from '@/lib/format/text';
 import type { RouteLine } from '@/lib/geo/routeLine';
 import { STATE_NAMES } from '@/lib/geo/stateNames';
-import { stateRuns, type StateRun } from '@/lib/geo/stateRuns';
 import type { Stop } from '@/lib/quest/types';
 import { PIN_COLORS } from '@/lib/theme/mapColors';
+
+import { useStateRuns } from '../useStateRuns';
 
 const BARS = 36;
 const BAR_HEIGHT = 22;
@@ -65,10 +67,7 @@ export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: R
   const [width, setWidth] = useState(0);
   const units = useUnits();
   const [atM, setAtM] = useState<number | null>(null);
-  const [runs, setRuns] = useState<StateRun[]>([]);
-  useEffect(() => {
-    void stateRuns(line).then(setRuns);
-  }, [line]);
+  const runs = useStateRuns(line);
 
   const lengthM = Math.max(1, line.lengthM);
   const xOf = (alongM: number) => Math.min(1, alongM / lengthM) * width;
@@ -99,7 +98,7 @@ export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: R
       aria-valuemin={0}
       aria-valuemax={STEPS}
       aria-valuenow={Math.round(((atM ?? 0) / lengthM) * STEPS)}
-      aria-valuetext={[formatMarker(atM ?? 0, lengthM, units), atState].filter(Boolean).join(', ')}
+      aria-valuetext={joinWithCommas(formatMarker(atM ?? 0, lengthM, units), atState)}
       accessibilityActions={SPOKEN_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
       {...keys}

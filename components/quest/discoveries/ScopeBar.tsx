@@ -3,9 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '@/components/AppContext';
 import { BarText, MenuPill, RangePicker, themedStyles, useUnits } from '@/components/ui';
+import { formatDrive } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
-import { formatDriveTime } from '@/lib/format/time';
-import { formatWholeDistance } from '@/lib/format/units';
 
 import type { QuestProps } from '../QuestGate';
 import { SearchStatus } from './SearchStatus';
@@ -32,11 +31,7 @@ export function ScopeBar({ quest, open, listing }: QuestProps & { listing: Listi
                   options={open.routes.map(({ distanceM, durationS, roads }, index) => ({
                     value: index,
                     label: `Route ${index + 1}`,
-                    detail: joinFacts(
-                      formatWholeDistance(distanceM, units),
-                      formatDriveTime(durationS),
-                      roads.join(', '),
-                    ),
+                    detail: joinFacts(formatDrive({ distanceM, durationS }, units), roads.join(', ')),
                   }))}
                 />
               </View>

@@ -8,7 +8,7 @@ export const AT_STOP_M = 250;
 const ARRIVED_M = 3000;
 
 /** How the drive stands, by the phone's position or else by the stops that are marked. It marks none. */
-export function standingOf<Stop extends ItineraryStop>(
+export function driveStatus<Stop extends ItineraryStop>(
   stops: readonly Stop[],
   days: readonly Day[],
   progress: Progress | null,
