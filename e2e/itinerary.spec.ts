@@ -57,7 +57,9 @@ test('a weekend: spare time, a stay and a note, sunset, two days, and the drive'
   while ((await stay.getAttribute('aria-label')) !== 'Stay: 0 min')
     await button(page, 'Stay: Shorter').click();
   await page.getByRole('textbox', { name: 'Note' }).fill(' Bring towels ');
-  await button(page, 'Done').click();
+  // Leaving with the dialog open keeps the note too.
+  await page.goBack();
+  await page.goForward();
   await expect(stopRows(page).first()).toContainText(/no stay.*Bring towels/);
   await expect.poll(usedMinutes).toBeLessThan(used);
 

@@ -107,3 +107,22 @@ shots('old', 'e', async (page, shot, scroll, links) => {
   await page.goto('/quest/nope'); await shot('nope', 1500);
   await page.goto('/place'); await shot('nope', 1500);
 });
+import { driveTo } from './support/itinerary';
+shots('road', 'sLm', async (page, shot, scroll, links) => {
+  await launch(page, '/', { isUnlocked: true });
+  await planDrive(page, 'Fresno', 'Mammoth Lakes'); await expect(button(page, 'Start Quest')).toBeEnabled(); await shot('winter', 3000);
+  await page.reload(); await expect(button(page, 'Start Quest')).toBeEnabled(); await page.goto('/');
+  await planDrive(page, 'Honolulu', 'Hilo'); await shot('island', 3000); await page.goto('/');
+  await planDrive(page, 'Chicago', 'Duluth'); await expect(button(page, 'Start Quest')).toBeEnabled(); await page.waitForTimeout(1500);
+  await button(page, 'Start Quest').click(); await discoveryRows(page).first().waitFor(); await shot('first', 0); await shot('disc', 3000);
+  if (await button(page, 'Worth the stop').isVisible()) await button(page, 'Worth the stop').click();
+  await shot('picks');
+  await openQuest(page); await shot('empty', 1500); await button(page, 'Spare time').click(); await button(page, 'Time for stops: More').click(); await button(page, /^Add \d+ stop/).click();
+  await page.context().grantPermissions(['geolocation']); await page.context().setGeolocation({ latitude: 44.02, longitude: -90.42, accuracy: 5 }); await page.waitForTimeout(1000); await page.reload();
+  await expect(button(page, 'Navigate to next')).toBeVisible(); await shot('under', 2500);
+  await button(page, 'Navigate to next').click(); await shot('nav', 1500);
+  await button(page, 'Search for a stop').click(); await page.keyboard.type('Wis'); await shot('search', 2000); await button(page, 'Cancel').click();
+  await button(page, 'Add stops').click(); await shot('ahead', 3000);
+  await page.goto('/explore'); await shot('explore', 4000);
+  await page.context().setGeolocation({ latitude: 47.6, longitude: -122.33, accuracy: 5 }); await page.reload(); await shot('explore', 4000);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +38,7 @@ export function MapPage({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const clearance = useBarClearance();
+  const [toastHeight, setToastHeight] = useState(0);
   const isWide = useHasSidePanel();
   const topButtons = (
     <View style={[styles.mapButtons, !isWide && [styles.overMap, { top: insets.top }]]}>
@@ -55,11 +56,16 @@ export function MapPage({
         {isWide && topButtons}
         <Animated.ScrollView
           ref={scrollRef}
-          contentContainerStyle={[styles.body, { paddingBottom: clearance }]}
+          contentContainerStyle={[styles.body, { paddingBottom: clearance + toastHeight }]}
         >
           {children}
         </Animated.ScrollView>
-        {toast ? <View style={[styles.toast, { bottom: clearance - 20 }]}>{toast}</View> : null}
+        <View
+          onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+          style={[styles.toast, { bottom: clearance - 20 }]}
+        >
+          {toast}
+        </View>
         <ActionBar ground="page" shown={shown}>
           {buttons}
         </ActionBar>

@@ -55,6 +55,9 @@ export async function tourQuest(page: Page, visit: Visit) {
     [/^Stop 1,/, 'Done', 'stop dialog'],
     ['Done', 'Departure time'],
     ['Departure time', 'Show times', 'departure'],
+  ]);
+  await expect(text(page, /^Added \d+ stops/)).toBeHidden();
+  await follow(page, visit, [
     ['Show times', 'Split into days'],
     ['Split into days', /^Plan \d days/, 'split into days'],
     [/^Plan \d days/, 'Navigate today', 'days'],

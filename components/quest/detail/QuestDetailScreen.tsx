@@ -4,6 +4,7 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useApp } from '@/components/AppContext';
 import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
@@ -47,6 +48,12 @@ function QuestDetail(props: QuestProps) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const dialogs = useRef<(dialog: QuestDialog) => void>(null);
   const show = (dialog: QuestDialog) => dialogs.current?.(dialog);
+  const { quests } = useApp();
+  /** Whoever goes on to the clock or the days has accepted the stops, and needs the room that Undo covers. */
+  function showSchedule(dialog: 'days' | 'departure') {
+    quests.dismissUndo();
+    show(dialog);
+  }
   const upgradeThenSave = useUpgradeThen(() => show('save'), 'saved');
   const [isMapLarge, setIsMapLarge] = useState(false);
   const answer = useItinerary(props);
@@ -83,7 +90,7 @@ function QuestDetail(props: QuestProps) {
       nextId={nextId}
       passedIds={passed.map((stop) => stop.id)}
       onOpenStop={openStop}
-      onSetDeparture={() => show('departure')}
+      onSetDeparture={() => showSchedule('departure')}
       onChangeNight={(night) => show({ night })}
     />,
   );
@@ -149,7 +156,7 @@ function QuestDetail(props: QuestProps) {
             quest={quest}
             usedS={itinerary?.extraS}
             onSpare={() => show('spare')}
-            onDays={() => show('days')}
+            onDays={() => showSchedule('days')}
           />
         )}
         {answer.isError && <RoadsNotice answer={answer} />}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Type, useUnits } from '@/components/ui';
+import { Type, useIsCramped, useUnits } from '@/components/ui';
 import { formatAhead, formatDrive } from '@/lib/format/drive';
 import { isolate, joinFacts } from '@/lib/format/text';
 import { formatDate } from '@/lib/format/time';
@@ -17,6 +17,7 @@ interface QuestHeadingProps extends QuestProps {
 
 export function QuestHeading({ quest, open, next }: QuestHeadingProps) {
   const units = useUnits();
+  const isCramped = useIsCramped();
   const { name, status, completedAt } = quest;
   return (
     <View>
@@ -25,7 +26,7 @@ export function QuestHeading({ quest, open, next }: QuestHeadingProps) {
           Completed {formatDate(completedAt)}
         </Type>
       )}
-      <Type variant="screenHead" role="heading">
+      <Type variant={isCramped ? 'trayHead' : 'screenHead'} role="heading">
         {name}
       </Type>
       {status === 'completed' ? (

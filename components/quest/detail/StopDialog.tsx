@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
@@ -12,6 +12,7 @@ import {
   TextField,
   themedStyles,
   Type,
+  useStableCallback,
   useUnits,
 } from '@/components/ui';
 import { formatMarker, formatOffRoute } from '@/lib/format/route';
@@ -42,9 +43,11 @@ export function StopDialog({ quest, open, stop, onClose }: QuestProps & { stop: 
   const pass = otherPass(open.line, place);
   const change = (patch: Partial<Stop>) => void quests.changeStop(quest.id, stop.id, patch);
 
-  function keepNote() {
+  const keepNote = useStableCallback(() => {
     if (note.trim() !== (stop.note ?? '')) change({ note: note.trim() || undefined });
-  }
+  });
+  // The browser's Back takes the dialog away without closing it.
+  useEffect(() => keepNote, [keepNote]);
 
   function close(then?: () => unknown) {
     keepNote();

@@ -6,7 +6,7 @@ import { formatClock } from '@/lib/format/drive';
 import { isolate, joinFacts } from '@/lib/format/text';
 import type { TimedLeg } from '@/lib/itinerary/types';
 
-import { describeLeg } from './wording';
+import { describeLeg, legsToShow } from './wording';
 
 /** The narrow face keeps most names on one line beside the row's buttons. */
 export const ROW_NAME = { fontSize: 19, lineHeight: 22 };
@@ -20,12 +20,12 @@ export function LegLines({ legs, since }: { legs: readonly TimedLeg[]; since?: n
   const units = useUnits();
   return (
     <View style={styles.legs}>
-      {legs.map((leg) => (
+      {legsToShow(legs).map(({ leg, endsAtVia }) => (
         <View key={leg.to.id}>
           <Type variant="caption" color="inkSoft" style={styles.leg}>
             {describeLeg(leg, units)}
           </Type>
-          {leg.to.kind === 'via' && (
+          {endsAtVia && (
             <View style={styles.via}>
               <View style={styles.viaDot} />
               <Type variant="asideBold">

@@ -17,6 +17,13 @@ export function describeLeg({ durationS, distanceM, times }: TimedLeg, units: Un
   );
 }
 
+/** What to show of the legs between two rows. A via at one of those rows would only repeat it. */
+export function legsToShow(legs: readonly TimedLeg[]) {
+  const shown = legs.filter(({ distanceM }, at) => distanceM > AT_STOP_M || (at > 0 && at < legs.length - 1));
+  const kept = shown.length > 0 ? shown : legs.slice(-1);
+  return kept.map((leg, at) => ({ leg, endsAtVia: at < kept.length - 1 }));
+}
+
 const DARKNESS = {
   beforeSunrise: 'Before sunrise at',
   afterSunset: 'After sunset at',
