@@ -48,7 +48,7 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
   const directions = (
     <RowButton
       icon="navigate-outline"
-      label="Directions"
+      label={isCramped && hasQuest ? 'Go' : 'Directions'}
       aria-label={`Directions to ${place.name}`}
       busy={isOpening}
       onPress={() => onDirections(place)}
@@ -64,7 +64,7 @@ export const NearbyRow = memo(function NearbyRow(props: NearbyRowProps) {
 
   const offRoute = offRouteM !== undefined && `${formatDistance(offRouteM, units)} off your route`;
   const both = (
-    <View style={!isCramped && styles.sideBySide}>
+    <View style={styles.sideBySide}>
       {add}
       {directions}
     </View>

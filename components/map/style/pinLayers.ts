@@ -124,17 +124,6 @@ export function pinLayers(scheme: Scheme): Layer[] {
       type: 'circle',
       paint: { 'circle-color': PIN_COLORS.you, 'circle-radius': 14, 'circle-opacity': 0.18 },
     },
-    {
-      id: 'you',
-      source: 'you',
-      type: 'circle',
-      paint: {
-        'circle-color': PIN_COLORS.you,
-        'circle-radius': 6,
-        'circle-stroke-color': PIN_COLORS.ring,
-        'circle-stroke-width': 2,
-      },
-    },
     // Unseen: it keeps names off the dot.
     {
       id: 'you-room',
@@ -160,6 +149,18 @@ export function pinLayers(scheme: Scheme): Layer[] {
       ...disc,
       ...text('mark', 'bold', ['match', ['get', 'icon'], 'stop-small', 11.5, 14]),
     }),
+    // Over the stops, which on a small map would hide it.
+    {
+      id: 'you',
+      source: 'you',
+      type: 'circle',
+      paint: {
+        'circle-color': PIN_COLORS.you,
+        'circle-radius': 6,
+        'circle-stroke-color': PIN_COLORS.ring,
+        'circle-stroke-width': 2,
+      },
+    },
     pins(
       'selectedName',
       ['selectedPlace', 'selectedStop'],

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, themedStyles, Type, useAnnouncement } from '@/components/ui';
+import { ActionButton, themedStyles, Type, useAnnouncement, useIsCramped } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { isolate, joinFacts } from '@/lib/format/text';
 import type { Stop } from '@/lib/quest/types';
@@ -17,6 +17,7 @@ export function PassedStop({
   othersCount: number;
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const { quests } = useApp();
   const { name } = stop.place;
   useAnnouncement(`${name}: visited or skipped?`);
@@ -26,6 +27,7 @@ export function PassedStop({
       kind="outlined"
       size="small"
       label={label}
+      style={styles.answer}
       aria-label={`${label} ${name}`}
       onPress={() => {
         haptics.tick();
@@ -35,13 +37,13 @@ export function PassedStop({
   );
   return (
     <View style={styles.card}>
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" style={[styles.words, isCramped && styles.wholeLine]}>
         <Type variant="asideBold">Visited or skipped?</Type>
         <Type variant="caption" color="inkSoft">
           {joinFacts(isolate(name), othersCount > 0 && `${othersCount} more`)}
         </Type>
       </View>
-      <View style={styles.answers}>
+      <View style={[styles.answers, isCramped && styles.wholeLine]}>
         {answer('visited', 'Visited')}
         {answer('skipped', 'Skipped')}
       </View>
@@ -64,5 +66,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     backgroundColor: colors.cautionWash,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  wholeLine: { flexBasis: '100%' },
+  answer: { flexGrow: 1 },
   answers: { flexDirection: 'row', gap: 6 },
 }));

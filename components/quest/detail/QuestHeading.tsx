@@ -41,7 +41,7 @@ export function QuestHeading({ quest, open, next }: QuestHeadingProps) {
         </Type>
       )}
       {next && (
-        <Type variant="rowHead" color="clayInk">
+        <Type variant={isCramped ? 'asideBold' : 'rowHead'} color="clayInk">
           {joinFacts(`Next: ${isolate(next.name)}`, formatAhead(next.aheadM, units))}
         </Type>
       )}
