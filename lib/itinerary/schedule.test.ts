@@ -92,3 +92,42 @@ test.each([
   const [{ times }] = await schedule(day, hour, [at('start', ...point), at('stop', ...point, HOUR_S)], 0);
   expect(times.darkness).toEqual(darkness);
 });
+
+const clockChangeH = async (from, [lat, lon, state]) => {
+  const [{ times }] = await schedule(
+    '2027-07-01',
+    8,
+    [at('start', ...from), { ...at('stop', lat, lon), state }],
+    1,
+  );
+  return times.clockChangeS / HOUR_S;
+};
+
+test.each([
+  ['Bangor to Quoddy Head, beside New Brunswick', [44.801, -68.778], [44.81, -66.973, 'Maine'], 0],
+  ['Minot to Des Lacs, beside Saskatchewan', [48.233, -101.296], [48.91, -102.17], 0],
+  ['Duluth to High Falls, beside Ontario', [46.783, -92.107], [48.004, -89.598, 'Minnesota'], 0],
+  ['Ofu to Mount ʻAlava, beside Samoa', [-14.178, -169.655], [-14.262, -170.688], 0],
+  ['Bangor to Saint John, in New Brunswick', [44.801, -68.778], [45.273, -66.063], 1],
+])('a place beside a national border keeps its own clocks: %s', async (_name, from, to, changeH) => {
+  expect(await clockChangeH(from, to)).toBe(changeH);
+});
+
+describe('on a phone whose list of zones is short', () => {
+  beforeAll(() => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (/^Etc\/|Ciudad_Juarez/.test(options.timeZone)) throw new RangeError('Incorrect timeZone');
+      return new DateTimeFormat(locale, options);
+    });
+  });
+  afterAll(() => jest.restoreAllMocks());
+
+  test.each([
+    ['Pancho Villa State Park', [31.827, -107.642], 0],
+    ['Ciudad Juárez', [31.69, -106.42], 0],
+    ['a point at sea', [35, -135], -3],
+  ])('%s has its time', async (_name, point, changeH) => {
+    expect(await clockChangeH(DENVER, point)).toBe(changeH);
+  });
+});

@@ -37,6 +37,7 @@ export interface Waypoint extends RoadStop {
   kind: 'start' | 'stop' | 'via' | 'overnight' | 'destination';
   /** Empty for the two ends. */
   name: string;
+  state?: string | null;
   stayS: number;
 }
 

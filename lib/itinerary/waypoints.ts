@@ -18,8 +18,9 @@ export const isDriven = ({ outcome }: ItineraryStop) => outcome !== 'skipped';
 
 export function stopWaypoint(stop: ItineraryStop): Waypoint {
   const { id, place } = stop;
+  const { name, state } = place;
   const { lat, lon } = targetOf(stop);
-  return { id, kind: 'stop', name: place.name, lat, lon, alongM: place.alongRouteM, stayS: stayOf(stop) };
+  return { id, kind: 'stop', name, state, lat, lon, alongM: place.alongRouteM, stayS: stayOf(stop) };
 }
 
 /** The start, the vias and overnights in driving order, and the destination. */
