@@ -8,8 +8,8 @@ const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
 
 /** Required on first use, to keep its table out of the app's launch. */
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 const lookUpZone = ({ lat, lon }: LatLon) =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
   (require('@photostructure/tz-lookup') as typeof tzLookup)(lat, lon);
 
 /** Zones that the compact table lets reach a few miles into the US. */

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { formatDay } from '@/lib/format/time';
-import { distanceM, farthestFrom, toLatLon } from '@/lib/geo/point';
+import { farthestFrom, toLatLon } from '@/lib/geo/point';
 import { decodePath } from '@/lib/geo/polyline';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
 import { sourceOfId } from '@/lib/places/formatOne';
