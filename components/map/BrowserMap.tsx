@@ -51,8 +51,7 @@ export function BrowserMap({ scheme, tileUrl, sources, firstView, view, moveMs, 
   );
 
   useEffect(() => {
-    // Without WebGL the map stays blank and the rest of the screen works.
-    if (!style || !container.current || !hasWebGl()) return;
+    if (!style || !container.current) return;
     const created = new GlMap({
       container: container.current,
       // The two renderers depend on different releases of the style types.
@@ -86,13 +85,4 @@ export function BrowserMap({ scheme, tileUrl, sources, firstView, view, moveMs, 
       {map && SOURCE_IDS.map((id) => <SourceData key={id} map={map} id={id} data={sources[id]} />)}
     </>
   );
-}
-
-let isWebGlThere: boolean | undefined;
-
-function hasWebGl(): boolean {
-  if (isWebGlThere !== undefined) return isWebGlThere;
-  const context = document.createElement('canvas').getContext('webgl2');
-  context?.getExtension('WEBGL_lose_context')?.loseContext();
-  return (isWebGlThere = context !== null);
 }

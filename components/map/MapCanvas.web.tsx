@@ -11,9 +11,20 @@ const BrowserMap = lazy<(props: MapCanvasProps) => React.ReactNode>(() =>
 );
 
 export function MapCanvas(props: MapCanvasProps) {
+  // The map stays blank, nothing is fetched for it, and the rest of the screen works.
+  if (!hasWebGl()) return null;
   return (
     <Suspense>
       <BrowserMap {...props} />
     </Suspense>
   );
+}
+
+let isWebGlThere: boolean | undefined;
+
+function hasWebGl(): boolean {
+  if (isWebGlThere !== undefined) return isWebGlThere;
+  const context = document.createElement('canvas').getContext('webgl2');
+  context?.getExtension('WEBGL_lose_context')?.loseContext();
+  return (isWebGlThere = context !== null);
 }

@@ -27,34 +27,47 @@ function settle(stops: ScreenPoint[], fixed: ScreenPoint[], size: number) {
   return { size, rooms, stays };
 }
 
+/** For each taken column of a row, a column farther to one side that may be free. */
+type Skips = Map<number, number>;
+
+function firstFree(skips: Skips | undefined, column: number): number {
+  const next = skips?.get(column);
+  if (next === undefined) return column;
+  const free = firstFree(skips, next);
+  skips!.set(column, free);
+  return free;
+}
+
 /** Gives each point in turn the nearest free point of the lattice. */
 function createLattice(rooms: Room[], size: number) {
   const step = size / STEPS_PER_DISC;
-  const takenByRow = new Map<number, Set<number>>();
+  const rows = new Map<number, { left: Skips; right: Skips }>();
   function take({ x, y, radius }: Room) {
     for (let row = Math.ceil((y - radius) / step); row * step < y + radius; row++) {
       const reach = Math.sqrt(Math.max(0, radius ** 2 - (row * step - y) ** 2)) - 0.001;
-      const taken = takenByRow.get(row) ?? new Set();
-      takenByRow.set(row, taken);
-      for (let column = Math.ceil((x - reach) / step); column * step < x + reach; column++) taken.add(column);
+      if (!rows.has(row)) rows.set(row, { left: new Map(), right: new Map() });
+      const { left, right } = rows.get(row)!;
+      for (let column = Math.ceil((x - reach) / step); column * step < x + reach; column++) {
+        left.set(column, column - 1);
+        right.set(column, column + 1);
+      }
     }
   }
   rooms.forEach(take);
 
   return ({ x, y }: ScreenPoint): ScreenPoint => {
-    const [column, row] = [Math.round(x / step), Math.round(y / step)];
+    const [column, ownRow] = [Math.round(x / step), Math.round(y / step)];
     let best = { x, y, away: Infinity };
-    for (let ring = 0; (ring - 0.5) * step < best.away; ring++) {
-      for (let down = -ring; down <= ring; down++) {
-        const taken = takenByRow.get(row + down);
-        const stride = down === ring || down === -ring ? 1 : 2 * ring;
-        for (let across = -ring; across <= ring; across += stride) {
-          if (taken?.has(column + across)) continue;
-          const [spotX, spotY] = [(column + across) * step, (row + down) * step];
-          const away = Math.hypot(spotX - x, spotY - y);
-          if (away < best.away) best = { x: spotX, y: spotY, away };
-        }
-      }
+    function tryRow(row: number, side: 'left' | 'right') {
+      const spotX = firstFree(rows.get(row)?.[side], column) * step;
+      const away = Math.hypot(spotX - x, row * step - y);
+      if (away < best.away) best = { x: spotX, y: row * step, away };
+    }
+    for (let apart = 0; (apart - 0.5) * step < best.away; apart++) {
+      tryRow(ownRow - apart, 'left');
+      tryRow(ownRow - apart, 'right');
+      tryRow(ownRow + apart, 'left');
+      tryRow(ownRow + apart, 'right');
     }
     take({ ...best, radius: size });
     return best;

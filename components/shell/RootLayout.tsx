@@ -19,6 +19,7 @@ import { FONTS } from '@/lib/theme';
 import { DeferredScreen } from './DeferredScreen';
 import { ScreenCrash } from './CrashScreen';
 import { PRESENTATION, StackLayer } from './StackLayer';
+import { useWarmUp } from './useWarmUp';
 
 const FONT_FILES = {
   [FONTS.title]: BarlowCondensed_700Bold,
@@ -50,6 +51,7 @@ function Screens() {
   const { settings } = useApp();
   const hasReadNotice = useStore(settings.store, (state) => state.safetyAcknowledged);
   useEffect(() => SplashScreen.hide(), []);
+  useWarmUp();
 
   // In place of every screen, so that no link gets past it. The link opens afterwards.
   if (!hasReadNotice)

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 /**
  * The value as it was before the latest frame, so that a tap is answered before its costly part is drawn.
@@ -6,12 +6,15 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
  */
 export function useAfterPaint<T>(value: T, first = value): T {
   const [shown, setShown] = useState(() => first);
-  const catchUp = useEffectEvent(() => setShown(() => value));
+  const latest = useRef(value);
+  useEffect(() => {
+    latest.current = value;
+  });
   const isBehind = shown !== value;
   useEffect(() => {
     if (!isBehind) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => catchUp())));
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(() => latest.current))));
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);

@@ -9,24 +9,29 @@ import { Pill } from './Pill';
 import { themedStyles } from './theme';
 import { Type } from './Type';
 
+interface MenuOption<T> {
+  value: T;
+  label: string;
+  detail?: string;
+}
+
 interface MenuPillProps<T> {
   title: string;
   label: string;
   /** Stands in for the chevron, and with an empty label for the words too. */
   icon?: IconName;
   isNarrowing?: boolean;
-  options: readonly { value: T; label: string; detail?: string }[];
+  options: readonly MenuOption<T>[];
   value: T;
   onChange: (value: T) => void;
 }
 
 /** A pill that opens a short list to choose one thing from. */
 export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, onChange }: MenuPillProps<T>) {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const choose = (next: T) => {
+  const choose = (next: T, wasChosen: boolean) => {
     setIsOpen(false);
-    if (next !== value) onChange(next);
+    if (!wasChosen) onChange(next);
   };
   return (
     <>
@@ -40,33 +45,42 @@ export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, o
       />
       <Dialog visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={title}>
-          {options.map((option) => {
-            const isChosen = option.value === value;
-            return (
-              <Choice
-                key={option.label}
-                label={joinWithCommas(option.label, option.detail)}
-                isChosen={isChosen}
-                onPress={() => choose(option.value)}
-                style={styles.option}
-              >
-                <RadioMark isChosen={isChosen} />
-                <View style={styles.words}>
-                  <Type variant="proseBold" color={isChosen ? 'clayInk' : 'ink'}>
-                    {option.label}
-                  </Type>
-                  {option.detail ? (
-                    <Type variant="aside" color="inkSoft">
-                      {option.detail}
-                    </Type>
-                  ) : null}
-                </View>
-              </Choice>
-            );
-          })}
+          {options.map((option) => (
+            <Option key={option.label} {...option} isChosen={option.value === value} onChoose={choose} />
+          ))}
         </View>
       </Dialog>
     </>
+  );
+}
+
+interface OptionProps<T> extends MenuOption<T> {
+  isChosen: boolean;
+  onChoose: (value: T, wasChosen: boolean) => void;
+}
+
+/** Takes plain values, so that a choice draws only the two options that it changes. */
+function Option<T>({ value, label, detail, isChosen, onChoose }: OptionProps<T>) {
+  const styles = useStyles();
+  return (
+    <Choice
+      label={joinWithCommas(label, detail)}
+      isChosen={isChosen}
+      onPress={() => onChoose(value, isChosen)}
+      style={styles.option}
+    >
+      <RadioMark isChosen={isChosen} />
+      <View style={styles.words}>
+        <Type variant="proseBold" color={isChosen ? 'clayInk' : 'ink'}>
+          {label}
+        </Type>
+        {detail ? (
+          <Type variant="aside" color="inkSoft">
+            {detail}
+          </Type>
+        ) : null}
+      </View>
+    </Choice>
   );
 }
 

@@ -5,11 +5,18 @@ import { Choice } from './Choice';
 import { themedStyles } from './theme';
 import { Type } from './Type';
 
+interface SegmentOption<T> {
+  value: T;
+  label: string;
+  /** A small second line, which `spokenDetail` says in full. */
+  detail?: string;
+  spokenDetail?: string;
+}
+
 interface SegmentPickerProps<T> {
   /** What is being chosen, for screen readers. */
   label: string;
-  /** A `detail` is a small second line, which `spokenDetail` says in full. */
-  options: readonly { value: T; label: string; detail?: string; spokenDetail?: string }[];
+  options: readonly SegmentOption<T>[];
   value: T;
   onChange: (value: T) => void;
   style?: StyleProp<ViewStyle>;
@@ -20,28 +27,36 @@ export function SegmentPicker<T>({ label, options, value, onChange, style }: Seg
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => (
-        <Choice
-          key={option.label}
-          label={joinWithCommas(option.label, option.spokenDetail ?? option.detail)}
-          isChosen={option.value === value}
-          onPress={() => option.value !== value && onChange(option.value)}
-          style={styles.segment}
-        >
-          <Type
-            variant="asideBold"
-            color={option.value === value ? 'clayInk' : 'inkSoft'}
-            style={styles.label}
-          >
-            {option.label}
-          </Type>
-          {option.detail !== undefined && (
-            <Type variant="tag" color={option.value === value ? 'clayInk' : 'inkSoft'} style={styles.detail}>
-              {option.detail}
-            </Type>
-          )}
-        </Choice>
+        <Segment key={option.label} {...option} isChosen={option.value === value} onChoose={onChange} />
       ))}
     </View>
+  );
+}
+
+interface SegmentProps<T> extends SegmentOption<T> {
+  isChosen: boolean;
+  onChoose: (value: T) => void;
+}
+
+function Segment<T>({ value, label, detail, spokenDetail, isChosen, onChoose }: SegmentProps<T>) {
+  const styles = useStyles();
+  const ink = isChosen ? 'clayInk' : 'inkSoft';
+  return (
+    <Choice
+      label={joinWithCommas(label, spokenDetail ?? detail)}
+      isChosen={isChosen}
+      onPress={() => !isChosen && onChoose(value)}
+      style={styles.segment}
+    >
+      <Type variant="asideBold" color={ink} style={styles.label}>
+        {label}
+      </Type>
+      {detail !== undefined && (
+        <Type variant="tag" color={ink} style={styles.detail}>
+          {detail}
+        </Type>
+      )}
+    </Choice>
   );
 }
 

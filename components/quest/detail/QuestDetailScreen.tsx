@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -60,7 +60,10 @@ function QuestDetail(props: QuestProps) {
   const progress = useProgress(props);
   const { data: itinerary } = answer;
   const { id, stops, status } = quest;
-  const { passed, next, today, ahead } = driveStatus(stops, itinerary?.days ?? [], progress);
+  const { passed, next, today, ahead } = useMemo(
+    () => driveStatus(stops, itinerary?.days ?? [], progress),
+    [stops, itinerary, progress],
+  );
   const underWay = onceUnderWay(progress);
   const isCompleted = status === 'completed';
   const mapHeight = Math.max(top + LEAST_MAP, height * MAP_SHARES[isMapLarge ? 'large' : 'small']);

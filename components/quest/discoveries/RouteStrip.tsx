@@ -1,6 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { themedStyles, Type, useUnits } from '@/components/ui';
+import Svg, { Path } from 'react-native-svg';
+
+import { themedStyles, Type, useTokens, useUnits } from '@/components/ui';
 import type { Discovery, Stretch } from '@/lib/discovery/types';
 import { formatMarker } from '@/lib/format/route';
 import { joinWithCommas } from '@/lib/format/text';
@@ -13,6 +15,8 @@ import { useStateRuns } from '../useStateRuns';
 
 const BARS = 36;
 const BAR_HEIGHT = 22;
+const BARS_HEIGHT = BAR_HEIGHT + 2;
+const BAR_GAP = 1;
 const STEPS = 10;
 const SPOKEN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const DIRECTIONS: Record<string, number> = {
@@ -37,18 +41,14 @@ function countByBar(places: readonly Discovery[], lengthM: number): number[] {
   return counts;
 }
 
-/** Drawn a frame after the rows, which a tap is waiting for. */
-function Bars({ places, lengthM }: { places: readonly Discovery[]; lengthM: number }) {
-  const styles = useStyles();
-  const counts = countByBar(useDeferredValue(places), lengthM);
+/** All the bars as one outline, which costs a filter's tap far less than a view for each. */
+function barsPath(counts: readonly number[], width: number): string {
   const most = Math.max(1, ...counts);
-  return (
-    <View style={styles.bars}>
-      {counts.map((count, bar) => (
-        <View key={bar} style={[styles.bar, { height: Math.sqrt(count / most) * BAR_HEIGHT }]} />
-      ))}
-    </View>
-  );
+  const pitch = (width + BAR_GAP) / BARS;
+  const top = `q0 -2 2 -2h${pitch - BAR_GAP - 4}q2 0 2 2`;
+  const outlineOf = (count: number, bar: number) =>
+    `M${bar * pitch} ${BARS_HEIGHT}v${2 - Math.sqrt(count / most) * BAR_HEIGHT}${top}V${BARS_HEIGHT}z`;
+  return counts.map((count, bar) => (count > 0 ? outlineOf(count, bar) : '')).join('');
 }
 
 interface RouteStripProps {
@@ -65,6 +65,7 @@ interface RouteStripProps {
 export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: RouteStripProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const { colors } = useTokens();
   const units = useUnits();
   const [atM, setAtM] = useState<number | null>(null);
   const runs = useStateRuns(line);
@@ -112,7 +113,11 @@ export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: R
         {unsearched.map(([fromM, toM]) => (
           <View key={fromM} style={[styles.gap, { left: xOf(fromM), width: xOf(toM) - xOf(fromM) }]} />
         ))}
-        <Bars places={places} lengthM={lengthM} />
+        <View style={styles.bars}>
+          <Svg width={width} height={BARS_HEIGHT}>
+            <Path d={barsPath(countByBar(places, lengthM), width)} fill={colors.clayInk} opacity={0.55} />
+          </Svg>
+        </View>
         {runs.map(({ state, fromM }, index) => {
           const room = xOf(runs[index + 1]?.fromM ?? lengthM) - xOf(fromM);
           const name = [state, STATE_CODES.get(state)].find(
@@ -145,21 +150,7 @@ export function RouteStrip({ line, places, stops, unsearched, hereM, onJump }: R
 const useStyles = themedStyles(({ colors, radius, size }) => ({
   strip: { flex: 1, height: size.target, marginLeft: 8, marginRight: 4 },
   drawing: { flex: 1, pointerEvents: 'none' },
-  bars: {
-    height: BAR_HEIGHT + 4,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 1,
-    borderBottomWidth: 2,
-    borderColor: colors.inkSoft,
-  },
-  bar: {
-    flex: 1,
-    borderTopLeftRadius: 2,
-    borderTopRightRadius: 2,
-    backgroundColor: colors.clayInk,
-    opacity: 0.55,
-  },
+  bars: { height: BARS_HEIGHT + 2, borderBottomWidth: 2, borderColor: colors.inkSoft },
   gap: {
     position: 'absolute',
     height: BAR_HEIGHT + 4,
