@@ -1,7 +1,7 @@
 import type { Bounds } from './point';
 
 /** A box goes into the finest grid whose squares are no smaller than it, so into four squares at most. */
-const SQUARES_PER_DEGREE = [128, 16, 2, 1 / 4, 1 / 512];
+const SQUARES_PER_DEGREE = [128, 40, 12, 2, 1 / 4, 1 / 512];
 const ROW_LENGTH = 1 << 16;
 
 interface Entry<T> {
