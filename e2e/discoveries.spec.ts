@@ -198,7 +198,7 @@ test('on a small phone a whole row shows, the menus are accessible, and keys mov
   await planPlainsDrive(page);
   await startQuest(page);
   await expect(strip(page)).toHaveAccessibleName('Places along the drive: Oregon');
-  expect(await wholeInView(page)).toBeGreaterThanOrEqual(1);
+  await expect.poll(() => wholeInView(page)).toBeGreaterThanOrEqual(1);
   await button(page, 'Worth the stop').click();
   await expect(picks(page).first()).toBeVisible();
   await button(page, 'Hide the picks').click();

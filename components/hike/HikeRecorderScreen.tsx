@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { usePosition } from '@/components/position/usePosition';
 import { ActionButton, themedStyles, Screen, StatTiles, useUnits } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
@@ -17,6 +16,7 @@ import { HikeTimer } from './HikeTimer';
 import { RecorderControls } from './RecorderControls';
 import { RecorderNotices } from './RecorderNotices';
 import { useScreenAwake } from './useScreenAwake';
+import { useTrailhead } from './useTrailhead';
 
 const TITLE = 'Record a hike';
 const NO_FIGURES: Figures = { distanceM: 0, gainM: 0, highM: null, lowM: null };
@@ -27,7 +27,7 @@ export function HikeRecorderScreen() {
   const isUnlocked = useIsUnlocked();
   const recording = useStore(useApp().hikes.recorder.store, (state) => state.recording);
   const figures = recording?.figures ?? NO_FIGURES;
-  const { fix } = usePosition({ enabled: isUnlocked && !recording });
+  const fix = useTrailhead(isUnlocked && !recording);
   useScreenAwake(recording?.hike.status === 'recording');
 
   if (!isUnlocked && !recording) {
