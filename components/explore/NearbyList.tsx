@@ -5,9 +5,17 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { usePlaceDirections } from '@/components/place/usePlaceDirections';
-import { PickRail } from '@/components/places/PickRail';
+import { PickRail } from '@/components/placeList/PickRail';
 import { StopUndo } from '@/components/quest/StopUndo';
-import { DataCredit, LongList, Placeholder, themedStyles, Type, useUnits } from '@/components/ui';
+import {
+  DataCredit,
+  LongList,
+  Placeholder,
+  themedStyles,
+  Type,
+  useLatestRef,
+  useUnits,
+} from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import type { Centre } from '@/lib/explore/explore';
 import type { NearbyChoices } from '@/lib/explore/nearby';
@@ -61,11 +69,8 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   );
   const { open, busyId, dialog } = usePlaceDirections();
   // One function for the list's life, so that an unchanged row is not drawn again.
-  const latestOpen = useRef(open);
-  useEffect(() => {
-    latestOpen.current = open;
-  });
-  const onDirections = useCallback((place: Discovery) => latestOpen.current(place), []);
+  const latestOpen = useLatestRef(open);
+  const onDirections = useCallback((place: Discovery) => latestOpen.current(place), [latestOpen]);
   const list = useRef<FlashListRef<Discovery>>(null);
   const rows = useMemo(() => [...places, ...beyond], [places, beyond]);
   const hasRoads = rows.length === 0 || rows.some(({ detour }) => detour !== null);

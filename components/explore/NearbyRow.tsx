@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { OutingRow } from '@/components/places/OutingRow';
-import { PickCard } from '@/components/places/PickCard';
+import { OutingRow } from '@/components/placeList/OutingRow';
+import { PickCard } from '@/components/placeList/PickCard';
 import { AddStopButton } from '@/components/quest/AddStopButton';
 import { RowButton, useIsCramped, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { OutingRow } from '@/components/places/OutingRow';
+import { OutingRow } from '@/components/placeList/OutingRow';
 import { AddStopButton } from '@/components/quest/AddStopButton';
 import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';

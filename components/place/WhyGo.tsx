@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TierMark } from '@/components/places/TierMark';
-import { EFFORT_WORDS, TIER_WORDS } from '@/components/places/wording';
+import { TierMark } from '@/components/placeList/TierMark';
+import { EFFORT_WORDS, TIER_WORDS } from '@/components/placeList/wording';
 import { CategoryTile, Icon, IconTile, themedStyles, Type, useUnits, type IconName } from '@/components/ui';
 import type { PlaceInState } from '@/lib/places/target';
 import { warningOf } from '@/lib/places/facts';

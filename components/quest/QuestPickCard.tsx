@@ -1,5 +1,5 @@
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { PickCard } from '@/components/places/PickCard';
+import { PickCard } from '@/components/placeList/PickCard';
 import type { PickedPlace } from '@/lib/discovery/types';
 
 import { AddStopButton } from './AddStopButton';

@@ -1,4 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useLatestRef } from './useLatestRef';
 
 /**
  * The value as it was before the latest frame, so that a tap is answered before its costly part is drawn.
@@ -6,10 +8,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
  */
 export function useAfterPaint<T>(value: T, first = value): T {
   const [shown, setShown] = useState(() => first);
-  const latest = useRef(value);
-  useEffect(() => {
-    latest.current = value;
-  });
+  const latest = useLatestRef(value);
   const isBehind = shown !== value;
   useEffect(() => {
     if (!isBehind) return;
@@ -19,7 +18,7 @@ export function useAfterPaint<T>(value: T, first = value): T {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [isBehind, shown]);
+  }, [isBehind, shown, latest]);
   return shown;
 }
 

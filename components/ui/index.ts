@@ -37,6 +37,7 @@ export { BarText, useIsCramped } from './textScale';
 export { themedStyles, useTokens } from './theme';
 export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
+export { useLatestRef } from './useLatestRef';
 export { useServers } from './useServers';
 export { useHeld } from './useHeld';
 export { useNow } from './useNow';

@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useApp } from '@/components/AppContext';
+import { useLatestRef } from '@/components/ui';
 
 import { openUpgrade, type LockedFeature } from './lockedFeatures';
 
@@ -9,15 +10,12 @@ import { openUpgrade, type LockedFeature } from './lockedFeatures';
 export function useUpgradeThen(action: () => void, feature?: LockedFeature): () => void {
   const { settings } = useApp();
   const isWaiting = useRef(false);
-  const latestAction = useRef(action);
-  useEffect(() => {
-    latestAction.current = action;
-  });
+  const latestAction = useLatestRef(action);
   useFocusEffect(
     useCallback(() => {
       if (isWaiting.current && settings.store.getState().isUnlocked) latestAction.current();
       isWaiting.current = false;
-    }, [settings]),
+    }, [settings, latestAction]),
   );
   return () => {
     isWaiting.current = true;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { PickRail } from '@/components/places/PickRail';
+import { PickRail } from '@/components/placeList/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import { NO_FILTER } from '@/lib/discovery/filter';
 import { formatAhead } from '@/lib/format/drive';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { OutingRow } from '@/components/places/OutingRow';
+import { OutingRow } from '@/components/placeList/OutingRow';
 import { ActionButton, themedStyles, useUnits } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
 import { formatAhead } from '@/lib/format/drive';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { PickRail } from '@/components/places/PickRail';
+import { PickRail } from '@/components/placeList/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import type { Discovery, PickedPlace } from '@/lib/discovery/types';
 import { formatAhead } from '@/lib/format/drive';
