@@ -69,8 +69,8 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   );
   const { open, busyId, dialog } = usePlaceDirections();
   // One function for the list's life, so that an unchanged row is not drawn again.
-  const latestOpen = useLatestRef(open);
-  const onDirections = useCallback((place: Discovery) => latestOpen.current(place), [latestOpen]);
+  const openRef = useLatestRef(open);
+  const onDirections = useCallback((place: Discovery) => openRef.current(place), [openRef]);
   const list = useRef<FlashListRef<Discovery>>(null);
   const rows = useMemo(() => [...places, ...beyond], [places, beyond]);
   const hasRoads = rows.length === 0 || rows.some(({ detour }) => detour !== null);

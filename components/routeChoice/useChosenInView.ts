@@ -19,7 +19,8 @@ export function useChosenInView({ routes, chosenRoute, refused }: PlannerState, 
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
   const [heights, setHeights] = useState<Partial<Record<Part, number>>>({});
-  const { list = 0, notices = 0, [chosenRoute]: card = 0 } = heights;
+  const { list = 0, notices = 0 } = heights;
+  const card = heights[chosenRoute] ?? 0;
 
   const showChosen = useEffectEvent(() => {
     const top = notices + gap + sum(range(chosenRoute), (index) => (heights[index] ?? 0) + gap);

@@ -8,17 +8,17 @@ import { useLatestRef } from './useLatestRef';
  */
 export function useAfterPaint<T>(value: T, first = value): T {
   const [shown, setShown] = useState(() => first);
-  const latest = useLatestRef(value);
+  const valueRef = useLatestRef(value);
   const isBehind = shown !== value;
   useEffect(() => {
     if (!isBehind) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(() => latest.current))));
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(() => valueRef.current))));
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [isBehind, shown, latest]);
+  }, [isBehind, shown, valueRef]);
   return shown;
 }
 

@@ -10,12 +10,12 @@ import { openUpgrade, type LockedFeature } from './lockedFeatures';
 export function useUpgradeThen(action: () => void, feature?: LockedFeature): () => void {
   const { settings } = useApp();
   const isWaiting = useRef(false);
-  const latestAction = useLatestRef(action);
+  const actionRef = useLatestRef(action);
   useFocusEffect(
     useCallback(() => {
-      if (isWaiting.current && settings.store.getState().isUnlocked) latestAction.current();
+      if (isWaiting.current && settings.store.getState().isUnlocked) actionRef.current();
       isWaiting.current = false;
-    }, [settings, latestAction]),
+    }, [settings, actionRef]),
   );
   return () => {
     isWaiting.current = true;

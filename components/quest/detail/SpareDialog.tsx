@@ -53,17 +53,17 @@ export function SpareDialog({ quest, open, fromM: latestFromM, onClose }: SpareD
   const { data: preview, isFetching } = answer;
   const count = preview?.added.length ?? 0;
 
+  function keep(seconds: number | undefined) {
+    void quests.update(quest.id, { spareS: seconds });
+    onClose();
+  }
+
   function apply() {
     if (!preview) return;
     const stops = preview.stops.map((stop) => findStopAt(quest.stops, stop.place.id) ?? stop);
     if (count > 0) void quests.setStops(quest.id, stops, `Added ${countOf(count, 'stop')}`);
     haptics.success();
     keep(spareS);
-  }
-
-  function keep(seconds: number | undefined) {
-    void quests.update(quest.id, { spareS: seconds });
-    onClose();
   }
 
   const meter = preview ?? { usedS: 0, stayS: 0, spareS };
