@@ -5,6 +5,8 @@ import formatOne from '@/lib/quest/format1.fixture.json';
 import { button, expect, launch, test, text } from './support/app';
 import { openQuest, planAtlasDrive, startQuest } from './support/quest';
 
+const CREATED_AT = 1.79e12;
+
 async function launchWithQuests(page: Page, path: string, count: number, extra: Record<string, string> = {}) {
   const records = Array.from({ length: count }, (_, index) => {
     const value = {
@@ -12,7 +14,7 @@ async function launchWithQuests(page: Page, path: string, count: number, extra: 
       status: 'saved',
       id: `q${index}`,
       name: `Trip ${index + 1}`,
-      createdAt: 1.79e12 + index,
+      createdAt: CREATED_AT + index,
     };
     return [`quest/${value.id}`, JSON.stringify({ format: 1, value })] as const;
   });
@@ -63,12 +65,16 @@ test('a Quest that has lost its route opens again with its stops', async ({ page
 
 test('a screen that fails to draw offers a way back and a retry, and loses nothing', async ({ page }) => {
   await launchWithQuests(page, '/', 1);
-  // Every row of the list shows a date.
-  const mend = await page.evaluateHandle(() => {
+  await expect(button(page, /^Saved/)).toBeVisible();
+  // The list shows the day that the Quest was made. The Planner, which must go on working, shows today's.
+  const mend = await page.evaluateHandle((createdAt) => {
     const { getMonth } = Date.prototype;
-    Reflect.deleteProperty(Date.prototype, 'getMonth');
+    Reflect.set(Date.prototype, 'getMonth', function (this: Date) {
+      if (this.getTime() === createdAt) throw new Error('No month');
+      return getMonth.call(this);
+    });
     return () => Reflect.set(Date.prototype, 'getMonth', getMonth);
-  });
+  }, CREATED_AT);
   await button(page, /^Saved/).click();
   await expect(text(page, 'This screen could not be shown')).toBeVisible();
   await button(page, 'Go back').click();
@@ -121,5 +127,5 @@ test('Map data refuses an address that is not secure, and asks before typed text
   await button(page, 'Keep editing').click();
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
-  await expect(button(page, 'Map data, Sample data')).toBeVisible();
+  await expect(button(page, 'Map data, Built-in atlas')).toBeVisible();
 });
