@@ -1,8 +1,8 @@
-import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
-import { Notice, Placeholder, Screen, useHeld } from '@/components/ui';
+import { HeldWhileCovered, Notice, Placeholder, Screen } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { selectQuest } from '@/lib/quest/quests';
@@ -12,11 +12,6 @@ import { LostRoute } from './LostRoute';
 export interface QuestProps {
   quest: Quest;
   open: OpenQuest;
-}
-
-/** A Quest's screens lie over each other, and a change made on the top one need not draw those beneath. */
-function HeldWhileCovered({ children }: { children: ReactNode }) {
-  return useHeld(children, !useIsFocused());
 }
 
 /** Opens the Quest that the path names, and shows its children once the route is read. */

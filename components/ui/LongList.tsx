@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 
+import { HeldWhileCovered } from './held';
+
 // Rows arrive above those already listed, and the first must stay in view.
 const STAY_AT_OFFSET = { disabled: true };
 /** About two rows. Every row drawn ahead is drawn again when a filter changes. */
@@ -13,11 +15,13 @@ export function LongList<Item extends { id: string }>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ) {
   return (
-    <FlashList
-      keyExtractor={idOf}
-      drawDistance={DRAWN_AHEAD}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      {...props}
-    />
+    <HeldWhileCovered>
+      <FlashList
+        keyExtractor={idOf}
+        drawDistance={DRAWN_AHEAD}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        {...props}
+      />
+    </HeldWhileCovered>
   );
 }
