@@ -1,4 +1,4 @@
-import { createArchive } from '@/lib/hike/archive';
+import { createHikeArchive } from '@/lib/hike/archive';
 import { creditsFor } from '@/lib/places/credits';
 import { ServiceFailure } from '@/lib/places/failure';
 import { selectQuest } from '@/lib/quest/quests';
@@ -74,7 +74,7 @@ test('the hikes open with their card and every track point', async () => {
   expect(app.hikes.store.getState().history).toMatchObject([finished]);
   expect(app.hikes.recorder.store.getState().recording.hike).toMatchObject(paused);
   for (const hike of [finished, paused])
-    expect(asRows((await createArchive(app.records).readTrack(hike.id)).points)).toEqual(rowsOf(hike));
+    expect(asRows((await createHikeArchive(app.records).readTrack(hike.id)).points)).toEqual(rowsOf(hike));
   expect([rowsOf(finished).length, rowsOf(paused).length, finished.card.theme]).toEqual([240, 30, 'sand']);
 });
 
