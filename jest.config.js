@@ -42,4 +42,8 @@ const logic = {
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY}|expo/virtual)/)`],
 };
 
-module.exports = { projects: [logic, phone('ios'), phone('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [logic, phone('ios'), phone('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
