@@ -79,7 +79,7 @@ test('an island has no driving route, and a way on', async ({ page }) => {
   await launch(page, '/');
   await planDrive(page, 'Denver', 'Honolulu');
   await expect(text(page, 'No driving route')).toBeVisible();
-  await expect(button(page, /^(Retry|Start Quest)$/)).toBeHidden();
+  await expect(button(page, /^(Retry|Start Quest|Set up routes abroad)$/)).toBeHidden();
   await pickPlace(page, 'Change destination', 'Boulder');
   await expect(button(page, 'Start Quest')).toBeEnabled();
   expect(await fastestMiles(page)).toBeLessThan(35);

@@ -7,7 +7,7 @@ import { FailureNotice, Notice, PauseNotice, useServers, useUnits } from '@/comp
 import { countOf } from '@/lib/format/text';
 import type { RouteFailure } from '@/lib/planner/findRoutes';
 import { goesNowhere } from '@/lib/planner/plannerState';
-import { toTrip, whatIsMissing } from '@/lib/planner/trip';
+import { isWithinUs, toTrip, whatIsMissing } from '@/lib/planner/trip';
 import { describeAvoided, describeEndGaps, describeViaGaps } from '@/lib/planner/routeWarnings';
 
 import { RouteNote } from './RouteNote';
@@ -61,6 +61,7 @@ export function RouteNotices() {
 function RoutingFailure({ failure, outcome }: { failure: RouteFailure; outcome?: string }) {
   const { planner } = useApp();
   const hasRouter = Boolean(useServers()?.osrmUrl);
+  const isDomestic = useStore(planner.store, isWithinUs);
   const compact = outcome !== undefined;
   if (failure === 'noAtlas') {
     const action = { label: 'Retry', onPress: () => void planner.retry() };
@@ -84,18 +85,19 @@ function RoutingFailure({ failure, outcome }: { failure: RouteFailure; outcome?:
         onRetry={planner.retry}
       />
     );
+  const isCovered = hasRouter || isDomestic;
   const advice = 'For an island, plan one drive to the ferry or airport and another on the far side.';
   return (
     <Notice
       title="No driving route"
       message={
-        hasRouter
+        isCovered
           ? `No road joins these places. ${advice}`
           : `The built-in roads cover the US and Canada. ${advice}`
       }
       action={{ label: 'Change destination', onPress: () => pickPlace('destination') }}
       secondaryAction={
-        hasRouter ? undefined : { label: 'Set up routes abroad', onPress: () => router.navigate('/map-data') }
+        isCovered ? undefined : { label: 'Set up routes abroad', onPress: () => router.navigate('/map-data') }
       }
     />
   );

@@ -1,6 +1,7 @@
 import { leastIndex, pairs } from 'd3-array';
 
 import { distanceM, farthestFrom, type LatLon } from '@/lib/geo/point';
+import { STATE_NAMES } from '@/lib/geo/stateNames';
 import type { Spot } from '@/lib/places/types';
 import { MAX_VIAS } from '@/lib/roads/types';
 
@@ -33,6 +34,10 @@ export const isLoop = ({ start, destination }: Omit<Trip, 'vias'>) => isSamePlac
 export const farEnd = ({ start, vias }: Trip) => farthestFrom(start, vias);
 export const pointsOf = ({ start, vias, destination }: Trip) => [start, ...vias, destination];
 export const allVias = ({ vias, viasHome }: TripForm) => [...vias, ...viasHome];
+
+/** False for a point whose state is not known, too. */
+export const isWithinUs = (form: TripForm) =>
+  [form.start, form.destination, ...allVias(form)].every((spot) => (spot?.region ?? '') in STATE_NAMES);
 
 /** The far end of a round trip takes the place of one via. */
 export const viasLeft = (form: TripForm) => MAX_VIAS - allVias(form).length - (form.isRoundTrip ? 1 : 0);
