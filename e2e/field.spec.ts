@@ -2,16 +2,17 @@ import { join } from 'node:path';
 
 import { decodePath } from '@/lib/geo/polyline';
 import { toLatLon } from '@/lib/geo/point';
+import { bundledGuide } from '@/lib/places/atlas/guide';
 import { readRouteFile } from '@/scripts/cli/routeFile';
 import { readGnis } from '@/testing/gnis';
 import { startStandIn } from '@/testing/standIn';
 
 import { button, expect, launch, test, text } from './support/app';
-import { discoveryRows, planDrive } from './support/quest';
+import { discoveryRows, planDrive, startQuest } from './support/quest';
 
 const data = process.env.FIELD_DATA ?? '';
 
-test('a real Virginia drive shows real places in the app', async ({ page }) => {
+test('a real Virginia drive shows the guide’s picks and the server’s places', async ({ page }) => {
   test.skip(!data, 'Set FIELD_DATA to the folder of real input.');
   test.slow();
   const path = decodePath(readRouteFile(join(data, 'routes', 'virginia.geojson')).geometry);
@@ -27,11 +28,16 @@ test('a real Virginia drive shows real places in the app', async ({ page }) => {
   try {
     await launch(page, '/', { ownServers: standIn.servers });
     await planDrive(page, 'Route start', 'Route end');
-    await button(page, 'Start Quest').click();
+    await startQuest(page);
     await expect(discoveryRows(page).first()).toContainText('Virginia');
-    const label = await button(page, /^Add /).first().getAttribute('aria-label');
-    expect(elements.map(({ tags }) => `Add ${tags?.name}`)).toContain(label);
-    await expect(text(page, 'Sample data')).toHaveCount(0);
+    await expect(button(page, /^Recommended: Shenandoah National Park,/)).toBeVisible();
+
+    const labels = await button(page, /^Add /).evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
+    const inGuide = new Set(bundledGuide.all().map(({ name }) => `Add ${name}`));
+    const served = labels.filter((label) => !inGuide.has(label!));
+    expect(served.length).toBeGreaterThan(0);
+    expect(elements.map(({ tags }) => `Add ${tags?.name}`)).toEqual(expect.arrayContaining(served));
+    await expect(text(page, /Built-in atlas.*OpenStreetMap/)).toBeVisible();
   } finally {
     await standIn.close();
   }
