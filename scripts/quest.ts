@@ -41,6 +41,17 @@ const OPTIONS = {
   gpx: TEXT,
 } as const;
 
+function driveAskedFor(
+  services: Services,
+  { from, to, via, route: file }: { from?: string; to?: string; via?: string[]; route?: string },
+  month: number,
+) {
+  if (file === undefined && from !== undefined && to !== undefined)
+    return driveBetween(services, { from, to, via: via ?? [] }, month);
+  if (file !== undefined && (from ?? to ?? via) === undefined) return driveInFile(services, file, month);
+  throw new Error(USAGE);
+}
+
 async function discover({ guide, repository, roads }: Services, route: Route, scope: Scope, month: number) {
   let chunksDone = 0;
   const { findings, progress } = await findPlaces({
@@ -66,7 +77,6 @@ async function discover({ guide, repository, roads }: Services, route: Route, sc
 
 runTool(async () => {
   const { values } = parseArgs({ args: commandLine(), options: OPTIONS });
-  const { from, to, via, route: file } = values;
   const scope = readScope(values);
   const startDate = readDate(values.date);
   const month = monthOf(startDate);
@@ -75,13 +85,7 @@ runTool(async () => {
       ? undefined
       : 60 * readWholeNumber('--spare', values.spare, 0, MAX_SPARE_S / 60);
   const services = connect(readSources(values.sources));
-  const drive =
-    file === undefined
-      ? from !== undefined &&
-        to !== undefined &&
-        (await driveBetween(services, { from, to, via: via ?? [] }, startDate))
-      : (from ?? to ?? via) === undefined && (await driveInFile(services, file, startDate));
-  if (!drive) throw new Error(USAGE);
+  const drive = await driveAskedFor(services, values, month);
 
   const { routes, vias } = drive;
   const route = routes[readWholeNumber('--choose', values.choose, 1, routes.length) - 1]!;

@@ -1,4 +1,3 @@
-import { monthOf } from '@/lib/format/time';
 import { toLatLon } from '@/lib/geo/point';
 import { lineOf } from '@/lib/geo/routeLine';
 import type { Route } from '@/lib/places/types';
@@ -20,7 +19,7 @@ export interface Drive extends Trip {
 export async function driveBetween(
   services: Services,
   names: { from: string; to: string; via: string[] },
-  startDate: string,
+  month: number,
 ): Promise<Drive> {
   if (names.via.length > MAX_VIAS) throw new Error(`--via can be given up to ${MAX_VIAS} times.`);
   const [start, destination, ...vias] = await Promise.all([
@@ -33,7 +32,7 @@ export async function driveBetween(
   if (points.every((point) => isSamePlace(start, point)))
     throw new Error('The start and the destination are the same place. Add --via for a round trip.');
 
-  const options = { month: monthOf(startDate), sources: services.sources };
+  const options = { month, sources: services.sources };
   const { routes, failure } = await findRoutes(services, points, options);
   if (routes.length === 0) throw new Error(describeFailure(failure ?? 'noRoute', 'route'));
   if (routes.every(goesNowhere))
@@ -43,10 +42,10 @@ export async function driveBetween(
   return { ...trip, routes };
 }
 
-export async function driveInFile(services: Services, file: string, startDate: string): Promise<Drive> {
+export async function driveInFile(services: Services, file: string, month: number): Promise<Drive> {
   const route = readRouteFile(file);
   const { path } = lineOf(route);
-  const { routes } = await describeRoute(services, route, { month: monthOf(startDate) });
+  const { routes } = await describeRoute(services, route, { month });
   return {
     start: { ...toLatLon(path[0]!), label: 'Start' },
     vias: [],
