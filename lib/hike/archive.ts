@@ -2,6 +2,7 @@ import { ascending } from 'd3-array';
 import { z } from 'zod';
 
 import { succeeds, type Records } from '@/lib/storage/records';
+import { yieldIfDue } from '@/lib/time/slices';
 
 import { isUsable } from './fixes';
 import { hikeSchema, type Hike, type TrackPoint } from './types';
@@ -88,7 +89,12 @@ export function createHikeArchive(records: Records) {
         .filter(Number.isSafeInteger)
         .sort(ascending)
         .slice(which === 'last' ? -1 : 0);
-      const pages = await Promise.all(numbers.map((number) => records.read(pageKey(prefix + number))));
+      const pages = [];
+      for (const number of numbers) {
+        // A day's track has well over a hundred pages to check.
+        if (pages.length > 0) await yieldIfDue(undefined);
+        pages.push(await records.read(pageKey(prefix + number)));
+      }
       const pointsByPage = pages.map((rows = []) =>
         rows
           .filter((row) => row !== null)

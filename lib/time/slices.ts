@@ -1,16 +1,27 @@
+import { unstable_LowPriority as LOW_PRIORITY, unstable_scheduleCallback as schedule } from 'scheduler';
+
 import { stopIfAborted } from './abort';
-import { systemClock } from './clock';
 
 const SLICE_MS = 10;
 /** Shared, so that short loops run back to back do not add up to one long task. */
 let sliceEnd = 0;
+
+/** Lets taps and drawing go first. A timer would then idle: for 4 ms in a browser, and up to a frame on a phone. */
+const nextTurn = () =>
+  new Promise<void>((resolve) =>
+    schedule(LOW_PRIORITY, () => {
+      resolve();
+      // Returning more work ends the scheduler's task, so that no other job's slice is added to it.
+      return () => undefined;
+    }),
+  );
 
 /** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
 export async function forEachInSlices<T>(items: Iterable<T>, visit: (item: T) => void): Promise<void> {
   for (const item of items) {
     visit(item);
     if (Date.now() < sliceEnd) continue;
-    await systemClock.sleep(0);
+    await nextTurn();
     sliceEnd = Date.now() + SLICE_MS;
   }
 }

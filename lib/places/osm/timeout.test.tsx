@@ -20,6 +20,8 @@ jest.mock('axios', () => {
 });
 
 jest.useFakeTimers();
+// The scheduler keeps the real timers, which the faked minute would outrun.
+jest.mock('scheduler', () => ({ unstable_scheduleCallback: (_, run) => setTimeout(run) }));
 
 const connect = () => createOsmService({ servers: FAKE_SERVERS, clock: systemClock, canSetUserAgent: true });
 
