@@ -1,3 +1,5 @@
+import PQueue from 'p-queue';
+
 import { yieldIfDue } from '@/lib/time/slices';
 
 import type { RouteLine } from '../geo/routeLine';
@@ -16,8 +18,10 @@ export function createRoads(read: () => Promise<ArrayBuffer>): Roads {
   let loading: Promise<Graph> | null = null;
   /** Detours and legs are asked again and again for the one route that is open. */
   let latest: { month: number; sideRoads: SideRoads } | null = null;
+  /** They are also asked for together, and the second then finds what the first worked out. */
+  const turns = new PQueue({ concurrency: 1 });
 
-  async function load({ signal }: RoadOptions): Promise<Graph> {
+  async function load({ signal }: Pick<RoadOptions, 'signal'>): Promise<Graph> {
     loading ??= read()
       .then(openGraph)
       .catch((error: unknown) => {
@@ -31,13 +35,16 @@ export function createRoads(read: () => Promise<ArrayBuffer>): Roads {
 
   async function around(line: RouteLine, options: RoadOptions): Promise<SideRoads> {
     const graph = await load(options);
-    if (latest?.sideRoads.line !== line || latest.month !== options.month) {
-      latest = { month: options.month, sideRoads: await findSideRoads(graph, line, options) };
-    }
-    return { ...latest.sideRoads, signal: options.signal };
+    return turns.add(async () => {
+      if (latest?.sideRoads.line !== line || latest.month !== options.month) {
+        latest = { month: options.month, sideRoads: await findSideRoads(graph, line, options) };
+      }
+      return { ...latest.sideRoads, signal: options.signal };
+    });
   }
 
   return {
+    prepare: () => void Promise.allSettled([loading ?? load({})]),
     routes: async (points, options) => findRoutes(await load(options), points, options),
     describe: async (geometry, options) => describeLine(await load(options), geometry, options),
     detours: async (line, points, options) => findDetours(await around(line, options), points),

@@ -1,3 +1,5 @@
+import { formatWholeDistance } from '@/lib/format/units';
+
 import type { LatLon, Position } from '../geo/point';
 import type { RouteLine } from '../geo/routeLine';
 
@@ -5,6 +7,7 @@ export const MAX_VIAS = 10;
 export const MAX_ROUTES = 3;
 /** The longest route that a server or a file may give. */
 export const MAX_ROUTE_M = 10_000_000;
+export const ROUTE_TOO_LONG = `The route is longer than ${formatWholeDistance(MAX_ROUTE_M, 'metric')}.`;
 /** No seasonal road is closed in August. */
 export const ALL_OPEN_MONTH = 8;
 
@@ -89,6 +92,8 @@ export interface LegTable {
 }
 
 export interface Roads {
+  /** Starts reading the roads, which are about to be needed. A failure is left for that use to meet. */
+  prepare(): void;
   /**
    * Up to three different routes through the start, any vias and the destination, the fastest first.
    * None when roads do not join the points. More than `MAX_VIAS` vias is a `RangeError`.

@@ -5,7 +5,7 @@ import { encodePath } from '@/lib/geo/polyline';
 import { lineOf } from '@/lib/geo/routeLine';
 import { plainRoute } from '@/lib/places/route';
 import type { Route } from '@/lib/places/types';
-import { MAX_ROUTE_M } from '@/lib/roads/types';
+import { MAX_ROUTE_M, ROUTE_TOO_LONG } from '@/lib/roads/types';
 
 import { FileRefusal } from './fileRefusal';
 import type { FilePoint, FileShape, GeoFile } from './geoFile';
@@ -59,8 +59,7 @@ export function routeThrough(points: Line): Route {
     metres: distanceM(from, to),
     seconds: (to.t - from.t) / 1000,
   }));
-  if (sum(steps, ({ metres }) => metres) > MAX_ROUTE_M)
-    throw new FileRefusal('The route is longer than 10,000 km.');
+  if (sum(steps, ({ metres }) => metres) > MAX_ROUTE_M) throw new FileRefusal(ROUTE_TOO_LONG);
   const path = points.filter((_, index) => steps[index - 1]?.metres !== 0).map(toPosition);
   const route = plainRoute({
     source: 'file',

@@ -1,4 +1,5 @@
 import type { RouteFailure } from '@/lib/planner/findRoutes';
+import { ROUTE_TOO_LONG } from '@/lib/roads/types';
 
 const noConnection = (cause: string) => (server: string) =>
   `No connection — try again. The ${server} server ${cause}.`;
@@ -10,7 +11,7 @@ const SENTENCES: Record<RouteFailure, (server: string) => string> = {
   tooHeavy: noConnection('is busy'),
   noServer: (server) => `No ${server} server is set.`,
   noRoute: () => 'No driving route joins these places. The built-in roads cover the US and Canada.',
-  routeTooLong: () => 'The route is longer than 10,000 km.',
+  routeTooLong: () => ROUTE_TOO_LONG,
   noAtlas: () => 'The built-in roads could not be read.',
 };
 

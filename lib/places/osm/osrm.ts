@@ -7,7 +7,7 @@ import { decodePath } from '@/lib/geo/polyline';
 import { ServiceFailure } from '@/lib/places/failure';
 import { plainRoute } from '@/lib/places/route';
 import type { PlaceService, Route } from '@/lib/places/types';
-import { MAX_ROUTE_M, MAX_ROUTES } from '@/lib/roads/types';
+import { MAX_ROUTE_M, MAX_ROUTES, ROUTE_TOO_LONG } from '@/lib/roads/types';
 import { forEachInSlices } from '@/lib/time/slices';
 
 import type { RateLimitedClient } from './rateLimitedClient';
@@ -78,7 +78,7 @@ async function readRoutes(reply: Reply): Promise<Route[]> {
 
   const { routes, waypoints } = check(answer, routesSchema);
   const drivable = routes.filter(({ distance }) => distance <= MAX_ROUTE_M).slice(0, MAX_ROUTES);
-  if (drivable.length === 0) throw new ServiceFailure('routeTooLong', 'The route is longer than 10,000 km');
+  if (drivable.length === 0) throw new ServiceFailure('routeTooLong', ROUTE_TOO_LONG);
   for (const route of drivable) await checkGeometry(route);
 
   return drivable.map(({ geometry, distance, duration, legs }, index) => {
