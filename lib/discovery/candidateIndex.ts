@@ -11,6 +11,7 @@ import { combineFeatures } from './combine';
 import { rangeOf, segmentAt } from './filter';
 import { projectFeature } from './measure';
 import { createMerger, type Group, type KnownPlace, type Part } from './merge';
+import { indexNames, type NameIndex } from './nameIndex';
 import { createNeighbours, labelUnnamed } from './neighbours';
 import { placeWorth, rankOf, scoreOf, type Rank } from './score';
 import type { Discovery, Segment, Stretch } from './types';
@@ -41,6 +42,8 @@ export interface Bucket extends Pick<Discovery, 'category' | 'state'> {
   hasParents: boolean;
   /** Best first. */
   candidates: Candidate[];
+  /** Absent while the candidates are changing. */
+  names?: NameIndex;
 }
 
 const bestFirst = bisector(
@@ -124,6 +127,7 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
     changed.delete(group);
     const old = candidates.get(group);
     old?.bucket.candidates.splice(bestFirst.left(old.bucket.candidates, old), 1);
+    if (old) old.bucket.names = undefined;
     candidates.delete(group);
     if (group.parts.length === 0) return;
     const whole = combineFeatures(group.parts);
@@ -141,6 +145,7 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
       bucket,
     };
     bucket.candidates.splice(bestFirst.right(bucket.candidates, candidate), 0, candidate);
+    bucket.names = undefined;
     candidates.set(group, candidate);
   }
 
@@ -163,6 +168,7 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
         await forEachInSlices(features, addPart);
         await neighbours.settle((id) => changed.add(merger.groupOf(id)!));
         await forEachInSlices(changed, refile);
+        await forEachInSlices(buckets.values(), (bucket) => (bucket.names ??= indexNames(bucket.candidates)));
       }),
 
     /** Overrules the bundled borders for one place, now or when it arrives. */

@@ -41,9 +41,12 @@ export interface KnowledgeOptions {
 }
 
 /** What one search knows, which only grows, and the findings that are derived from it. */
-export function createKnowledge(options: KnowledgeOptions, signal: AbortSignal) {
-  const { line, routeDistanceM, cap = QUEST_CAP, keptIds, drive } = options;
-  const index = createCandidateIndex(line, routeDistanceM);
+export function createKnowledge(
+  options: KnowledgeOptions,
+  signal: AbortSignal,
+  index = createCandidateIndex(options.line, options.routeDistanceM),
+) {
+  const { line, cap = QUEST_CAP, keptIds, drive } = options;
   const detours = drive && createDetours(drive.roads, line, { month: drive.month, signal });
   const withDetours = (places: Discovery[]) => (detours ? places.map(detours.attach) : places);
   const select = (query: Query) => selectPlaces(index, query, cap, keptIds?.());

@@ -4,9 +4,17 @@ import { foldText } from '@/lib/format/text';
 
 import type { Bucket, Candidate, CandidateIndex } from './candidateIndex';
 import { countByCategory, stateOf, UNKNOWN_STATE } from './filter';
+import { findNames, indexNames } from './nameIndex';
 import { SEGMENTS, type Counts, type Filter, type Stretch } from './types';
 
 export const sizeOf = (buckets: readonly Bucket[]) => sum(buckets, ({ candidates }) => candidates.length);
+
+/** A copy that holds only some of the bucket's candidates. */
+export const withCandidates = (bucket: Bucket, candidates: Candidate[]): Bucket => ({
+  ...bucket,
+  candidates,
+  names: undefined,
+});
 
 /** Filters the candidates of each bucket that `isMixed`, into a copy. The other buckets pass whole. */
 export const filterCandidates = (
@@ -15,7 +23,7 @@ export const filterCandidates = (
   isKept: (candidate: Candidate) => boolean,
 ) =>
   buckets
-    .map((bucket) => (isMixed(bucket) ? { ...bucket, candidates: bucket.candidates.filter(isKept) } : bucket))
+    .map((bucket) => (isMixed(bucket) ? withCandidates(bucket, bucket.candidates.filter(isKept)) : bucket))
     .filter(({ candidates }) => candidates.length > 0);
 
 export const parentOf = (index: CandidateIndex, { parentId }: Candidate) =>
@@ -39,31 +47,34 @@ function partsWithin(bucket: Bucket, stretch: Stretch): Bucket[] {
   const thirdsOf = (candidate: Candidate) => passesInside(candidate).map(({ segment }) => segment);
   return groups(bucket.candidates, (candidate) => thirdsOf(candidate).join())
     .filter(([thirds]) => thirds !== '')
-    .map(([, candidates]) => ({ ...bucket, candidates, segments: thirdsOf(candidates[0]!) }));
+    .map(([, candidates]) => ({ ...withCandidates(bucket, candidates), segments: thirdsOf(candidates[0]!) }));
 }
 
 /** The first time that the drive passes the place within the chosen third and stretch. */
 export const passWithin = ({ passes }: Candidate, { segment, stretch }: Filter) =>
   passes.find((pass) => (!segment || pass.segment === segment) && isInside(pass.alongRouteM, stretch))!;
 
+function withName(buckets: readonly Bucket[], name: string) {
+  const starts = foldText(name)
+    .match(/\S+/g)
+    ?.map((word) => ` ${word}`);
+  if (!starts) return buckets;
+  return buckets.flatMap((bucket) => {
+    const candidates = findNames(bucket.candidates, bucket.names ?? indexNames(bucket.candidates), starts);
+    return candidates.length > 0 ? [withCandidates(bucket, candidates)] : [];
+  });
+}
+
 /** Applies the parts of the filter that have no counts of their own: the stretch, the name and the parent. */
 export function narrow(index: CandidateIndex, all: readonly Bucket[], { stretch, name, under }: Filter) {
-  let buckets = stretch ? all.flatMap((bucket) => partsWithin(bucket, stretch)) : all;
+  const named = withName(all, name);
+  let buckets = stretch ? named.flatMap((bucket) => partsWithin(bucket, stretch)) : named;
   if (under !== null) {
     const parent = index.find(under);
     buckets = filterCandidates(
       buckets.filter((bucket) => parent && (bucket.hasParents || bucket.category === parent.place.category)),
       () => true,
       (candidate) => candidate === parent || parentOf(index, candidate) === parent,
-    );
-  }
-  // The last word is the one being typed, and rules out the most.
-  for (const word of foldText(name).split(' ').filter(Boolean).reverse()) {
-    const wordStart = ` ${word}`;
-    buckets = filterCandidates(
-      buckets,
-      () => true,
-      ({ words }) => words.includes(wordStart),
     );
   }
   return buckets;

@@ -9,6 +9,7 @@ import { forEachInSlices } from '@/lib/time/slices';
 import { createCandidateIndex } from './candidateIndex';
 import { highlightCells } from './chunks';
 import { NO_FILTER, sortPlaces } from './filter';
+import { leaveGuideIndex } from './guideIndex';
 import type { PlaceRepository } from './placeRepository';
 import { selectPlaces } from './select';
 import { guidePlacesNear } from './sources/guideSource';
@@ -66,6 +67,7 @@ export async function previewRoutes(options: Options): Promise<RoutePreview[]> {
       states: [...new Set((await stateRuns(line)).map(({ state }) => state))],
       highlights: sortPlaces(selectPlaces(index, { scope, filter: NO_FILTER }, Infinity).discoveries, 'best'),
     });
+    if (guide && !options.repository) leaveGuideIndex(line, index);
   }
   return previews;
 }

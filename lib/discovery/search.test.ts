@@ -1,5 +1,5 @@
 import { cellAt, cellBounds } from '@/lib/geo/grid';
-import { createRouteLine } from '@/lib/geo/routeLine';
+import { createRouteLine, lineOf } from '@/lib/geo/routeLine';
 import { ServiceFailure, ServiceTimeout } from '@/lib/places/failure';
 import { createMemoryStore } from '@/lib/storage/keyValue';
 import {
@@ -292,4 +292,17 @@ test('a preview has the guide at once, adds the highlights of the server, and te
   expect(await withServer()).toMatchObject([{ highlights: [{ name: 'Lake 2' }, { name: 'Falls' }] }]);
   control.fault = failWith(new ServiceFailure('busy', 'Busy'));
   await expect(withServer()).rejects.toMatchObject({ kind: 'busy' });
+});
+
+test('a search goes on from its route’s preview, and leaves nothing of its own to the next', async () => {
+  const route = routeAlong(NINETY_MILES);
+  const guide = { ...GUIDE, within: jest.fn(GUIDE.within) };
+  const search = (repository) => findAlong(repository, NINETY_MILES, { guide, line: lineOf(route) });
+  await previewRoutes({ guide, routes: [route], scope: within(5) });
+  guide.within.mockClear();
+
+  const first = await search(repositoryOf(createFakePlaces(LAKES).places));
+  expect([names(first.seen), guide.within.mock.calls]).toEqual([['Lake 1', 'Lake 2', 'Lake 3'], []]);
+  expect(first.seen.discoveries.find(({ name }) => name === 'Lake 2').source).toBe('guide+osm');
+  expect(names((await search(undefined)).seen)).toEqual(['Lake 2']);
 });

@@ -5,6 +5,7 @@ import { systemClock } from '@/lib/time/clock';
 import { checkBorders, type StateAnswerStore } from './borders';
 import type { Coverage } from './coverage';
 import { chosenStretch, isWithin, NO_FILTER } from './filter';
+import { takeGuideIndex } from './guideIndex';
 import { createKnowledge, type KnowledgeOptions } from './knowledge';
 import type { PlaceRepository } from './placeRepository';
 import { createCacheSource } from './sources/cacheSource';
@@ -56,8 +57,11 @@ function ignoreAbort(error: unknown) {
 export function searchPlaces(options: SearchOptions) {
   const { line, stored, guide, repository, stateAnswers, onChange } = options;
   const life = new AbortController();
-  const knowledge = createKnowledge(options, life.signal);
-  const local = [stored, guide && createGuideSource(guide)].filter((source) => source !== undefined);
+  const measured = guide && takeGuideIndex(line);
+  const knowledge = createKnowledge(options, life.signal, measured);
+  const local = [stored, guide && !measured ? createGuideSource(guide) : undefined].filter(
+    (source) => source !== undefined,
+  );
   const remote = repository ? [createCacheSource(repository), createServerSource(repository)] : [];
   const wholeLine = (): Stretch[] => (repository?.server() ? [[0, line.lengthM]] : []);
   let query: Query = { scope: options.scope, filter: options.filter ?? NO_FILTER };

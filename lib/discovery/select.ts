@@ -1,7 +1,16 @@
 import type { Candidate, CandidateIndex } from './candidateIndex';
 import { chooseBest } from './choose';
 import { isInScope } from './filter';
-import { countChoices, isMatch, narrow, parentOf, passWithin, sizeOf, filterCandidates } from './matching';
+import {
+  countChoices,
+  isMatch,
+  narrow,
+  parentOf,
+  passWithin,
+  sizeOf,
+  filterCandidates,
+  withCandidates,
+} from './matching';
 import type { Discovery, Filter, Query } from './types';
 
 /** The last row made of each candidate. An unchanged row stays the same object, and so is not drawn again. */
@@ -38,7 +47,7 @@ export function selectPlaces(
   const parents = new Map<Candidate, boolean>();
   const isMatching = (candidate: Candidate) =>
     isInScope(candidate.bucket, scope) &&
-    narrow(index, [{ ...candidate.bucket, candidates: [candidate] }], filter).some((bucket) =>
+    narrow(index, [withCandidates(candidate.bucket, [candidate])], filter).some((bucket) =>
       isMatch(bucket, filter),
     );
   const foldedCounts = new Map<Candidate, number>();
