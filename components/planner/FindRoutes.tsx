@@ -17,6 +17,8 @@ export function FindRoutes() {
   const [isLocating, setIsLocating] = useState(false);
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   useEffect(() => planner.store.subscribe(() => setObstacle(null)), [planner]);
+  // Not at launch, which reads no roads.
+  useEffect(() => planner.store.subscribe(planner.lookAhead), [planner]);
 
   async function find() {
     const met = await planner.followPosition(() => {

@@ -3,7 +3,7 @@ import { failureKindOf, type FailureKind } from '@/lib/places/failure';
 import type { ServerChoice } from '@/lib/places/serverChoice';
 import type { Route } from '@/lib/places/types';
 import { MAX_VIAS, type RoadOptions } from '@/lib/roads/types';
-import { isAbort } from '@/lib/time/abort';
+import { isAbort, stopIfAborted } from '@/lib/time/abort';
 
 import { completeServerRoutes, fastestFirst, withScenery } from './serverRoutes';
 import type { RouteServices } from './shapedRoute';
@@ -25,6 +25,8 @@ interface FoundRoutes {
 interface FindOptions extends RoadOptions {
   /** Uses one source alone. */
   sources?: 'atlas' | 'servers';
+  /** Given the server's routes as they arrive, before the atlas adds to them. */
+  onServed?(routes: Route[]): void;
 }
 
 /** These are the server's answers about the drive. Any other failure means that it gave none. */
@@ -48,7 +50,7 @@ async function withAtlas(finding: Promise<Route[]>, known: Route[] = []): Promis
 export async function findRoutes(
   routers: Routers,
   points: readonly LatLon[],
-  { sources, ...options }: FindOptions,
+  { sources, onServed, ...options }: FindOptions,
 ): Promise<FoundRoutes> {
   if (points.length > MAX_VIAS + 2) throw new RangeError(`A route takes at most ${MAX_VIAS} vias`);
   const { roads, places, servers } = routers;
@@ -65,6 +67,8 @@ export async function findRoutes(
     return { routes: isFinal ? [] : (await withAtlas(atlasRoutes())).routes, failure };
   }
   if (sources === 'servers') return { routes: served, failure: null };
+  stopIfAborted(options.signal);
+  onServed?.(served);
   return withAtlas(completeServerRoutes(routers, points, served, options), served);
 }
 

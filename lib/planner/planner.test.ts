@@ -5,7 +5,7 @@ import { lineOf, type RouteLine } from '@/lib/geo/routeLine';
 import type { Route, Spot } from '@/lib/places/types';
 import { locateHere } from '@/lib/position/currentLocation';
 import { systemClock } from '@/lib/time/clock';
-import { DENVER, MOAB, ON_THE_ATLAS } from '@/testing/atlas';
+import { bundledRoads, DENVER, MOAB, ON_THE_ATLAS } from '@/testing/atlas';
 import { createFakePlaces, eastward, feature, routeAlong, WATERFALL } from '@/testing/fakePlaces';
 import { createTestPhone } from '@/testing/testApp';
 
@@ -67,6 +67,74 @@ test('a slow earlier answer never replaces a newer trip', async () => {
   answer([routeAlong(eastward())]);
   await slow;
   expect(planner.store.getState()).toMatchObject({ routes: [], isRouting: false, start: EAST });
+});
+
+test('a server’s routes are shown while the atlas adds to them, but cannot be started or outlast an edit', async () => {
+  const route = routeAlong(eastward());
+  let asked = () => {};
+  const isAtlasAsked = new Promise<void>((resolve) => (asked = resolve));
+  const roads = { ...bundledRoads, routes: () => (asked(), new Promise<never>(() => {})) };
+  const { planner } = createTestPhone(createFakePlaces([], [route]).places, { roads }).boot();
+  planner.fill({ start: HERE, destination: EAST });
+  void planner.findRoutes();
+  await isAtlasAsked;
+  expect(planner.store.getState()).toMatchObject({ served: [{ geometry: route.geometry }], routes: [] });
+  expect(planner.plan()).toBeNull();
+  planner.swap();
+  expect(planner.store.getState().served).toEqual([]);
+});
+
+describe('looking ahead', () => {
+  function lookingAhead(ports = ON_THE_ATLAS) {
+    const roads = { ...bundledRoads, routes: jest.fn(bundledRoads.routes) };
+    const { places } = createFakePlaces([]);
+    const askServer = jest.spyOn(places, 'routes');
+    const { planner } = createTestPhone(places, { ...ports, roads }).boot();
+    planner.store.subscribe(planner.lookAhead);
+    planner.setStart(DENVER);
+    const searches = () =>
+      roads.routes.mock.calls.map(([[start], { signal }]) => [start.label, signal.aborted]);
+    return { planner, roads, searches, askServer };
+  }
+
+  test('the routes that were begun are the answer, and are sought once', async () => {
+    const { planner, searches } = lookingAhead();
+    expect(searches()).toEqual([]);
+    planner.setDestination(MOAB);
+    expect(searches()).toEqual([['Denver', false]]);
+    await planner.findRoutes();
+    expect(searches()).toEqual([['Denver', false]]);
+    expect(Math.round(planner.plan()!.routes[0].distanceM / 1609.344)).toBe(354);
+  });
+
+  test('a changed trip gets routes of its own', async () => {
+    const { planner, searches } = lookingAhead();
+    planner.setDestination(MOAB);
+    planner.swap();
+    await planner.findRoutes();
+    expect(searches()).toEqual([
+      ['Denver', true],
+      ['Moab', false],
+    ]);
+    expect(lineOf(planner.plan()!.routes[0]).locate(MOAB).alongM).toBeLessThan(1000);
+  });
+
+  test('a failure is not kept for the tap', async () => {
+    const { planner, roads } = lookingAhead();
+    roads.routes.mockRejectedValueOnce(new Error('The file could not be read'));
+    planner.setDestination(MOAB);
+    await systemClock.sleep(0);
+    await planner.findRoutes();
+    expect(planner.store.getState()).toMatchObject({ failure: null, routes: { length: 3 } });
+  });
+
+  test('no server hears of the trip, and a reset ends the search', async () => {
+    const { planner, searches, askServer } = lookingAhead({});
+    planner.setDestination(MOAB);
+    await systemClock.sleep(0);
+    planner.reset();
+    expect([askServer.mock.calls, searches()]).toEqual([[], [['Denver', true]]]);
+  });
 });
 
 describe('on the atlas', () => {

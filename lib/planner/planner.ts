@@ -2,9 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { RangeMiles, Scope } from '@/lib/discovery/types';
 import { formatDay, monthOf } from '@/lib/format/time';
+import { prepareLine } from '@/lib/geo/routeLine';
 import type { ServerChoice } from '@/lib/places/serverChoice';
 import { CATEGORIES, type Category, type Route, type Spot } from '@/lib/places/types';
 import type { Obstacle } from '@/lib/position/types';
+import type { Roads } from '@/lib/roads/types';
 import { isAbort } from '@/lib/time/abort';
 import type { Clock } from '@/lib/time/clock';
 
@@ -19,12 +21,14 @@ import {
   type PlannerState,
   type RouteRequest,
 } from './plannerState';
+import { createRoutesAhead } from './routesAhead';
 import {
   isSamePlace,
   pointsOf,
   swapped,
   toForm,
   toTrip,
+  whatIsMissing,
   withoutVia,
   withRoundTrip,
   withVia,
@@ -35,6 +39,7 @@ import {
 
 const NO_ROUTES = {
   routes: [],
+  served: [],
   chosenRoute: 0,
   isRouting: false,
   answered: null,
@@ -55,9 +60,17 @@ const BLANK: PlannerState = {
   rangeMiles: 15,
 };
 
-export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; servers: ServerChoice }) {
+interface Dependencies extends Routers {
+  clock: Clock;
+  servers: ServerChoice;
+  roads: Routers['roads'] & Pick<Roads, 'prepare'>;
+}
+
+export function createPlanner({ clock, ...services }: Dependencies) {
   const store = createStore<PlannerState>(() => BLANK);
   const state = store.getState;
+  const ahead = createRoutesAhead(services.roads);
+  const routers = { ...services, roads: { ...services.roads, routes: ahead.routes } };
   const today = () => formatDay(clock.now());
   /** The end that stands for the phone's position, known by identity so that it survives a swap. */
   let here: Spot | null = null;
@@ -71,7 +84,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
 
   function edit(change: Partial<PlannerState> | null) {
     running.abort();
-    store.setState({ ...change, isRouting: false, refused: null });
+    store.setState({ ...change, served: [], isRouting: false, refused: null });
   }
 
   /** With both of their ends replaced, the vias belong to another trip. */
@@ -99,11 +112,21 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
     try {
       const { routes, failure } = await (given?.trip === JSON.stringify(trip)
         ? describeRoute(routers, given.route, options)
-        : findRoutes(routers, pointsOf(trip), options));
+        : findRoutes(routers, pointsOf(trip), {
+            ...options,
+            onServed: (served) => store.setState({ served }),
+          }));
+      for (const found of routes) await prepareLine(found);
       if (options.signal.aborted) return;
       if (failure && routes.length === 0 && state().routes.length > 0 && routed) {
         const refused = { request, failure };
-        store.setState({ ...routed, answered: requestKey(routed, day), isRouting: false, refused });
+        store.setState({
+          ...routed,
+          served: [],
+          answered: requestKey(routed, day),
+          isRouting: false,
+          refused,
+        });
         return;
       }
       routed = request;
@@ -119,6 +142,14 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
   return {
     store,
     plan: () => planOf(state(), today()),
+    /** Does the atlas's part of `findRoutes` while the trip is being looked over. No server hears of it. */
+    lookAhead() {
+      if (state().start ?? state().destination) services.roads.prepare();
+      const [trip, day] = [toTrip(state()), today()];
+      const isAsked = state().isRouting || state().answered === requestKey(state(), day);
+      if (trip && !isAsked && !whatIsMissing(state()))
+        ahead.begin(pointsOf(trip), monthOf(startDay(state(), day)));
+    },
     /** Asks afresh, since the servers may have changed. */
     findRoutes() {
       edit(NO_ROUTES);
@@ -176,6 +207,7 @@ export function createPlanner({ clock, ...routers }: Routers & { clock: Clock; s
     chooseRoute: (chosenRoute: number) => store.setState({ chosenRoute }),
     reset() {
       here = given = routed = null;
+      ahead.drop();
       edit(BLANK);
     },
   };

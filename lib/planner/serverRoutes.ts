@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { LatLon } from '@/lib/geo/point';
-import { lineOf } from '@/lib/geo/routeLine';
+import { lineOf, prepareLine } from '@/lib/geo/routeLine';
 import { failureKindOf } from '@/lib/places/failure';
 import type { Route } from '@/lib/places/types';
 import { retracedShare, shareOn } from '@/lib/roads/overlap';
@@ -42,6 +42,7 @@ export async function withScenery(
 }
 
 async function twinOf(route: RoadRoute, offers: readonly Offer[], { signal }: RoadOptions) {
+  for (const each of [route, ...offers.map((offer) => offer.route)]) await prepareLine(each);
   const shares = await mapInSlices(offers, signal, ({ route: other }) =>
     Math.min(shareOn(lineOf(route), lineOf(other)), shareOn(lineOf(other), lineOf(route))),
   );

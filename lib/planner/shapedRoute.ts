@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 
 import { distanceM, toLatLon, type LatLon, type Position } from '@/lib/geo/point';
-import { createRouteLine, lineOf } from '@/lib/geo/routeLine';
+import { createRouteLine, lineOf, prepareLine } from '@/lib/geo/routeLine';
 import type { PlaceService, Route } from '@/lib/places/types';
 import { doublesBack, shareOn } from '@/lib/roads/overlap';
 import { ALL_OPEN_MONTH, type RoadOptions, type RoadRoute, type Roads } from '@/lib/roads/types';
@@ -22,6 +22,7 @@ const GAP_SLACK = { factor: 1.02, metres: 50 };
 
 /** A route's path, cut where it passes each via. Null if it misses one. */
 async function legsOf(route: RoadRoute, vias: readonly LatLon[]): Promise<Position[][] | null> {
+  await prepareLine(route);
   const { path } = lineOf(route);
   const cuts: number[] = [];
   const passesNextVia = (position: Position) => {
