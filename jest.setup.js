@@ -16,7 +16,14 @@ jest.mock('./components/map/phoneFiles', () => ({
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => undefined,
+  useBottomSheetGestureHandlers: () => ({
+    handlePanGestureHandler: {
+      handleOnStart() {},
+      handleOnChange() {},
+      handleOnEnd() {},
+      handleOnFinalize() {},
+    },
+  }),
 }));
 
 // expo-router's test library forces Reanimated's incomplete mock, which breaks the tray and the stop list.

@@ -149,6 +149,8 @@ test.describe('with a place server', () => {
       await scrollDown();
       await expect(text(page, 'No connection — try again')).toBeInViewport();
       await expect(heading(page, /^\d+ so far/)).toBeVisible();
+      // The search tries again by itself before it gives up.
+      await expect(page.getByRole('progressbar', { name: 'Finding places' })).toBeHidden();
 
       isDown = false;
       await button(page, 'Retry').click();

@@ -7,6 +7,7 @@ import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { usePosition } from '@/components/position/usePosition';
 import { useHasSidePanel, useTokens } from '@/components/ui';
+import type { ExploreState } from '@/lib/explore/explore';
 import { beyondView, resultsView } from '@/lib/explore/views';
 import { METRES_PER_MILE, type LatLon, type Position } from '@/lib/geo/point';
 import { isOutdoors } from '@/lib/places/place';
@@ -26,6 +27,9 @@ interface ExploreMapProps {
   /** The middle of the visible map once the user has moved it, and null once the app has. */
   onPan: (centre: LatLon | null) => void;
 }
+
+const isListComing = ({ centre, listed, locationStatus }: ExploreState) =>
+  centre ? listed === null : locationStatus === 'unchecked' || locationStatus === 'locating';
 
 function useNearbyLayers() {
   const { explore } = useApp();
@@ -61,6 +65,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
   const { top } = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const { fix } = usePosition();
+  const waitsForRows = useStore(useApp().explore.store, isListComing);
   const nearby = useNearbyLayers();
   const found = useMemo(() => (results?.length ? resultLayers(results) : null), [results]);
   const layers = found ?? nearby;
@@ -82,6 +87,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
       // A town of the same name would otherwise cover the best match.
       selectedPlaceId={selectedId ?? results?.[0]?.id}
       you={fix}
+      waitsForRows={waitsForRows}
       topInset={top + space.md + (hasSidePanel ? 0 : size.field)}
       bottomInset={trayHeight}
       onPressPlace={press}

@@ -5,9 +5,8 @@ import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { useWhileVisible } from '@/components/position/useWhileVisible';
 import { useTextSearch } from '@/components/search/useTextSearch';
-import { Type, useHasSidePanel, useTokens } from '@/components/ui';
+import { Type, useHasSidePanel } from '@/components/ui';
 import type { LatLon } from '@/lib/geo/point';
-import { MAP_COLORS } from '@/lib/theme/mapColors';
 
 import { ExploreControls } from './ExploreControls';
 import { ExploreMap } from './ExploreMap';
@@ -15,7 +14,6 @@ import { FoundPlaces } from './FoundPlaces';
 import { NearbyHeader } from './NearbyHeader';
 import { NearbyList } from './NearbyList';
 import { useExplore } from './useExplore';
-import { useIsMapDue } from './useIsMapDue';
 
 /** Room for the words about location, their button and the towns to look around instead. */
 const NOTICE_HEIGHT = 440;
@@ -24,8 +22,6 @@ export function Explorer() {
   const { explore } = useApp();
   const { centre } = useExplore('centre');
   const hasSidePanel = useHasSidePanel();
-  const isMapDue = useIsMapDue();
-  const { scheme } = useTokens();
   const { fontScale } = useWindowDimensions();
   const tray = useRef<MapTrayHandle>(null);
   const [pannedTo, setPannedTo] = useState<LatLon | null>(null);
@@ -68,16 +64,14 @@ export function Explorer() {
       </Type>
     );
   return (
-    <View style={[styles.fill, { backgroundColor: MAP_COLORS[scheme].land }]}>
-      {isMapDue && (
-        <ExploreMap
-          results={mapsResults ? search.results : null}
-          selectedId={selectedId}
-          trayHeight={trayHeight}
-          onSelect={setSelectedId}
-          onPan={setPannedTo}
-        />
-      )}
+    <View style={styles.fill}>
+      <ExploreMap
+        results={mapsResults ? search.results : null}
+        selectedId={selectedId}
+        trayHeight={trayHeight}
+        onSelect={setSelectedId}
+        onPan={setPannedTo}
+      />
       <ExploreControls pannedTo={pannedTo} search={search} />
       <MapTray
         ref={tray}

@@ -1,9 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import {
   createContext,
   use,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -18,10 +20,11 @@ import { BarText, SIDE_PANEL, themedStyles, useHasSidePanel } from '@/components
 import { haptics } from '@/lib/device/haptics';
 
 import { ROOM_FOR_MAP_CONTROLS, SNAP_POINTS, trayHeights, type SnapPoint } from './snapPoints';
+import { TrayHandle } from './TrayHandle';
 
 const FIRST_INDEX = SNAP_POINTS.indexOf('mid');
 const SPRING = { damping: 24, stiffness: 240, mass: 0.8 };
-const DRAG_THRESHOLD: [number, number] = [-8, 8];
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 // A browser scrolls a `hidden` box to reveal what has focus, which would shift the whole tray.
 const CLIP = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
 
@@ -42,10 +45,8 @@ interface MapTrayProps {
 }
 
 // The sheet is costly to draw again, so what it holds goes round it.
-const HandleContent = createContext<ReactNode>(null);
-const BodyContent = createContext<ReactNode>(null);
-const Handle = () => use(HandleContent);
-const Body = () => use(BodyContent);
+const SheetContent = createContext<ReactNode>(null);
+const Content = () => use(SheetContent);
 
 /** Rises over the bottom of its parent, or stands at its side in a wide window. */
 export function MapTray(props: MapTrayProps) {
@@ -63,7 +64,7 @@ function SidePanel({ header, children, onHeightChange }: MapTrayProps) {
       <View style={styles.header}>
         <BarText>{header}</BarText>
       </View>
-      <View style={styles.panelBody}>{children}</View>
+      <View style={styles.body}>{children}</View>
     </View>
   );
 }
@@ -73,19 +74,22 @@ function Sheet({ header, children, midHeight, onHeightChange, ref }: MapTrayProp
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
-  const [parentHeight, setParentHeight] = useState(window.height);
-  const [handleHeight, setHandleHeight] = useState(0);
+  // The parent is measured a few frames late, and the tray is drawn at once.
+  const [parentHeight, setParentHeight] = useState(window.height - (use(BottomTabBarHeightContext) ?? 0));
+  const parentLayout = useSharedValue({ height: parentHeight, offset: NO_OFFSET });
   const [snapIndex, setSnapIndex] = useState(FIRST_INDEX);
   const heights = useMemo(() => trayHeights(parentHeight, top, midHeight), [parentHeight, top, midHeight]);
   const height = heights[snapIndex] ?? 0;
   const sheetTop = useSharedValue(parentHeight - height);
-  const bodyStyle = useAnimatedStyle(() => ({
-    height: Math.max(parentHeight - sheetTop.get(), heights[0]) - handleHeight,
+  const visiblePart = useAnimatedStyle(() => ({
+    height: Math.max(parentHeight - sheetTop.get(), heights[0]),
   }));
 
   useEffect(() => {
     onHeightChange?.(height);
   }, [height, onHeightChange]);
+  // Left alone, the sheet would spring up from below the window.
+  useLayoutEffect(() => sheet.current?.snapToIndex(FIRST_INDEX, { duration: 0 }), []);
   useImperativeHandle(ref, () => ({
     moveTo: (snapPoint) => sheet.current?.snapToIndex(SNAP_POINTS.indexOf(snapPoint)),
   }));
@@ -97,53 +101,54 @@ function Sheet({ header, children, midHeight, onHeightChange, ref }: MapTrayProp
   }
 
   const nextIndex = (snapIndex + 1) % SNAP_POINTS.length;
-  const handle = (
-    <View onLayout={({ nativeEvent }) => setHandleHeight(nativeEvent.layout.height)}>
-      <Pressable
-        role="button"
-        aria-label={nextIndex === 0 ? 'Show more of the map' : 'Show more of the list'}
-        onPress={() => sheet.current?.snapToIndex(nextIndex)}
-        style={styles.gripTarget}
-      >
-        {({ pressed }) => <View style={[styles.grip, pressed && styles.gripPressed]} />}
-      </Pressable>
-      <View style={[styles.column, styles.header]}>
-        <BarText>{header}</BarText>
-      </View>
-    </View>
+  const content = (
+    <>
+      <TrayHandle>
+        <Pressable
+          role="button"
+          aria-label={nextIndex === 0 ? 'Show more of the map' : 'Show more of the list'}
+          onPress={() => sheet.current?.snapToIndex(nextIndex)}
+          style={styles.gripTarget}
+        >
+          {({ pressed }) => <View style={[styles.grip, pressed && styles.gripPressed]} />}
+        </Pressable>
+        <View style={[styles.column, styles.header]}>
+          <BarText>{header}</BarText>
+        </View>
+      </TrayHandle>
+      <View style={[styles.column, styles.body]}>{children}</View>
+    </>
   );
 
   return (
     <View style={styles.parent} onLayout={({ nativeEvent: { layout } }) => setParentHeight(layout.height)}>
-      <HandleContent value={handle}>
-        <BodyContent value={children}>
-          <BottomSheet
-            ref={sheet}
-            index={FIRST_INDEX}
-            snapPoints={heights}
-            animatedPosition={sheetTop}
-            animationConfigs={SPRING}
-            animateOnMount={false}
-            activeOffsetY={DRAG_THRESHOLD}
-            // Leaves the clipping to the parent.
-            detached
-            enableOverDrag={false}
-            enableDynamicSizing={false}
-            enableContentPanningGesture={false}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            handleComponent={Handle}
-            backgroundComponent={null}
-            style={styles.sheet}
-            onChange={settleAt}
-          >
-            <Animated.View style={[styles.column, bodyStyle]}>
-              <Body />
-            </Animated.View>
-          </BottomSheet>
-        </BodyContent>
-      </HandleContent>
+      <SheetContent value={content}>
+        <BottomSheet
+          ref={sheet}
+          index={FIRST_INDEX}
+          snapPoints={heights}
+          animatedPosition={sheetTop}
+          animationConfigs={SPRING}
+          animateOnMount={false}
+          containerLayoutState={parentLayout}
+          // Leaves the clipping to the parent.
+          detached
+          enableOverDrag={false}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onChange={settleAt}
+        >
+          <Animated.View style={visiblePart}>
+            <Content />
+          </Animated.View>
+        </BottomSheet>
+      </SheetContent>
     </View>
   );
 }
@@ -176,7 +181,7 @@ const useStyles = themedStyles(({ colors, space, radius, size, shadow }) => ({
     borderTopRightRadius: radius.bar,
     boxShadow: `0 0 0 1px ${colors.rule}, ${shadow.bar}`,
   },
-  panelBody: { flex: 1 },
+  body: { flex: 1 },
   // Reaches above the tray's edge, to be a full target without taking room from the list.
   gripTarget: {
     height: size.target,

@@ -1,112 +1,43 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
-import { SIDE_PANEL, useHasSidePanel, useHeld, useTokens } from '@/components/ui';
-import { wrapLon, type LatLon } from '@/lib/geo/point';
+import { AfterPaint, themedStyles } from '@/components/ui';
 import { MAP_COLORS } from '@/lib/theme/mapColors';
-import { metresPerPoint } from '@/lib/tiles/mercator';
 
-import { visibleCentre, type CameraView, type Frame } from './camera';
-import type { FindDrawn } from './canvas';
-import { MapCanvas } from './MapCanvas';
-import { MapFooter } from './MapFooter';
-import { pressedPin } from './pressedPin';
-import { DOT_LAYERS, ICON_LAYERS } from './style/pinLayers';
-import { TILE_KEY } from './tileSettings';
+import { LiveMap } from './LiveMap';
 import type { OutdoorMapProps } from './types';
-import { useCamera } from './useCamera';
-import { useCloseUp } from './useCloseUp';
-import { useGoogleMap } from './useGoogleMap';
 import { useIsOnScreen } from './useIsOnScreen';
-import { useOutlinedState } from './useOutlinedState';
-import { useSources } from './useSources';
 
-const MOVE_MS = 520;
-/** The bundled map has no streets, so it shows a single place among its highways and towns. */
-const CLOSEST_FIT = { streets: 14, highways: 9.5 };
+const WAIT_MS = { forRows: 1000, forScreen: 50 };
 
-// A map that has been dragged around the world reports longitudes past 180.
-const wrapped = ({ lat, lon }: LatLon) => ({ lat, lon: wrapLon(lon) });
-
-/** Fills its parent. */
-export function OutdoorMap(props: OutdoorMapProps) {
-  const { label, stops, track, topInset, hasTopBar, bottomInset } = props;
-  const { onPressPlace, onPressStop, onPressGround, onLongPress, onUserPan } = props;
-  const { scheme, size, space } = useTokens();
-  const { top: statusBar } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const hasSidePanel = useHasSidePanel() && bottomInset !== undefined;
-
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const frame: Frame = {
-    width,
-    height,
-    topInset: topInset ?? statusBar + space.md + size.target,
-    middleTopInset: hasTopBar ? undefined : (topInset ?? statusBar + space.lg),
-    cornerButtons: props.cornerButtons,
-    bottomInset: bottomInset ?? 0,
-    leftInset: hasSidePanel ? SIDE_PANEL.left + SIDE_PANEL.width : 0,
-  };
-  const state = useOutlinedState(props);
-  const camera = useCamera(state.target, frame, CLOSEST_FIT[TILE_KEY || track ? 'streets' : 'highways']);
-  const { view, current } = camera;
+/** Fills its parent. A map costs more than all else on a screen, so it starts last and follows a tap by a frame. */
+export function OutdoorMap({ waitsForRows = false, ...props }: OutdoorMapProps & { waitsForRows?: boolean }) {
+  const styles = useStyles();
   const isOnScreen = useIsOnScreen();
-  // A camera that followed a hike while out of sight would go on fetching tiles.
-  const shownView = useHeld(view, !isOnScreen);
-  const google = useGoogleMap(isOnScreen ? current : null, frame);
-  const sources = {
-    ...useSources(props, state.outline, current?.zoom ?? 0),
-    ...useCloseUp(props, google ? null : current, frame),
-  };
-
-  async function press(at: LatLon, findDrawn: FindDrawn) {
-    if (!current) return;
-    const reach = size.target / 2;
-    const scale = metresPerPoint(at.lat, current.zoom);
-    const [icons, dots] = await Promise.all([
-      findDrawn(ICON_LAYERS, reach / 2),
-      findDrawn(DOT_LAYERS, reach),
-    ]);
-    const id = pressedPin(icons, dots, at, scale);
-    const onPressPin = (stops?.some((stop) => stop.id === id) && onPressStop) || onPressPlace;
-    if (id !== undefined && onPressPin) onPressPin(id);
-    else onPressGround?.(at, reach * scale);
-  }
-
-  function settle(settled: CameraView, isByUser: boolean) {
-    camera.settle(settled, isByUser);
-    if (isByUser) onUserPan?.(visibleCentre(settled, frame));
-  }
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => {
+    if (isStarted || !isOnScreen) return;
+    const timer = setTimeout(() => setIsStarted(true), waitsForRows ? WAIT_MS.forRows : WAIT_MS.forScreen);
+    return () => clearTimeout(timer);
+  }, [isStarted, isOnScreen, waitsForRows]);
 
   return (
     <View
       role="group"
-      aria-label={label}
+      aria-label={props.label}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.map, { backgroundColor: MAP_COLORS[scheme].land }]}
+      style={styles.ground}
     >
-      {shownView && current && (
-        <>
-          <MapCanvas
-            // A change of style drops the sources that were added to it.
-            key={`${scheme} ${google?.tileUrl}`}
-            scheme={scheme}
-            tileUrl={google?.tileUrl}
-            sources={sources}
-            firstView={current}
-            view={shownView}
-            moveMs={isMotionReduced ? 0 : MOVE_MS}
-            onPress={(at, findDrawn) => void press(wrapped(at), findDrawn)}
-            onLongPress={(at) => onLongPress?.(wrapped(at))}
-            onSettle={settle}
-          />
-          <MapFooter view={current} frame={frame} copyright={google?.copyright} />
-        </>
+      {isStarted && (
+        <AfterPaint>
+          <LiveMap {...props} width={width} height={height} />
+        </AfterPaint>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1, overflow: 'hidden' } });
+const useStyles = themedStyles(({ scheme }) => ({
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLORS[scheme].land },
+}));

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import type { Position } from '@/lib/geo/point';
 
-import { OutdoorMap } from './OutdoorMap';
+import { LiveMap } from './LiveMap';
 
 const mockAsk = jest.fn();
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
@@ -20,7 +20,7 @@ const listeners = new Set<(state: AppStateStatus) => void>();
 
 const hikeAt = (position: Position) => (
   <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-    <OutdoorMap label="Map" track={[[position]]} fitTo={[position]} />
+    <LiveMap width={390} height={400} label="Map" track={[[position]]} fitTo={[position]} />
   </SafeAreaInsetsContext>
 );
 const nativeMap = () => screen.UNSAFE_getByProps({ androidView: 'texture' });
@@ -40,9 +40,6 @@ test('in the background a hike asks Google nothing and moves no camera, and catc
   });
   mockAsk.mockResolvedValue({ baseMap: BASE_MAP });
   await renderAsync(hikeAt([-120.1, 44.1]), { createNodeMock: () => ({ easeTo }) });
-  await fireEventAsync(screen.getByLabelText('Map'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 400 } },
-  });
   await wait();
   await fireEventAsync(nativeMap(), 'didFinishLoadingStyle');
   expect(baseSources()).toEqual(['google']);

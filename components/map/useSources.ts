@@ -1,5 +1,5 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { distanceM, toPosition } from '@/lib/geo/point';
 
@@ -39,8 +39,6 @@ export function useSources(
     ring && !(you && distanceM(you, ring.centre) < AT_CENTRE * ring.radiusM) ? ring.centre : undefined;
   // In steps, so that a pan or a slight zoom moves no stop.
   const spreadZoom = stops?.length ? Math.floor(zoom * 8) / 8 : 0;
-  // A list answers its tap first, and the map follows.
-  const laterPlaces = useDeferredValue(places);
   const route = routes?.[chosenRoute];
   const nameAt = route && runsUpright(route) ? 'side' : 'foot';
 
@@ -58,7 +56,7 @@ export function useSources(
       () => routeLabelPoints(routes, routeLabels, chosenRoute),
       [routes, routeLabels, chosenRoute],
     ),
-    places: useMemo(() => placePoints(laterPlaces, nameAt), [laterPlaces, nameAt]),
+    places: useMemo(() => placePoints(places, nameAt), [places, nameAt]),
     pins: useMemo(
       () =>
         pinPoints({ start, destination, vias, stops, selectedPlaceId, selectedPlace, centre }, spreadZoom),

@@ -4,7 +4,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { Icon, RouteOutline, Tappable, themedStyles, Type, useUnits } from '@/components/ui';
+import {
+  HeldWhileCovered,
+  Icon,
+  RouteOutline,
+  Tappable,
+  themedStyles,
+  Type,
+  useUnits,
+} from '@/components/ui';
 import { formatDrive } from '@/lib/format/drive';
 import { countOf, joinFacts } from '@/lib/format/text';
 import { decodePath } from '@/lib/geo/polyline';
@@ -16,7 +24,7 @@ export function ContinueRow() {
   const quest = useStore(useApp().quests.store, ({ all }) =>
     all.find(({ status }) => status === 'active' || status === 'saved'),
   );
-  return quest && <QuestRow quest={quest} />;
+  return <HeldWhileCovered>{quest && <QuestRow quest={quest} />}</HeldWhileCovered>;
 }
 
 function QuestRow({ quest }: { quest: Quest }) {

@@ -40,10 +40,11 @@ interface RouteCardProps {
   routes: readonly Route[];
   previews: readonly RoutePreview[];
   isChosen: boolean;
+  disabled: boolean;
   onPress: () => void;
 }
 
-export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteCardProps) {
+export function RouteCard({ route, routes, previews, isChosen, disabled, onPress }: RouteCardProps) {
   const styles = useStyles();
   const units = useUnits();
   const isCramped = useIsCramped();
@@ -83,7 +84,13 @@ export function RouteCard({ route, routes, previews, isChosen, onPress }: RouteC
   ];
 
   return (
-    <Choice label={joinWithCommas(...spoken)} isChosen={isChosen} onPress={onPress} style={styles.card}>
+    <Choice
+      label={joinWithCommas(...spoken)}
+      isChosen={isChosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.card}
+    >
       <View style={styles.line}>
         <RadioMark isChosen={isChosen} />
         <Type variant="trayHead">{time}</Type>

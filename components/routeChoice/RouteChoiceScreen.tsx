@@ -102,6 +102,7 @@ function RouteChoice({ start, destination }: { start: Spot; destination: Spot })
   return (
     <View style={styles.screen}>
       <OutdoorMap
+        waitsForRows={state.isRouting}
         label={`Map of the routes from ${start.label} to ${destination.label}`}
         routes={paths}
         routeLabels={times}

@@ -3,7 +3,14 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { TripFields } from '@/components/planner/TripFields';
-import { FailureNotice, Placeholder, themedStyles, Type, useBarClearance } from '@/components/ui';
+import {
+  AfterFirstPaint,
+  FailureNotice,
+  Placeholder,
+  themedStyles,
+  Type,
+  useBarClearance,
+} from '@/components/ui';
 import { allVias } from '@/lib/planner/trip';
 
 import { RouteCard } from './RouteCard';
@@ -16,13 +23,15 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
   const clearance = useBarClearance();
   const { planner } = useApp();
   const state = useStore(planner.store);
-  const { routes, chosenRoute, isRouting } = state;
-  const { scroller, onScroll, measure } = useChosenInView(state, clearance);
+  const { chosenRoute, isRouting, served } = state;
+  const isEarly = state.routes.length === 0;
+  const routes = isEarly ? served : state.routes;
+  const { scroller, onScroll, onLayout, measure } = useChosenInView(state, clearance);
 
   return (
     <ScrollView
       ref={scroller}
-      onLayout={measure('list')}
+      onLayout={onLayout}
       onScroll={onScroll}
       scrollEventThrottle={100}
       contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
@@ -45,6 +54,7 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
                 routes={routes}
                 previews={previews.all}
                 isChosen={index === chosenRoute}
+                disabled={isEarly}
                 onPress={() => planner.chooseRoute(index)}
               />
             </View>
@@ -60,7 +70,7 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
           onRetry={previews.retry}
         />
       )}
-      {routes.length === 1 && routes[0]?.source !== 'file' && allVias(state).length === 0 && (
+      {state.routes.length === 1 && routes[0]?.source !== 'file' && allVias(state).length === 0 && (
         <Type variant="caption" color="inkSoft">
           Only one route was found. For another, use “Go via…” or press and hold the map.
         </Type>
@@ -68,7 +78,9 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
       <Type variant="kicker" color="inkSoft" role="heading" style={styles.tripHeading}>
         Your trip
       </Type>
-      <TripFields />
+      <AfterFirstPaint>
+        <TripFields />
+      </AfterFirstPaint>
     </ScrollView>
   );
 }

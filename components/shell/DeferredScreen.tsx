@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles, Placeholder, useAfterPaint } from '@/components/ui';
+import { AfterFirstPaint, themedStyles, Placeholder } from '@/components/ui';
 
 /** Shows loading blocks for one frame, so that a tap starts its transition before the screen is built. */
 export function DeferredScreen({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const hasPainted = useAfterPaint(true, false);
-  if (hasPainted) return children;
-  return (
+  const blocks = (
     <View style={styles.page}>
       <Placeholder />
     </View>
   );
+  return <AfterFirstPaint meanwhile={blocks}>{children}</AfterFirstPaint>;
 }
 
 const useStyles = themedStyles(({ colors, space }) => ({

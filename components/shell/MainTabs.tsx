@@ -1,4 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
 import { DeferredScreen } from './DeferredScreen';
 
+const PRELOAD_MS = 200;
 const BAR_HEIGHT = 64;
 const LABEL_HEIGHT = 16;
 const MAX_LABEL_SCALE = 1.3;
@@ -20,6 +22,17 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 
 const inkFor = (focused: boolean) => (focused ? 'clayInk' : 'inkSoft');
 
+/** The navigator draws itself three times for one tap, with new insets each time. The bar need not. */
+function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    // Built out of sight, so that its tap has only the rows left to draw. It looks nothing up until then.
+    const timer = setTimeout(() => navigation.preload('explore'), PRELOAD_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
+  return <BottomTabBar state={state} descriptors={descriptors} navigation={navigation} insets={insets} />;
+}
+
 export function MainTabs() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -27,6 +40,7 @@ export function MainTabs() {
   useUnfinishedHike();
   return (
     <Tabs
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ route, children }) =>
         route.name === 'index' ? children : <DeferredScreen>{children}</DeferredScreen>
       }

@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 import { AppProvider, useApp } from '@/components/AppContext';
 import { SafetyNotice } from '@/components/safety/SafetyNotice';
 import { StorageBanner } from '@/components/settings/StorageBanner';
-import { themedStyles, useTokens } from '@/components/ui';
+import { SystemTheme, themedStyles, useTokens } from '@/components/ui';
 import { FONTS } from '@/lib/theme';
 
 import { DeferredScreen } from './DeferredScreen';
@@ -29,7 +29,13 @@ const FONT_FILES = {
 
 void SplashScreen.preventAutoHideAsync();
 
-export function RootLayout() {
+export const RootLayout = () => (
+  <SystemTheme>
+    <Root />
+  </SystemTheme>
+);
+
+function Root() {
   const styles = useStyles();
   // A font that fails to load falls back to the system's, which is better than no app.
   const [hasFonts, fontError] = useFonts(FONT_FILES);

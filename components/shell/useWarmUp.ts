@@ -1,7 +1,9 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 import { useEffect } from 'react';
 
-/** Long enough for the first screen to settle, and for a tap to be answered between two steps. */
+import { forEachInSlices } from '@/lib/time/slices';
+
+/** Long enough for the first screen to settle. */
 const PAUSE_MS = 150;
 
 /** The router evaluates a screen's code in the tap that first opens it. These are the costly ones, in small steps. */
@@ -19,7 +21,7 @@ const STEPS = [
 /** Gets the next screens ready while the first one is being read. */
 export function useWarmUp() {
   useEffect(() => {
-    const timers = STEPS.map((step, index) => setTimeout(step, (index + 1) * PAUSE_MS));
-    return () => timers.forEach(clearTimeout);
+    const timer = setTimeout(() => void forEachInSlices(STEPS, (step) => step()), PAUSE_MS);
+    return () => clearTimeout(timer);
   }, []);
 }

@@ -22,6 +22,11 @@ export function useAfterPaint<T>(value: T, first = value): T {
   return shown;
 }
 
+/** Leaves its children out of a new screen's first frame, which then comes sooner. */
+export function AfterFirstPaint({ children, meanwhile }: { children: ReactNode; meanwhile?: ReactNode }) {
+  return useAfterPaint(true, false) ? children : meanwhile;
+}
+
 /** Draws each change to its children a frame late. */
 export function AfterPaint({ children }: { children: ReactNode }) {
   return useAfterPaint(children);

@@ -9,13 +9,14 @@ interface ChoiceProps {
   /** Read aloud in place of the children. */
   label: string;
   isChosen: boolean;
+  disabled?: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** One option of a radio group, tinted and edged while it is chosen. */
-export function Choice({ label, isChosen, onPress, style, children }: ChoiceProps) {
+export function Choice({ label, isChosen, disabled, onPress, style, children }: ChoiceProps) {
   const styles = useStyles();
   const press = useSingleTap(() => {
     if (!isChosen) haptics.tick();
@@ -26,6 +27,7 @@ export function Choice({ label, isChosen, onPress, style, children }: ChoiceProp
       role="radio"
       aria-checked={isChosen}
       aria-label={label}
+      disabled={disabled}
       onPress={press}
       style={({ pressed }) => [styles.choice, style, isChosen && styles.chosen, pressed && styles.pressed]}
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +27,14 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({
+/** Costs nothing until it is first shown. It then stays, so that it can fade out. */
+export function Dialog(props: DialogProps) {
+  const [wasShown, setWasShown] = useState(false);
+  if (props.visible && !wasShown) setWasShown(true);
+  return wasShown && <DialogWindow {...props} />;
+}
+
+function DialogWindow({
   visible,
   title,
   message,

@@ -17,27 +17,33 @@ interface HistoryRowProps {
   onPress: () => void;
   /** Reached by a swipe, a long press or a screen reader's action. The caller confirms. */
   onDelete: () => void;
+  /** The swipe costs more to build than the rest of the row, so a new screen adds it a frame late. */
+  isSwipeable: boolean;
 }
 
-export function HistoryRow({ name, facts, lines, onPress, onDelete }: HistoryRowProps) {
+export function HistoryRow({ name, facts, lines, onPress, onDelete, isSwipeable }: HistoryRowProps) {
   const styles = useStyles();
+  const line = (
+    <ListLine
+      tile={
+        <View style={styles.tile}>
+          <RouteOutline lines={lines} width={TILE_SIZE} />
+        </View>
+      }
+      title={name}
+      detail={facts}
+      accessibilityActions={SPOKEN_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+      onPress={onPress}
+      onLongPress={onDelete}
+    >
+      <Icon name="chevron-forward" size={18} />
+    </ListLine>
+  );
+  if (!isSwipeable) return line;
   return (
     <SwipeRow actionLabel="Delete" itemName={name} onAction={onDelete}>
-      <ListLine
-        tile={
-          <View style={styles.tile}>
-            <RouteOutline lines={lines} width={TILE_SIZE} />
-          </View>
-        }
-        title={name}
-        detail={facts}
-        accessibilityActions={SPOKEN_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-        onPress={onPress}
-        onLongPress={onDelete}
-      >
-        <Icon name="chevron-forward" size={18} />
-      </ListLine>
+      {line}
     </SwipeRow>
   );
 }

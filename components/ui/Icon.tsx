@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '@/lib/theme';
-import { useTokens } from './theme';
+import { useInks } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -10,8 +11,21 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decoration only: the control around it carries the label. */
+/** Decoration only: the control around it carries the label. The root layout has loaded its font. */
 export function Icon({ name, size = 20, color = 'inkSoft' }: IconProps) {
-  const { colors } = useTokens();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  const inks = useInks();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, inks[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },
+});

@@ -8,6 +8,9 @@ const STAY_AT_OFFSET = { disabled: true };
 /** About two rows. Every row drawn ahead is drawn again when a filter changes. */
 const DRAWN_AHEAD = 180;
 
+/** The first rows are drawn in passes of this many, and each pass is laid out. */
+const FIRST_PASS = { initialDrawBatchSize: 8 };
+
 const idOf = ({ id }: { id: string }) => id;
 
 /** FlashList changes its own state as it renders, so its data must not come from a transition. */
@@ -18,6 +21,7 @@ export function LongList<Item extends { id: string }>(
     <HeldWhileCovered>
       <FlashList
         keyExtractor={idOf}
+        overrideProps={FIRST_PASS}
         drawDistance={DRAWN_AHEAD}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         {...props}

@@ -8,6 +8,7 @@ import type { IconName } from './Icon';
 import { Pill } from './Pill';
 import { themedStyles } from './theme';
 import { Type } from './Type';
+import { useStableCallback } from './useStableCallback';
 
 interface MenuOption<T> {
   value: T;
@@ -29,10 +30,10 @@ interface MenuPillProps<T> {
 /** A pill that opens a short list to choose one thing from. */
 export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, onChange }: MenuPillProps<T>) {
   const [isOpen, setIsOpen] = useState(false);
-  const choose = (next: T, wasChosen: boolean) => {
+  const choose = useStableCallback((next: T, wasChosen: boolean) => {
     setIsOpen(false);
     if (!wasChosen) onChange(next);
-  };
+  });
   return (
     <>
       <Pill

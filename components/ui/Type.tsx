@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPE_STYLES, type ColorName, type TypeVariant } from '@/lib/theme';
 import { BAR_TEXT_SCALE, IsInBar } from './textScale';
-import { themedStyles } from './theme';
+import { useInks } from './theme';
 
 /** Titles start large, so they grow less than the text under them. */
 const TITLE_TEXT_SCALE = 1.6;
@@ -26,9 +26,6 @@ export function Type({ variant = 'prose', color = 'ink', style, ...text }: TypeP
 
 // On the web, a style outside a sheet is compiled again at every render.
 const faces = StyleSheet.create(TYPE_STYLES);
-const useInks = themedStyles(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
 
 // A right-to-left name would otherwise jump to the far side of its row.
 const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'], textAlign: 'left' } });

@@ -1,6 +1,6 @@
 export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
-export { AfterPaint, useAfterPaint } from './AfterPaint';
+export { AfterFirstPaint, AfterPaint, useAfterPaint } from './AfterPaint';
 export { CategoryPills } from './CategoryPills';
 export { CategoryTile } from './CategoryTile';
 export { Choice, RadioMark } from './Choice';
@@ -35,7 +35,7 @@ export { SwipeRow } from './SwipeRow';
 export { Tappable } from './Tappable';
 export { TextField } from './TextField';
 export { BarText, useIsCramped } from './textScale';
-export { themedStyles, useTokens } from './theme';
+export { SystemTheme, themedStyles, useTokens } from './theme';
 export { Type } from './Type';
 export { useAnnouncement } from './useAnnouncement';
 export { useLatestRef } from './useLatestRef';

@@ -9,7 +9,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
-import { ActionButton, themedStyles, useHasSidePanel } from '@/components/ui';
+import { ActionButton, AfterPaint, themedStyles, useHasSidePanel } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { onceUnderWay } from '@/lib/itinerary/progress';
@@ -27,7 +27,7 @@ import { NextHour } from './NextHour';
 import { PassedStop } from './PassedStop';
 import { PlanTools } from './PlanTools';
 import { RoadsNotice } from './PreviewList';
-import { QuestDialogs, type QuestDialog } from './QuestDialogs';
+import { QuestDialogs, type ShowDialog } from './QuestDialogs';
 import { QuestHeading } from './QuestHeading';
 import { QuestMap } from './QuestMap';
 
@@ -35,9 +35,25 @@ import { QuestMap } from './QuestMap';
 const MAP_SHARES = { small: 0.24, large: 0.62 };
 const LEAST_MAP = 150;
 
-export const QuestDetailScreen = () => <QuestGate>{(props) => <QuestDetail {...props} />}</QuestGate>;
+export function QuestDetailScreen() {
+  const dialogs = useRef<ShowDialog>(null);
+  const show: ShowDialog = (dialog) => dialogs.current?.(dialog);
+  return (
+    <QuestGate>
+      {(props) => (
+        <>
+          {/* A dialog closes before the page shows what it changed. */}
+          <AfterPaint>
+            <QuestDetail {...props} show={show} />
+          </AfterPaint>
+          <QuestDialogs {...props} ref={dialogs} />
+        </>
+      )}
+    </QuestGate>
+  );
+}
 
-function QuestDetail(props: QuestProps) {
+function QuestDetail({ show, ...props }: QuestProps & { show: ShowDialog }) {
   const { quest, open } = props;
   const styles = useStyles();
   const { height } = useWindowDimensions();
@@ -46,8 +62,6 @@ function QuestDetail(props: QuestProps) {
   const nav = useQuestDirections(quest);
   const isUnlocked = useIsUnlocked();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const dialogs = useRef<(dialog: QuestDialog) => void>(null);
-  const show = (dialog: QuestDialog) => dialogs.current?.(dialog);
   const { quests } = useApp();
   /** Whoever goes on to the clock or the days has accepted the stops, and needs the room that Undo covers. */
   function showSchedule(dialog: 'days' | 'departure') {
@@ -158,7 +172,7 @@ function QuestDetail(props: QuestProps) {
           <PlanTools
             quest={quest}
             usedS={itinerary?.extraS}
-            onSpare={() => show('spare')}
+            onSpare={() => show({ spareFromM: underWay?.alongRouteM ?? 0 })}
             onDays={() => showSchedule('days')}
           />
         )}
@@ -180,7 +194,6 @@ function QuestDetail(props: QuestProps) {
           </View>
         )}
       </View>
-      <QuestDialogs {...props} ref={dialogs} doneM={underWay?.alongRouteM ?? 0} />
     </MapPage>
   );
 }

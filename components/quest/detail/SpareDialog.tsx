@@ -31,12 +31,11 @@ interface SpareDialogProps extends QuestProps {
 }
 
 /** Shows the stops that would fit some spare time, and adds them if asked. */
-export function SpareDialog({ quest, open, fromM: latestFromM, onClose }: SpareDialogProps) {
+export function SpareDialog({ quest, open, fromM, onClose }: SpareDialogProps) {
   const styles = useStyles();
   const units = useUnits();
   const { quests, questSearch } = useApp();
   const [spareS, setSpareS] = useState(quest.spareS ?? USUAL_S);
-  const [fromM] = useState(latestFromM);
   const answer = useDriveQuery({ quest, open }, ['spare', spareS, fromM], async (plan) => {
     const places = await questSearch.candidates({
       ...NO_FILTER,

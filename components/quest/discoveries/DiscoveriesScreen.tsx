@@ -9,7 +9,14 @@ import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { MAX_MID_SHARE } from '@/components/map/snapPoints';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
-import { ActionBar, ActionButton, AfterPaint, themedStyles, useAfterPaint, useUnits } from '@/components/ui';
+import {
+  ActionBar,
+  ActionButton,
+  AfterFirstPaint,
+  AfterPaint,
+  themedStyles,
+  useUnits,
+} from '@/components/ui';
 import { FreeBadge } from '@/components/unlock/FreeBadge';
 import { formatDrive } from '@/lib/format/drive';
 import { countOf } from '@/lib/format/text';
@@ -53,11 +60,6 @@ function Discoveries({ quest, open }: QuestProps) {
   const routes = useMemo(() => [line.path], [line]);
   const stopPins = useStopPins(quest.stops);
 
-  // Starting the map is the slowest thing here, so the first rows are drawn before it.
-  const [hasListed, setHasListed] = useState(false);
-  if (!hasListed && (rows.length > 0 || !progress.isRunning || progress.isAskingServer)) setHasListed(true);
-  const hasMap = useAfterPaint(hasListed, false);
-
   // The camera follows what the user asks for, not each batch of places that arrives.
   const [camera, setCamera] = useState({ revision: listing.revision, fitTo: line.path });
   if (camera.revision !== listing.revision)
@@ -97,28 +99,27 @@ function Discoveries({ quest, open }: QuestProps) {
 
   return (
     <View style={styles.page}>
-      <AfterPaint>
-        {hasMap && (
-          <OutdoorMap
-            label={`Map of the places along ${quest.name}`}
-            routes={routes}
-            chosenRoute={0}
-            places={rows}
-            selectedPlaceId={selected?.id}
-            stops={stopPins}
-            start={quest.start}
-            destination={quest.destination}
-            you={here?.fix}
-            outlinedState={filter.state}
-            fitTo={camera.fitTo}
-            hasTopBar
-            bottomInset={trayHeight}
-            onPressPlace={pressPin}
-          />
-        )}
-      </AfterPaint>
-      <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
-      <ScopeBar quest={quest} open={open} listing={listing} />
+      <OutdoorMap
+        waitsForRows={rows.length === 0 && progress.isRunning && !progress.isAskingServer}
+        label={`Map of the places along ${quest.name}`}
+        routes={routes}
+        chosenRoute={0}
+        places={rows}
+        selectedPlaceId={selected?.id}
+        stops={stopPins}
+        start={quest.start}
+        destination={quest.destination}
+        you={here?.fix}
+        outlinedState={filter.state}
+        fitTo={camera.fitTo}
+        hasTopBar
+        bottomInset={trayHeight}
+        onPressPlace={pressPin}
+      />
+      <AfterFirstPaint>
+        <MapControls onFit={() => setCamera({ ...camera, fitTo: [...line.path] })} />
+        <ScopeBar quest={quest} open={open} listing={listing} />
+      </AfterFirstPaint>
       <MapTray
         ref={tray}
         midHeight={MAX_MID_SHARE * height}
@@ -148,25 +149,27 @@ function Discoveries({ quest, open }: QuestProps) {
           <DiscoveryList quest={quest} listing={listing} here={underWay} selected={selected} />
         </AfterPaint>
       </MapTray>
-      <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge plain />}>
-        <RouteStrip
-          line={line}
-          places={rows}
-          stops={quest.stops}
-          unsearched={progress.unsearched}
-          hereM={here?.alongRouteM}
-          onJump={jumpTo}
-        />
-        <ActionButton
-          detail={formatDrive(totalsOf(quest), units)}
-          label={quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'Quest'}
-          aria-label={`Open the Quest, ${countOf(quest.stops.length, 'stop')}`}
-          disabled={quest.status === 'draft'}
-          size="small"
-          onPress={() => (adding && router.canGoBack() ? router.back() : router.push(`/quest/${quest.id}`))}
-          style={styles.counter}
-        />
-      </ActionBar>
+      <AfterFirstPaint>
+        <ActionBar slim shown={[...open.routes, ...rows]} note={<FreeBadge plain />}>
+          <RouteStrip
+            line={line}
+            places={rows}
+            stops={quest.stops}
+            unsearched={progress.unsearched}
+            hereM={here?.alongRouteM}
+            onJump={jumpTo}
+          />
+          <ActionButton
+            detail={formatDrive(totalsOf(quest), units)}
+            label={quest.stops.length > 0 ? countOf(quest.stops.length, 'stop') : 'Quest'}
+            aria-label={`Open the Quest, ${countOf(quest.stops.length, 'stop')}`}
+            disabled={quest.status === 'draft'}
+            size="small"
+            onPress={() => (adding && router.canGoBack() ? router.back() : router.push(`/quest/${quest.id}`))}
+            style={styles.counter}
+          />
+        </ActionBar>
+      </AfterFirstPaint>
     </View>
   );
 }
