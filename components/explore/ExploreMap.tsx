@@ -7,7 +7,7 @@ import { OutdoorMap } from '@/components/map/OutdoorMap';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { usePosition } from '@/components/position/usePosition';
 import { useHasSidePanel, useTokens } from '@/components/ui';
-import type { ExploreState } from '@/lib/explore/explore';
+import { isAskingForCentre, type ExploreState } from '@/lib/explore/explore';
 import { beyondView, resultsView } from '@/lib/explore/views';
 import { METRES_PER_MILE, type LatLon, type Position } from '@/lib/geo/point';
 import { isOutdoors } from '@/lib/places/place';
@@ -28,8 +28,7 @@ interface ExploreMapProps {
   onPan: (centre: LatLon | null) => void;
 }
 
-const isListComing = ({ centre, listed, locationStatus }: ExploreState) =>
-  centre ? listed === null : locationStatus === 'unchecked' || locationStatus === 'locating';
+const isListComing = (state: ExploreState) => state.listed === null && !isAskingForCentre(state);
 
 function useNearbyLayers() {
   const { explore } = useApp();

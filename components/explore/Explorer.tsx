@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { MapTray, type MapTrayHandle } from '@/components/map/MapTray';
 import { useWhileVisible } from '@/components/position/useWhileVisible';
 import { useTextSearch } from '@/components/search/useTextSearch';
-import { Type, useHasSidePanel } from '@/components/ui';
+import { Type, useHasSidePanel, useHeld } from '@/components/ui';
+import { isAskingForCentre } from '@/lib/explore/explore';
 import type { LatLon } from '@/lib/geo/point';
 
 import { ExploreControls } from './ExploreControls';
@@ -21,6 +23,10 @@ const NOTICE_HEIGHT = 440;
 export function Explorer() {
   const { explore } = useApp();
   const { centre } = useExplore('centre');
+  const hasNotice = useStore(explore.store, isAskingForCentre);
+  // The choices come with the first list, and stay through later searches.
+  const isListed = useStore(explore.store, ({ listed }) => listed !== null);
+  const hasChoices = useHeld(isListed, centre !== null && !isListed);
   const hasSidePanel = useHasSidePanel();
   const { fontScale } = useWindowDimensions();
   const tray = useRef<MapTrayHandle>(null);
@@ -56,7 +62,7 @@ export function Explorer() {
   }, [isTyping]);
 
   const header =
-    centre && !isSearching ? (
+    hasChoices && !isSearching ? (
       <NearbyHeader />
     ) : (
       <Type variant="trayHead" role="heading">
@@ -76,7 +82,7 @@ export function Explorer() {
       <MapTray
         ref={tray}
         header={header}
-        midHeight={centre || isSearching ? undefined : NOTICE_HEIGHT * fontScale}
+        midHeight={hasNotice && !isSearching ? NOTICE_HEIGHT * fontScale : undefined}
         onHeightChange={setTrayHeight}
       >
         {isSearching ? (

@@ -87,9 +87,8 @@ export function OutingRow({
           </View>
         </Pressable>
         {action}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      {footer}
-      <View style={styles.rule} />
     </View>
   );
 }
@@ -100,9 +99,16 @@ const useStyles = themedStyles(({ colors, space }) => ({
   tightMain: { gap: space.sm },
   selected: { backgroundColor: colors.clayWash },
   pressed: { backgroundColor: colors.cardPressed },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  footer: { width: '100%' },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 5 },
   words: { flex: 1 },
   time: { fontWeight: '700' },
-  rule: { height: 1, marginRight: space.sm, backgroundColor: colors.rule },
 }));

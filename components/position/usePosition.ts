@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/components/AppContext';
 
@@ -9,5 +10,9 @@ import { useWhileVisible } from './useWhileVisible';
 export function usePosition({ enabled = true } = {}) {
   const { position } = useApp();
   useWhileVisible(useCallback(() => (enabled ? position.watch() : undefined), [enabled, position]));
-  return useStore(position.store);
+  // Each check of the permission makes a new state, which mostly says the same.
+  return useStore(
+    position.store,
+    useShallow((state) => state),
+  );
 }

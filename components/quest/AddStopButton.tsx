@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -69,15 +68,17 @@ export function AddStopButton({
   const spokenLabel = `${verb} ${place.name}${where}`;
   const icon = stopId ? 'checkmark' : 'add';
   const isInRow = size === 'small';
+  const tint = stopId !== undefined && styles.added;
   const kind = stopId ? 'plain' : 'outlined';
 
   return (
-    <View style={[stopId !== undefined && styles.added, isMain && styles.main]}>
+    <>
       {compact ? (
         <RowButton
           icon={stopId ? 'checkmark-circle' : 'add-circle-outline'}
           label={verb}
           aria-label={spokenLabel}
+          style={tint}
           onPress={toggle}
         />
       ) : (
@@ -88,17 +89,17 @@ export function AddStopButton({
           label={stopId ? verb : verb + where}
           aria-label={isInRow ? spokenLabel : undefined}
           onPress={toggle}
-          style={isInRow && styles.inRow}
+          style={[isInRow && styles.inRow, isMain && styles.main, tint]}
         />
       )}
       <AddRefusal outcome={outcome} onClose={() => setOutcome('added')} />
-    </View>
+    </>
   );
 }
 
-const useStyles = themedStyles(({ colors, space, radius }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   // One width for both labels, so that adding a stop never rewraps the row.
   inRow: { minWidth: 82, paddingHorizontal: space.xs, gap: space.xxs },
   main: { flexGrow: 1, flexBasis: 112 },
-  added: { borderRadius: radius.button, backgroundColor: colors.clayWash },
+  added: { backgroundColor: colors.clayWash },
 }));

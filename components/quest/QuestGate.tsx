@@ -2,7 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
-import { HeldWhileCovered, Notice, Placeholder, Screen } from '@/components/ui';
+import { HeldWhileCovered, Notice, Placeholder, Screen, useAfterPaint } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { selectQuest } from '@/lib/quest/quests';
@@ -20,6 +20,8 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
   const { quests } = useApp();
   const quest = useStore(quests.store, selectQuest(id));
   const open = useStore(quests.store, (state) => (state.open?.id === id ? state.open : null));
+  // Drawn straight from the store, the screen would run all its effects before its first frame.
+  const wasOpen = useAfterPaint(open !== null);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const [readFailure, setReadFailure] = useState<unknown>();
   const isUnlocked = useIsUnlocked();
@@ -39,7 +41,7 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
       </Screen>
     );
   }
-  if (quest && open) return <HeldWhileCovered>{children({ quest, open })}</HeldWhileCovered>;
+  if (quest && open && wasOpen) return <HeldWhileCovered>{children({ quest, open })}</HeldWhileCovered>;
   return (
     <Screen back>
       {quest && (isUnreadable ? <LostRoute questId={id} /> : <Placeholder label="Opening the Quest" />)}

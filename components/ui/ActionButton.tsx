@@ -56,9 +56,9 @@ export function ActionButton({
         styles.button,
         styles[size],
         styles[kind],
+        style,
         pressed && (kind === 'solid' ? styles.solidPressed : styles.pressed),
         disabled && styles.disabled,
-        style,
       ]}
     >
       {busy ? (

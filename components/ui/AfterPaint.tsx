@@ -2,6 +2,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useLatestRef } from './useLatestRef';
 
+/** Runs the work once the next frame is drawn, unless the returned function is called first. */
+export function afterPaint(work: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
 /**
  * The value as it was before the latest frame, so that a tap is answered before its costly part is drawn.
  * Not `useDeferredValue`, because FlashList cannot be drawn in a transition.
@@ -11,13 +21,7 @@ export function useAfterPaint<T>(value: T, first = value): T {
   const valueRef = useLatestRef(value);
   const isBehind = shown !== value;
   useEffect(() => {
-    if (!isBehind) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(() => valueRef.current))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    if (isBehind) return afterPaint(() => setShown(() => valueRef.current));
   }, [isBehind, shown, valueRef]);
   return shown;
 }

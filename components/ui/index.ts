@@ -1,6 +1,6 @@
 export { ActionBar, useBarClearance } from './ActionBar';
 export { ActionButton } from './ActionButton';
-export { AfterFirstPaint, AfterPaint, useAfterPaint } from './AfterPaint';
+export { AfterFirstPaint, AfterPaint, afterPaint, useAfterPaint } from './AfterPaint';
 export { CategoryPills } from './CategoryPills';
 export { CategoryTile } from './CategoryTile';
 export { Choice, RadioMark } from './Choice';

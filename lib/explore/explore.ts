@@ -44,6 +44,10 @@ export interface ExploreState extends Nearby, NearbyChoices {
   progress: SearchProgress;
 }
 
+/** With no position on its way, the user must allow one or choose a place. */
+export const isAskingForCentre = ({ centre, locationStatus }: ExploreState) =>
+  centre === null && locationStatus !== 'unchecked' && locationStatus !== 'locating';
+
 const BLANK: ExploreState = {
   ...NOTHING_NEARBY,
   locationStatus: 'unchecked',

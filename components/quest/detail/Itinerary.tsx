@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles, useUnits } from '@/components/ui';
+import { themedStyles, useAfterPaint, useUnits } from '@/components/ui';
 import { DESTINATION, dayRun } from '@/lib/directions/run';
 import { formatClock, formatLocalDay } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
@@ -14,6 +14,8 @@ import { describeAhead } from './wording';
 
 /** Up to this many days, those to come are all unfolded at first. */
 const SHORT_TRIP_DAYS = 3;
+/** From today on, as many as a screen shows. The rest are drawn a frame later. */
+const FIRST_DAYS = 3;
 
 interface ItineraryProps extends StopListProps {
   days: readonly Day[];
@@ -39,6 +41,7 @@ export function Itinerary({
   const { quest, nav, ahead } = list;
   const { start, destination, overnights = [] } = quest;
   const [toggled, setToggled] = useState<Record<number, boolean>>({});
+  const drawnDays = useAfterPaint(Infinity, FIRST_DAYS);
   const isSplit = overnights.length > 0;
   const isShort = overnights.length < SHORT_TRIP_DAYS;
   const canChange = quest.status !== 'completed';
@@ -57,90 +60,92 @@ export function Itinerary({
 
   return (
     <View style={styles.days}>
-      {stopsByDay(quest.stops, overnights, days).map((stops, index) => {
-        const [day, night] = [days[index], overnights[index]];
-        const from = overnights[index - 1] ?? start;
-        const isOpen =
-          !isSplit || (toggled[index] ?? (index === today || (isShort && (index > today || !canChange))));
-        const departure = day?.legs[0]?.times?.departure;
-        const run = dayRun(
-          quest,
-          stops.filter(({ id }) => !passedIds.includes(id)),
-          index,
-        );
-        const runLabel = `Navigate ${!isSplit ? 'all' : index === today ? 'today' : `day ${index + 1}`}`;
-        return (
-          <View key={index} style={styles.day}>
-            {isSplit && (
-              <DayHeading
-                index={index}
-                day={day}
-                from={from.label}
-                to={(night ?? destination).label}
-                stopCount={stops.length}
-                isOpen={isOpen}
-                onToggle={() => setToggled({ ...toggled, [index]: !isOpen })}
-              />
-            )}
-            {isOpen && (
-              <View>
-                <EndRow
-                  mark={index === 0 ? 'A' : 'night'}
-                  name={from.label}
-                  detail={
-                    departure === undefined
-                      ? 'Start'
-                      : joinFacts(`Leave ${formatClock(departure)}`, !isSplit && formatLocalDay(departure))
-                  }
-                >
-                  {canChange && (
-                    <TimelineButton
-                      icon="time-outline"
-                      label="Time"
-                      aria-label="Departure time"
-                      onPress={onSetDeparture}
-                    />
-                  )}
-                  {canChange && (isSplit || run.length > 1) && (
-                    <TimelineButton
-                      icon="navigate"
-                      label={runLabel}
-                      aria-label={runLabel}
-                      busy={nav.isBusy(run)}
-                      onPress={() => nav.open(run)}
-                    />
-                  )}
-                </EndRow>
-                <DayStops {...list} stops={stops} day={day} />
-                {night ? (
-                  <EndRow mark="night" name={night.label} detail={describeEnd('Overnight', day)}>
+      {stopsByDay(quest.stops, overnights, days)
+        .slice(0, today + drawnDays)
+        .map((stops, index) => {
+          const [day, night] = [days[index], overnights[index]];
+          const from = overnights[index - 1] ?? start;
+          const isOpen =
+            !isSplit || (toggled[index] ?? (index === today || (isShort && (index > today || !canChange))));
+          const departure = day?.legs[0]?.times?.departure;
+          const run = dayRun(
+            quest,
+            stops.filter(({ id }) => !passedIds.includes(id)),
+            index,
+          );
+          const runLabel = `Navigate ${!isSplit ? 'all' : index === today ? 'today' : `day ${index + 1}`}`;
+          return (
+            <View key={index} style={styles.day}>
+              {isSplit && (
+                <DayHeading
+                  index={index}
+                  day={day}
+                  from={from.label}
+                  to={(night ?? destination).label}
+                  stopCount={stops.length}
+                  isOpen={isOpen}
+                  onToggle={() => setToggled({ ...toggled, [index]: !isOpen })}
+                />
+              )}
+              {isOpen && (
+                <View>
+                  <EndRow
+                    mark={index === 0 ? 'A' : 'night'}
+                    name={from.label}
+                    detail={
+                      departure === undefined
+                        ? 'Start'
+                        : joinFacts(`Leave ${formatClock(departure)}`, !isSplit && formatLocalDay(departure))
+                    }
+                  >
                     {canChange && (
                       <TimelineButton
-                        icon="swap-horizontal"
-                        label="Change"
-                        aria-label={`Change the night in ${night.label}`}
-                        onPress={() => onChangeNight(index)}
+                        icon="time-outline"
+                        label="Time"
+                        aria-label="Departure time"
+                        onPress={onSetDeparture}
+                      />
+                    )}
+                    {canChange && (isSplit || run.length > 1) && (
+                      <TimelineButton
+                        icon="navigate"
+                        label={runLabel}
+                        aria-label={runLabel}
+                        busy={nav.isBusy(run)}
+                        onPress={() => nav.open(run)}
                       />
                     )}
                   </EndRow>
-                ) : (
-                  <EndRow mark="B" name={destination.label} detail={describeEnd('Destination', day)}>
-                    {canChange && (
-                      <TimelineButton
-                        icon="navigate-outline"
-                        label="Navigate"
-                        aria-label={`Navigate to ${destination.label}`}
-                        busy={nav.isBusy([DESTINATION])}
-                        onPress={() => nav.open([DESTINATION])}
-                      />
-                    )}
-                  </EndRow>
-                )}
-              </View>
-            )}
-          </View>
-        );
-      })}
+                  <DayStops {...list} stops={stops} day={day} />
+                  {night ? (
+                    <EndRow mark="night" name={night.label} detail={describeEnd('Overnight', day)}>
+                      {canChange && (
+                        <TimelineButton
+                          icon="swap-horizontal"
+                          label="Change"
+                          aria-label={`Change the night in ${night.label}`}
+                          onPress={() => onChangeNight(index)}
+                        />
+                      )}
+                    </EndRow>
+                  ) : (
+                    <EndRow mark="B" name={destination.label} detail={describeEnd('Destination', day)}>
+                      {canChange && (
+                        <TimelineButton
+                          icon="navigate-outline"
+                          label="Navigate"
+                          aria-label={`Navigate to ${destination.label}`}
+                          busy={nav.isBusy([DESTINATION])}
+                          onPress={() => nav.open([DESTINATION])}
+                        />
+                      )}
+                    </EndRow>
+                  )}
+                </View>
+              )}
+            </View>
+          );
+        })}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '@/components/AppContext';
-import { BarText, MenuPill, RangePicker, themedStyles, useUnits } from '@/components/ui';
+import { afterPaint, BarText, MenuPill, RangePicker, themedStyles, useUnits } from '@/components/ui';
 import { formatDrive } from '@/lib/format/drive';
 import { joinFacts } from '@/lib/format/text';
 
@@ -41,7 +41,7 @@ export function ScopeBar({ quest, open, listing }: QuestProps & { listing: Listi
                 asMenu
                 label="Distance from the route"
                 value={quest.rangeMiles}
-                onChange={(rangeMiles) => listing.setScope({ rangeMiles })}
+                onChange={(rangeMiles) => afterPaint(() => listing.setScope({ rangeMiles }))}
               />
             </View>
           </View>

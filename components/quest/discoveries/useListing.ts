@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
+import { afterPaint } from '@/components/ui';
 import { NO_FILTER, type Sort } from '@/lib/discovery/filter';
 import type { Filter, Findings, Scope } from '@/lib/discovery/types';
 import type { Quest } from '@/lib/quest/types';
@@ -9,7 +10,10 @@ import { listingOf } from './listing';
 /** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
 export function useListing({ id, rangeMiles, categories }: Quest) {
   const { quests, questSearch } = useApp();
-  const { findings, progress, filter } = useStore(questSearch.store);
+  const { findings, progress, filter: applied } = useStore(questSearch.store);
+  /** A change to the filter shows on its control for a frame before the places are chosen anew. */
+  const [tapped, setTapped] = useState<Partial<Filter> | null>(null);
+  const filter = useMemo(() => ({ ...applied, ...tapped }), [applied, tapped]);
   const [sort, setSort] = useState<Sort>('closest');
   const [held, setHeld] = useState<Findings | null>(null);
   const [revision, setRevision] = useState(0);
@@ -22,12 +26,17 @@ export function useListing({ id, rangeMiles, categories }: Quest) {
     setHeld(null);
     setRevision((count) => count + 1);
   }, []);
-  const setFilter = useCallback(
-    (change: Partial<Filter>) => {
+  useEffect(() => {
+    if (!tapped) return;
+    return afterPaint(() => {
+      setTapped(null);
       refresh();
-      questSearch.setFilter(change);
-    },
-    [questSearch, refresh],
+      questSearch.setFilter(tapped);
+    });
+  }, [tapped, questSearch, refresh]);
+  const setFilter = useCallback(
+    (change: Partial<Filter>) => setTapped((earlier) => ({ ...earlier, ...change })),
+    [],
   );
   const unfold = useCallback((under: string) => setFilter({ under }), [setFilter]);
 

@@ -141,6 +141,7 @@ export function tagFacts(mapped: Tags, units: UnitSystem): Fact[] {
   const textOf = (tag: string) => wellFormed(tags[tag] ?? '').trim();
   const facts = new Map<string, Fact>();
   for (const [label, tag, read] of READERS) {
+    if (!tags[tag] && !tags[`${tag}:conditional`]) continue;
     const usual = textOf(tag) ? read(textOf(tag), units) : null;
     const exceptions = readConditions(textOf(`${tag}:conditional`))
       .map(({ value, when }) => `${read(value, units)?.value ?? value} ${when}`)
