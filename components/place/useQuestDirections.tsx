@@ -1,4 +1,5 @@
 import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -42,7 +43,8 @@ export function useQuestDirections(quest: Quest | undefined) {
       return { ...courseQuery(app.roads, course), notifyOnChangeProps: [] };
     });
   }, [app, quest, line, fix, isAhead]);
-  useQueries({ queries: likely });
+  // Under another screen they would only slow its work down.
+  useQueries({ queries: useIsFocused() ? likely : [] });
 
   // A shared query is cancelled when the phone moves on, and the tap must outlast that.
   const plan = (course: CourseRequest) =>

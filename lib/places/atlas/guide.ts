@@ -15,6 +15,8 @@ const longitudeOf = (row: string) => parseFloat(row.slice(row.indexOf('|') + 1))
 /** The rows run from south to north. Each is read when first asked for, and gives the same object from then on. */
 export function createGuide(loadRows: () => readonly string[]): Guide {
   const places = new Map<string, GuidePlace>();
+  /** By row. A drive to the east or west passes over the same rows again and again. */
+  let longitudes: (number | undefined)[] | undefined;
 
   function placeOf(row: string): GuidePlace {
     if (!places.has(row)) places.set(row, readGuideRow(row));
@@ -24,13 +26,13 @@ export function createGuide(loadRows: () => readonly string[]): Guide {
   return {
     within([west, south, east, north]) {
       const rows = loadRows();
-      return rows
-        .slice(byLatitude.left(rows, south), byLatitude.right(rows, north))
-        .filter((row) => {
-          const lon = longitudeOf(row);
-          return lon >= west && lon <= east;
-        })
-        .map(placeOf);
+      longitudes ??= new Array(rows.length);
+      const found: GuidePlace[] = [];
+      for (let at = byLatitude.left(rows, south), end = byLatitude.right(rows, north); at < end; at++) {
+        const lon = (longitudes[at] ??= longitudeOf(rows[at]!));
+        if (lon >= west && lon <= east) found.push(placeOf(rows[at]!));
+      }
+      return found;
     },
     all: () => loadRows().map(placeOf),
   };
