@@ -6,7 +6,7 @@ import { HeldWhileCovered } from './held';
 // Rows arrive above those already listed, and the first must stay in view.
 const STAY_AT_OFFSET = { disabled: true };
 /** About two rows. Every row drawn ahead is drawn again when a filter changes. */
-const DRAWN_AHEAD = 180;
+const DRAWN_AHEAD = 120;
 
 /** The first rows are drawn in passes of this many, and each pass is laid out. */
 const FIRST_PASS = { initialDrawBatchSize: 8 };
