@@ -161,3 +161,29 @@ test.describe('with a place server', () => {
     }
   });
 });
+
+test('until its tab is chosen, Explore asks for no position and takes no keyboard focus', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: MOAB.lat, longitude: MOAB.lon });
+  let asked = 0;
+  await page.exposeFunction('onLocate', () => void asked++);
+  await page.addInitScript(() => {
+    for (const name of ['getCurrentPosition', 'watchPosition']) {
+      const locate = navigator.geolocation[name].bind(navigator.geolocation);
+      navigator.geolocation[name] = (...args) => (window.onLocate(), locate(...args));
+    }
+  });
+  await launch(page, '/');
+  await expect(page.locator('[aria-label="Explore around me"]')).toBeAttached();
+  await button(page, /^Import a route/).focus();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('tab', { name: 'Quest' })).toBeFocused();
+  expect(asked).toBe(0);
+
+  await page.getByRole('tab', { name: 'Explore' }).click();
+  await expect(heading(page, /^\d+ nearby/)).toBeVisible();
+  expect(asked).toBeGreaterThan(0);
+});

@@ -115,3 +115,26 @@ test('in a wide window the bundled map lies beside the list, and loads only when
     asked.filter(({ protocol, hostname }) => protocol.startsWith('http') && hostname !== '127.0.0.1'),
   ).toEqual([]);
 });
+
+test('the tray follows a drag on its heading to the next height', async ({ page }) => {
+  await launch(page, '/');
+  await planAtlasDrive(page);
+  await startQuest(page);
+  const heading = page.getByRole('heading', { name: /^\d+ places$/ });
+  const top = async () => Math.round((await heading.boundingBox())!.y);
+  async function drag(down: number) {
+    const y = (await top()) + 10;
+    await page.mouse.move(60, y);
+    await page.mouse.down();
+    await page.mouse.move(60, y + down, { steps: 20 });
+    await page.mouse.up();
+  }
+
+  const mid = await top();
+  await drag(-170);
+  // From 70% of the window to all but the 72 points of the map's buttons.
+  await expect.poll(top).toBe(mid - 181);
+  await drag(600);
+  // Down to 31% of it.
+  await expect.poll(top).toBe(mid + 329);
+});

@@ -7,6 +7,7 @@ import { useUnfinishedHike } from '@/components/hike/useUnfinishedHike';
 import { Icon, themedStyles, Type, type IconName } from '@/components/ui';
 
 import { DeferredScreen } from './DeferredScreen';
+import { ScreenLayer } from './ScreenLayer';
 
 const PRELOAD_MS = 200;
 const BAR_HEIGHT = 64;
@@ -41,9 +42,11 @@ export function MainTabs() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ route, children }) =>
-        route.name === 'index' ? children : <DeferredScreen>{children}</DeferredScreen>
-      }
+      screenLayout={({ route, children }) => (
+        <ScreenLayer>
+          {route.name === 'index' ? children : <DeferredScreen>{children}</DeferredScreen>}
+        </ScreenLayer>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

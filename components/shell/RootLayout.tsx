@@ -18,7 +18,7 @@ import { FONTS } from '@/lib/theme';
 
 import { DeferredScreen } from './DeferredScreen';
 import { ScreenCrash } from './CrashScreen';
-import { PRESENTATION, StackLayer } from './StackLayer';
+import { PRESENTATION, ScreenLayer } from './ScreenLayer';
 import { useWarmUp } from './useWarmUp';
 
 const FONT_FILES = {
@@ -48,7 +48,9 @@ function Root() {
 }
 
 const layOutScreen = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
-  <StackLayer>{route.name === '(tabs)' ? children : <DeferredScreen>{children}</DeferredScreen>}</StackLayer>
+  <ScreenLayer>
+    {route.name === '(tabs)' ? children : <DeferredScreen>{children}</DeferredScreen>}
+  </ScreenLayer>
 );
 
 function Screens() {

@@ -11,7 +11,8 @@ export const PRESENTATION = 'transparentModal';
 
 const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
 
-export function StackLayer({ children }: { children: ReactNode }) {
+/** Hidden, it also takes no keyboard focus, which the router would leave to a tab that is out of sight. */
+export function ScreenLayer({ children }: { children: ReactNode }) {
   const { colors } = useTokens();
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
   return <div style={{ ...FILL, backgroundColor: colors.page, contentVisibility }}>{children}</div>;

@@ -2,4 +2,4 @@ import type { ReactNode } from 'react';
 
 export const PRESENTATION: 'card' | 'transparentModal' = 'card';
 
-export const StackLayer = ({ children }: { children: ReactNode }) => children;
+export const ScreenLayer = ({ children }: { children: ReactNode }) => children;
