@@ -51,6 +51,8 @@ const bestFirst = bisector(
     b.score - a.score || Number(a.id > b.id) - Number(a.id < b.id),
 );
 
+const isBeyondGuide = ({ feature }: Part) => feature.source !== 'guide' || feature.listedAs !== undefined;
+
 /** Every place known so far, merged and measured against one line. Nothing is ever taken out. */
 export function createCandidateIndex(line: RouteLine, routeDistanceM = line.lengthM) {
   const merger = createMerger();
@@ -64,7 +66,8 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
   let atlas: StateAtlas | undefined;
 
   function addPart(feature: KnownPlace) {
-    if (feature.listedAs && merger.groupOf(feature.id)) return;
+    // A stored copy adds nothing to a place that is already known from more than the guide.
+    if (feature.listedAs && merger.groupOf(feature.id)?.parts.some(isBeyondGuide)) return;
     const part = {
       // The lines are measured and no longer needed; an empty list still marks the feature as large.
       feature: feature.lines ? { ...feature, lines: [] } : feature,

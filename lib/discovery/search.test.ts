@@ -306,3 +306,22 @@ test('a search goes on from its route’s preview, and leaves nothing of its own
   expect(first.seen.discoveries.find(({ name }) => name === 'Lake 2').source).toBe('guide+osm');
   expect(names((await search(undefined)).seen)).toEqual(['Lake 2']);
 });
+
+test('what was stored of a guide’s place is kept, with or without a preview', async () => {
+  const [lake] = GUIDE.all();
+  const copy = {
+    ...lake,
+    source: 'guide+osm',
+    tags: { fee: 'yes' },
+    listedAs: { name: lake.name, worth: 150 },
+  };
+  const stored = { gather: ({ give }) => give([{ features: [copy] }]), answers: () => false };
+  const route = routeAlong(NINETY_MILES);
+  const search = async () =>
+    (await findAlong(undefined, NINETY_MILES, { guide: GUIDE, stored, line: lineOf(route) })).seen
+      .discoveries;
+  const plain = await search();
+  expect(plain).toMatchObject([{ name: 'Lake 2', source: 'guide+osm', tags: { fee: 'yes' } }]);
+  await previewRoutes({ guide: GUIDE, routes: [route], scope: within(15) });
+  expect(await search()).toEqual(plain);
+});
