@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,7 @@ import {
   Placeholder,
   themedStyles,
   Type,
-  useLatestRef,
+  useStableCallback,
   useUnits,
 } from '@/components/ui';
 import type { Discovery } from '@/lib/discovery/types';
@@ -69,8 +69,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   );
   const { open, busyId, dialog } = usePlaceDirections();
   // One function for the list's life, so that an unchanged row is not drawn again.
-  const openRef = useLatestRef(open);
-  const onDirections = useCallback((place: Discovery) => openRef.current(place), [openRef]);
+  const onDirections = useStableCallback((place: Discovery) => open(place));
   const list = useRef<FlashListRef<Discovery>>(null);
   const rows = useMemo(() => [...places, ...beyond], [places, beyond]);
   const hasRoads = rows.length === 0 || rows.some(({ detour }) => detour !== null);

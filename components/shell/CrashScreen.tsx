@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -11,10 +13,13 @@ export function CrashScreen({ error, retry, onLeave }: ErrorBoundaryProps & { on
   const styles = useStyles();
   // A failure at launch would otherwise stay hidden behind the splash.
   useEffect(() => SplashScreen.hide(), []);
+  // At launch it can come before the icons' font does.
+  const [hasIcons] = useFonts(Ionicons.font);
   const isUnread = error instanceof ReadFailure;
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.centre}>
       <Notice
+        key={String(hasIcons)}
         kind="error"
         title={isUnread ? 'Your saved data could not be read' : 'This screen could not be shown'}
         message="What you saved is still on this device."
