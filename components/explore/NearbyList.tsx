@@ -128,6 +128,8 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   return (
     <>
       <LongList
+        // A new list draws the rows in view before those ahead, which an old one does not.
+        key={String(places.length > 0)}
         ref={list}
         data={rows}
         renderItem={renderPlace}

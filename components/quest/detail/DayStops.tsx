@@ -16,7 +16,7 @@ import { LegLines } from './Timeline';
 import { describeStop } from './wording';
 
 /** As many as a screen shows. The rest are drawn after the tap that opened it has been answered. */
-const FIRST_ROWS = 8;
+const FIRST_ROWS = 5;
 
 export interface StopListProps {
   quest: Quest;

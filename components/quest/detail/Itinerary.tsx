@@ -14,9 +14,6 @@ import { describeAhead } from './wording';
 
 /** Up to this many days, those to come are all unfolded at first. */
 const SHORT_TRIP_DAYS = 3;
-/** From today on, as many as a screen shows. The rest are drawn a frame later. */
-const FIRST_DAYS = 3;
-
 interface ItineraryProps extends StopListProps {
   days: readonly Day[];
   /** The day being driven, or next to be. */
@@ -41,7 +38,8 @@ export function Itinerary({
   const { quest, nav, ahead } = list;
   const { start, destination, overnights = [] } = quest;
   const [toggled, setToggled] = useState<Record<number, boolean>>({});
-  const drawnDays = useAfterPaint(Infinity, FIRST_DAYS);
+  // One day's stops can fill the screen, so the days after today are drawn a frame later.
+  const drawnDays = useAfterPaint(Infinity, 1);
   const isSplit = overnights.length > 0;
   const isShort = overnights.length < SHORT_TRIP_DAYS;
   const canChange = quest.status !== 'completed';

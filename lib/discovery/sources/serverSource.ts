@@ -2,6 +2,7 @@ import { least } from 'd3-array';
 
 import { METRES_PER_MILE, toLatLon } from '@/lib/geo/point';
 import { splitCells } from '@/lib/geo/splitCells';
+import { loadStateAtlas } from '@/lib/geo/states';
 import { ServiceFailure, ServiceTimeout } from '@/lib/places/failure';
 import { stopIfAborted, unlessAborted } from '@/lib/time/abort';
 
@@ -72,6 +73,8 @@ export function createServerSource(repository: PlaceRepository): Source {
     const isNeeded = progress().unsearched.length > 0 && !request.isAnswered();
     report({ ...progress(), isAskingServer: isNeeded });
     if (!isNeeded) return;
+    // The answers will need it.
+    await loadStateAtlas();
 
     function turnOf(job: Job): number {
       if (!job.chunk) return -1;

@@ -103,6 +103,7 @@ export const KINDS: readonly Kind[] = [
 const KINDS_BY_VALUE = new Map(
   KINDS.map(({ value }) => [value, KINDS.filter((other) => other.value === value)]),
 );
+const NO_KINDS: readonly Kind[] = [];
 
 function withParkTitle(park: Kind, title: string): Kind {
   const [, label, worth] = PARK_TITLES.find(([pattern]) => pattern.test(title)) ?? [];
@@ -111,10 +112,13 @@ function withParkTitle(park: Kind, title: string): Kind {
 
 /** What the tags say that a thing is, whether or not anyone can visit it. */
 export function taggedKind(tags: Tags, name = tags.name): Kind | null {
-  const match = Object.values(tags)
-    .flatMap((value) => KINDS_BY_VALUE.get(value) ?? [])
-    .filter(({ key, value, when }) => tags[key] === value && (when?.(tags) ?? true))
-    .sort((a, b) => KINDS.indexOf(a) - KINDS.indexOf(b))[0];
+  let match: Kind | undefined;
+  for (const key in tags) {
+    for (const kind of KINDS_BY_VALUE.get(tags[key]!) ?? NO_KINDS) {
+      const isEarlier = !match || KINDS.indexOf(kind) < KINDS.indexOf(match);
+      if (kind.key === key && isEarlier && (kind.when?.(tags) ?? true)) match = kind;
+    }
+  }
   if (match?.category !== 'park') return match ?? null;
   return withParkTitle(match, `${tags.protection_title ?? ''}, ${name ?? ''}`);
 }
