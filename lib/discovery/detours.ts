@@ -7,7 +7,12 @@ import type { Discovery } from './types';
 const targetOf = (place: Discovery) => place.guide?.driveTo ?? place;
 /** The roads know the coast only roughly, and can take a small island for the shore. */
 const isOffshore = ({ guide }: Discovery) => guide?.effort === 'boat' && !guide.driveTo;
-const keyOf = (place: Discovery) => `${targetOf(place).lat},${targetOf(place).lon}`;
+
+/** The target to about a metre. A number, since writing out thousands of positions would hold up a tap. */
+function keyOf(place: Discovery): number {
+  const { lat, lon } = targetOf(place);
+  return Math.round(lat * 1e5) * 1e8 + Math.round(lon * 1e5);
+}
 
 /** What a visit to each target adds to the line. From a line of one point, it is the drive there. */
 export async function measureDetours(
@@ -23,9 +28,9 @@ export async function measureDetours(
 
 /** The road detours to places from one line, or the drives to them from one point. Each is worked out once. */
 export function createDetours(roads: Roads, line: RouteLine, options: RoadOptions) {
-  const known = new Map<string, RoadDetour | null>();
+  const known = new Map<number, RoadDetour | null>();
   /** For each place with no road in the drive's month, whether it has one in summer. */
-  const hasSummerRoad = new Map<string, boolean>();
+  const hasSummerRoad = new Map<number, boolean>();
   const rows = new WeakMap<Discovery, Discovery>();
 
   const measure = (places: readonly Discovery[], month: number) =>
