@@ -168,10 +168,14 @@ export function createCandidateIndex(line: RouteLine, routeDistanceM = line.leng
     add: (features: readonly KnownPlace[]) =>
       turns.add(async () => {
         if (features.some(({ state }) => !state)) atlas ??= await loadStateAtlas();
-        await forEachInSlices(features, addPart);
+        await forEachInSlices(features, addPart, 'rows');
         await neighbours.settle((id) => changed.add(merger.groupOf(id)!));
-        await forEachInSlices(changed, refile);
-        await forEachInSlices(buckets.values(), (bucket) => (bucket.names ??= indexNames(bucket.candidates)));
+        await forEachInSlices(changed, refile, 'rows');
+        await forEachInSlices(
+          buckets.values(),
+          (bucket) => (bucket.names ??= indexNames(bucket.candidates)),
+          'rows',
+        );
       }),
 
     /** Overrules the bundled borders for one place, now or when it arrives. */

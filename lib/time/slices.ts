@@ -1,15 +1,22 @@
-import { unstable_LowPriority as LOW_PRIORITY, unstable_scheduleCallback as schedule } from 'scheduler';
+import {
+  unstable_LowPriority,
+  unstable_NormalPriority,
+  unstable_scheduleCallback as schedule,
+} from 'scheduler';
 
 import { stopIfAborted } from './abort';
 
 const SLICE_MS = 10;
+/** Work that a list's rows wait for goes before the rest. */
+const PRIORITIES = { rows: unstable_NormalPriority, rest: unstable_LowPriority };
+type Priority = keyof typeof PRIORITIES;
 /** Shared, so that short loops run back to back do not add up to one long task. */
 let sliceEnd = 0;
 
 /** Lets taps and drawing go first. A timer would then idle: for 4 ms in a browser, and up to a frame on a phone. */
-const nextTurn = () =>
+const nextTurn = (priority: Priority) =>
   new Promise<void>((resolve) =>
-    schedule(LOW_PRIORITY, () => {
+    schedule(PRIORITIES[priority], () => {
       resolve();
       // Returning more work ends the scheduler's task, so that no other job's slice is added to it.
       return () => undefined;
@@ -17,11 +24,15 @@ const nextTurn = () =>
   );
 
 /** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
-export async function forEachInSlices<T>(items: Iterable<T>, visit: (item: T) => void): Promise<void> {
+export async function forEachInSlices<T>(
+  items: Iterable<T>,
+  visit: (item: T) => void,
+  priority: Priority = 'rest',
+): Promise<void> {
   for (const item of items) {
     visit(item);
     if (Date.now() < sliceEnd) continue;
-    await nextTurn();
+    await nextTurn(priority);
     sliceEnd = Date.now() + SLICE_MS;
   }
 }

@@ -25,9 +25,13 @@ export function withWayIn(place: GuidePlace): KnownPlace {
 export async function guidePlacesNear(guide: Guide, line: RouteLine): Promise<KnownPlace[]> {
   const places = new Set<GuidePlace>();
   const radiusM = REACH_M + Math.min(STEP_M / 2, line.lengthM);
-  await forEachInSlices(range(0, line.lengthM + STEP_M, STEP_M), (alongM) => {
-    for (const place of guide.within(boundsAround(line.pointAt(alongM), radiusM))) places.add(place);
-  });
+  await forEachInSlices(
+    range(0, line.lengthM + STEP_M, STEP_M),
+    (alongM) => {
+      for (const place of guide.within(boundsAround(line.pointAt(alongM), radiusM))) places.add(place);
+    },
+    'rows',
+  );
   return [...places].map(withWayIn);
 }
 
