@@ -28,7 +28,6 @@ import {
   swapped,
   toForm,
   toTrip,
-  whatIsMissing,
   withoutVia,
   withRoundTrip,
   withVia,
@@ -147,8 +146,7 @@ export function createPlanner({ clock, ...services }: Dependencies) {
       if (state().start ?? state().destination) services.roads.prepare();
       const [trip, day] = [toTrip(state()), today()];
       const isAsked = state().isRouting || state().answered === requestKey(state(), day);
-      if (trip && !isAsked && !whatIsMissing(state()))
-        ahead.begin(pointsOf(trip), monthOf(startDay(state(), day)));
+      if (trip && !isAsked) ahead.begin(pointsOf(trip), monthOf(startDay(state(), day)));
     },
     /** Asks afresh, since the servers may have changed. */
     findRoutes() {

@@ -14,6 +14,7 @@ import { describeAhead } from './wording';
 
 /** Up to this many days, those to come are all unfolded at first. */
 const SHORT_TRIP_DAYS = 3;
+
 interface ItineraryProps extends StopListProps {
   days: readonly Day[];
   /** The day being driven, or next to be. */
