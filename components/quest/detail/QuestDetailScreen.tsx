@@ -9,7 +9,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
-import { ActionButton, AfterPaint, themedStyles, useHasSidePanel } from '@/components/ui';
+import { ActionButton, themedStyles, useAfterPaint, useHasSidePanel } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { onceUnderWay } from '@/lib/itinerary/progress';
@@ -42,10 +42,7 @@ export function QuestDetailScreen() {
     <QuestGate>
       {(props) => (
         <>
-          {/* A dialog closes before the page shows what it changed. */}
-          <AfterPaint>
-            <QuestDetail {...props} show={show} />
-          </AfterPaint>
+          <LateQuestDetail {...props} show={show} />
           <QuestDialogs {...props} ref={dialogs} />
         </>
       )}
@@ -53,7 +50,15 @@ export function QuestDetailScreen() {
   );
 }
 
-function QuestDetail({ show, ...props }: QuestProps & { show: ShowDialog }) {
+type QuestDetailProps = QuestProps & { show: ShowDialog };
+
+/** A dialog closes before the page shows what it changed, unless a new status moves the page's buttons. */
+function LateQuestDetail(props: QuestDetailProps) {
+  const late = useAfterPaint(props);
+  return <QuestDetail {...(late.quest.status === props.quest.status ? late : props)} />;
+}
+
+function QuestDetail({ show, ...props }: QuestDetailProps) {
   const { quest, open } = props;
   const styles = useStyles();
   const { height } = useWindowDimensions();
