@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
-import { ActionButton, Type } from '@/components/ui';
+import { ActionButton, afterPaint, Type } from '@/components/ui';
 import { locateHere, OBSTACLES } from '@/lib/position/currentLocation';
 import type { Obstacle } from '@/lib/position/types';
 import { whatIsMissing } from '@/lib/planner/trip';
@@ -18,7 +18,7 @@ export function FindRoutes() {
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
   useEffect(() => planner.store.subscribe(() => setObstacle(null)), [planner]);
   // Not at launch, which reads no roads.
-  useEffect(() => planner.store.subscribe(planner.lookAhead), [planner]);
+  useEffect(() => planner.store.subscribe(() => afterPaint(planner.lookAhead)), [planner]);
 
   async function find() {
     const met = await planner.followPosition(() => {

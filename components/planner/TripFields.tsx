@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/components/AppContext';
 import { Icon, IconButton, Tappable, themedStyles, Type, type IconName } from '@/components/ui';
+import { requestOf } from '@/lib/planner/plannerState';
 import { labelIn, type PickedSpot } from '@/lib/planner/trip';
 import type { TypeVariant } from '@/lib/theme';
 
@@ -19,7 +21,7 @@ const ENDS = {
 export function TripFields({ isLead = false }: { isLead?: boolean }) {
   const styles = useStyles();
   const { planner } = useApp();
-  const form = useStore(planner.store);
+  const form = useStore(planner.store, useShallow(requestOf));
   const { start, vias, destination, viasHome } = form;
   const viaRow = (via: PickedSpot) => <ViaRow key={`${via.lat},${via.lon}`} via={via} form={form} />;
   return (

@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
@@ -25,6 +26,7 @@ import {
   describePace,
   describeScenery,
   describeWay,
+  fitWording,
   nameHighlights,
   routeWithMostToSee,
   tellingStates,
@@ -41,10 +43,11 @@ interface RouteCardProps {
   previews: readonly RoutePreview[];
   isChosen: boolean;
   disabled: boolean;
-  onPress: () => void;
+  onChoose: (index: number) => void;
 }
 
-export function RouteCard({ route, routes, previews, isChosen, disabled, onPress }: RouteCardProps) {
+export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
+  const { route, routes, previews, isChosen, disabled, onChoose } = props;
   const styles = useStyles();
   const units = useUnits();
   const isCramped = useIsCramped();
@@ -59,6 +62,7 @@ export function RouteCard({ route, routes, previews, isChosen, disabled, onPress
   const { width, fontScale } = useWindowDimensions();
   const lineLength = (Math.min(width, SIDE_PANEL.width) - MARGINS) / (CHARACTER_WIDTH * fontScale);
   const mostToSee = routeWithMostToSee(previews) === index && 'Most to see';
+  const highlights = useMemo(() => nameHighlights(index, previews), [index, previews]);
   const totals = countByCategory(previews[index]?.highlights ?? []);
   const found = CATEGORIES.filter((category) => totals[category] > 0);
   const spokenCounts = found.map((category) => {
@@ -78,7 +82,7 @@ export function RouteCard({ route, routes, previews, isChosen, disabled, onPress
     way,
     demands,
     ...closures,
-    nameHighlights(index, previews),
+    fitWording(highlights),
     ...spokenCounts,
     mostToSee,
   ];
@@ -88,7 +92,7 @@ export function RouteCard({ route, routes, previews, isChosen, disabled, onPress
       label={joinWithCommas(...spoken)}
       isChosen={isChosen}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onChoose(index)}
       style={styles.card}
     >
       <View style={styles.line}>
@@ -127,7 +131,7 @@ export function RouteCard({ route, routes, previews, isChosen, disabled, onPress
         <RouteNote key={closure}>{closure}</RouteNote>
       ))}
       {found.length > 0 && (
-        <Type variant="aside">{nameHighlights(index, previews, (isChosen ? 1.8 : 1) * lineLength)}</Type>
+        <Type variant="aside">{fitWording(highlights, (isChosen ? 1.8 : 1) * lineLength)}</Type>
       )}
       {isChosen && found.length > 0 && (
         <View style={[styles.line, styles.counts, isCramped && styles.tight]}>
@@ -145,7 +149,7 @@ export function RouteCard({ route, routes, previews, isChosen, disabled, onPress
       )}
     </Choice>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   card: {

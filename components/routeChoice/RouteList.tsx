@@ -12,6 +12,7 @@ import {
   useBarClearance,
 } from '@/components/ui';
 import { allVias } from '@/lib/planner/trip';
+import { MAX_ROUTES } from '@/lib/roads/types';
 
 import { RouteCard } from './RouteCard';
 import { RouteNotices } from './RouteNotices';
@@ -23,9 +24,9 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
   const clearance = useBarClearance();
   const { planner } = useApp();
   const state = useStore(planner.store);
-  const { chosenRoute, isRouting, served } = state;
+  const { chosenRoute, isRouting, earlyRoutes } = state;
   const isEarly = state.routes.length === 0;
-  const routes = isEarly ? served : state.routes;
+  const routes = isEarly ? earlyRoutes : state.routes;
   const { scroller, onScroll, onLayout, measure } = useChosenInView(state, clearance);
 
   return (
@@ -39,7 +40,6 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
       <View onLayout={measure('notices')} style={styles.cards}>
         <RouteNotices />
       </View>
-      {isRouting && routes.length === 0 && <Placeholder label="Finding routes" height={104} />}
       {routes.length > 0 && (
         <View
           role="radiogroup"
@@ -55,11 +55,14 @@ export function RouteList({ previews }: { previews: RoutePreviews }) {
                 previews={previews.all}
                 isChosen={index === chosenRoute}
                 disabled={isEarly}
-                onPress={() => planner.chooseRoute(index)}
+                onChoose={planner.chooseRoute}
               />
             </View>
           ))}
         </View>
+      )}
+      {isRouting && isEarly && routes.length < MAX_ROUTES && (
+        <Placeholder label="Finding routes" rows={MAX_ROUTES - routes.length} height={104} />
       )}
       {previews.failure && !state.failure && (
         <FailureNotice

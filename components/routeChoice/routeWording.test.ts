@@ -8,6 +8,7 @@ import {
   describePace,
   describeScenery,
   describeWay,
+  fitWording,
   nameHighlights,
   routeWithMostToSee,
   tellingStates,
@@ -105,11 +106,11 @@ test('states are named where they tell routes apart, and on a lone route', () =>
 
 test('a card names first what sets its route apart, in whole names', () => {
   const previews = [passing('Arches', 'Bixby', 'Castle', 'Delicate'), passing('Arches', 'Bixby')];
-  const named = (room?: number) => nameHighlights(0, previews, room).replaceAll('\u00a0', ' ');
+  const named = (room?: number) => fitWording(nameHighlights(0, previews), room).replaceAll('\u00a0', ' ');
   expect([named(), named(30), named(3)]).toEqual([
     'Castle, Arches, Delicate and 1 more',
     'Castle, Arches and 2 more',
     'Castle and 3 more',
   ]);
-  expect([nameHighlights(1, previews), nameHighlights(2, previews)]).toEqual(['Arches, Bixby', '']);
+  expect([1, 2].map((index) => fitWording(nameHighlights(index, previews)))).toEqual(['Arches, Bixby', '']);
 });

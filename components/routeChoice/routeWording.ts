@@ -79,21 +79,24 @@ export function tellingStates(index: number, previews: readonly RoutePreview[]):
 }
 
 /**
- * "Bixby Bridge, McWay Falls and 112 more", with as many whole names as fit in `room` characters, and at least one.
+ * "Bixby Bridge, McWay Falls and 112 more", and then the same with fewer names, down to one.
  * A place gives way to lesser ones the more routes pass it, so that the cards differ but still name great places.
  */
-export function nameHighlights(index: number, previews: readonly RoutePreview[], room = Infinity): string {
+export function nameHighlights(index: number, previews: readonly RoutePreview[]): string[] {
   const own = previews[index]?.highlights ?? [];
   const passed = previews.map(({ highlights }) => new Set(highlights.map(({ id }) => id)));
   const routesPassing = (id: string) => passed.filter((ids) => ids.has(id)).length;
   const ordered = sort(own.entries(), ([rank, { id }]) => (rank + 1) * routesPassing(id) ** 2);
   const names = [...new Set(ordered.map(([, { name }]) => name))].slice(0, NAMED_HIGHLIGHTS).map(isolate);
-  const wordings = range(names.length, 0, -1).map((count) => {
+  return range(names.length, 0, -1).map((count) => {
     const rest = own.length - count;
     return names.slice(0, count).join(', ') + (rest > 0 ? ` and ${rest}\u00a0more` : '');
   });
-  return wordings.find(({ length }) => length <= room) ?? wordings.at(-1) ?? '';
 }
+
+/** The first wording with no more characters than there is room for, or else the last. */
+export const fitWording = (wordings: readonly string[], room = Infinity) =>
+  wordings.find(({ length }) => length <= room) ?? wordings.at(-1) ?? '';
 
 export function describeCost(freeStartsLeft: number): string {
   if (freeStartsLeft === 0) return 'No free Quests left';

@@ -26,9 +26,12 @@ export function useAfterPaint<T>(value: T, first = value): T {
   return shown;
 }
 
+/** False for a component's first frame. */
+export const useHasPainted = () => useAfterPaint(true, false);
+
 /** Leaves its children out of a new screen's first frame, which then comes sooner. */
 export function AfterFirstPaint({ children, meanwhile }: { children: ReactNode; meanwhile?: ReactNode }) {
-  return useAfterPaint(true, false) ? children : meanwhile;
+  return useHasPainted() ? children : meanwhile;
 }
 
 /** Draws each change to its children a frame late. */

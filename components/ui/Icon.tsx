@@ -11,6 +11,14 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** An icon as text, to be set in `ICON_FACE`. */
+export const glyphOf = (name: IconName) => String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+export const ICON_FACE = {
+  fontFamily: Ionicons.getFontFamily(),
+  fontWeight: 'normal',
+  fontStyle: 'normal',
+} as const;
+
 /** Decoration only: the control around it carries the label. The root layout has loaded its font. */
 export function Icon({ name, size = 20, color = 'inkSoft' }: IconProps) {
   const inks = useInks();
@@ -21,11 +29,9 @@ export function Icon({ name, size = 20, color = 'inkSoft' }: IconProps) {
       selectable={false}
       style={[styles.glyph, inks[color], { fontSize: size }]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {glyphOf(name)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal' },
-});
+const styles = StyleSheet.create({ glyph: ICON_FACE });

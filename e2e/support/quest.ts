@@ -42,7 +42,9 @@ export async function planDrive(page: Page, from: string, to: string) {
   await button(page, 'Find routes').click();
 }
 
-export const routeCards = (page: Page) => page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio');
+/** Not those that are shown early, and cannot be chosen yet. */
+export const routeCards = (page: Page) =>
+  page.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio', { disabled: false });
 
 export const fastestMiles = async (page: Page) =>
   Number(/, (\d+) mi/.exec((await routeCards(page).first().getAttribute('aria-label')) ?? '')?.[1]);

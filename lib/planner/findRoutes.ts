@@ -25,8 +25,8 @@ interface FoundRoutes {
 interface FindOptions extends RoadOptions {
   /** Uses one source alone. */
   sources?: 'atlas' | 'servers';
-  /** Given the server's routes as they arrive, before the atlas adds to them. */
-  onServed?(routes: Route[]): void;
+  /** Given what is known before the search ends: the server's own routes, or the atlas's fastest. */
+  onEarly?(routes: Route[]): void;
 }
 
 /** These are the server's answers about the drive. Any other failure means that it gave none. */
@@ -50,12 +50,11 @@ async function withAtlas(finding: Promise<Route[]>, known: Route[] = []): Promis
 export async function findRoutes(
   routers: Routers,
   points: readonly LatLon[],
-  { sources, onServed, ...options }: FindOptions,
+  { sources, onEarly, ...options }: FindOptions,
 ): Promise<FoundRoutes> {
   if (points.length > MAX_VIAS + 2) throw new RangeError(`A route takes at most ${MAX_VIAS} vias`);
   const { roads, places, servers } = routers;
-  const atlasRoutes = async () =>
-    (await roads.routes(points, options)).map((route): Route => ({ ...route, source: 'atlas' }));
+  const atlasRoutes = () => roads.routes(points, { ...options, onFastest: (route) => onEarly?.([route]) });
   if (sources === 'atlas' || (!sources && !servers.current()?.osrmUrl)) return withAtlas(atlasRoutes());
 
   let served: Route[];
@@ -68,7 +67,7 @@ export async function findRoutes(
   }
   if (sources === 'servers') return { routes: served, failure: null };
   stopIfAborted(options.signal);
-  onServed?.(served);
+  onEarly?.(served);
   return withAtlas(completeServerRoutes(routers, points, served, options), served);
 }
 

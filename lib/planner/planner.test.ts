@@ -78,10 +78,10 @@ test('a server’s routes are shown while the atlas adds to them, but cannot be 
   planner.fill({ start: HERE, destination: EAST });
   void planner.findRoutes();
   await isAtlasAsked;
-  expect(planner.store.getState()).toMatchObject({ served: [{ geometry: route.geometry }], routes: [] });
+  expect(planner.store.getState()).toMatchObject({ earlyRoutes: [{ geometry: route.geometry }], routes: [] });
   expect(planner.plan()).toBeNull();
   planner.swap();
-  expect(planner.store.getState().served).toEqual([]);
+  expect(planner.store.getState().earlyRoutes).toEqual([]);
 });
 
 describe('looking ahead', () => {
@@ -105,6 +105,28 @@ describe('looking ahead', () => {
     await planner.findRoutes();
     expect(searches()).toEqual([['Denver', false]]);
     expect(Math.round(planner.plan()!.routes[0].distanceM / 1609.344)).toBe(354);
+  });
+
+  test.each(['before', 'after'])('the fastest is shown alone when it is found %s the tap', async (when) => {
+    const { planner, roads } = lookingAhead();
+    let finish = () => {};
+    const isFound = new Promise<void>((found) =>
+      roads.routes.mockImplementationOnce(async (points, options) => {
+        const routes = await bundledRoads.routes(points, options);
+        found();
+        return new Promise((resolve) => (finish = () => resolve(routes)));
+      }),
+    );
+    planner.setDestination(MOAB);
+    if (when === 'before') await isFound;
+    const finding = planner.findRoutes();
+    await isFound;
+    const { earlyRoutes } = planner.store.getState();
+    expect([earlyRoutes.length, planner.plan()]).toEqual([1, null]);
+    finish();
+    await finding;
+    expect(planner.plan()!.routes[0]).toEqual({ ...earlyRoutes[0], isScenic: expect.any(Boolean) });
+    expect(planner.store.getState()).toMatchObject({ earlyRoutes: [], routes: { length: 3 } });
   });
 
   test('a changed trip gets routes of its own', async () => {

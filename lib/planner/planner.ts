@@ -38,7 +38,7 @@ import {
 
 const NO_ROUTES = {
   routes: [],
-  served: [],
+  earlyRoutes: [],
   chosenRoute: 0,
   isRouting: false,
   answered: null,
@@ -83,7 +83,7 @@ export function createPlanner({ clock, ...services }: Dependencies) {
 
   function edit(change: Partial<PlannerState> | null) {
     running.abort();
-    store.setState({ ...change, served: [], isRouting: false, refused: null });
+    store.setState({ ...change, earlyRoutes: [], isRouting: false, refused: null });
   }
 
   /** With both of their ends replaced, the vias belong to another trip. */
@@ -113,7 +113,7 @@ export function createPlanner({ clock, ...services }: Dependencies) {
         ? describeRoute(routers, given.route, options)
         : findRoutes(routers, pointsOf(trip), {
             ...options,
-            onServed: (served) => store.setState({ served }),
+            onEarly: (earlyRoutes) => void (options.signal.aborted || store.setState({ earlyRoutes })),
           }));
       for (const found of routes) await prepareLine(found);
       if (options.signal.aborted) return;
@@ -121,7 +121,7 @@ export function createPlanner({ clock, ...services }: Dependencies) {
         const refused = { request, failure };
         store.setState({
           ...routed,
-          served: [],
+          earlyRoutes: [],
           answered: requestKey(routed, day),
           isRouting: false,
           refused,

@@ -20,8 +20,8 @@ export interface RouteRequest extends TripForm {
 
 export interface PlannerState extends RouteRequest, Scope, Pick<Plan, 'stops' | 'name'> {
   routes: Route[];
-  /** A server's routes, while the atlas is still adding to them. They are to be read, not chosen. */
-  served: Route[];
+  /** The routes known while the search goes on. They are to be read, not chosen. */
+  earlyRoutes: Route[];
   chosenRoute: number;
   prefersScenic: boolean;
   isRouting: boolean;

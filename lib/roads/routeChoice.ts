@@ -65,21 +65,36 @@ async function scenicRoute(
   return gainM >= Math.max(CLEARLY_BETTER.metres, CLEARLY_BETTER.share * plainM) ? way : null;
 }
 
-/** Up to three ways through the points, in order of time: the fastest, a scenic one if any is better, and others. */
-export async function chooseRoutes(network: Network, snaps: Snap[], isRoundTrip: boolean): Promise<Choice[]> {
-  const { graph } = network;
+/** A trip, with the few ways that each of its legs could take. */
+interface Trip {
+  snaps: Snap[];
+  isRoundTrip: boolean;
+  legs: Way[][];
+  fastest: Way;
+}
+
+/** Null when roads do not join the points. */
+export async function findFastest(
+  network: Network,
+  snaps: Snap[],
+  isRoundTrip: boolean,
+): Promise<Trip | null> {
   const legs: Way[][] = [];
   for (const [from, to] of pairs(snaps)) legs.push(await alternativeWays(network, from, to));
-  if (legs.some((ways) => ways.length === 0)) return [];
+  if (legs.some((ways) => ways.length === 0)) return null;
+  return { snaps, isRoundTrip, legs, fastest: joinLegs(network, legs, isRoundTrip) };
+}
 
+/** Up to two ways beside the fastest, in order of time: a scenic one if any is better, and others. */
+export async function chooseOthers(network: Network, { snaps, isRoundTrip, legs, fastest }: Trip) {
+  const { graph } = network;
   const secondsOf = (way: Way) => sumOver(way, graph.seconds);
-  const fastest = joinLegs(network, legs, isRoundTrip);
   // A way can be quicker than the fastest only by what that one avoids, such as gravel or Canada.
   const isSlower = (way: Way) => secondsOf(way) >= secondsOf(fastest);
   const others: Choice[] = [];
   const scenic = await scenicRoute(network, snaps, legs, fastest);
   if (scenic && isSlower(scenic)) others.push({ way: scenic, kind: 'scenic', isScenic: true });
-  const isScenic =
+  const isFastestScenic =
     others.length === 0 && sceneryM(graph, fastest) > SCENIC_SHARE * sumOver(fastest, graph.metres);
 
   while (others.length < MAX_ROUTES - 1) {
@@ -92,5 +107,5 @@ export async function chooseRoutes(network: Network, snaps: Snap[], isRoundTrip:
     if (!way) break;
     others.push({ way, kind: 'other', isScenic: false });
   }
-  return [{ way: fastest, kind: 'fastest', isScenic }, ...sort(others, ({ way }) => secondsOf(way))];
+  return { others: sort(others, ({ way }) => secondsOf(way)), isFastestScenic };
 }

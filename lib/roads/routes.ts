@@ -6,12 +6,12 @@ import { yieldIfDue } from '@/lib/time/slices';
 import { distanceM, toPosition, type LatLon } from '../geo/point';
 import { fastestWay } from './fastest';
 import type { Graph } from './graph';
-import { chooseRoutes } from './routeChoice';
+import { chooseOthers, findFastest, type Choice } from './routeChoice';
 import type { Snap } from './shape';
 import { snapTogether } from './snap';
 import { roadFactsOf, sceneryOf } from './summary';
 import { gapTravel, roundTravel, totalTravel } from './travel';
-import { MAX_VIAS, type RoadOptions, type RoadRoute, type SeasonalRoad } from './types';
+import { MAX_VIAS, type RoadOptions, type AtlasRoute, type RouteOptions, type SeasonalRoad } from './types';
 import { pathOf, travelOf, type Way } from './way';
 import { allYearWeights, monthWeights } from './weights';
 
@@ -32,8 +32,8 @@ async function closuresInTheWay(
 export async function findRoutes(
   graph: Graph,
   points: readonly LatLon[],
-  options: RoadOptions,
-): Promise<RoadRoute[]> {
+  options: RouteOptions,
+): Promise<AtlasRoute[]> {
   if (points.length < 2) throw new RangeError('A route needs a start and a destination');
   if (points.length > MAX_VIAS + 2) throw new RangeError(`A route takes at most ${MAX_VIAS} vias`);
   const { month, signal } = options;
@@ -47,17 +47,19 @@ export async function findRoutes(
     vias.map(({ edge }) => graph.season[edge]!),
   );
   const isRoundTrip = distanceM(points[0]!, points[points.length - 1]!) < SAME_PLACE_M;
-  const choices = await chooseRoutes({ graph, weights, signal }, snaps, isRoundTrip);
+  const network = { graph, weights, signal };
+  const trip = await findFastest(network, snaps, isRoundTrip);
+  if (!trip) return [];
   const inTheWay = await closuresInTheWay(graph, snaps, options);
   // The gap to a via is driven there and back.
   const gaps = [...snaps, ...vias].map(({ gapM }) => gapTravel(gapM));
 
-  const routes: RoadRoute[] = [];
-  for (const { way, kind, isScenic } of choices) {
+  const routeOf = async ({ way, kind, isScenic }: Choice): Promise<AtlasRoute> => {
     const path = pathOf(graph, way);
     await yieldIfDue(signal);
     const scenery = sceneryOf(graph, way, month);
-    routes.push({
+    return {
+      source: 'atlas',
       geometry: await encodePathInSlices(path.length > 1 ? path : snaps.map(toPosition), signal),
       ...roundTravel(totalTravel(travelOf(graph, way), ...gaps)),
       ...roadFactsOf(graph, way),
@@ -68,7 +70,13 @@ export async function findRoutes(
       kind,
       isScenic,
       avoidedClosures: inTheWay.filter(({ name }) => !scenery.closures.some((used) => used.name === name)),
-    });
-  }
+    };
+  };
+
+  const fastest = await routeOf({ way: trip.fastest, kind: 'fastest', isScenic: false });
+  options.onFastest?.(fastest);
+  const { others, isFastestScenic } = await chooseOthers(network, trip);
+  const routes = [{ ...fastest, isScenic: isFastestScenic }];
+  for (const choice of others) routes.push(await routeOf(choice));
   return routes;
 }

@@ -18,6 +18,11 @@ export interface RoadOptions {
   signal?: AbortSignal;
 }
 
+export interface RouteOptions extends RoadOptions {
+  /** Given the fastest route as soon as it is known, which is before the others and its `isScenic`. */
+  onFastest?(route: AtlasRoute): void;
+}
+
 /** A road that is usually closed from one month to another, both included. */
 export interface SeasonalRoad {
   name: string;
@@ -55,6 +60,10 @@ export interface RoadRoute extends RoadScenery {
   isScenic: boolean;
   /** Roads that the fastest route would use in another month. */
   avoidedClosures: SeasonalRoad[];
+}
+
+export interface AtlasRoute extends RoadRoute {
+  source: 'atlas';
 }
 
 export interface RoadDrive {
@@ -98,7 +107,7 @@ export interface Roads {
    * Up to three different routes through the start, any vias and the destination, the fastest first.
    * None when roads do not join the points. More than `MAX_VIAS` vias is a `RangeError`.
    */
-  routes(points: readonly LatLon[], options: RoadOptions): Promise<RoadRoute[]>;
+  routes(points: readonly LatLon[], options: RouteOptions): Promise<AtlasRoute[]>;
   /** What the atlas knows of any six-decimal polyline, such as a server's route. */
   describe(geometry: string, options: RoadOptions): Promise<RoadScenery>;
   /** Null for a place on an island, behind a closed road or far from any known road. */

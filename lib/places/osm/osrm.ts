@@ -58,12 +58,16 @@ async function checkGeometry({ geometry, distance }: { geometry: string; distanc
   const path = decodePath(geometry);
   let previous = toLatLon(path[0]!);
   let lengthM = 0;
-  await forEachInSlices(path, (position) => {
-    const point = toLatLon(position);
-    if (Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180) throw busy('The route leaves the globe');
-    lengthM += distanceM(previous, point);
-    previous = point;
-  });
+  await forEachInSlices(
+    path,
+    (position) => {
+      const point = toLatLon(position);
+      if (Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180) throw busy('The route leaves the globe');
+      lengthM += distanceM(previous, point);
+      previous = point;
+    },
+    'rows',
+  );
   if (Math.abs(lengthM - distance) > distance * LENGTH_SLACK.share + LENGTH_SLACK.metres)
     throw busy('The route is not as long as its line');
 }
