@@ -132,6 +132,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
         key={String(places.length > 0)}
         ref={list}
         data={rows}
+        firstRows={3}
         renderItem={renderPlace}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

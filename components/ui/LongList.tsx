@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 
+import { useAfterPaint } from './AfterPaint';
 import { HeldWhileCovered } from './held';
 
 // Rows arrive above those already listed, and the first must stay in view.
@@ -13,18 +14,25 @@ const FIRST_PASS = { initialDrawBatchSize: 8 };
 
 const idOf = ({ id }: { id: string }) => id;
 
+interface LongListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
+  /** As many as a phone shows. Once there are rows, the first frame draws only these. */
+  firstRows?: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
 /** FlashList changes its own state as it renders, so its data must not come from a transition. */
-export function LongList<Item extends { id: string }>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-) {
+export function LongList<Item extends { id: string }>({ data, firstRows, ...list }: LongListProps<Item>) {
+  const isWhole = useAfterPaint(data.length > 0, false) || firstRows === undefined;
   return (
     <HeldWhileCovered>
       <FlashList
+        data={isWhole ? data : data.slice(0, firstRows)}
         keyExtractor={idOf}
         overrideProps={FIRST_PASS}
         drawDistance={DRAWN_AHEAD}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
-        {...props}
+        {...list}
       />
     </HeldWhileCovered>
   );

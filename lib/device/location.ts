@@ -1,7 +1,13 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import type { DeviceLocation, FixResult, LocationPermission, Reading } from '@/lib/position/types';
+import type {
+  DeviceLocation,
+  FixOptions,
+  FixResult,
+  LocationPermission,
+  Reading,
+} from '@/lib/position/types';
 
 import { openSystemSettings } from './systemSettings';
 import { watchPosition } from './watchPosition';
@@ -60,8 +66,8 @@ export async function locationObstacle({ mustBePrecise = false } = {}): Promise<
   return isEnough(await Location.requestForegroundPermissionsAsync()) ? null : 'denied';
 }
 
-async function currentFix(): Promise<FixResult> {
-  const obstacle = await locationObstacle();
+async function currentFix({ isAllowed }: FixOptions = {}): Promise<FixResult> {
+  const obstacle = isAllowed ? null : await locationObstacle();
   if (obstacle) return { kind: obstacle };
   const position = (await freshPosition()) ?? (await Location.getLastKnownPositionAsync().catch(() => null));
   return position ? { kind: 'fix', ...toReading(position) } : { kind: 'timeout' };

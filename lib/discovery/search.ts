@@ -7,11 +7,12 @@ import type { Coverage } from './coverage';
 import { chosenStretch, isWithin, NO_FILTER } from './filter';
 import { takeGuideIndex } from './guideIndex';
 import { createKnowledge, type KnowledgeOptions } from './knowledge';
+import { nearestOfDense } from './nearest';
 import type { PlaceRepository } from './placeRepository';
 import { createCacheSource } from './sources/cacheSource';
 import { createGuideSource } from './sources/guideSource';
 import { createServerSource } from './sources/serverSource';
-import type { Source, SourceRequest } from './sources/types';
+import type { Answer, Source, SourceRequest } from './sources/types';
 import type { Filter, Findings, Query, Scope, SearchProgress, Stretch } from './types';
 
 export const NOT_RUNNING: SearchProgress = {
@@ -99,6 +100,15 @@ export function searchPlaces(options: SearchOptions) {
     if (news.includes(true)) show();
   }
 
+  async function listNearest(answers: readonly Answer[]) {
+    const nearest = nearestOfDense(answers, line.pointAt(0));
+    if (nearest.length === 0) return;
+    await knowledge.add(nearest);
+    show();
+    // The rows are drawn first.
+    await systemClock.sleep(0);
+  }
+
   function requestFor(signal: AbortSignal): SourceRequest {
     return {
       line,
@@ -109,6 +119,7 @@ export function searchPlaces(options: SearchOptions) {
       focus: () => focus,
       report: (change) => void (signal.aborted || show(change)),
       async give(answers) {
+        if (line.lengthM === 0 && covered.size === 0) await listNearest(answers);
         for (const { features, coverage } of answers) {
           stopIfAborted(signal);
           if (coverage && covered.has(coverage)) continue;

@@ -94,10 +94,10 @@ export function createExplore({ repository, guide, roads, position, clock }: Dep
     return centre !== null && !centre.label && !progress.failure && distanceM(centre, point) < HERE_M;
   }
 
-  /** May show the system's permission prompt. A refresh leaves the list alone unless the user has moved. */
+  /** May show the system's prompt. A refresh never does, and leaves the list alone unless the user has moved. */
   async function locate({ isRefresh = false } = {}) {
     store.setState({ locationStatus: 'locating' });
-    const fix = await position.currentFix();
+    const fix = await position.currentFix({ isAllowed: isRefresh });
     // Choosing a place or deleting all data, while the fix was on its way, ends the wait for it.
     if (store.getState().locationStatus !== 'locating') return;
     if (fix.kind !== 'fix') return store.setState({ locationStatus: fix.kind, locatedAt: null });

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { distanceM, METRES_PER_MILE } from '@/lib/geo/point';
 import { bundledGuide } from '@/lib/places/atlas/guide';
 import { creditsFor } from '@/lib/places/credits';
@@ -146,6 +148,21 @@ describe('with a place server', () => {
     control.fault = undefined;
     search.retry();
     expect(await read()).toEqual(['3 nearby', null]);
+  });
+
+  test('a dense answer lists its nearest places first, and then every place once', async () => {
+    // The farthest come first, 11 m apart.
+    const lakes = range(400, 0, -1).map((step) =>
+      feature(`Lake ${step}`, LAKE, HOME.lat + step / 1e4, HOME.lon),
+    );
+    const repository = repositoryOf(createFakePlaces(lakes).places);
+    const nearest = (count) => range(1, count + 1).map((step) => `Lake ${step}`);
+    for (const from of ['the server', 'the cache']) {
+      const lists = new Map();
+      const onChange = ({ places }) => lists.set(places.length, names(places));
+      await searchNearby(HOME, { repository, choices: USUAL, onChange }).settled();
+      expect([from, ...lists.values()]).toEqual([from, [], nearest(60), nearest(400)]);
+    }
   });
 
   test('a park or a trail that the user stands in is here, and never carries their position', async () => {

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/time/clock';
 
 import { MAX_FIX_AGE_MS } from './currentLocation';
-import type { DeviceLocation, Fix, FixResult, LocationPermission, Reading } from './types';
+import type { DeviceLocation, Fix, FixOptions, FixResult, LocationPermission, Reading } from './types';
 
 /** About 150 m at highway speed, which is less than a listed distance can show. */
 export const WATCH_INTERVAL_MS = 5000;
@@ -57,11 +57,11 @@ export function createPosition({ location, clock }: { location: DeviceLocation; 
       .add(startOrStopWatch)
       .catch((error: unknown) => console.warn('The position cannot be watched', error));
 
-  async function locate(): Promise<FixResult> {
+  async function locate(options?: FixOptions): Promise<FixResult> {
     try {
-      const result = await location.currentFix();
-      await checkPermission();
-      if (result.kind === 'fix') store.setState({ fix: toFix(result) });
+      const result = await location.currentFix(options);
+      if (result.kind === 'fix') store.setState({ permission: 'granted', fix: toFix(result) });
+      else await checkPermission();
       // The prompt may have just allowed what a screen was waiting for.
       updateWatch();
       return result;
@@ -75,7 +75,8 @@ export function createPosition({ location, clock }: { location: DeviceLocation; 
     /** Never prompts. */
     checkPermission,
     /** One fix. It may show the system's prompt, so call it on a tap. Never rejects. */
-    currentFix: () => (locating ??= locate().finally(() => (locating = undefined))),
+    currentFix: (options?: FixOptions) =>
+      (locating ??= locate(options).finally(() => (locating = undefined))),
     /** Follows the phone, if that is allowed, until the returned function is called. Never prompts. */
     watch(): () => void {
       const { fix } = store.getState();

@@ -25,11 +25,16 @@ export interface Fix extends LatLon, Pick<Reading, 'accuracyM' | 'heading'> {
   takenAt: number;
 }
 
+export interface FixOptions {
+  /** The permission has just been read, and is not asked for again. */
+  isAllowed?: boolean;
+}
+
 export interface DeviceLocation {
   /** Never prompts. */
   permission(): Promise<LocationPermission>;
   /** Prompts where the system allows it. Falls back to the last known position, with its age. */
-  currentFix(): Promise<FixResult>;
+  currentFix(options?: FixOptions): Promise<FixResult>;
   /** Needs the permission. Answers with the way to stop. */
   watch(onReading: (reading: Reading) => void): Promise<() => void>;
   openSettings(): Promise<void>;

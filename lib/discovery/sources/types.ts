@@ -5,7 +5,7 @@ import type { KnownPlace } from '../merge';
 import type { Scope, SearchProgress, Stretch } from '../types';
 
 /** Places, with the ground and kinds that they answer for when they come from a place server. */
-interface Answer {
+export interface Answer {
   features: readonly KnownPlace[];
   coverage?: Coverage;
 }

@@ -42,7 +42,9 @@ export async function readShapes(elements: Element[]): Promise<(element: Element
   });
 
   return (element) => {
-    const parts = [...new Set(element.tags[MEMBERS_TAG]?.split(';') ?? [idOf(element)])];
+    const members = element.tags[MEMBERS_TAG];
+    if (members === undefined) return { lines: lines.get(idOf(element)) ?? [], middle: middleOf(element) };
+    const parts = [...new Set(members.split(';'))];
     return {
       lines: parts.flatMap((id) => lines.get(id) ?? []),
       middle: middleOf(element) ?? parts.map((id) => nodes.get(id)).find(Boolean) ?? null,
