@@ -112,3 +112,25 @@ test('the atlas stands in for a failed route server, and failed highlights have 
   await expect(button(page, 'Retry')).toBeHidden();
   await standIn.close();
 });
+
+test('the tray is in its place in the first frame that draws it', async ({ page }) => {
+  await launch(page, '/');
+  await button(page, 'Find routes').waitFor();
+  const firstTop = page.evaluate(
+    () =>
+      new Promise<number>((resolve) => {
+        const findTitle = () =>
+          [...document.querySelectorAll('h1')].find(({ textContent }) => textContent === 'Choose a route');
+        new MutationObserver((_, observer) => {
+          if (!findTitle()) return;
+          observer.disconnect();
+          // It reports a new element's size just before that frame is painted.
+          new ResizeObserver(([{ target }]) => resolve(target.getBoundingClientRect().top)).observe(
+            findTitle()!,
+          );
+        }).observe(document, { subtree: true, childList: true });
+      }),
+  );
+  await planAtlasDrive(page);
+  expect(await firstTop).toBeLessThan(page.viewportSize()!.height / 2);
+});

@@ -7,6 +7,7 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
+  useReducer,
   useRef,
   useState,
   type ReactNode,
@@ -88,8 +89,13 @@ function Sheet({ header, children, midHeight, onHeightChange, ref }: MapTrayProp
   useEffect(() => {
     onHeightChange?.(height);
   }, [height, onHeightChange]);
-  // Left alone, the sheet would spring up from below the window.
-  useLayoutEffect(() => sheet.current?.snapToIndex(FIRST_INDEX, { duration: 0 }), []);
+  const [, redraw] = useReducer(() => true, false);
+  useLayoutEffect(() => {
+    // Left alone, the sheet would spring up from below the window.
+    sheet.current?.snapToIndex(FIRST_INDEX, { duration: 0 });
+    // Its styles follow once its effects have run, and drawing again runs them before the first frame.
+    redraw();
+  }, []);
   useImperativeHandle(ref, () => ({
     moveTo: (snapPoint) => sheet.current?.snapToIndex(SNAP_POINTS.indexOf(snapPoint)),
   }));
