@@ -56,6 +56,7 @@ function TitleRow() {
         </Type>
       </View>
       <RangePicker
+        isLate
         asMenu={isCramped}
         value={rangeMiles}
         onChange={(range) => void explore.choose({ rangeMiles: range })}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Dialog, HistoryRow, LongList, themedStyles, Screen, useAfterPaint } from '@/components/ui';
+import { Dialog, HistoryRow, LongList, themedStyles, Screen, useHasPainted } from '@/components/ui';
 import type { LockedFeature } from '@/components/unlock/lockedFeatures';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
@@ -28,7 +28,7 @@ export function HistoryScreen<Item extends { id: string }>(props: HistoryScreenP
   const { title, feature, items, describe, empty, words, onOpen, onDelete } = props;
   const styles = useStyles();
   const isUnlocked = useIsUnlocked();
-  const hasPainted = useAfterPaint(true, false);
+  const hasPainted = useHasPainted();
   const [deleting, setDeleting] = useState<{ item: Item; hasFailed?: true } | null>(null);
 
   async function erase(item: Item) {

@@ -1,50 +1,23 @@
-import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useApp } from '@/components/AppContext';
-import { usePosition } from '@/components/position/usePosition';
-import { fixedPoints, planCourse, type CourseRequest } from '@/lib/directions/course';
+import { AfterFirstPaint } from '@/components/ui';
+import { planCourse, type CourseRequest } from '@/lib/directions/course';
 import { describeDrive } from '@/lib/directions/describeDrive';
-import { courseFor, prepareDrive, type DriveRequest } from '@/lib/directions/questDrive';
+import { prepareDrive, type DriveRequest } from '@/lib/directions/questDrive';
 import { remainingRun, type Run } from '@/lib/directions/run';
 import type { Quest } from '@/lib/quest/types';
-import type { Roads } from '@/lib/roads/types';
 
+import { courseQuery, CoursesAhead } from './CoursesAhead';
 import { HandOffNotice } from './HandOffNotice';
 import { useMapsApp } from './useMapsApp';
-
-function courseQuery(roads: Roads, request: CourseRequest) {
-  const { quest, from, isFastest } = request;
-  return queryOptions({
-    queryKey: ['course', quest.id, quest.routeIndex, quest.startDate, from, isFastest, fixedPoints(request)],
-    queryFn: ({ signal }) => planCourse(roads, request, signal),
-  });
-}
 
 /** Directions to stops of the open Quest, on its chosen road. The screen renders `notice`. */
 export function useQuestDirections(quest: Quest | undefined) {
   const app = useApp();
   const queries = useQueryClient();
-  const line = useStore(app.quests.store, ({ open }) =>
-    open && open.id === quest?.id ? open.line : undefined,
-  );
   const isAhead = quest !== undefined && quest.status !== 'completed';
-  const { fix } = usePosition({ enabled: isAhead });
-
-  // The likeliest taps are worked out beforehand: a browser opens a link only just after one.
-  const likely = useMemo(() => {
-    if (!line || !isAhead) return [];
-    const remaining = remainingRun(quest);
-    const runs = remaining.length > 1 ? [remaining.slice(0, 1), remaining] : [remaining];
-    return runs.map((run) => {
-      const { course } = courseFor(quest, line, { run }, fix, app.directions.waypointLimit);
-      return { ...courseQuery(app.roads, course), notifyOnChangeProps: [] };
-    });
-  }, [app, quest, line, fix, isAhead]);
-  // Under another screen they would only slow its work down.
-  useQueries({ queries: useIsFocused() ? likely : [] });
 
   // A shared query is cancelled when the phone moves on, and the tap must outlast that.
   const plan = (course: CourseRequest) =>
@@ -77,6 +50,7 @@ export function useQuestDirections(quest: Quest | undefined) {
           />
         )}
         {dialog}
+        <AfterFirstPaint>{isAhead && <CoursesAhead quest={quest} />}</AfterFirstPaint>
       </>
     ),
   };

@@ -9,6 +9,7 @@ import {
   SIDE_PANEL,
   themedStyles,
   Type,
+  useHasPainted,
   useHasSidePanel,
   useSingleTap,
 } from '@/components/ui';
@@ -39,18 +40,21 @@ export function PickRail({ groups, isPending = false, renderCard }: PickRailProp
   const { height, fontScale } = useWindowDimensions();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const toggle = useSingleTap(() => setIsUnfolded(!isUnfolded));
+  // The cards cost as much as the rows beneath them, which a new list draws first.
+  const hasPainted = useHasPainted();
   const folds = height / fontScale < LEAST_HEIGHT;
   const first = groups.find(({ picks }) => picks.length > 0);
   if (!first) return null;
 
-  const cards = isPending ? (
-    <View style={[styles.column, styles.margins]}>
-      <Title>{first.title}</Title>
-      <Placeholder label="Choosing places" rows={1} height={CARD_HEIGHT * fontScale} />
-    </View>
-  ) : (
-    <Cards groups={groups} renderCard={renderCard} />
-  );
+  const cards =
+    isPending || !hasPainted ? (
+      <View style={[styles.column, styles.margins]}>
+        <Title>{first.title}</Title>
+        <Placeholder label="Choosing places" rows={1} height={CARD_HEIGHT * fontScale} />
+      </View>
+    ) : (
+      <Cards groups={groups} renderCard={renderCard} />
+    );
   if (!folds) return cards;
   return (
     <View style={styles.column}>

@@ -2,7 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
-import { HeldWhileCovered, Notice, Placeholder, Screen, useAfterPaint } from '@/components/ui';
+import { HeldWhileCovered, LoadingPage, Notice, Screen } from '@/components/ui';
 import { LockedNotice } from '@/components/unlock/LockedNotice';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { selectQuest } from '@/lib/quest/quests';
@@ -21,14 +21,13 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
   const quest = useStore(quests.store, selectQuest(id));
   const open = useStore(quests.store, (state) => (state.open?.id === id ? state.open : null));
   // Drawn straight from the store, the screen would run all its effects before its first frame.
-  const wasOpen = useAfterPaint(open !== null);
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const [reading, setReading] = useState<'pending' | 'done' | 'unreadable'>(open ? 'done' : 'pending');
   const [readFailure, setReadFailure] = useState<unknown>();
   const isUnlocked = useIsUnlocked();
   const status = quest?.status;
   useFocusEffect(
     useCallback(() => {
-      void quests.open(id).then((isOpen) => setIsUnreadable(!isOpen), setReadFailure);
+      void quests.open(id).then((isOpen) => setReading(isOpen ? 'done' : 'unreadable'), setReadFailure);
     }, [quests, id]),
   );
   // The screen's error boundary offers Retry.
@@ -41,11 +40,14 @@ export function QuestGate({ children }: { children: (props: QuestProps) => React
       </Screen>
     );
   }
-  if (quest && open && wasOpen) return <HeldWhileCovered>{children({ quest, open })}</HeldWhileCovered>;
+  if (quest && open && reading !== 'pending')
+    return <HeldWhileCovered>{children({ quest, open })}</HeldWhileCovered>;
+  if (quest && reading !== 'unreadable') return <LoadingPage label="Opening the Quest" />;
   return (
     <Screen back>
-      {quest && (isUnreadable ? <LostRoute questId={id} /> : <Placeholder label="Opening the Quest" />)}
-      {!quest && (
+      {quest ? (
+        <LostRoute questId={id} />
+      ) : (
         <Notice
           title="This Quest is not available"
           message="It was deleted or replaced by a newer one."

@@ -10,6 +10,7 @@ import { createDriveTrack } from '@/lib/itinerary/track';
 import type { DrivePlan } from '@/lib/itinerary/types';
 import { drivePlanOf, itineraryKey } from '@/lib/quest/drivePlan';
 import type { Stop } from '@/lib/quest/types';
+import { systemClock } from '@/lib/time/clock';
 
 import type { QuestProps } from './QuestGate';
 
@@ -26,7 +27,11 @@ export function useDriveQuery<T>(
   const { roads } = useApp();
   return useQuery({
     queryKey: [...key, itineraryKey(quest)],
-    queryFn: ({ signal }) => work({ ...drivePlanOf(roads, quest, open.routes[quest.routeIndex]!), signal }),
+    async queryFn({ signal }) {
+      // The tap that asked for it is answered first.
+      await systemClock.sleep(0);
+      return work({ ...drivePlanOf(roads, quest, open.routes[quest.routeIndex]!), signal });
+    },
     enabled,
     placeholderData: keepPreviousData,
     gcTime: KEPT_MS,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { joinWithCommas } from '@/lib/format/text';
+import { AfterFirstPaint } from './AfterPaint';
 import { Choice, RadioMark } from './Choice';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
@@ -9,6 +10,9 @@ import { Pill } from './Pill';
 import { themedStyles } from './theme';
 import { Type } from './Type';
 import { useStableCallback } from './useStableCallback';
+
+/** The rest follow a frame later, while the menu is still fading in. */
+const FIRST_OPTIONS = 6;
 
 interface MenuOption<T> {
   value: T;
@@ -34,6 +38,9 @@ export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, o
     setIsOpen(false);
     if (!wasChosen) onChange(next);
   });
+  const renderOption = (option: MenuOption<T>) => (
+    <Option key={option.label} {...option} isChosen={option.value === value} onChoose={choose} />
+  );
   return (
     <>
       <Pill
@@ -46,9 +53,8 @@ export function MenuPill<T>({ title, label, icon, isNarrowing, options, value, o
       />
       <Dialog visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={title}>
-          {options.map((option) => (
-            <Option key={option.label} {...option} isChosen={option.value === value} onChoose={choose} />
-          ))}
+          {options.slice(0, FIRST_OPTIONS).map(renderOption)}
+          <AfterFirstPaint>{options.slice(FIRST_OPTIONS).map(renderOption)}</AfterFirstPaint>
         </View>
       </Dialog>
     </>

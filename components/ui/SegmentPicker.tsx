@@ -1,6 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { joinWithCommas } from '@/lib/format/text';
+import { AfterFirstPaint } from './AfterPaint';
 import { Choice } from './Choice';
 import { themedStyles } from './theme';
 import { Type } from './Type';
@@ -19,16 +20,23 @@ interface SegmentPickerProps<T> {
   options: readonly SegmentOption<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** Leaves the track empty for its first frame, so that the rows beneath it come sooner. */
+  isLate?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentPicker<T>({ label, options, value, onChange, style }: SegmentPickerProps<T>) {
+export function SegmentPicker<T>({ label, options, value, onChange, isLate, style }: SegmentPickerProps<T>) {
   const styles = useStyles();
+  const segments = options.map((option) => (
+    <Segment key={option.label} {...option} isChosen={option.value === value} onChoose={onChange} />
+  ));
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => (
-        <Segment key={option.label} {...option} isChosen={option.value === value} onChoose={onChange} />
-      ))}
+      {isLate ? (
+        <AfterFirstPaint meanwhile={<View style={styles.room} />}>{segments}</AfterFirstPaint>
+      ) : (
+        segments
+      )}
     </View>
   );
 }
@@ -60,12 +68,13 @@ function Segment<T>({ value, label, detail, spokenDetail, isChosen, onChoose }: 
   );
 }
 
-const useStyles = themedStyles(({ space, radius, surface }) => ({
+const useStyles = themedStyles(({ space, radius, size, surface }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.button,
     ...surface.card,
   },
+  room: { height: size.target },
   segment: {
     flex: 1,
     justifyContent: 'center',

@@ -6,7 +6,7 @@ import Sortable from 'react-native-sortables';
 
 import { useApp } from '@/components/AppContext';
 import type { QuestDirections } from '@/components/place/useQuestDirections';
-import { useStableCallback, useTokens, useUnits } from '@/components/ui';
+import { useHasPainted, useStableCallback, useTokens, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { legsLeadingTo, type Day } from '@/lib/itinerary/days';
 import type { Quest, Stop } from '@/lib/quest/types';
@@ -40,7 +40,9 @@ export function DayStops({ quest, stops, day, nav, scrollRef, ahead, nextId, onO
   const units = useUnits();
   const isReadOnly = quest.status === 'completed';
   const { quests } = useApp();
-  const shown = stops.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  // Dragging and swiping cost more to build than the rows, so they are added a frame late.
+  const hasGestures = useHasPainted();
+  const shown = stops.slice(0, useDeferredValue(hasGestures ? Infinity : FIRST_ROWS));
   const first = quest.stops.indexOf(stops[0]!);
   const leads = legsLeadingTo(day?.legs ?? []);
   const move = (stop: Stop, index: number) => void quests.moveStop(quest.id, stop.id, first + index);
@@ -56,7 +58,7 @@ export function DayStops({ quest, stops, day, nav, scrollRef, ahead, nextId, onO
     const legs = leads.get(stop.id) ?? [];
     const approach = { times: legs.at(-1)?.times, since: day?.start, aheadM: ahead?.get(stop.id) };
     return (
-      <View>
+      <View key={stop.id}>
         <LegLines legs={legs} since={day?.start} />
         <StopRow
           {...describeStop(stop, isReadOnly ? null : approach, units)}
@@ -64,6 +66,7 @@ export function DayStops({ quest, stops, day, nav, scrollRef, ahead, nextId, onO
           number={first + index + 1}
           isNext={stop.id === nextId}
           isReadOnly={isReadOnly}
+          hasGestures={hasGestures}
           isNavigating={nav.isBusy([stop.id])}
           onAction={onAction}
         />
@@ -73,7 +76,8 @@ export function DayStops({ quest, stops, day, nav, scrollRef, ahead, nextId, onO
 
   return (
     <>
-      {shown.length > 0 && (
+      {!hasGestures && shown.map((item, index) => renderStop({ item, index }))}
+      {hasGestures && shown.length > 0 && (
         <Sortable.Grid
           data={shown}
           columns={1}

@@ -9,7 +9,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { MapPage } from '@/components/place/MapPage';
 import { openPlaceDetail } from '@/components/place/openPlaceDetail';
 import { useQuestDirections } from '@/components/place/useQuestDirections';
-import { ActionButton, themedStyles, useAfterPaint, useHasSidePanel } from '@/components/ui';
+import { ActionButton, AfterFirstPaint, themedStyles, useAfterPaint, useHasSidePanel } from '@/components/ui';
 import { useIsUnlocked } from '@/components/unlock/useIsUnlocked';
 import { useUpgradeThen } from '@/components/unlock/useUpgradeThen';
 import { onceUnderWay } from '@/lib/itinerary/progress';
@@ -183,7 +183,7 @@ function QuestDetail({ show, ...props }: QuestDetailProps) {
         )}
         {answer.isError && <RoadsNotice answer={answer} />}
         {passed[0] && <PassedStop questId={id} stop={passed[0]} othersCount={passed.length - 1} />}
-        {!isCompleted && <DoublingBack {...props} />}
+        <AfterFirstPaint>{!isCompleted && <DoublingBack {...props} />}</AfterFirstPaint>
         {underWay && <NextHour quest={quest} progress={underWay} />}
         {list}
         {!isCompleted && (

@@ -22,19 +22,25 @@ interface StopRowProps extends ReturnType<typeof describeStop> {
   number: number;
   isNext: boolean;
   isReadOnly: boolean;
+  hasGestures: boolean;
   isNavigating: boolean;
   onAction: (stop: Stop, action: StopAction) => void;
 }
 
 /** It takes words rather than legs, so that it is drawn again only when it reads differently. */
 export const StopRow = memo(function StopRow(props: StopRowProps) {
-  const { stop, number, detail, darkness, isNext, isReadOnly, isNavigating, onAction } = props;
+  const { stop, number, detail, darkness, isNext, isReadOnly, hasGestures, isNavigating, onAction } = props;
   const styles = useStyles();
   const open = useSingleTap(() => onAction(stop, 'open'));
   const { place, outcome, note } = stop;
   const act = ({ nativeEvent }: AccessibilityActionEvent) =>
     onAction(stop, nativeEvent.actionName as StopAction);
 
+  const grip = (
+    <View testID={`Drag ${place.name}`} style={styles.grip}>
+      <Icon name="reorder-two-outline" size={22} />
+    </View>
+  );
   const card = (
     <View style={[styles.card, isNext && styles.next]}>
       <Pressable
@@ -100,16 +106,12 @@ export const StopRow = memo(function StopRow(props: StopRowProps) {
             busy={isNavigating}
             onPress={() => onAction(stop, 'navigate')}
           />
-          <Sortable.Handle>
-            <View testID={`Drag ${place.name}`} style={styles.grip}>
-              <Icon name="reorder-two-outline" size={22} />
-            </View>
-          </Sortable.Handle>
+          {hasGestures ? <Sortable.Handle>{grip}</Sortable.Handle> : grip}
         </>
       )}
     </View>
   );
-  if (isReadOnly) return card;
+  if (isReadOnly || !hasGestures) return card;
   return (
     <SwipeRow actionLabel="Remove" itemName={place.name} onAction={() => onAction(stop, 'remove')}>
       {card}

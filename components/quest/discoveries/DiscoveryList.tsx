@@ -55,6 +55,7 @@ export function DiscoveryList({ quest, listing, here, selected }: DiscoveryListP
         <LongList
           ref={list}
           data={rows}
+          firstRows={4}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom: clearance }}

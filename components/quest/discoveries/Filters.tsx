@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { CategoryPills, Dialog, MenuPill, Pill, PillRail } from '@/components/ui';
+import { CategoryPills, Dialog, MenuPill, Pill, PillRail, useHeld } from '@/components/ui';
 import { isFiltering, NO_FILTER, toggleCategory, type Sort } from '@/lib/discovery/filter';
 import { countOf } from '@/lib/format/text';
 import { CATEGORY_LABELS } from '@/lib/places/categories';
@@ -26,7 +26,9 @@ interface FiltersProps {
 
 export function Filters({ quest, listing, hereM, onFindByName }: FiltersProps) {
   const [isChoosingCategories, setIsChoosingCategories] = useState(false);
-  const { filter, setFilter, counts, sort, rows } = listing;
+  const { filter, setFilter, sort, rows } = listing;
+  // Otherwise a change of route would take the pills away, only to bring them back.
+  const counts = useHeld(listing.counts, listing.isBlank);
   const parent = rows.find(({ id }) => id === filter.under);
   const hasAllCategories = quest.categories.length === CATEGORIES.length;
 

@@ -53,6 +53,7 @@ export function Heading({ quest, listing }: { quest: Quest; listing: ListingCont
       ) : (
         <SegmentPicker
           {...picker}
+          isLate
           label={TITLE}
           style={styles.fill}
           options={parts.map(({ value, name, count, facts }) => ({

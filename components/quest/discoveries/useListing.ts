@@ -3,9 +3,13 @@ import { useStore } from 'zustand';
 import { useApp } from '@/components/AppContext';
 import { afterPaint } from '@/components/ui';
 import { NO_FILTER, type Sort } from '@/lib/discovery/filter';
+import { NO_FINDINGS } from '@/lib/discovery/knowledge';
 import type { Filter, Findings, Scope } from '@/lib/discovery/types';
 import type { Quest } from '@/lib/quest/types';
 import { listingOf } from './listing';
+
+/** A name narrows the list once the typing pauses, so that no key waits for rows to be drawn. */
+const TYPING_PAUSE_MS = 250;
 
 /** What Discoveries shows. After `hold` the rows stay put until the user asks for something else. */
 export function useListing({ id, rangeMiles, categories }: Quest) {
@@ -28,11 +32,14 @@ export function useListing({ id, rangeMiles, categories }: Quest) {
   }, []);
   useEffect(() => {
     if (!tapped) return;
-    return afterPaint(() => {
+    const apply = () => {
       setTapped(null);
       refresh();
       questSearch.setFilter(tapped);
-    });
+    };
+    if (!tapped.name) return afterPaint(apply);
+    const timer = setTimeout(apply, TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
   }, [tapped, questSearch, refresh]);
   const setFilter = useCallback(
     (change: Partial<Filter>) => setTapped((earlier) => ({ ...earlier, ...change })),
@@ -42,6 +49,8 @@ export function useListing({ id, rangeMiles, categories }: Quest) {
 
   return {
     ...listing,
+    /** True until a new search has listed what the phone holds. */
+    isBlank: findings === NO_FINDINGS,
     progress,
     filter,
     sort,
