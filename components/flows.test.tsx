@@ -94,11 +94,12 @@ async function walkTo(northM: number, altitude: number) {
   };
   await act(() => jest.advanceTimersByTimeAsync(20_000));
   const timestamp = Date.now();
-  void runTask({
+  const delivery = {
     data: { locations: [{ coords, timestamp }] },
     error: null,
     executionInfo: { eventId: '1', taskName: HIKE_TASK },
-  });
+  };
+  await act(async () => void runTask(delivery));
   await waitFor(
     () => expect(app.hikes.recorder.store.getState().recording?.latest?.t).toBe(timestamp),
     PATIENCE,
