@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useApp } from '@/components/AppContext';
 import { usePlaceDirections } from '@/components/place/usePlaceDirections';
-import { PickRail } from '@/components/placeList/PickRail';
+import { PickRail, PICKS_TITLE } from '@/components/placeList/PickRail';
 import { StopUndo } from '@/components/quest/StopUndo';
 import {
   DataCredit,
@@ -118,7 +118,7 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
       {listed.sort === 'closest' && (
         <PickRail
           isPending={arePicksPending}
-          groups={[{ title: 'Worth the stop', picks }]}
+          groups={[{ title: PICKS_TITLE, picks }]}
           renderCard={({ place, reason }) => <NearbyRow {...rowOf(place)} reason={reason} />}
         />
       )}

@@ -15,6 +15,8 @@ import {
 } from '@/components/ui';
 import type { PickedPlace } from '@/lib/discovery/types';
 
+export const PICKS_TITLE = 'Worth the stop';
+
 /** The tray's margin, the gap, and enough of the next card to show that there is one. */
 const BESIDE_A_CARD = 64;
 const WIDEST_CARD = 336;
@@ -43,7 +45,7 @@ export function PickRail({ groups, isPending = false, renderCard }: PickRailProp
   // The cards cost as much as the rows beneath them, which a new list draws first.
   const hasPainted = useHasPainted();
   const folds = height / fontScale < LEAST_HEIGHT;
-  const first = groups.find(({ picks }) => picks.length > 0);
+  const first = isPending ? { title: PICKS_TITLE, picks: [] } : groups.find(({ picks }) => picks.length > 0);
   if (!first) return null;
 
   const cards =
@@ -68,7 +70,6 @@ export function PickRail({ groups, isPending = false, renderCard }: PickRailProp
           {isUnfolded ? 'Hide the picks' : first.title}
         </Type>
         {!isUnfolded &&
-          !isPending &&
           first.picks
             .slice(0, FOLDED_TILES)
             .map(({ place }) => <CategoryTile key={place.id} category={place.category} size={22} />)}

@@ -10,7 +10,7 @@ import { createDriveTrack } from '@/lib/itinerary/track';
 import type { DrivePlan } from '@/lib/itinerary/types';
 import { drivePlanOf, itineraryKey } from '@/lib/quest/drivePlan';
 import type { Stop } from '@/lib/quest/types';
-import { systemClock } from '@/lib/time/clock';
+import { yieldToScreen } from '@/lib/time/slices';
 
 import type { QuestProps } from './QuestGate';
 
@@ -29,7 +29,7 @@ export function useDriveQuery<T>(
     queryKey: [...key, itineraryKey(quest)],
     async queryFn({ signal }) {
       // The tap that asked for it is answered first.
-      await systemClock.sleep(0);
+      await yieldToScreen();
       return work({ ...drivePlanOf(roads, quest, open.routes[quest.routeIndex]!), signal });
     },
     enabled,

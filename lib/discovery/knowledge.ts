@@ -5,7 +5,7 @@ import { createCandidateIndex } from './candidateIndex';
 import { createDetours } from './detours';
 import { countByCategory, NO_FILTER } from './filter';
 import type { KnownPlace } from './merge';
-import { choosePicks } from './picks';
+import { choosePicks, mayBePicked } from './picks';
 import { selectPlaces } from './select';
 import { findSideTrips } from './sideTrips';
 import type { Discovery, Findings, PickedPlace, Query, Scope } from './types';
@@ -57,11 +57,12 @@ export function createKnowledge(
 
   /** While new places wait for their detours, the picks stay as they were. */
   function picksAmong(places: Discovery[], query: Query) {
-    const isGuess = Boolean(detours) && !haveRoadsFailed && places.some(({ detour }) => detour === undefined);
-    if (!isGuess) settled = { query, picks: choosePicks(places) };
+    const isWaiting =
+      Boolean(detours) && !haveRoadsFailed && places.some(({ detour }) => detour === undefined);
+    if (!isWaiting) settled = { query, picks: choosePicks(places) };
     return settled?.query === query
       ? { picks: settled.picks, arePicksPending: false }
-      : { picks: choosePicks(places), arePicksPending: true };
+      : { picks: [], arePicksPending: places.some(mayBePicked) };
   }
 
   function derive(query: Query): Findings {

@@ -68,14 +68,12 @@ function reasonFor({ guide, kind, category }: Discovery, among: readonly Discove
     : `A leading ${kind.toLowerCase()} of those mapped here`;
 }
 
+export const mayBePicked = (place: Discovery) =>
+  rankOf(worthFromScore(place)) !== 'ordinary' && !isUnnamed(place) && !place.isBehindClosure;
+
 /** A few places that are good, easy to reach, unlike each other and spread out. The most appealing comes first. */
 export function choosePicks(places: readonly Discovery[]): PickedPlace[] {
-  const contenders = sortPlaces(
-    places.filter(
-      (place) => rankOf(worthFromScore(place)) !== 'ordinary' && !isUnnamed(place) && !place.isBehindClosure,
-    ),
-    'best',
-  ).slice(0, MOST_CONTENDERS);
+  const contenders = sortPlaces(places.filter(mayBePicked), 'best').slice(0, MOST_CONTENDERS);
   const [fromM = 0, toM = 0] = extent(places, ({ alongRouteM }) => alongRouteM);
   const extra = Math.round(Math.max(0, toM - fromM - DAY_M) / METRES_PER_EXTRA_PICK);
   const count = Math.min(MOST_PICKS, USUAL_PICKS + extra);

@@ -1,6 +1,6 @@
 import type { Guide } from '@/lib/places/atlas/guide';
 import { isAbort, stopIfAborted } from '@/lib/time/abort';
-import { systemClock } from '@/lib/time/clock';
+import { yieldToScreen } from '@/lib/time/slices';
 
 import { checkBorders, type StateAnswerStore } from './borders';
 import type { Coverage } from './coverage';
@@ -93,7 +93,7 @@ export function searchPlaces(options: SearchOptions) {
     const listed = () => [...current().findings.discoveries, ...current().findings.sideTrips];
     if (!options.drive || listed().every(({ detour }) => detour !== undefined)) return;
     // The rows are drawn first.
-    await systemClock.sleep(0);
+    await yieldToScreen();
     stopIfAborted(life.signal);
     // Both bear on the picks, which are shown once.
     const news = [await knowledge.learnDetours(listed()), await knowledge.learnClosures(listed())];
@@ -106,7 +106,7 @@ export function searchPlaces(options: SearchOptions) {
     await knowledge.add(nearest);
     show();
     // The rows are drawn first.
-    await systemClock.sleep(0);
+    await yieldToScreen();
   }
 
   function requestFor(signal: AbortSignal): SourceRequest {
@@ -141,7 +141,7 @@ export function searchPlaces(options: SearchOptions) {
   /** Only `stop` cuts these short: a cancelled search still lists what the phone has. */
   async function readLocal() {
     // The tap that started the search is answered first.
-    await systemClock.sleep(0);
+    await yieldToScreen();
     for (const source of local) await source.gather(requestFor(life.signal));
     isShowing = true;
   }

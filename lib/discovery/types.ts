@@ -82,7 +82,7 @@ export interface Findings {
   found: number;
   counts: Counts;
   picks: PickedPlace[];
-  /** The picks are a guess that the detours will change, so a screen only keeps room for them. */
+  /** There will be picks once the detours are known, so a screen keeps room for them. */
   arePicksPending: boolean;
   /** Places worth a trip that lie just beyond the range. */
   sideTrips: Discovery[];

@@ -74,12 +74,13 @@ export function searchNearby(centre: LatLon, options: NearbyOptions) {
   }
 
   function list({ discoveries, picks, arePicksPending, counts }: Findings) {
-    const holdsLittle = discoveries.length < FEW.places || picks.length < FEW.picks;
+    const holdsLittle = discoveries.length < FEW.places || (!arePicksPending && picks.length < FEW.picks);
+    const hasPicks = discoveries.length >= LEAST_PLACES_FOR_PICKS;
     report({
       listed: choices,
       places: sortPlaces(discoveries, choices.sort),
-      picks: discoveries.length < LEAST_PLACES_FOR_PICKS ? [] : picks,
-      arePicksPending,
+      picks: hasPicks ? picks : [],
+      arePicksPending: hasPicks && arePicksPending,
       beyond: holdsLittle && findBeyond ? withDrives(findBeyond(choices, discoveries)) : [],
       counts: counts.categories,
     });

@@ -32,4 +32,4 @@ export function formatDate(when: number | string | Date): string {
 export const formatDay = (time: number) => dayjs(time).format('YYYY-MM-DD');
 
 /** 1 to 12, of a day as `formatDay` writes it. */
-export const monthOf = (day: string) => dayjs(day).month() + 1;
+export const monthOf = (day: string) => Number(day.slice(5, 7));

@@ -5,6 +5,7 @@ import { placeByRoad } from '@/lib/itinerary/order';
 import { roundTravel } from '@/lib/roads/travel';
 import type { Roads } from '@/lib/roads/types';
 import { isAbort } from '@/lib/time/abort';
+import { yieldToScreen } from '@/lib/time/slices';
 
 import { drivePlanOf } from './drivePlan';
 import { selectQuest, type Quests } from './quests';
@@ -46,7 +47,7 @@ export function createQuestTotals({ quests, roads }: { quests: Quests; roads: Ro
     running.get(quest.id)?.cancel.abort();
     const cancel = new AbortController();
     // Not at once: listeners may not change the store, and a route switch is two changes.
-    const done = Promise.resolve()
+    const done = yieldToScreen()
       .then(() => refresh(quest, cancel.signal))
       .catch((error: unknown) => {
         if (!isAbort(error)) console.warn('The totals of a Quest cannot be worked out', error);

@@ -23,6 +23,9 @@ const nextTurn = (priority: Priority) =>
     }),
   );
 
+/** Resolves once the tap has been answered and React has drawn what it has pending, which a timer would go before. */
+export const yieldToScreen = () => nextTurn('rest');
+
 /** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
 export async function forEachInSlices<T>(
   items: Iterable<T>,

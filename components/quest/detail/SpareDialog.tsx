@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/components/AppContext';
-import { CategoryTile, Dialog, Stepper, themedStyles, Type, useUnits } from '@/components/ui';
+import { afterPaint, CategoryTile, Dialog, Stepper, themedStyles, Type, useUnits } from '@/components/ui';
 import { haptics } from '@/lib/device/haptics';
 import { NO_FILTER } from '@/lib/discovery/filter';
 import { formatMarker } from '@/lib/format/route';
@@ -60,7 +60,8 @@ export function SpareDialog({ quest, open, fromM, onClose }: SpareDialogProps) {
   function apply() {
     if (!preview) return;
     const stops = preview.stops.map((stop) => findStopAt(quest.stops, stop.place.id) ?? stop);
-    if (count > 0) void quests.setStops(quest.id, stops, `Added ${countOf(count, 'stop')}`);
+    // Every screen of the Quest follows its stops, so the dialog closes first.
+    if (count > 0) afterPaint(() => void quests.setStops(quest.id, stops, `Added ${countOf(count, 'stop')}`));
     haptics.success();
     keep(spareS);
   }

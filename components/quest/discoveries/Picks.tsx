@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { PickRail } from '@/components/placeList/PickRail';
+import { PickRail, PICKS_TITLE } from '@/components/placeList/PickRail';
 import { themedStyles, useUnits } from '@/components/ui';
 import type { Discovery, PickedPlace } from '@/lib/discovery/types';
 import { formatAhead } from '@/lib/format/drive';
@@ -25,11 +25,11 @@ interface PicksProps {
 export function Picks({ quest, picks, isPending, sideTrips, hereM, nextHour = [] }: PicksProps) {
   const styles = useStyles();
   const units = useUnits();
-  if (picks.length + sideTrips.length === 0) return null;
+  if (picks.length + sideTrips.length === 0 && !isPending) return null;
   const groups = [
     { title: 'In the next hour', picks: nextHour },
     {
-      title: 'Worth the stop',
+      title: PICKS_TITLE,
       picks: picks.filter(({ place }) => nextHour.every((soon) => soon.place.id !== place.id)),
     },
     {

@@ -57,8 +57,11 @@ export function whyEmpty(placeCount: number, gaps: readonly Stretch[], isRunning
 
 type Listing = ReturnType<typeof listingOf>;
 
-export const leadsWithPicks = ({ rows, picks }: Pick<Listing, 'rows' | 'picks'>, { name, under }: Filter) =>
-  picks.length > 0 && rows.length > SHORT_LIST && name.trim() === '' && under === null;
+export const leadsWithPicks = (
+  { rows, picks, arePicksPending }: Pick<Listing, 'rows' | 'picks' | 'arePicksPending'>,
+  { name, under }: Filter,
+) =>
+  (picks.length > 0 || arePicksPending) && rows.length > SHORT_LIST && name.trim() === '' && under === null;
 
 /** What the count of rows leaves out, if anything: "best of 2,190", "and 12 inside", "of 86". */
 export function describeUnlisted(

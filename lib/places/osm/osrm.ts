@@ -1,4 +1,4 @@
-import { rollups, sort, sum } from 'd3-array';
+import { range, rollups, sort, sum } from 'd3-array';
 import { z } from 'zod';
 
 import { lonLatText } from '@/lib/geo/coordinatesText';
@@ -14,6 +14,8 @@ import type { RateLimitedClient } from './rateLimitedClient';
 import { busy, check, readJson, type Reply } from './replies';
 
 const ROADS_NAMED = 2;
+/** Reading the clock costs more than measuring one point. */
+const POINTS_PER_STEP = 500;
 const LENGTH_SLACK = { share: 0.05, metres: 100 };
 /** The public server answers `InvalidOptions` to a point at 0,0. */
 const NO_ROAD_CODES = ['NoRoute', 'NoSegment', 'InvalidOptions'];
@@ -58,16 +60,14 @@ async function checkGeometry({ geometry, distance }: { geometry: string; distanc
   const path = decodePath(geometry);
   let previous = toLatLon(path[0]!);
   let lengthM = 0;
-  await forEachInSlices(
-    path,
-    (position) => {
-      const point = toLatLon(position);
+  function measureFrom(start: number) {
+    for (const point of path.slice(start, start + POINTS_PER_STEP).map(toLatLon)) {
       if (Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180) throw busy('The route leaves the globe');
       lengthM += distanceM(previous, point);
       previous = point;
-    },
-    'rows',
-  );
+    }
+  }
+  await forEachInSlices(range(0, path.length, POINTS_PER_STEP), measureFrom, 'rows');
   if (Math.abs(lengthM - distance) > distance * LENGTH_SLACK.share + LENGTH_SLACK.metres)
     throw busy('The route is not as long as its line');
 }
