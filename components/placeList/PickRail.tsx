@@ -9,7 +9,7 @@ import {
   SIDE_PANEL,
   themedStyles,
   Type,
-  useHasPainted,
+  useAfterPaint,
   useHasSidePanel,
   useSingleTap,
 } from '@/components/ui';
@@ -42,14 +42,14 @@ export function PickRail({ groups, isPending = false, renderCard }: PickRailProp
   const { height, fontScale } = useWindowDimensions();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const toggle = useSingleTap(() => setIsUnfolded(!isUnfolded));
-  // The cards cost as much as the rows beneath them, which a new list draws first.
-  const hasPainted = useHasPainted();
+  // The cards cost as much as the rows beneath them, which are drawn a frame before.
+  const wasPending = useAfterPaint(isPending, true);
   const folds = height / fontScale < LEAST_HEIGHT;
   const first = isPending ? { title: PICKS_TITLE, picks: [] } : groups.find(({ picks }) => picks.length > 0);
   if (!first) return null;
 
   const cards =
-    isPending || !hasPainted ? (
+    isPending || wasPending ? (
       <View style={[styles.column, styles.margins]}>
         <Title>{first.title}</Title>
         <Placeholder label="Choosing places" rows={1} height={CARD_HEIGHT * fontScale} />

@@ -140,8 +140,8 @@ export function searchPlaces(options: SearchOptions) {
 
   /** Only `stop` cuts these short: a cancelled search still lists what the phone has. */
   async function readLocal() {
-    // The tap that started the search is answered first.
-    await yieldToScreen();
+    // With little to measure, the places are there for the screen's first frame. Otherwise that frame goes first.
+    await yieldToScreen(measured || line.lengthM === 0 ? 'rows' : 'rest');
     for (const source of local) await source.gather(requestFor(life.signal));
     isShowing = true;
   }

@@ -23,8 +23,8 @@ const nextTurn = (priority: Priority) =>
     }),
   );
 
-/** Resolves once the tap has been answered and React has drawn what it has pending, which a timer would go before. */
-export const yieldToScreen = () => nextTurn('rest');
+/** Lets the tap be answered, and unless rows wait for the work, lets React draw all that it has pending. */
+export const yieldToScreen = (priority: Priority = 'rest') => nextTurn(priority);
 
 /** Visits every item, handing the thread back every few milliseconds so that taps are answered. */
 export async function forEachInSlices<T>(
