@@ -128,11 +128,10 @@ function Rows({ centre, listed, questId, selectedId }: RowsProps) {
   return (
     <>
       <LongList
-        // A new list draws the rows in view before those ahead, which an old one does not.
-        key={String(places.length > 0)}
         ref={list}
         data={rows}
         firstRows={3}
+        edition={places.length > 0 ? 'in range' : 'beyond'}
         renderItem={renderPlace}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -18,12 +18,16 @@ interface LongListProps<Item> extends FlashListProps<Item> {
   data: readonly Item[];
   /** As many as a phone shows. Once there are rows, the first frame draws only these. */
   firstRows?: number;
+  /** A new value stands for other rows altogether, which start with `firstRows` again. */
+  edition?: string;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** FlashList changes its own state as it renders, so its data must not come from a transition. */
-export function LongList<Item extends { id: string }>({ data, firstRows, ...list }: LongListProps<Item>) {
-  const isWhole = useAfterPaint(data.length > 0, false) || firstRows === undefined;
+export function LongList<Item extends { id: string }>(props: LongListProps<Item>) {
+  const { data, firstRows, edition = '', ...list } = props;
+  const filledWith = data.length > 0 ? edition : null;
+  const isWhole = useAfterPaint(filledWith, null) === filledWith || firstRows === undefined;
   return (
     <HeldWhileCovered>
       <FlashList

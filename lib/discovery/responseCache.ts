@@ -86,7 +86,7 @@ export function createResponseCache(files: KeyValueStore, clock: Clock) {
     },
     async add(asked: Omit<Coverage, 'fetchedAt'>, features: Feature[]): Promise<CachedResponse> {
       const rows: string[] = [];
-      await forEachInSlices(features, (feature) => rows.push(JSON.stringify(feature)));
+      await forEachInSlices(features, (feature) => rows.push(JSON.stringify(feature)), 'rows');
       const text = rows.join('\n');
       const fetchedAt = clock.now();
       const entry = { ...asked, fetchedAt, key: `response-${fetchedAt}-${serial++}`, size: text.length };

@@ -48,7 +48,7 @@ export async function readElements(reply: Reply): Promise<Element[]> {
       : busy(remark);
   }
   const checked: Element[] = [];
-  await forEachInSlices(elements, (element) => checked.push(check(element, elementSchema)));
+  await forEachInSlices(elements, (element) => checked.push(check(element, elementSchema)), 'rows');
   return checked;
 }
 

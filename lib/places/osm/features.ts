@@ -85,11 +85,15 @@ export async function toFeatures(elements: Element[], wanted: Wanted): Promise<F
     .filter(({ tags }) => isMilitaryGround(tags))
     .map((area) => closedArea(shapeOf(area).lines));
   const features: Feature[] = [];
-  await forEachInSlices(elements, (element) => {
-    const feature = toFeature(element, shapeOf(element), wanted);
-    if (feature && !isPocketSized(feature) && !closedAreas.some((holds) => holds(feature)))
-      features.push(feature);
-  });
+  await forEachInSlices(
+    elements,
+    (element) => {
+      const feature = toFeature(element, shapeOf(element), wanted);
+      if (feature && !isPocketSized(feature) && !closedAreas.some((holds) => holds(feature)))
+        features.push(feature);
+    },
+    'rows',
+  );
   return features;
 }
 

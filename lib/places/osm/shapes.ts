@@ -36,10 +36,14 @@ export interface Shape {
 export async function readShapes(elements: Element[]): Promise<(element: Element) => Shape> {
   const lines = new Map<string, Position[][]>();
   const nodes = new Map<string, LatLon | null>();
-  await forEachInSlices(elements, (element) => {
-    if (element.geometry) lines.set(idOf(element), linesOf(element.geometry));
-    else if (element.type === 'node') nodes.set(idOf(element), middleOf(element));
-  });
+  await forEachInSlices(
+    elements,
+    (element) => {
+      if (element.geometry) lines.set(idOf(element), linesOf(element.geometry));
+      else if (element.type === 'node') nodes.set(idOf(element), middleOf(element));
+    },
+    'rows',
+  );
 
   return (element) => {
     const members = element.tags[MEMBERS_TAG];
